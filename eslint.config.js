@@ -1,0 +1,85 @@
+const js = require('@eslint/js');
+const { importX } = require('eslint-plugin-import-x');
+const reactHooks = require('eslint-plugin-react-hooks');
+const reactNative = require('eslint-plugin-react-native');
+const globals = require('globals');
+const ts = require('typescript-eslint');
+
+// Each layer, with the layers that it may import.
+const BASE = ['domain', 'locales', 'utils'];
+const LAYERS = {
+  navigation: ['screens', 'components', 'hooks', 'contexts', ...BASE],
+  screens: ['components', 'hooks', 'contexts', ...BASE],
+  components: ['contexts', ...BASE],
+  hooks: ['contexts', 'services', 'repositories', ...BASE],
+  contexts: ['services', 'repositories', ...BASE],
+  services: ['repositories', ...BASE],
+  repositories: BASE,
+  utils: ['domain', 'locales'],
+  domain: ['locales'],
+  locales: [],
+  server: ['domain', 'locales'],
+};
+const zones = [
+  ...Object.entries(LAYERS).map(([layer, allowed]) => ({
+    target: `./${layer}`,
+    from: [...Object.keys(LAYERS), 'tests', 'bench']
+      .filter(other => other !== layer && !allowed.includes(other))
+      .map(other => `./${other}`),
+  })),
+  { target: './server/repositories', from: ['./server/services', './server/routes'] },
+  { target: './server/services', from: './server/routes' },
+];
+const TESTS = ['tests/**', '**/*.test.{ts,tsx}'];
+
+module.exports = ts.config(
+  { ignores: ['dist', '.expo', 'android', 'ios', 'coverage', 'test-results'] },
+  js.configs.recommended,
+  ts.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      'no-console': 'error',
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', varsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { 'import-x': importX, 'react-hooks': reactHooks },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+      'import-x/resolver': { typescript: true },
+      'import-x/ignore': ['node_modules'],
+    },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { zones }],
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['**/*.tsx'],
+    ignores: TESTS,
+    plugins: { 'react-native': reactNative },
+    rules: {
+      'react-native/no-color-literals': 'error',
+      'react-native/no-inline-styles': 'error',
+      'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
+    },
+  },
+  {
+    files: ['{services,repositories,domain}/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', 'react', 'react-i18next'] },
+  },
+  { files: ['**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+  { files: ['scripts/**', 'bench/**', 'server/cli/**'], rules: { 'no-console': 'off' } }
+);
