@@ -1,0 +1,38 @@
+import { PHONE_PUNCTUATION } from './phoneNumbers';
+import type { Customer } from './records';
+import { plainDigits } from './typedNumbers';
+
+type Searchable = Pick<Customer, 'name' | 'phoneE164'>;
+
+// Letters whose stroke or ligature Unicode does not decompose.
+const UNDECOMPOSED: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ', '’': "'" };
+
+/** Text without case, accents or spacing. */
+export const foldText = (text: string): string =>
+  plainDigits(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|\s|\0/g, '')
+    .replace(/[øłđıßæœς’]/g, letter => UNDECOMPOSED[letter] ?? letter);
+
+/** A customer matches when this contains any of `searchNeedles`. */
+export const searchHaystack = ({ name, phoneE164 }: Searchable): string => `${foldText(name)} ${phoneE164}`;
+
+export function searchNeedles(typed: string): string[] {
+  const text = foldText(typed);
+  const dialled = text.replace(PHONE_PUNCTUATION, '');
+  // A leading 0 or 00 is a dialling prefix, which E.164 lacks.
+  return /^\+?\d+$/.test(dialled) ? [...new Set([text, dialled.replace(/^0+(?=\d{4})/, '')])] : [text];
+}
+
+const haystacks = new WeakMap<Searchable, string>();
+
+export function customerMatcher(typed: string): (customer: Searchable) => boolean {
+  const needles = searchNeedles(typed);
+  if (needles[0] === '') return () => true;
+  return customer => {
+    const haystack = haystacks.get(customer) ?? searchHaystack(customer);
+    haystacks.set(customer, haystack);
+    return needles.some(needle => haystack.includes(needle));
+  };
+}

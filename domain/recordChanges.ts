@@ -1,0 +1,73 @@
+// What a create or a patch makes of a record. The server stores the result; a device shows it while the write is queued.
+import { FRESH_DIGEST } from './inquiry';
+import { readPhone } from './phoneNumbers';
+import type { Business, Customer, Product, Project, ProjectArea } from './records';
+import type { CustomerCreate, CustomerPatch } from './requests/customerRequests';
+import type { ProductCreate } from './requests/productRequests';
+import type { AreaRequest, ProjectCreate, ProjectPatch } from './requests/projectRequests';
+import { RuleError } from './RuleError';
+import { rectangleArea } from './tiles';
+
+export interface WriteContext {
+  business: Pick<Business, 'id' | 'country' | 'taxPercent'>;
+  userId: string;
+  /** The write's timestamp. */
+  at: string;
+  newId: () => string;
+}
+
+type Stamps = Pick<Customer, 'businessId' | 'createdAt' | 'updatedAt'>;
+
+export const stampsOf = ({ business, at }: WriteContext): Stamps => ({ businessId: business.id, createdAt: at, updatedAt: at });
+
+/** Lays the fields that are present over a record. `updatedAt` in a patch is the version seen, so it is not copied. */
+export function withFields<Item extends object>(record: Item, fields: Partial<NoInfer<Item>>): Item {
+  const given = Object.entries(fields).filter(([name, value]) => value !== undefined && name !== 'updatedAt');
+  return { ...record, ...Object.fromEntries(given) };
+}
+
+function e164(phone: string, { business }: WriteContext): string {
+  const { value, problem } = readPhone(phone, business.country);
+  if (value === undefined) throw new RuleError('phone', problem);
+  return value;
+}
+
+export function newCustomer(request: CustomerCreate, context: WriteContext): Customer {
+  return {
+    id: request.id,
+    ...stampsOf(context),
+    name: request.name,
+    phone: request.phone,
+    phoneE164: e164(request.phone, context),
+    email: request.email ?? null,
+    address: request.address ?? null,
+    type: request.type ?? 'walk_in',
+    source: request.source ?? null,
+    notes: request.notes ?? null,
+    archived: false,
+    assignedUserId: request.assignedUserId ?? context.userId,
+    createdBy: context.userId,
+    ...FRESH_DIGEST,
+  };
+}
+
+export const patchedCustomer = (customer: Customer, patch: CustomerPatch, context: WriteContext): Customer =>
+  withFields(customer, { ...patch, phoneE164: patch.phone && e164(patch.phone, context) });
+
+export function newProduct(request: ProductCreate, context: WriteContext): Product {
+  const { finish = null, imageUrl = null, active = true } = request;
+  return { ...request, ...stampsOf(context), finish, imageUrl, active };
+}
+
+function measured({ id, label, surface, lengthM = null, widthM = null, areaSqm }: AreaRequest, context: WriteContext): ProjectArea {
+  return { id: id ?? context.newId(), label, surface, lengthM, widthM, areaSqm: areaSqm ?? rectangleArea(lengthM ?? '0', widthM ?? '0') };
+}
+
+export const patchedProject = (project: Project, patch: ProjectPatch, context: WriteContext): Project =>
+  withFields(project, { ...patch, areas: patch.areas?.map(area => measured(area, context)) });
+
+export function newProject(request: ProjectCreate, context: WriteContext): Project {
+  const { id, customerId, name } = request;
+  const bare: Project = { id, ...stampsOf(context), customerId, name, siteAddress: null, status: 'inquiry', productIds: [], areas: [] };
+  return patchedProject(bare, request, context);
+}

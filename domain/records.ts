@@ -1,0 +1,216 @@
+// The records as the API answers them. Timestamps are `toISOString()` text, so they sort as strings.
+import { z } from 'zod';
+import {
+  AREA_UNITS,
+  CHANNELS,
+  CONTACT_RESULTS,
+  CUSTOMER_TYPES,
+  FOLLOW_UP_STATUSES,
+  PROJECT_STATUSES,
+  QUOTATION_STATUSES,
+  RATE_BASES,
+  ROLES,
+  SURFACES,
+} from './vocabulary';
+
+const id = z.guid();
+const instant = z.iso.datetime();
+const text = z.string();
+const decimal = z.string().describe('A decimal number');
+const stamps = { createdAt: instant, updatedAt: instant };
+const synced = { id, businessId: id, ...stamps };
+
+export const businessSchema = z.object({
+  id,
+  name: text,
+  currency: text,
+  defaultUnit: z.enum(AREA_UNITS),
+  taxPercent: decimal,
+  quotePrefix: text,
+  nextQuoteNo: z.int(),
+  logoUrl: text.nullable(),
+  terms: text,
+  country: text,
+  timeZone: text,
+  phone: text.nullable(),
+  address: text.nullable(),
+  opensAt: text.describe('HH:MM'),
+  closesAt: text.describe('HH:MM'),
+  closedDays: z.array(z.int()).describe('0 is Sunday, 6 is Saturday'),
+  ...stamps,
+});
+
+export const staffMemberSchema = z.object({ id, name: text, role: z.enum(ROLES), active: z.boolean() });
+
+export const userSchema = staffMemberSchema.extend({
+  businessId: id.nullable().describe('Null until the business is set up'),
+  email: text,
+  pushToken: text.nullable(),
+  ...stamps,
+});
+
+export const inviteSchema = z.object({
+  id,
+  businessId: id,
+  email: text,
+  role: z.enum(ROLES),
+  status: z.enum(['pending', 'accepted', 'revoked']),
+  expiresAt: instant,
+  createdAt: instant,
+});
+
+/** What the lists need from the history that a device does not keep. A change here leaves `updatedAt` alone. */
+export const customerDigestSchema = z.object({
+  lastResult: z.enum(CONTACT_RESULTS).nullable(),
+  lastNote: text.nullable().describe('The start of the last contact’s note'),
+  lastContactAt: instant.nullable(),
+  noAnswerRun: z.int(),
+  closedByOutcome: z.boolean().describe('The last outcome is Ordered or Not interested, and nothing was made since'),
+  hasQuotations: z.boolean(),
+  lastDecidedAt: instant.nullable().describe('When the newest accepted or rejected quotation was created'),
+  openInquiry: z.boolean(),
+});
+
+export const customerSchema = z.object({
+  ...synced,
+  name: text,
+  phone: text,
+  phoneE164: text,
+  email: text.nullable(),
+  address: text.nullable(),
+  type: z.enum(CUSTOMER_TYPES),
+  source: text.nullable(),
+  notes: text.nullable(),
+  archived: z.boolean(),
+  assignedUserId: id,
+  createdBy: id,
+  ...customerDigestSchema.shape,
+});
+
+export const projectAreaSchema = z.object({
+  id,
+  label: text,
+  surface: z.enum(SURFACES),
+  lengthM: decimal.nullable(),
+  widthM: decimal.nullable(),
+  areaSqm: decimal,
+});
+
+export const projectSchema = z.object({
+  ...synced,
+  customerId: id,
+  name: text,
+  siteAddress: text.nullable(),
+  status: z.enum(PROJECT_STATUSES),
+  productIds: z.array(id),
+  areas: z.array(projectAreaSchema),
+});
+
+const productFacts = {
+  name: text,
+  code: text,
+  widthMm: z.int(),
+  heightMm: z.int(),
+  finish: text.nullable(),
+  tilesPerBox: z.int(),
+  rate: decimal,
+  rateBasis: z.enum(RATE_BASES),
+  imageUrl: text.nullable(),
+};
+
+export const productSchema = z.object({ ...synced, ...productFacts, active: z.boolean() });
+
+export const quotationLineSchema = z.object({
+  id,
+  productId: id,
+  ...productFacts,
+  areaLabel: text.nullable(),
+  areaSqm: decimal.nullable(),
+  wastagePercent: decimal.nullable(),
+  boxes: z.int(),
+  tiles: z.int(),
+  amount: decimal,
+  sortOrder: z.int(),
+});
+
+export const quotationPartiesSchema = z.object({
+  business: businessSchema.pick({ name: true, phone: true, address: true, logoUrl: true, terms: true, currency: true }),
+  customer: customerSchema.pick({ name: true, phone: true, email: true, address: true }),
+  project: projectSchema.pick({ name: true, siteAddress: true }).nullable(),
+});
+
+export const quotationSchema = z.object({
+  ...synced,
+  number: text.nullable().describe('Null only on a device, until the draft has synced'),
+  version: z.int(),
+  parentId: id.nullable(),
+  customerId: id,
+  projectId: id.nullable(),
+  status: z.enum(QUOTATION_STATUSES),
+  hideImages: z.boolean(),
+  hideNames: z.boolean(),
+  discountPercent: decimal,
+  taxPercent: decimal,
+  subtotal: decimal,
+  discount: decimal,
+  tax: decimal,
+  total: decimal,
+  validUntil: z.iso.date(),
+  lines: z.array(quotationLineSchema),
+  parties: quotationPartiesSchema.nullable().describe('Frozen when first shared'),
+  createdBy: id,
+  sentAt: instant.nullable(),
+  acceptedAt: instant.nullable(),
+});
+
+export const followUpSchema = z.object({
+  ...synced,
+  customerId: id,
+  projectId: id.nullable(),
+  quotationId: id.nullable(),
+  assignedUserId: id,
+  dueAt: instant,
+  channel: z.enum(CHANNELS),
+  purpose: text.nullable(),
+  status: z.enum(FOLLOW_UP_STATUSES),
+  result: z.enum(CONTACT_RESULTS).nullable(),
+  outcome: text.nullable().describe('The note'),
+  completedAt: instant.nullable(),
+  completedBy: id.nullable(),
+  previousId: id.nullable(),
+  logged: z.boolean().describe('A contact that was recorded without having been scheduled'),
+  createdBy: id,
+});
+
+export type Business = z.infer<typeof businessSchema>;
+export type StaffMember = z.infer<typeof staffMemberSchema>;
+export type User = z.infer<typeof userSchema>;
+export type Invite = z.infer<typeof inviteSchema>;
+export type CustomerDigest = z.infer<typeof customerDigestSchema>;
+export type Customer = z.infer<typeof customerSchema>;
+export type ProjectArea = z.infer<typeof projectAreaSchema>;
+export type Project = z.infer<typeof projectSchema>;
+export type Product = z.infer<typeof productSchema>;
+export type QuotationLine = z.infer<typeof quotationLineSchema>;
+export type QuotationParties = z.infer<typeof quotationPartiesSchema>;
+export type Quotation = z.infer<typeof quotationSchema>;
+export type FollowUp = z.infer<typeof followUpSchema>;
+
+export interface RecordTypes {
+  customers: Customer;
+  projects: Project;
+  products: Product;
+  quotations: Quotation;
+  followUps: FollowUp;
+}
+export type RecordKind = keyof RecordTypes;
+
+export const RECORD_KINDS = ['products', 'customers', 'projects', 'quotations', 'followUps'] as const satisfies readonly RecordKind[];
+
+export const RECORD_PATHS: Record<RecordKind, string> = {
+  customers: '/customers',
+  projects: '/projects',
+  products: '/products',
+  quotations: '/quotations',
+  followUps: '/follow-ups',
+};

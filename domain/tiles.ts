@@ -1,0 +1,68 @@
+import Big from 'big.js';
+import type { AreaUnit } from './vocabulary';
+
+export const SQFT_PER_SQM = '10.7639';
+export const DEFAULT_WASTAGE_PERCENT = '10';
+const METRES_PER_FOOT = '0.3048';
+
+/** Divides to 24 places, rounding down: a quotient rounded up could tip an exact fit into one more tile. */
+export const Truncating = Big();
+Truncating.DP = 24;
+Truncating.RM = Big.roundDown;
+
+const Ceiling = Big();
+Ceiling.DP = 0;
+Ceiling.RM = Big.roundUp;
+
+export interface Packing {
+  widthMm: number;
+  heightMm: number;
+  tilesPerBox: number;
+}
+
+export interface TileJob extends Packing {
+  area: string;
+  unit: AreaUnit;
+  wastagePercent: string;
+}
+
+export interface TileCount {
+  tiles: number;
+  boxes: number;
+  sqm: string;
+  sqft: string;
+}
+
+export function tileArea({ widthMm, heightMm }: Packing, unit: AreaUnit): Big {
+  const sqm = new Big(widthMm).times(heightMm).times('0.000001');
+  return unit === 'sqm' ? sqm : sqm.times(SQFT_PER_SQM);
+}
+
+export const toSqm = (area: string, unit: AreaUnit): string => (unit === 'sqm' ? area : new Truncating(area).div(SQFT_PER_SQM).toFixed());
+
+/** For display, to two places. */
+export const fromSqm = (sqm: string, unit: AreaUnit): string => new Big(sqm).times(unit === 'sqm' ? 1 : SQFT_PER_SQM).toFixed(2);
+
+export const rectangleArea = (length: string, width: string): string => new Big(length).times(width).toFixed();
+
+/** For storing a side only. Areas convert through `toSqm`. */
+export const toMetres = (length: string, unit: AreaUnit): string =>
+  unit === 'sqm' ? length : new Big(length).times(METRES_PER_FOOT).round(12).toFixed();
+
+export const fromMetres = (metres: string, unit: AreaUnit): string =>
+  new Big(metres)
+    .div(unit === 'sqm' ? 1 : METRES_PER_FOOT)
+    .round(4)
+    .toFixed();
+
+export function countTiles(job: TileJob): TileCount {
+  const withWastage = new Ceiling(job.area).times(new Big(job.wastagePercent).plus(100));
+  const tiles = withWastage.div(tileArea(job, job.unit).times(100));
+  const sqm = toSqm(job.area, job.unit);
+  return {
+    tiles: tiles.toNumber(),
+    boxes: tiles.div(job.tilesPerBox).toNumber(),
+    sqm: fromSqm(sqm, 'sqm'),
+    sqft: job.unit === 'sqft' ? new Big(job.area).toFixed(2) : fromSqm(sqm, 'sqft'),
+  };
+}

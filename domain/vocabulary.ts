@@ -1,0 +1,21 @@
+export const ROLES = ['owner', 'sales'] as const;
+export const AREA_UNITS = ['sqft', 'sqm'] as const;
+export const RATE_BASES = ['box', 'sqft', 'sqm'] as const;
+export const SURFACES = ['floor', 'wall'] as const;
+export const CUSTOMER_TYPES = ['walk_in', 'architect', 'contractor', 'builder', 'other'] as const;
+export const PROJECT_STATUSES = ['inquiry', 'measured', 'quoted', 'negotiating', 'won', 'lost'] as const;
+export const QUOTATION_STATUSES = ['draft', 'sent', 'accepted', 'rejected', 'expired', 'superseded'] as const;
+export const CHANNELS = ['call', 'visit', 'message'] as const;
+export const FOLLOW_UP_STATUSES = ['pending', 'done', 'cancelled'] as const;
+export const CONTACT_RESULTS = ['no_answer', 'interested', 'will_visit', 'needs_time', 'ordered', 'not_interested'] as const;
+
+export type Role = (typeof ROLES)[number];
+export type AreaUnit = (typeof AREA_UNITS)[number];
+export type RateBasis = (typeof RATE_BASES)[number];
+export type Surface = (typeof SURFACES)[number];
+export type CustomerType = (typeof CUSTOMER_TYPES)[number];
+export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
+export type QuotationStatus = (typeof QUOTATION_STATUSES)[number];
+export type Channel = (typeof CHANNELS)[number];
+export type FollowUpStatus = (typeof FOLLOW_UP_STATUSES)[number];
+export type ContactResult = (typeof CONTACT_RESULTS)[number];

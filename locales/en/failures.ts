@@ -1,0 +1,5 @@
+export const failureText = {
+  unreachable: 'This needs a connection, and the server cannot be reached. Try again when you have signal.',
+  storage: 'This phone could not store your changes. Free up some space and try again; what you typed is still here.',
+  unexpected: 'Something went wrong. Please try again.',
+};
