@@ -1,0 +1,54 @@
+import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+import { openShop, type Shop } from '../../support/openShop';
+import { startServerProcess, type ServerProcess } from '../../support/serverProcess';
+
+interface TestFixtures {
+  /** Shared by the tests of one worker, one at a time, so a test may stop or restart it. */
+  server: ServerProcess;
+  /** A business of this test's own. */
+  shop: Shop;
+  /** Another phone, with its own storage. */
+  newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  /** Uncaught errors and content security policy violations, on any device. One left here fails the test. */
+  pageErrors: string[];
+}
+
+function collectErrors(context: BrowserContext, errors: string[]): BrowserContext {
+  context.on('weberror', thrown => errors.push(thrown.error().stack ?? thrown.error().message));
+  context.on(
+    'console',
+    message => message.type() === 'error' && /Content Security Policy/.test(message.text()) && errors.push(message.text())
+  );
+  return context;
+}
+
+export const test = base.extend<TestFixtures, { workerServer: ServerProcess }>({
+  workerServer: [
+    async ({ browserName: _ }, use) => {
+      const server = await startServerProcess();
+      await use(server);
+      await server.dispose();
+    },
+    { scope: 'worker' },
+  ],
+  server: async ({ workerServer }, use) => use(await workerServer.start()),
+  baseURL: ({ server }, use) => use(server.url),
+  shop: async ({ server }, use) => use(await openShop(server)),
+  pageErrors: async ({ browserName: _ }, use) => {
+    const errors: string[] = [];
+    await use(errors);
+    expect(errors, 'errors in the page').toEqual([]);
+  },
+  context: ({ context, pageErrors }, use) => use(collectErrors(context, pageErrors)),
+  newDevice: async ({ browser, pageErrors }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async options => {
+      const context = collectErrors(await browser.newContext(options), pageErrors);
+      contexts.push(context);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+});
+
+export { expect };
