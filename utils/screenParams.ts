@@ -42,3 +42,6 @@ export type ScreenParams = {
 };
 
 export type ScreenName = keyof ScreenParams;
+
+export const TAB_ROOTS = ['Dashboard', 'Customers', 'Quotations', 'FollowUps', 'More'] as const satisfies readonly ScreenName[];
+export type TabRoot = (typeof TAB_ROOTS)[number];

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { themedStyles } from '../contexts/appearance';
+import { RADIUS, SPACE } from '../utils/designTokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
+
+interface ChipProps {
+  label: string;
+  chosen: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox' | 'button';
+  icon?: IconName;
+}
+
+export function Chip({ label, chosen, onPress, role = 'checkbox', icon }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = chosen ? 'onPrimary' : 'text';
+  return (
+    <Tappable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : chosen}
+      onPress={() => onPress()}
+      style={[styles.chip, chosen && styles.chosen]}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.ms,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.surface,
+  },
+  chosen: { borderColor: palette.primary, backgroundColor: palette.primary },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,94 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../contexts/appearance';
+import { RADIUS, READABLE, SPACE } from '../../utils/designTokens';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Column, Row } from '../Stack';
+import { Layer } from './Layer';
+import { Scrim } from './Scrim';
+
+const RISE = 96;
+
+interface BottomSheetProps {
+  visible?: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** Full height and unpadded; the children scroll by themselves, as a RecordList does. */
+  fixed?: boolean;
+}
+
+function SheetPanel({ title, subtitle, onClose, children, footer, fixed }: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(RISE);
+  useEffect(() => offset.set(withTiming(0, { duration: 180, easing: Easing.out(Easing.cubic) })), [offset]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.lg }]}>
+      <Scrim onPress={onClose} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, fixed && styles.fill, { paddingBottom: insets.bottom }, rising]}
+      >
+        <Row top style={styles.head}>
+          <Column fill gap="none" style={styles.titles}>
+            <AppText variant="title" heading={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+              {title}
+            </AppText>
+            {!!subtitle && (
+              <AppText variant="detail" color="muted" numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            )}
+          </Column>
+          <IconButton icon="close" color="muted" label={t('close')} onPress={onClose} />
+        </Row>
+        {fixed ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {!!footer && <Column style={styles.footer}>{footer}</Column>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function BottomSheet({ visible = true, ...props }: BottomSheetProps): ReactElement | null {
+  if (!visible) return null;
+  return (
+    <Layer onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </Layer>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    ...READABLE,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.panel,
+    borderTopRightRadius: RADIUS.panel,
+    backgroundColor: palette.surface,
+  },
+  fill: { flex: 1 },
+  head: { padding: SPACE.sm, paddingLeft: SPACE.md },
+  titles: { paddingTop: SPACE.sm },
+  content: { gap: SPACE.ms, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  footer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.ms, borderTopWidth: 1, borderColor: palette.line },
+}));

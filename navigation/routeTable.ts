@@ -1,0 +1,4 @@
+import type { ComponentType } from 'react';
+import type { ScreenName } from '../utils/screenParams';
+
+export type RouteTable = Partial<Record<ScreenName, ComponentType>>;

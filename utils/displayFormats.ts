@@ -1,0 +1,35 @@
+// Dates and times are shown in the phone's own zone.
+import { format, parseISO } from 'date-fns';
+import type { Packing } from '../domain/tiles';
+
+type Moment = Date | string;
+
+// parseISO reads a bare YYYY-MM-DD as a local day, where `new Date` would read it as UTC.
+const toDate = (moment: Moment): Date => (typeof moment === 'string' ? parseISO(moment) : moment);
+
+/** 10:30 */
+export const showTime = (moment: Moment): string => format(toDate(moment), 'HH:mm');
+/** Thu 7 Jan */
+export const showDay = (moment: Moment): string => format(toDate(moment), 'EEE d MMM');
+/** 7 Jan 2027 */
+export const showDate = (moment: Moment): string => format(toDate(moment), 'd MMM yyyy');
+/** Thu 7 Jan, 10:30 */
+export const showDayAndTime = (moment: Moment): string => `${showDay(moment)}, ${showTime(moment)}`;
+/** Thursday */
+export const showWeekday = (moment: Moment): string => format(toDate(moment), 'EEEE');
+
+export const showTileSize = ({ widthMm, heightMm }: Pick<Packing, 'widthMm' | 'heightMm'>): string => `${widthMm}×${heightMm}`;
+
+/** Joins the parts that are present with a dot. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+// A new formatter is slow to make on Hermes.
+const amountFormats = new Map<string, Intl.NumberFormat>();
+
+/** In English, grouped as the business's country does: ₹1,25,000.00. Amounts are below 10^12, so a double holds their digits. */
+export function showAmount(amount: string, { currency, country }: { currency: string; country: string }): string {
+  const options = { style: 'currency', currency, minimumFractionDigits: 2, maximumFractionDigits: 2 } as const;
+  const formatter = amountFormats.get(currency + country) ?? new Intl.NumberFormat(`en-${country}`, options);
+  amountFormats.set(currency + country, formatter);
+  return formatter.format(Number(amount));
+}
