@@ -1,0 +1,33 @@
+import { statusOn } from '../quotationStatus';
+import type { Customer, Quotation } from '../records';
+import type { RecordMaps } from '../Showroom';
+import { compareText, pendingFollowUps } from './lists';
+
+export interface Unattended {
+  id: string;
+  customer: Customer;
+  /** Their sent quotation that ends soonest. */
+  quotation: Quotation | undefined;
+}
+
+export function withNoNextStep({ customers, followUps }: Pick<RecordMaps, 'customers' | 'followUps'>, staffId?: string): Customer[] {
+  const attended = new Set(pendingFollowUps(followUps).map(({ customerId }) => customerId));
+  return [...customers.values()].filter(
+    ({ id, openInquiry, assignedUserId }) => openInquiry && !attended.has(id) && (!staffId || assignedUserId === staffId)
+  );
+}
+
+export const silentSince = (customer: Customer): string => customer.lastContactAt ?? customer.createdAt;
+
+/** Those whose quotation is nearest its end, then the longest silent. */
+export function byUrgency(customers: readonly Customer[], quotations: RecordMaps['quotations'], today: string): Unattended[] {
+  const ending = new Map<string, Quotation>();
+  for (const quotation of quotations.values()) {
+    const sooner = quotation.validUntil < (ending.get(quotation.customerId)?.validUntil ?? '9999');
+    if (sooner && statusOn(quotation, today) === 'sent') ending.set(quotation.customerId, quotation);
+  }
+  const end = ({ quotation }: Unattended): string => quotation?.validUntil ?? '9999';
+  return customers
+    .map(customer => ({ id: customer.id, customer, quotation: ending.get(customer.id) }))
+    .sort((a, b) => compareText(end(a), end(b)) || compareText(silentSince(a.customer), silentSince(b.customer)));
+}

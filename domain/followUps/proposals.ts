@@ -1,0 +1,60 @@
+import { addDays, eachDayOfInterval, endOfDay, isSameDay, parseISO, startOfDay } from 'date-fns';
+import { closesInquiry } from '../inquiry';
+import type { Channel, ContactResult } from '../vocabulary';
+import { atClockTime, firstOpenDay, inOneHour, isOpenOn, spreadOver, type Calendar } from './slots';
+
+/** A proposed day gives way to a quotation's end; one that the user chose does not. */
+export type When = { kind: 'hour' } | { kind: 'days'; days: number; proposed?: boolean } | { kind: 'picked'; at: string };
+
+export const DAY_CHIPS = { tomorrow: 1, threeDays: 3, week: 7 } as const;
+
+export interface Step {
+  when: When;
+  channel: Channel;
+}
+
+const UNANSWERED_BEFORE_MESSAGE = 3;
+
+const proposal = (channel: Channel, days: number): Step => ({ channel, when: { kind: 'days', days, proposed: true } });
+
+export const DEFAULT_STEP = proposal('call', 1);
+export const STEP_AFTER_SHARING = proposal('call', 2);
+
+/** `noAnswerRun` counts the unanswered calls before this one. */
+export function stepAfter(result: ContactResult | null, noAnswerRun: number): Step | null {
+  if (closesInquiry(result)) return null;
+  if (result === 'interested') return proposal('call', 2);
+  if (result === 'will_visit') return proposal('visit', 2);
+  if (result === 'needs_time') return proposal('call', 7);
+  return result === 'no_answer' && noAnswerRun + 1 >= UNANSWERED_BEFORE_MESSAGE ? proposal('message', 1) : DEFAULT_STEP;
+}
+
+export interface Appointment {
+  at: Date;
+  /** The closed day that was asked for, when it had to move. */
+  closedDay?: Date;
+  /** Brought forward to before the quotation ends. */
+  broughtForward?: boolean;
+}
+
+function freeSlotOn(day: Date, calendar: Calendar): Date {
+  // Tomorrow has no slot only when the shop opens for a few minutes around midnight or between two quarter-hours.
+  return spreadOver(day, 1, calendar)[0] ?? atClockTime(day, calendar.hours.opensAt);
+}
+
+function lastValidDay(validUntil: string, { now, hours }: Calendar): Date | undefined {
+  const [start, end] = [startOfDay(addDays(now, 1)), parseISO(validUntil)];
+  return start > end ? undefined : eachDayOfInterval({ start, end }).findLast(day => isOpenOn(day, hours));
+}
+
+/** The time that a step would be saved with. `validUntil` is the last day of a linked sent quotation. */
+export function appointmentFor({ when, channel }: Step, calendar: Calendar, validUntil?: string): Appointment {
+  if (when.kind === 'picked') return { at: new Date(when.at) };
+  const wanted = when.kind === 'hour' ? inOneHour(calendar.now) : addDays(calendar.now, when.days);
+  const day = firstOpenDay(wanted, calendar.hours);
+  const closedDay = isSameDay(day, wanted) ? undefined : wanted;
+  if (when.kind === 'hour') return { at: closedDay ? freeSlotOn(day, calendar) : wanted, closedDay };
+  const tooLate = when.proposed && channel !== 'visit' && validUntil && day > endOfDay(parseISO(validUntil));
+  const earlier = tooLate && lastValidDay(validUntil, calendar);
+  return earlier ? { at: freeSlotOn(earlier, calendar), broughtForward: true } : { at: freeSlotOn(day, calendar), closedDay };
+}

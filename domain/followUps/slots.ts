@@ -1,0 +1,65 @@
+// Finds quarter-hours for follow-ups within opening hours, in the phone's own time zone.
+import { addDays, addHours, addMinutes, set, startOfMinute } from 'date-fns';
+import type { Business, FollowUp } from '../records';
+
+const SLOT_MS = 15 * 60_000;
+const LEAD_MINUTES = 20;
+
+export type OpeningHours = Pick<Business, 'opensAt' | 'closesAt' | 'closedDays'>;
+
+/** One person's pending follow-ups, by the quarter-hour that each falls in. */
+export type Diary = ReadonlyMap<number, readonly FollowUp[]>;
+
+export interface Calendar {
+  now: Date;
+  hours: OpeningHours;
+  diary: Diary;
+}
+
+// Every zone's offset is a whole number of quarter-hours, so these line up with local clocks.
+const slotNumber = (time: number): number => Math.floor(time / SLOT_MS);
+
+export function diaryOf(pending: readonly FollowUp[], assigneeId: string, leftOut: ReadonlySet<string>): Diary {
+  const diary = new Map<number, FollowUp[]>();
+  for (const followUp of pending) {
+    if (followUp.assignedUserId !== assigneeId || leftOut.has(followUp.id)) continue;
+    const slot = slotNumber(Date.parse(followUp.dueAt));
+    if (!diary.get(slot)?.push(followUp)) diary.set(slot, [followUp]);
+  }
+  return diary;
+}
+
+export const clashesAt = (time: Date, diary: Diary): readonly FollowUp[] => diary.get(slotNumber(time.getTime())) ?? [];
+
+export const inOneHour = (now: Date): Date => startOfMinute(addHours(now, 1));
+
+export const isOpenOn = (day: Date, hours: OpeningHours): boolean => !hours.closedDays.includes(day.getDay());
+
+export function firstOpenDay(from: Date, hours: OpeningHours): Date {
+  const week = [0, 1, 2, 3, 4, 5, 6].map(days => addDays(from, days));
+  return week.find(day => isOpenOn(day, hours)) ?? from;
+}
+
+export function atClockTime(day: Date, clockTime: string): Date {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  return set(day, { hours, minutes, seconds: 0, milliseconds: 0 });
+}
+
+function slotsOn(day: Date, { now, hours }: Calendar): number[] {
+  const from = Math.max(atClockTime(day, hours.opensAt).getTime(), addMinutes(now, LEAD_MINUTES).getTime());
+  const first = Math.ceil(from / SLOT_MS);
+  const end = Math.ceil(atClockTime(day, hours.closesAt).getTime() / SLOT_MS);
+  return Array.from({ length: Math.max(0, end - first) }, (_, index) => first + index);
+}
+
+/** `count` times on a day, in order: free slots first, then the least crowded. None if the day has no slot left. */
+export function spreadOver(day: Date, count: number, calendar: Calendar): Date[] {
+  const loads = slotsOn(day, calendar).map(slot => ({ slot, load: calendar.diary.get(slot)?.length ?? 0 }));
+  if (!loads.length) return [];
+  const chosen = Array.from({ length: count }, () => {
+    const lightest = loads.reduce((best, other) => (other.load < best.load ? other : best));
+    lightest.load += 1;
+    return lightest.slot;
+  });
+  return chosen.sort((a, b) => a - b).map(slot => new Date(slot * SLOT_MS));
+}
