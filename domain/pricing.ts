@@ -1,7 +1,7 @@
 // All money arithmetic. Big rounds half up unless told otherwise.
 import Big from 'big.js';
 import { tileArea, type Packing } from './tiles';
-import type { RateBasis } from './vocabulary';
+import type { AreaUnit, RateBasis } from './vocabulary';
 
 export interface PricedBoxes extends Packing {
   boxes: number;
@@ -16,9 +16,12 @@ export interface Totals {
   total: string;
 }
 
+/** The area that a line's whole boxes cover. */
+export const boxedArea = (line: PricedBoxes, unit: AreaUnit): Big => tileArea(line, unit).times(line.tilesPerBox).times(line.boxes);
+
 export function lineAmount(line: PricedBoxes): string {
-  const unitsPerBox = line.rateBasis === 'box' ? new Big(1) : tileArea(line, line.rateBasis).times(line.tilesPerBox);
-  return unitsPerBox.times(line.boxes).times(line.rate).toFixed(2);
+  const billed = line.rateBasis === 'box' ? new Big(line.boxes) : boxedArea(line, line.rateBasis);
+  return billed.times(line.rate).toFixed(2);
 }
 
 /** The total is rounded once; discount and tax are differences, so that the printed rows add up. */

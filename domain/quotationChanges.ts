@@ -22,11 +22,16 @@ export function pricedLine(request: LineRequest & { id: string }, source: Produc
   const wastagePercent = areaSqm && (request.wastagePercent ?? DEFAULT_WASTAGE_PERCENT);
   const counted = areaSqm && wastagePercent ? countTiles({ ...packing, area: areaSqm, unit: 'sqm', wastagePercent }) : null;
   const boxes = request.boxes ?? counted?.boxes ?? 0;
-  if (boxes > LIMITS.boxes) throw new RuleError(`lines.${sortOrder}.areaSqm`, problems.notWhole(fieldNames.boxes, 1, LIMITS.boxes));
   const tiles = counted?.boxes === boxes ? counted.tiles : boxes * tilesPerBox;
   const amount = lineAmount({ ...packing, boxes, rate, rateBasis });
   const copy = { productId: request.productId, name, code, finish, imageUrl, ...packing };
   return { id: request.id, ...copy, areaLabel, areaSqm, wastagePercent, boxes, tiles, rate, rateBasis, amount, sortOrder };
+}
+
+/** The request that gives this line again. It names the rate, so that a queued draft keeps its price. */
+export function lineRequestOf(line: QuotationLine): LineRequest & { id: string } {
+  const { id, productId, areaLabel, boxes, areaSqm, wastagePercent, rate, rateBasis } = line;
+  return { id, productId, areaLabel, boxes, areaSqm, wastagePercent, rate, rateBasis };
 }
 
 function pricedLines(requests: LineRequest[], earlier: QuotationLine[], context: QuotingContext): QuotationLine[] {
@@ -36,7 +41,9 @@ function pricedLines(requests: LineRequest[], earlier: QuotationLine[], context:
     const copy = earlierById.get(id);
     const source = copy?.productId === request.productId ? copy : context.products.get(request.productId);
     if (!source) throw new RuleError(`lines.${index}.productId`, problems.unknownProduct);
-    return pricedLine({ ...request, id }, source, index);
+    const line = pricedLine({ ...request, id }, source, index);
+    if (line.boxes > LIMITS.boxes) throw new RuleError(`lines.${index}.areaSqm`, problems.notWhole(fieldNames.boxes, 1, LIMITS.boxes));
+    return line;
   });
 }
 

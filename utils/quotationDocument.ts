@@ -1,0 +1,100 @@
+// A quotation as its recipient reads it. The preview and the PDF draw only this, and what is hidden never enters it.
+import { boxedArea } from '../domain/pricing';
+import { partiesOf } from '../domain/quotationChanges';
+import type { Business, Customer, Project, Quotation, QuotationLine } from '../domain/records';
+import { i18next } from '../locales/i18n';
+import { dotted, showAmount, showDate, showTileSize } from './displayFormats';
+import { quotationReference, showAreaIn, showBoxes, sumRows, type LabelledValue } from './quotationLabels';
+
+export type Visibility = Pick<Quotation, 'hideImages' | 'hideNames'>;
+
+export interface DocumentParty {
+  name: string;
+  details: string[];
+}
+
+export interface DocumentLine {
+  id: string;
+  position: number;
+  title: string;
+  details: string[];
+  imageUrl: string | null;
+  boxes: string;
+  /** What the boxes hold: the area that is billed, or else the tiles. */
+  contents: string;
+  rate: string;
+  rateBasis: string;
+  amount: string;
+}
+
+export interface QuotationDocument {
+  title: string;
+  facts: LabelledValue[];
+  logoUrl: string | null;
+  business: DocumentParty;
+  customer: DocumentParty;
+  project: DocumentParty | null;
+  hasPhotos: boolean;
+  lines: DocumentLine[];
+  sums: LabelledValue[];
+  total: string;
+  terms: string;
+}
+
+/** Today's records. A quotation that has been shared uses its frozen copy of them instead. */
+export interface DocumentSources {
+  business: Business;
+  customer: Customer;
+  project: Project | null;
+  today: string;
+}
+
+const t = i18next.getFixedT(null, 'quotations', 'document');
+
+const present = (...texts: (string | false | null)[]): string[] => texts.filter((text): text is string => !!text);
+
+function lineWording(line: QuotationLine, position: number, hideNames: boolean): Pick<DocumentLine, 'title' | 'details'> {
+  const size = showTileSize(line);
+  const place = dotted(line.areaLabel, line.areaSqm && `${showAreaIn(line.areaSqm, 'sqft')} (${showAreaIn(line.areaSqm, 'sqm')})`);
+  if (hideNames) return { title: t('hiddenName', { position, tile: present(size, line.finish).join(' ') }), details: present(place) };
+  return { title: line.name, details: present(dotted(line.code, t('size', { size }), line.finish), place) };
+}
+
+function documentLine(line: QuotationLine, position: number, visibility: Visibility, show: (amount: string) => string): DocumentLine {
+  const unit = i18next.t(`unit.${line.rateBasis}`);
+  return {
+    id: line.id,
+    position,
+    ...lineWording(line, position, visibility.hideNames),
+    imageUrl: visibility.hideImages ? null : line.imageUrl,
+    boxes: showBoxes(line.boxes),
+    contents: line.rateBasis === 'box' ? t('perBox', { count: line.tilesPerBox }) : `${boxedArea(line, line.rateBasis).toFixed(2)} ${unit}`,
+    rate: show(line.rate),
+    rateBasis: t('per', { unit }),
+    amount: show(line.amount),
+  };
+}
+
+export function quotationDocument(quotation: Quotation, visibility: Visibility, sources: DocumentSources): QuotationDocument {
+  const { business, customer, project } = quotation.parties ?? partiesOf(sources.business, sources.customer, sources.project);
+  const show = (amount: string): string => showAmount(amount, { currency: business.currency, country: sources.business.country });
+  const lines = quotation.lines.map((line, index) => documentLine(line, index + 1, visibility, show));
+  return {
+    title: `${t('heading')} ${quotationReference(quotation)}`,
+    facts: [
+      { label: t('number'), value: quotation.number ?? t('numberPending') },
+      { label: t('version'), value: String(quotation.version) },
+      { label: t('date'), value: showDate(quotation.sentAt ?? sources.today) },
+      { label: t('validUntil'), value: showDate(quotation.validUntil) },
+    ],
+    logoUrl: business.logoUrl,
+    business: { name: business.name, details: present(business.address, business.phone) },
+    customer: { name: customer.name, details: present(customer.address, customer.phone, customer.email) },
+    project: project && { name: project.name, details: present(project.siteAddress) },
+    hasPhotos: lines.some(line => line.imageUrl),
+    lines,
+    sums: sumRows(quotation, show),
+    total: show(quotation.total),
+    terms: business.terms,
+  };
+}
