@@ -1,0 +1,105 @@
+// Which reminders should exist. Times are epoch milliseconds; days and 09:00 are the phone's own.
+import { addDays, setHours, startOfDay, startOfSecond } from 'date-fns';
+import { dayBounds, dueLists, pendingFollowUps } from '../followUps/lists';
+import type { FollowUp } from '../records';
+import { followUpOccasion, isOwnPending, morningId, morningOccasion, type RemindedShowroom } from './occasions';
+
+export const LEAD_MINUTES = 15;
+export const MORNING_HOUR = 9;
+const MORNINGS_AHEAD = 7;
+const NAMES_SHOWN = 3;
+/** iOS keeps 64. */
+export const MAX_WAITING = 60;
+/** Within this of its time, a reminder that the system holds may be ringing already, and is left alone. */
+export const RINGING_MS = 10_000;
+/** An inexact alarm can be this late. One held for longer was lost, and its moment has gone. */
+const LATEST_MS = 60 * 60_000;
+
+interface Slot {
+  /** One reminder at a time has this id. */
+  id: string;
+  occasion: string;
+  /** A time that has passed means at once. */
+  at: number;
+}
+
+export interface MorningSummary {
+  overdue: number;
+  /** The customers who have waited longest. */
+  names: string[];
+  hasOtherNames: boolean;
+  dueToday: number;
+  isLast: boolean;
+}
+
+export type PlannedReminder = Slot &
+  ({ kind: 'followUp'; followUp: FollowUp; name: string } | ({ kind: 'morning' } & MorningSummary) | { kind: 'overflow' | 'test' });
+
+export interface PlanFacts {
+  now: number;
+  /** The occasions that have been reminded of. */
+  fired: ReadonlySet<string>;
+  /** The occasions that the system holds and has not delivered, even if their time has passed. */
+  held: ReadonlySet<string>;
+  /** When the user asked for a test reminder to fire. */
+  testAt?: number;
+}
+
+const nameOf = (showroom: RemindedShowroom, customerId: string): string => showroom.customers.get(customerId)?.name ?? '';
+
+const isStillAhead = ({ occasion, at }: Slot, { now, held }: PlanFacts): boolean =>
+  at > now || (held.has(occasion) && now - at < LATEST_MS);
+
+const takesRoom = ({ occasion, at }: Slot, { now, held }: PlanFacts): boolean => at > now || (held.has(occasion) && now - at < RINGING_MS);
+
+function firstNames(overdue: readonly FollowUp[], showroom: RemindedShowroom): Pick<MorningSummary, 'names' | 'hasOtherNames'> {
+  const customerIds = new Set<string>();
+  for (const { customerId } of overdue) if (customerIds.add(customerId).size > NAMES_SHOWN) break;
+  const names = [...customerIds].slice(0, NAMES_SHOWN).map(id => nameOf(showroom, id));
+  return { names, hasOtherNames: customerIds.size > NAMES_SHOWN };
+}
+
+function mornings(pending: readonly FollowUp[], showroom: RemindedShowroom, facts: PlanFacts): PlannedReminder[] {
+  const today = startOfDay(facts.now);
+  const lastDay = MORNINGS_AHEAD - (+setHours(today, MORNING_HOUR) > facts.now ? 1 : 0);
+  return Array.from({ length: lastDay + 1 }, (_, daysAhead): PlannedReminder[] => {
+    const day = addDays(today, daysAhead);
+    const slot = { id: morningId(day), occasion: morningOccasion(showroom.me.id, day), at: +setHours(day, MORNING_HOUR) };
+    if (facts.fired.has(slot.occasion) || !isStillAhead(slot, facts)) return [];
+    const { overdue, today: dueToday } = dueLists(pending, dayBounds(day));
+    const summary = { overdue: overdue.length, ...firstNames(overdue, showroom), dueToday: dueToday.length, isLast: daysAhead === lastDay };
+    return overdue.length > 0 ? [{ ...slot, kind: 'morning', ...summary }] : [];
+  }).flat();
+}
+
+function tests({ me }: RemindedShowroom, facts: PlanFacts): PlannedReminder[] {
+  if (facts.testAt === undefined) return [];
+  const slot = { id: 'test', occasion: `${me.id}/test/${facts.testAt}`, at: +startOfSecond(facts.testAt) };
+  return !facts.fired.has(slot.occasion) && isStillAhead(slot, facts) ? [{ ...slot, kind: 'test' }] : [];
+}
+
+function followUpReminders(pending: readonly FollowUp[], room: number, showroom: RemindedShowroom, facts: PlanFacts): PlannedReminder[] {
+  const atOnce: PlannedReminder[] = [];
+  const waiting: PlannedReminder[] = [];
+  const tooOld = new Date(facts.now - LATEST_MS).toISOString();
+  for (const followUp of pending.filter(({ dueAt }) => dueAt > tooOld)) {
+    const dueAt = Date.parse(followUp.dueAt);
+    // Whole seconds, because iOS rounds a firing time down.
+    const slot = { id: followUp.id, occasion: followUpOccasion(followUp), at: +startOfSecond(dueAt) - LEAD_MINUTES * 60_000 };
+    if (facts.fired.has(slot.occasion) || (dueAt <= facts.now && !isStillAhead(slot, facts))) continue;
+    (takesRoom(slot, facts) ? waiting : atOnce).push({ ...slot, kind: 'followUp', followUp, name: nameOf(showroom, followUp.customerId) });
+    if (waiting.length > room) break;
+  }
+  const firstLeftOut = waiting.length > room ? waiting[room - 1] : undefined;
+  if (!firstLeftOut) return [...atOnce, ...waiting];
+  const { at } = firstLeftOut;
+  return [...atOnce, ...waiting.slice(0, room - 1), { id: 'overflow', occasion: `${showroom.me.id}/overflow/${at}`, at, kind: 'overflow' }];
+}
+
+/** The signed-in user's reminders, soonest first. At most MAX_WAITING of them wait; the others are due at once. */
+export function planReminders(showroom: RemindedShowroom, facts: PlanFacts): PlannedReminder[] {
+  const pending = pendingFollowUps(showroom.followUps).filter(followUp => isOwnPending(followUp, showroom));
+  const reserved = [...mornings(pending, showroom, facts), ...tests(showroom, facts)];
+  const room = MAX_WAITING - reserved.filter(reminder => takesRoom(reminder, facts)).length;
+  return [...reserved, ...followUpReminders(pending, room, showroom, facts)].sort((a, b) => a.at - b.at);
+}

@@ -1,0 +1,68 @@
+import { stillStands, type RemindedShowroom } from '../../domain/reminders/occasions';
+import { planReminders } from '../../domain/reminders/planReminders';
+import { matchChannel } from './matchChannel';
+import type { Reminder, ReminderChannel, ReminderPermission } from './ReminderChannel';
+import type { ReminderClock } from './reminderClock';
+import type { ReminderLedger } from './ReminderLedger';
+import { worded } from './reminderWording';
+
+export interface Channels {
+  system: ReminderChannel;
+  /** Takes over while the system may not show reminders. */
+  inApp: ReminderChannel;
+}
+
+export interface Situation {
+  /** Null when nobody is signed in. */
+  showroom: RemindedShowroom | null;
+  isSwitchedOn: boolean;
+  isAppOpen: boolean;
+  rearm: boolean;
+  testAt?: number;
+  /** Occasions whose reminder the user has answered or closed. */
+  dismissed: ReadonlySet<string>;
+}
+
+export interface Reconciled {
+  permission: ReminderPermission;
+  planned: Reminder[];
+  refused: Reminder[];
+}
+
+/** Makes the channels match the plan. It is the only caller of `schedule` and `cancel`. */
+export class ReminderReconciler {
+  constructor(
+    private readonly channels: Channels,
+    private readonly ledger: ReminderLedger,
+    private readonly clock: ReminderClock
+  ) {}
+
+  /** The situation is read after the slow look-ups, so that it is as fresh as it can be. Undefined leaves everything as it is. */
+  async reconcile(readSituation: () => Situation | undefined): Promise<Reconciled | undefined> {
+    const { system, inApp } = this.channels;
+    const [permission] = await Promise.all([system.permission(), this.ledger.read()]);
+    const [heldBySystem, heldInApp, tray] = await Promise.all([system.waiting(), inApp.waiting(), system.inTray()]);
+    const situation = readSituation();
+    if (!situation) return undefined;
+    const { showroom, isSwitchedOn, isAppOpen, rearm, testAt, dismissed } = situation;
+    const now = this.clock.now();
+
+    const held = new Set([...heldBySystem, ...heldInApp].map(({ occasion }) => occasion));
+    for (const reminder of tray) this.ledger.noteFired(reminder);
+    // With the permission withdrawn, what the system let go of was probably never shown.
+    if (permission === 'granted') this.ledger.inferFired(held, now);
+    const planned = showroom ? planReminders(showroom, { now, held, testAt, fired: this.ledger.firedOccasions() }).map(worded) : [];
+
+    const usesSystem = permission === 'granted' && isSwitchedOn;
+    const stale = tray.filter(reminder => !showroom || dismissed.has(reminder.occasion) || !stillStands(reminder, showroom, now));
+    const wanted = usesSystem ? planned : [];
+    const refused = await matchChannel(system, { wanted, held: heldBySystem, stale, now, rearm: rearm && system.outlivesApp });
+    // A card shown while nobody is looking would use up the reminder.
+    await matchChannel(inApp, { wanted: !usesSystem && isAppOpen ? planned : [], held: heldInApp, stale: [], now, rearm: false });
+
+    const handedOver = system.outlivesApp ? wanted.filter(reminder => !refused.includes(reminder)) : [];
+    for (const reminder of handedOver) if (reminder.at <= now && !held.has(reminder.occasion)) this.ledger.noteFired(reminder);
+    await this.ledger.write(handedOver, now);
+    return { permission, planned, refused };
+  }
+}

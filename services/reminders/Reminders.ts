@@ -1,0 +1,178 @@
+import { createStore } from 'zustand/vanilla';
+import { stillStands, type RemindedShowroom } from '../../domain/reminders/occasions';
+import { RINGING_MS } from '../../domain/reminders/planReminders';
+import { MemoryReminderChannel } from './MemoryReminderChannel';
+import type { Reminder, ReminderChannel, ReminderPermission, ReminderResponse } from './ReminderChannel';
+import type { ReminderClock } from './reminderClock';
+import { ReminderLedger, type ReminderStorage } from './ReminderLedger';
+import { ReminderReconciler, type Channels, type Situation } from './ReminderReconciler';
+
+const PREFERENCES_KEY = 'reminders/preferences';
+/** While the app is open, this notices a new day, zone or permission, and retries after a failure. */
+const RECHECK_MS = 60_000;
+export const TEST_DELAY_SECONDS = 5;
+
+/** This phone's, whoever is signed in. */
+interface Preferences {
+  isSwitchedOn: boolean;
+  wasAsked: boolean;
+}
+
+export interface ReminderState extends Preferences {
+  /** Null until it is known. */
+  permission: ReminderPermission | null;
+  nextAt: number | null;
+  hasFailed: boolean;
+  /** Fired with the app open and not yet answered, oldest first. */
+  cards: readonly Reminder[];
+  /** A tap or a button that the screens have yet to act on. */
+  response: ReminderResponse | null;
+}
+
+export interface ReminderDependencies {
+  channel: ReminderChannel;
+  storage: ReminderStorage;
+  clock: ReminderClock;
+  /** Null when nobody is signed in; undefined while the records are still loading. */
+  readShowroom: () => RemindedShowroom | null | undefined;
+}
+
+/** Decides when to reconcile, and holds what the screens show about reminders. */
+export class Reminders {
+  readonly state = createStore<ReminderState>(() => ({
+    isSwitchedOn: true,
+    wasAsked: false,
+    permission: null,
+    nextAt: null,
+    hasFailed: false,
+    cards: [],
+    response: null,
+  }));
+  private readonly channels: Channels;
+  private readonly ledger: ReminderLedger;
+  private readonly reconciler: ReminderReconciler;
+  private readonly dismissed = new Set<string>();
+  private isAppOpen = false;
+  private mustRearm = true;
+  private hasPreferences = false;
+  private testAt?: number;
+  private running: Promise<void> = Promise.resolve();
+  private queued?: Promise<void>;
+  private callOffRecheck?: () => void;
+
+  constructor(private readonly dependencies: ReminderDependencies) {
+    const { channel, storage, clock } = dependencies;
+    this.channels = { system: channel, inApp: new MemoryReminderChannel(clock) };
+    this.ledger = new ReminderLedger(storage);
+    this.reconciler = new ReminderReconciler(this.channels, this.ledger, clock);
+  }
+
+  /** For as long as there are screens to show a card or act on a tap. Returns the way to stop. */
+  listen(): () => void {
+    const { system, inApp } = this.channels;
+    const stops = [system.onFire(this.show), inApp.onFire(this.show), system.onResponse(this.respond)];
+    return () => stops.forEach(stop => stop());
+  }
+
+  setAppOpen(isAppOpen: boolean): Promise<void> {
+    this.isAppOpen = isAppOpen;
+    // The user may be back from allowing exact alarms, which only new alarms gain from.
+    this.mustRearm ||= isAppOpen;
+    return this.reconcile();
+  }
+
+  /** One pass runs at a time, and calls made meanwhile share the next. Never rejects: a failure shows in the state. */
+  reconcile(): Promise<void> {
+    this.queued ??= this.running = this.running.then(() => {
+      this.queued = undefined;
+      return this.runPass();
+    });
+    return this.queued;
+  }
+
+  readonly respond = (response: ReminderResponse): void => {
+    this.state.setState({ response });
+    this.dismiss([response.reminder]);
+  };
+
+  /** Gives the waiting response to one caller only. */
+  takeResponse(): ReminderResponse | null {
+    const { response } = this.state.getState();
+    if (response) this.state.setState({ response: null });
+    return response;
+  }
+
+  dismiss(reminders: readonly Reminder[]): void {
+    for (const reminder of reminders) {
+      this.ledger.noteFired(reminder);
+      this.dismissed.add(reminder.occasion);
+    }
+    this.dropStaleCards();
+    void this.reconcile();
+  }
+
+  async requestPermission(): Promise<void> {
+    await this.channels.system.requestPermission();
+    await this.reconcile();
+    await this.prefer({ wasAsked: true });
+  }
+
+  async prefer(change: Partial<Preferences>): Promise<void> {
+    this.state.setState(change);
+    const { isSwitchedOn, wasAsked } = this.state.getState();
+    await Promise.all([this.reconcile(), this.dependencies.storage.setItem(PREFERENCES_KEY, JSON.stringify({ isSwitchedOn, wasAsked }))]);
+  }
+
+  sendTest(): Promise<void> {
+    this.testAt = this.dependencies.clock.now() + TEST_DELAY_SECONDS * 1_000;
+    return this.reconcile();
+  }
+
+  private readonly show = (reminder: Reminder): void => {
+    this.ledger.noteFired(reminder);
+    const others = this.state.getState().cards.filter(({ id }) => id !== reminder.id);
+    this.dropStaleCards([...others, reminder]);
+    void this.reconcile();
+  };
+
+  private dropStaleCards(cards = this.state.getState().cards): void {
+    const showroom = this.dependencies.readShowroom();
+    const now = this.dependencies.clock.now();
+    const stands = (card: Reminder): boolean =>
+      !this.dismissed.has(card.occasion) && showroom !== null && (!showroom || stillStands(card, showroom, now));
+    this.state.setState({ cards: cards.every(stands) ? cards : cards.filter(stands) });
+  }
+
+  private readonly readSituation = (): Situation | undefined => {
+    const showroom = this.dependencies.readShowroom();
+    if (showroom === undefined) return undefined;
+    const { isAppOpen, mustRearm: rearm, testAt, dismissed } = this;
+    this.mustRearm = false;
+    return { showroom, isSwitchedOn: this.state.getState().isSwitchedOn, isAppOpen, rearm, testAt, dismissed };
+  };
+
+  private async runPass(): Promise<void> {
+    const { storage, clock, readShowroom } = this.dependencies;
+    let recheckAt = clock.now() + RECHECK_MS;
+    this.dropStaleCards();
+    if (readShowroom() === null) this.takeResponse();
+    try {
+      if (!this.hasPreferences) this.state.setState(JSON.parse((await storage.getItem(PREFERENCES_KEY)) ?? '{}'));
+      this.hasPreferences = true;
+      const outcome = await this.reconciler.reconcile(this.readSituation);
+      if (outcome) {
+        const { permission, planned, refused } = outcome;
+        const next = planned.find(({ at, kind }) => at > clock.now() && kind !== 'test');
+        this.state.setState({ permission, nextAt: next?.at ?? null, hasFailed: refused.length > 0 });
+        this.mustRearm ||= refused.length > 0;
+        // An alarm that is late by then is shown without waiting for the system.
+        recheckAt = Math.min(recheckAt, ...planned.map(({ at }) => at + RINGING_MS).filter(time => time > clock.now()));
+      }
+    } catch {
+      this.mustRearm = true;
+      this.state.setState({ hasFailed: true });
+    }
+    this.callOffRecheck?.();
+    this.callOffRecheck = this.isAppOpen ? clock.at(recheckAt, () => void this.reconcile()) : undefined;
+  }
+}
