@@ -26,6 +26,12 @@ export function withFields<Item extends object>(record: Item, fields: Partial<No
   return { ...record, ...Object.fromEntries(given) };
 }
 
+/** A form's patch. `before` is the record as the form opened, so that a colleague's edit to another field is left alone. */
+export function changedFields<Fields extends object>(before: NoInfer<Fields>, after: Fields): Partial<Fields> {
+  const changed = Object.entries(after).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as keyof Fields]));
+  return Object.fromEntries(changed) as Partial<Fields>;
+}
+
 function e164(phone: string, { business }: WriteContext): string {
   const { value, problem } = readPhone(phone, business.country);
   if (value === undefined) throw new RuleError('phone', problem);

@@ -40,8 +40,11 @@ export function tileArea({ widthMm, heightMm }: Packing, unit: AreaUnit): Big {
 
 export const toSqm = (area: string, unit: AreaUnit): string => (unit === 'sqm' ? area : new Truncating(area).div(SQFT_PER_SQM).toFixed());
 
+// The first rounding undoes truncation, so that 10'1" by 1'6" shows as 15.13 and not 15.12.
+const toTwoPlaces = (area: Big): string => area.round(16).toFixed(2);
+
 /** For display, to two places. */
-export const fromSqm = (sqm: string, unit: AreaUnit): string => new Big(sqm).times(unit === 'sqm' ? 1 : SQFT_PER_SQM).toFixed(2);
+export const fromSqm = (sqm: string, unit: AreaUnit): string => toTwoPlaces(new Big(sqm).times(unit === 'sqm' ? 1 : SQFT_PER_SQM));
 
 export const rectangleArea = (length: string, width: string): string => new Big(length).times(width).toFixed();
 
@@ -49,11 +52,12 @@ export const rectangleArea = (length: string, width: string): string => new Big(
 export const toMetres = (length: string, unit: AreaUnit): string =>
   unit === 'sqm' ? length : new Big(length).times(METRES_PER_FOOT).round(12).toFixed();
 
-export const fromMetres = (metres: string, unit: AreaUnit): string =>
-  new Big(metres)
-    .div(unit === 'sqm' ? 1 : METRES_PER_FOOT)
-    .round(4)
-    .toFixed();
+/** For display, to a hundredth of an inch. */
+export function feetAndInches(metres: string): { feet: string; inches: string } {
+  const total = new Big(metres).times(12).div(METRES_PER_FOOT).round(2);
+  const inches = total.mod(12);
+  return { feet: total.minus(inches).div(12).toFixed(), inches: inches.toFixed() };
+}
 
 export function countTiles(job: TileJob): TileCount {
   const withWastage = new Ceiling(job.area).times(new Big(job.wastagePercent).plus(100));
@@ -63,6 +67,11 @@ export function countTiles(job: TileJob): TileCount {
     tiles: tiles.toNumber(),
     boxes: tiles.div(job.tilesPerBox).toNumber(),
     sqm: fromSqm(sqm, 'sqm'),
-    sqft: job.unit === 'sqft' ? new Big(job.area).toFixed(2) : fromSqm(sqm, 'sqft'),
+    sqft: fromSqm(sqm, 'sqft'),
   };
 }
+
+export const samePacking = (one: Packing, other: Packing): boolean =>
+  one.tilesPerBox === other.tilesPerBox &&
+  Math.min(one.widthMm, one.heightMm) === Math.min(other.widthMm, other.heightMm) &&
+  Math.max(one.widthMm, one.heightMm) === Math.max(other.widthMm, other.heightMm);

@@ -1,1 +1,22 @@
-export const calculator = {} as const;
+export const calculator = {
+  title: 'Calculator',
+  unit: 'Unit',
+  by: { label: 'Measure by', area: 'Area', sides: 'Length × width' },
+  area: { sqft: 'Area (sq ft)', sqm: 'Area (sq m)' },
+  length: { sqft: 'Length (ft)', sqm: 'Length (m)' },
+  width: { sqft: 'Width (ft)', sqm: 'Width (m)' },
+  feetHint: 'Type feet and inches as 10\'6", or as 10.5.',
+  metres: '{{length}} m',
+  tileWidth: 'Tile width (mm)',
+  tileHeight: 'Tile height (mm)',
+  tilesPerBox: 'Tiles per box',
+  wastage: 'Wastage (%)',
+  chooseProduct: 'Choose a product',
+  packing: '{{size}} mm · {{perBox}} per box',
+  result: 'Result',
+  figures: { boxes: 'Boxes', tiles: 'Tiles', sqft: 'Sq ft', sqm: 'Sq m' },
+  figure: '{{label}}: {{value}}',
+  waiting: 'Fill in the fields to see tiles and boxes.',
+  addToQuotation: 'Add to quotation',
+  use: 'Use this quantity',
+} as const;

@@ -1,1 +1,25 @@
-export const projects = {} as const;
+export const projects = {
+  active: 'Active projects',
+  one: 'Project',
+  new: 'New project',
+  edit: 'Edit project',
+  count_one: '{{count}} project',
+  count_other: '{{count}} projects',
+  empty: { title: 'No active projects', message: 'Open a customer and choose New project.' },
+  gone: 'This project is no longer here',
+  forCustomer: 'For {{name}}',
+  surface: { floor: 'Floor', wall: 'Wall' },
+  totalArea: 'Total area',
+  areas: {
+    none: 'No areas measured yet.',
+    hint: 'Tap an area to work out its tiles and boxes.',
+    add: 'Add area',
+    edit: 'Edit area',
+    done: 'Done',
+    remove: 'Remove area',
+  },
+  products: { title: 'Selected products', none: 'No products selected yet.', add: 'Add product', remove: 'Remove {{name}}' },
+  quotations: { title: 'Quotations', none: 'No quotations yet.', partial: 'No connection. Older quotations may be missing.' },
+  newQuotation: 'New quotation',
+  schedule: 'Schedule follow-up',
+} as const;
