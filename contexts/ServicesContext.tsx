@@ -1,0 +1,28 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createContext, useContext, useLayoutEffect, useState, type ReactNode } from 'react';
+import type { Services } from '../services/createServices';
+import { leaseServices } from '../services/deviceServices';
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({ children }: { children: ReactNode }): ReactNode {
+  const [services, setServices] = useState<Services | null>(null);
+  useLayoutEffect(() => {
+    const lease = leaseServices();
+    setServices(lease.services);
+    return lease.release;
+  }, []);
+  if (!services) return null;
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={services.queries}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+}
+
+/** For hooks only: screens reach data through those. */
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesProvider');
+  return services;
+}

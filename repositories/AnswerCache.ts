@@ -1,0 +1,114 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { hashKey, type QueryClient, type QueryObserverOptions } from '@tanstack/react-query';
+import {
+  experimental_createQueryPersister as createQueryPersister,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type AsyncStorage,
+  type PersistedClient,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
+import type { Activity } from '../domain/activity';
+import type { TimelineAnswer } from '../domain/answers';
+import { Unreachable } from '../utils/failures';
+import type { AskServer } from './callServer';
+import type { RecordCache } from './RecordCache';
+import { STORAGE_FORMAT, type Shelf } from './Shelf';
+
+const REMOTE = 'remote';
+const TIMELINE = 'timeline';
+const REMOTE_ANSWERS_KEPT = 30;
+const FOREVER = { buster: STORAGE_FORMAT, maxAge: Infinity };
+
+/** The newest answers, without the error of a refetch that failed. */
+function serialize(client: PersistedClient): string {
+  const newest = client.clientState.queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt).slice(0, REMOTE_ANSWERS_KEPT);
+  const queries = newest.map(query => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }));
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** What only the server can work out (dashboard, reports, timelines), kept so that it can be read again offline. */
+export class AnswerCache {
+  private readonly remotePersister: Persister;
+  private readonly timelinePersister: ReturnType<typeof createQueryPersister>;
+  private readonly storage: AsyncStorage;
+
+  constructor(
+    private readonly queries: QueryClient,
+    shelf: Shelf,
+    private readonly records: RecordCache,
+    private readonly ask: AskServer
+  ) {
+    // These can be fetched again, and a sync already reports a full disk.
+    const ignore = (): undefined => undefined;
+    const storage = (this.storage = {
+      getItem: (key: string) => shelf.get(key).catch(ignore),
+      setItem: (key: string, value: string) => shelf.set(key, value).catch(ignore),
+      removeItem: (key: string) => shelf.remove([key]).catch(ignore),
+    });
+    this.remotePersister = createAsyncStoragePersister({ storage, key: REMOTE, throttleTime: 0, serialize });
+    this.timelinePersister = createQueryPersister({ storage, prefix: TIMELINE, refetchOnRestore: 'always', ...FOREVER });
+  }
+
+  restore(): Promise<void> {
+    return persistQueryClientRestore({ queryClient: this.queries, persister: this.remotePersister, ...FOREVER });
+  }
+
+  /** Stores each answer as it arrives. Returns a function that stops it. */
+  watch(): () => void {
+    return this.queries.getQueryCache().subscribe(event => {
+      if (event.type === 'updated' && event.action.type === 'success' && event.query.queryKey[0] === REMOTE) void this.storeRemote();
+    });
+  }
+
+  remote<Answer>(path: string): QueryObserverOptions<Answer> {
+    return { queryKey: [REMOTE, path], queryFn: () => this.ask<Answer>({ method: 'GET', path }) };
+  }
+
+  timeline(customerId: string): QueryObserverOptions<Activity[]> {
+    return {
+      queryKey: [TIMELINE, customerId],
+      persister: this.timelinePersister.persisterFn,
+      queryFn: async () => {
+        const { items, ...history } = await this.ask<TimelineAnswer>({ method: 'GET', path: `/customers/${customerId}/timeline` });
+        this.records.keepHistory(customerId, history).catch(() => undefined);
+        return items;
+      },
+    };
+  }
+
+  refreshRemote(): Promise<void> {
+    return this.queries.invalidateQueries({ queryKey: [REMOTE] });
+  }
+
+  refreshTimelines(): Promise<void> {
+    return this.queries.invalidateQueries({ queryKey: [TIMELINE] });
+  }
+
+  /** After a sync has got through: asks again for whatever is on screen and could not be fetched. */
+  retryUnreachable(): Promise<void> {
+    return this.queries.refetchQueries({
+      type: 'active',
+      fetchStatus: 'idle',
+      predicate: query => query.state.error instanceof Unreachable,
+    });
+  }
+
+  /** For customers who were deleted or are no longer this user's. */
+  async forget(customerIds: string[]): Promise<void> {
+    if (!customerIds.length) return;
+    const gone = new Set<unknown>(customerIds);
+    this.queries.removeQueries({ queryKey: [TIMELINE], predicate: query => gone.has(query.queryKey[1]) });
+    this.queries.removeQueries({ queryKey: [REMOTE], type: 'inactive' });
+    await Promise.all([this.storeRemote(), ...customerIds.map(id => this.storage.removeItem(`${TIMELINE}-${hashKey([TIMELINE, id])}`))]);
+  }
+
+  private storeRemote(): Promise<void> {
+    return persistQueryClientSave({
+      queryClient: this.queries,
+      persister: this.remotePersister,
+      buster: STORAGE_FORMAT,
+      dehydrateOptions: { shouldDehydrateQuery: query => query.queryKey[0] === REMOTE && query.state.data !== undefined },
+    });
+  }
+}

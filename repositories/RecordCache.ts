@@ -1,0 +1,134 @@
+import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+import type { SyncAnswer } from '../domain/answers';
+import { RECORD_KINDS, type RecordKind } from '../domain/records';
+import type { RecordMaps } from '../domain/Showroom';
+import { takingTurns } from '../utils/inTurn';
+import { isHistory, pruneHistory } from './history';
+import { NO_RECORDS, RecordDraft, recordMapsOf, type AnyRecord, type RecordLists } from './RecordDraft';
+import { RecordShards, type Shard, type SyncPosition } from './RecordShards';
+import type { Shelf } from './Shelf';
+
+export type Account = NonNullable<SyncAnswer['account']>;
+
+/** All the pages of one sync. */
+export interface Changes extends SyncPosition, RecordLists, Pick<SyncAnswer, 'account' | 'removed'> {
+  /** The whole working set, in place of what the device had. */
+  afresh: boolean;
+}
+
+export interface Cached {
+  account: Account | null;
+  records: RecordMaps;
+  /** Queued writes whose effect the records already hold. */
+  settledKeys: ReadonlySet<string>;
+}
+
+/** Stored after the shards that it describes. */
+interface Manifest extends SyncPosition {
+  account: Account;
+  settledKeys: string[];
+  openedCustomerIds: string[];
+  shards: Record<string, string>;
+}
+
+const MANIFEST = 'manifest';
+
+/** A kill, or a second browser tab, can leave shards at other positions than the manifest's. The oldest one is safe. */
+function resumePosition({ epoch, syncedAt, shards: expected }: Manifest, shards: Shard[]): SyncPosition | null {
+  const found = new Set(shards.map(shard => shard.name));
+  if (shards.some(shard => shard.epoch !== epoch) || Object.keys(expected).some(name => !found.has(name))) return null;
+  const strays = shards.filter(shard => shard.syncedAt !== expected[shard.name]);
+  return { epoch, syncedAt: strays.reduce((oldest, shard) => (shard.syncedAt < oldest ? shard.syncedAt : oldest), syncedAt) };
+}
+
+/** The server's records as this device last heard them. */
+export class RecordCache {
+  readonly state = createStore<Cached>(() => ({ account: null, records: NO_RECORDS, settledKeys: new Set() }));
+  /** Null when the next sync must start afresh. */
+  position: SyncPosition | null = null;
+  private openedCustomerIds = new Set<string>();
+  private storedManifest: string | undefined;
+  private readonly shards: RecordShards;
+  private readonly inTurn = takingTurns();
+
+  constructor(
+    queries: QueryClient,
+    private readonly shelf: Shelf
+  ) {
+    this.shards = new RecordShards(queries, shelf);
+  }
+
+  async restore(): Promise<void> {
+    [this.storedManifest] = await Promise.all([this.shelf.get(MANIFEST), this.shards.restore()]);
+    const shards = this.shards.all;
+    const records = recordMapsOf(kind => {
+      const map = new Map<string, AnyRecord>();
+      for (const shard of shards) if (shard.kind === kind) for (const record of shard.records) map.set(record.id, record);
+      return map;
+    });
+    this.state.setState({ records });
+    if (!this.storedManifest) return;
+    const manifest = JSON.parse(this.storedManifest) as Manifest;
+    this.position = resumePosition(manifest, shards);
+    this.openedCustomerIds = new Set(manifest.openedCustomerIds);
+    this.state.setState({ account: manifest.account, settledKeys: new Set(manifest.settledKeys) });
+  }
+
+  /** Shows the changes, and drops the settled writes from view, in one step. `store` then makes it last. */
+  apply(changes: Changes, settledKeys: string[]): void {
+    const before = this.state.getState();
+    const position = { epoch: changes.epoch, syncedAt: changes.syncedAt };
+    const draft = new RecordDraft(before.records);
+    for (const { kind, id } of changes.removed) draft.remove(kind, id);
+    for (const kind of RECORD_KINDS) {
+      if (changes.afresh) keepOnly(draft, kind, changes[kind]);
+      for (const record of changes[kind]) draft.put(kind, replaceEqualDeep(draft.get(kind, record.id), record));
+    }
+    if (changes.afresh) this.openedCustomerIds.clear();
+    const isNewDay = changes.syncedAt.slice(0, 10) !== this.position?.syncedAt.slice(0, 10);
+    if (isNewDay && !changes.afresh) pruneHistory(draft, changes.syncedAt, this.openedCustomerIds);
+    this.position = position;
+    this.shards.update(draft.maps, draft.changedIds, position);
+    if (changes.afresh) this.shards.restamp(position);
+    const account = replaceEqualDeep(before.account, changes.account ?? before.account);
+    if (account === before.account && !draft.changedIds.size && !settledKeys.length) return;
+    this.state.setState({ account, records: draft.changedIds.size ? draft.maps : before.records, settledKeys: new Set(settledKeys) });
+  }
+
+  /** Adds finished records that were fetched apart from a sync. Those already here are fresher, or soon will be. */
+  async keepHistory(customerId: string, found: Partial<RecordLists>): Promise<void> {
+    const draft = new RecordDraft(this.state.getState().records);
+    if (!this.position || !draft.get('customers', customerId)) return;
+    this.openedCustomerIds.add(customerId);
+    for (const kind of RECORD_KINDS) {
+      for (const record of found[kind] ?? []) if (isHistory(record) && !draft.get(kind, record.id)) draft.put(kind, record);
+    }
+    this.shards.update(draft.maps, draft.changedIds, this.position);
+    if (draft.changedIds.size) this.state.setState({ records: draft.maps });
+    await this.store();
+  }
+
+  store(): Promise<void> {
+    return this.inTurn(async () => {
+      // Taken first, so that it claims nothing that arrives while the shards are being written.
+      const manifest = this.manifestText();
+      await this.shards.store();
+      if (manifest && manifest !== this.storedManifest) await this.shelf.set(MANIFEST, manifest);
+      this.storedManifest = manifest;
+    });
+  }
+
+  private manifestText(): string | undefined {
+    const { account, settledKeys } = this.state.getState();
+    if (!account || !this.position) return undefined;
+    const shards = Object.fromEntries(this.shards.all.map(shard => [shard.name, shard.syncedAt]));
+    const lists = { settledKeys: [...settledKeys], openedCustomerIds: [...this.openedCustomerIds] };
+    return JSON.stringify({ ...this.position, account, shards, ...lists } satisfies Manifest);
+  }
+}
+
+function keepOnly(draft: RecordDraft, kind: RecordKind, records: AnyRecord[]): void {
+  const ids = new Set(records.map(({ id }) => id));
+  for (const id of [...draft.all(kind).keys()]) if (!ids.has(id)) draft.remove(kind, id);
+}

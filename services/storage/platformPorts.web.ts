@@ -1,0 +1,31 @@
+import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import type { DevicePorts, TabNews, Tokens } from '../DevicePorts';
+
+const TOKENS = 'tokens';
+
+export function platformPorts(): Pick<DevicePorts, 'storage' | 'vault' | 'tabs' | 'pageOrigin'> {
+  const database = createStore('tile-sales', 'values');
+  const channel = new BroadcastChannel('tile-sales');
+  return {
+    storage: {
+      keys: () => keys<string>(database),
+      getMany: wanted => getMany<string | undefined>(wanted, database),
+      set: (key, value) => set(key, value, database),
+      removeMany: unwanted => delMany(unwanted, database),
+    },
+    vault: {
+      read: async () => (await get<Tokens>(TOKENS, database)) ?? null,
+      write: tokens => set(TOKENS, tokens, database),
+      clear: () => del(TOKENS, database),
+    },
+    tabs: {
+      tell: news => channel.postMessage(news),
+      listen(listener) {
+        const onMessage = ({ data }: MessageEvent<TabNews>): void => listener(data);
+        channel.addEventListener('message', onMessage);
+        return () => channel.removeEventListener('message', onMessage);
+      },
+    },
+    pageOrigin: window.location.origin,
+  };
+}

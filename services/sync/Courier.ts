@@ -1,0 +1,81 @@
+import type { CompletionAnswer, WriteAnswer } from '../../domain/answers';
+import type { Write } from '../../domain/writes';
+import type { AskServer } from '../../repositories/callServer';
+import type { AnyRecord } from '../../repositories/RecordDraft';
+import { callFor } from '../../repositories/writeCalls';
+import { Refusal, Unreachable } from '../../utils/failures';
+import { dismissalFor } from '../session/SignedInLine';
+import { sortQueue } from './dependencies';
+import type { SyncNotice } from './notices';
+import type { QueuedWrite } from './QueuedWrite';
+import type { WriteQueue } from './WriteQueue';
+
+type Answer = WriteAnswer<AnyRecord> & Partial<Pick<CompletionAnswer, 'next' | 'earlierSuccessor'>>;
+
+/** A write that crashes the server this many times running is set aside, so that it cannot stop the rest for ever. */
+const CRASHES_ALLOWED = 5;
+const TRY_AGAIN_STATUSES = [408, 429];
+
+/** The server also changes other records for these, whose new versions the answer does not give. */
+function ripples(write: Write): boolean {
+  if (write.action !== 'patch') return write.action === 'delete' || write.action === 'reopen';
+  return write.kind === 'quotations' ? 'status' in write.body : write.kind === 'customers' && 'assignedUserId' in write.body;
+}
+
+/** Sends queued writes, in order. */
+export class Courier {
+  /** Each record's `updatedAt` after this user's last write to it, so that their next one raises no conflict. */
+  private readonly ownVersions = new Map<string, string>();
+  private crashes = { key: '', count: 0 };
+
+  constructor(
+    private readonly queue: WriteQueue,
+    private readonly ask: AskServer,
+    private readonly notify: (notice: SyncNotice) => void
+  ) {}
+
+  /** Stops, and rejects, at the first write that gets no verdict. */
+  async deliver(): Promise<void> {
+    const delivered = new Set<string>();
+    const waiting = (): QueuedWrite[] => sortQueue(this.queue.entries).moving.filter(each => !each.delivered && !delivered.has(each.key));
+    try {
+      for (let rest = waiting(), entry = rest.shift(); entry; entry = rest.shift()) {
+        if (await this.send(entry)) delivered.add(entry.key);
+        else rest = waiting();
+      }
+    } finally {
+      if (delivered.size) await this.queue.mark(entry => (delivered.has(entry.key) ? { ...entry, delivered: true } : entry));
+    }
+  }
+
+  private async send(entry: QueuedWrite): Promise<boolean> {
+    const { key, write, subject } = entry;
+    try {
+      const call = callFor(write, entry.seenVersion ?? this.ownVersions.get(write.id));
+      this.hear(entry, await this.ask<Answer | null>({ ...call, idempotencyKey: key }));
+      return true;
+    } catch (error) {
+      if (!(error instanceof Refusal && this.isVerdict(error, key))) throw error;
+      if (write.action === 'delete' && error.status === 404) return true;
+      const refusal = { status: error.status, answer: error.answer };
+      await this.queue.mark(each => (each.key === key ? { ...each, refusal } : each));
+      this.notify({ about: 'refusal', subject });
+      return false;
+    }
+  }
+
+  private isVerdict(refusal: Refusal, key: string): boolean {
+    if (refusal.status !== 500) return refusal.status < 500 && !TRY_AGAIN_STATUSES.includes(refusal.status) && !dismissalFor(refusal);
+    this.crashes = { key, count: this.crashes.key === key ? this.crashes.count + 1 : 1 };
+    return this.crashes.count >= CRASHES_ALLOWED;
+  }
+
+  private hear({ write, subject }: QueuedWrite, answer: Answer | null): void {
+    if (!answer?.item) throw new Unreachable();
+    if (ripples(write)) this.ownVersions.clear();
+    for (const record of [answer.item, answer.next]) if (record) this.ownVersions.set(record.id, record.updatedAt);
+    if (!answer.conflict) return;
+    if (write.action === 'complete') this.notify({ about: 'secondCompletion', subject, earlierSuccessor: answer.earlierSuccessor ?? null });
+    else this.notify({ about: 'conflict', kind: write.kind, subject });
+  }
+}

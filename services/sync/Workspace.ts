@@ -1,0 +1,148 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Showroom } from '../../domain/Showroom';
+import type { Write } from '../../domain/writes';
+import { AnswerCache } from '../../repositories/AnswerCache';
+import type { AskServer } from '../../repositories/callServer';
+import { ChangeFeed } from '../../repositories/ChangeFeed';
+import { RecordCache } from '../../repositories/RecordCache';
+import { Shelf } from '../../repositories/Shelf';
+import { appLog } from '../../utils/appLog';
+import { Refusal, Unreachable } from '../../utils/failures';
+import type { DevicePorts, TabNews } from '../DevicePorts';
+import type { SignedInLine } from '../session/SignedInLine';
+import { Drafts } from '../storage/Drafts';
+import { Courier } from './Courier';
+import { linksOf, sortQueue } from './dependencies';
+import { DigestMemory } from './DigestMemory';
+import { exchange } from './exchange';
+import type { SyncNotice } from './notices';
+import { overlaid, type Overlay } from './overlay/overlaid';
+import { prepareEntries } from './prepareEntries';
+import type { QueuedWrite } from './QueuedWrite';
+import { IDLE, type ReportFacts, type SyncFacts } from './SyncFacts';
+import { SyncSchedule } from './SyncSchedule';
+import { WriteQueue } from './WriteQueue';
+
+/** What outlives any one user's sign-in. */
+export interface SharedStores {
+  queries: QueryClient;
+  showroom: StoreApi<Showroom | null>;
+  syncFacts: StoreApi<SyncFacts>;
+}
+
+/** One user's cache, queue and drafts on this device. */
+export class Workspace {
+  /** Null until the first sync is done. It keeps its last value after closing, for screens on their way out. */
+  view: StoreApi<Overlay> | null = null;
+  readonly notices = createStore<SyncNotice[]>(() => []);
+  readonly ask: AskServer;
+  readonly records: RecordCache;
+  readonly answers: AnswerCache;
+  readonly queue: WriteQueue;
+  readonly drafts: Drafts;
+  readonly sync: SyncSchedule;
+  private readonly digests: DigestMemory;
+  private readonly shelves: Record<'cache' | 'queue' | 'drafts', Shelf>;
+  private watchers: (() => void)[] = [];
+
+  constructor(
+    readonly userId: string,
+    private readonly line: SignedInLine,
+    private readonly ports: DevicePorts,
+    private readonly stores: SharedStores,
+    private readonly onFirstView: () => void
+  ) {
+    const shelf = (name: string): Shelf => new Shelf(ports.storage, `${userId}/${name}`);
+    const notify = (notice: SyncNotice): void => this.notices.setState(waiting => [...waiting, notice], true);
+    const ask = (this.ask = line.ask);
+    this.shelves = { cache: shelf('cache'), queue: shelf('queue'), drafts: shelf('drafts') };
+    this.digests = new DigestMemory(this.shelves.cache);
+    this.drafts = new Drafts(this.shelves.drafts, ports.tabs);
+    const queue = (this.queue = new WriteQueue(this.shelves.queue, ports.tabs));
+    const records = (this.records = new RecordCache(stores.queries, this.shelves.cache));
+    const answers = (this.answers = new AnswerCache(stores.queries, this.shelves.cache, records, ask));
+    const feed = new ChangeFeed(ask, progress => this.report({ progress }));
+    const parts = { queue, records, answers, feed, notify, courier: new Courier(queue, ask, notify) };
+    this.sync = new SyncSchedule(() => exchange({ ...parts, shown: () => this.view?.getState().showroom }), ports.clock, this.report);
+  }
+
+  async open(): Promise<void> {
+    // A cache that cannot be read is fetched again. A queue that cannot be read is not passed over.
+    const cached = [this.records, this.answers, this.digests].map(part =>
+      part.restore().catch((error: unknown) => appLog.warn('The cache could not be read', error))
+    );
+    await Promise.all([...cached, this.queue.restore(), this.drafts.restore()]);
+    this.publish();
+  }
+
+  start(): void {
+    const onChange = (): void => {
+      const hadView = this.view !== null;
+      this.publish();
+      if (this.view && !hadView) this.onFirstView();
+    };
+    this.watchers = [this.records.state.subscribe(onChange), this.queue.state.subscribe(onChange), this.answers.watch()];
+    this.sync.start();
+  }
+
+  async close({ keepCache }: { keepCache: boolean }): Promise<void> {
+    const { cache, queue, drafts } = this.shelves;
+    this.line.close();
+    this.sync.stop();
+    for (const stopWatching of this.watchers) stopWatching();
+    this.stores.showroom.setState(null, true);
+    this.stores.syncFacts.setState(IDLE);
+    await Promise.all([keepCache ? cache.close() : cache.destroy(), queue.close(), drafts.close()]);
+    this.stores.queries.clear();
+  }
+
+  readonly save = async (writes: Write[]): Promise<void> => {
+    const { view, digests } = this;
+    if (!view || !writes.length) return;
+    const savedAt = new Date(this.ports.clock.now()).toISOString();
+    await this.queue.add(batch => prepareEntries(writes, { showroom: view.getState().showroom, digests, batch, savedAt }));
+    digests.store().catch((error: unknown) => appLog.warn('A digest could not be stored', error));
+    this.sync.request();
+  };
+
+  readonly delivery = async (recordId: string): Promise<void> => {
+    const concerns = ({ write }: QueuedWrite): boolean => write.id === recordId || linksOf(write).next?.id === recordId;
+    if (!this.unsettled().some(concerns)) return;
+    const failure = await this.sync.run();
+    const { moving, stuck } = sortQueue(this.unsettled());
+    const refusal = stuck.find(({ refused, held }) => [refused, ...held].some(concerns))?.refused.refusal;
+    if (refusal) throw new Refusal(refusal.status, refusal.answer);
+    if (moving.some(concerns)) throw failure ?? new Unreachable();
+  };
+
+  async hear(news: TabNews): Promise<void> {
+    try {
+      await (news.about === 'draft' ? this.drafts.reread(news.key) : this.queue.restore());
+      if (news.about === 'queue' && this.unsettled().some(entry => entry.delivered)) this.sync.request();
+    } catch (error) {
+      appLog.warn('Another tab’s change could not be read', error);
+    }
+  }
+
+  private unsettled(): QueuedWrite[] {
+    const { settledKeys } = this.records.state.getState();
+    return this.queue.entries.filter(entry => !settledKeys.has(entry.key));
+  }
+
+  private publish(): void {
+    const { account, records } = this.records.state.getState();
+    const entries = this.unsettled();
+    const { moving, stuck } = sortQueue(entries);
+    this.report({ unsentCount: entries.length, attentionCount: stuck.length });
+    if (!account) return;
+    const overlay = overlaid({ account, records, writes: moving }, this.view?.getState() ?? null);
+    (this.view ??= createStore(() => overlay)).setState(overlay, true);
+    this.stores.showroom.setState(overlay.showroom, true);
+  }
+
+  private readonly report: ReportFacts = facts => {
+    const known = this.stores.syncFacts.getState();
+    if (Object.entries(facts).some(([name, value]) => known[name as keyof SyncFacts] !== value)) this.stores.syncFacts.setState(facts);
+  };
+}

@@ -1,0 +1,39 @@
+import type { Activity, ActivityDetail } from '../../../domain/activity';
+import type { WriteContext } from '../../../domain/recordChanges';
+import type { Customer, RecordKind, RecordTypes } from '../../../domain/records';
+import { RecordDraft } from '../../../repositories/RecordDraft';
+import type { QueuedWrite } from '../QueuedWrite';
+
+export interface UnsentEvent extends Pick<Activity, 'entity' | 'entityId' | 'at' | 'detail'> {
+  customerId: string;
+}
+
+/** The records while queued writes are being laid over them, and what those writes did. */
+export class Ledger extends RecordDraft {
+  readonly unsentIds = new Set<string>();
+  readonly events: UnsentEvent[] = [];
+  /** Customers whose inquiry may have opened or closed. */
+  readonly stirredCustomerIds = new Set<string>();
+
+  write<Kind extends RecordKind>(kind: Kind, record: RecordTypes[Kind]): void {
+    this.put(kind, record);
+    this.unsentIds.add(record.id);
+  }
+
+  /** Changes a customer's digest, which is no write of the customer's own. */
+  stir(customerId: string, digest: Partial<Customer> = {}): void {
+    const customer = this.get('customers', customerId);
+    if (!customer) return;
+    const differs = Object.entries(digest).some(([name, value]) => customer[name as keyof Customer] !== value);
+    if (differs) this.put('customers', { ...customer, ...digest });
+    this.stirredCustomerIds.add(customerId);
+  }
+
+  tell(entity: UnsentEvent['entity'], record: { id: string; customerId: string }, at: string, detail: ActivityDetail): void {
+    this.events.push({ entity, entityId: record.id, customerId: record.customerId, at, detail });
+  }
+}
+
+export interface Step extends WriteContext, Pick<QueuedWrite, 'digestBefore'> {
+  ledger: Ledger;
+}

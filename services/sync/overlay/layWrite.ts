@@ -1,0 +1,35 @@
+import type { Business } from '../../../domain/records';
+import { newId } from '../../../utils/newId';
+import { linksOf } from '../dependencies';
+import type { QueuedWrite } from '../QueuedWrite';
+import { layFollowUp } from './layFollowUp';
+import { layQuotation } from './layQuotation';
+import { layCustomer, layProduct, layProject } from './layRecords';
+import type { Ledger } from './Ledger';
+
+export interface Writer {
+  business: Business;
+  me: { id: string };
+}
+
+/**
+ * Does to the device's records what the server will do to its own. Where the records already hold the effect
+ * (the answer was lost, but a sync brought it) or the target is gone, it does nothing. Throws RuleError.
+ */
+export function layWrite(ledger: Ledger, entry: Pick<QueuedWrite, 'write' | 'savedAt' | 'digestBefore'>, { business, me }: Writer): void {
+  const { write, savedAt: at, digestBefore } = entry;
+  const step = { ledger, business, userId: me.id, at, newId, digestBefore };
+  for (const id of [write.id, linksOf(write).next?.id]) if (id) ledger.unsentIds.add(id);
+  switch (write.kind) {
+    case 'customers':
+      return layCustomer({ ...write, kind: write.kind }, step);
+    case 'projects':
+      return layProject({ ...write, kind: write.kind }, step);
+    case 'products':
+      return layProduct({ ...write, kind: write.kind }, step);
+    case 'quotations':
+      return layQuotation({ ...write, kind: write.kind }, step);
+    case 'followUps':
+      return layFollowUp(write, step);
+  }
+}

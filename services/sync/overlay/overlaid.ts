@@ -1,0 +1,69 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { RecordKind } from '../../../domain/records';
+import { RuleError } from '../../../domain/RuleError';
+import type { RecordMaps, Showroom } from '../../../domain/Showroom';
+import type { Account } from '../../../repositories/RecordCache';
+import { recordMapsOf, type AnyRecord } from '../../../repositories/RecordDraft';
+import type { QueuedWrite } from '../QueuedWrite';
+import { settleInquiry } from './digests';
+import { layWrite } from './layWrite';
+import { Ledger, type UnsentEvent } from './Ledger';
+
+export interface OverlayInputs {
+  account: Account;
+  records: RecordMaps;
+  writes: readonly QueuedWrite[];
+}
+
+export interface Overlay extends OverlayInputs {
+  showroom: Showroom;
+  /** What the unsent writes will add to customers' timelines, oldest first. */
+  events: UnsentEvent[];
+}
+
+/** Gives back the earlier records, and the earlier map, wherever nothing differs, so that nothing redraws for them. */
+function reusing(earlier: ReadonlyMap<string, AnyRecord>, ledger: Ledger, kind: RecordKind): ReadonlyMap<string, AnyRecord> {
+  if (ledger.all(kind) === earlier) return earlier;
+  let isSame = ledger.all(kind).size === earlier.size;
+  for (const [id, record] of ledger.all(kind)) {
+    const before = earlier.get(id);
+    if (record === before) continue;
+    if (before && replaceEqualDeep(before, record) === before) ledger.put(kind, before);
+    else isSame = false;
+  }
+  return isSame ? earlier : ledger.all(kind);
+}
+
+const isSameSet = (a: ReadonlySet<string>, b: ReadonlySet<string>): boolean => a.size === b.size && [...a].every(id => b.has(id));
+
+function showroomOf({ account }: OverlayInputs, ledger: Ledger, earlier: Overlay | null): Showroom {
+  const { me, business } = account;
+  const staff = earlier?.account.staff === account.staff ? earlier.showroom.staff : new Map(account.staff.map(each => [each.id, each]));
+  if (!earlier) return { me, business, staff, unsentIds: ledger.unsentIds, ...ledger.maps };
+  const before = earlier.showroom;
+  const unsentIds = isSameSet(before.unsentIds, ledger.unsentIds) ? before.unsentIds : ledger.unsentIds;
+  const showroom = { me, business, staff, unsentIds, ...recordMapsOf(kind => reusing(before[kind], ledger, kind)) };
+  return Object.entries(showroom).every(([name, value]) => before[name as keyof Showroom] === value) ? before : showroom;
+}
+
+/** Lays the writes over the records. After a plain save, only the new writes are laid, over the earlier result. */
+export function overlaid(inputs: OverlayInputs, earlier: Overlay | null): Overlay {
+  const { account, records, writes } = inputs;
+  const hasSameBase = earlier?.account === account && earlier.records === records;
+  const start = hasSameBase && earlier.writes.every(({ write }, index) => writes[index]?.write === write) ? earlier : null;
+  if (start?.writes.length === writes.length) return start;
+
+  const ledger = new Ledger(start?.showroom ?? records);
+  for (const id of start?.showroom.unsentIds ?? []) ledger.unsentIds.add(id);
+  for (const entry of writes.slice(start?.writes.length ?? 0)) {
+    try {
+      layWrite(ledger, entry, account);
+    } catch (error) {
+      // It held when it was saved, but the records have moved on. The server will refuse it, and say why.
+      if (!(error instanceof RuleError)) throw error;
+    }
+  }
+  for (const customerId of ledger.stirredCustomerIds) settleInquiry(ledger, customerId);
+  const events = replaceEqualDeep(earlier?.events, [...(start?.events ?? []), ...ledger.events]);
+  return { ...inputs, events, showroom: showroomOf(inputs, ledger, earlier) };
+}
