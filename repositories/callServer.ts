@@ -33,7 +33,7 @@ export function withQuery(path: string, query: QueryValues = {}): string {
 }
 
 async function answerOf(response: Response, call: ServerCall): Promise<unknown> {
-  if (response.ok) return response.status === 204 ? null : call.as === 'blob' ? response.blob() : response.json();
+  if (response.ok) return response.status === 204 ? null : call.as === 'blob' ? response.blob() : JSON.parse(await response.text());
   // A proxy may refuse a large body in its own words; waiting would never help.
   if (response.status === 413 && !response.headers.get('content-type')?.includes('json')) {
     throw new Refusal(413, { code: 'too_large', message: failureText.tooLarge });

@@ -1,3 +1,4 @@
+import { NeedsAttentionScreen } from '../../screens/sync/NeedsAttentionScreen';
 import type { RouteTable } from '../routeTable';
 
-export const syncRoutes: RouteTable = {};
+export const syncRoutes: RouteTable = { NeedsAttention: NeedsAttentionScreen };

@@ -98,13 +98,18 @@ export class Workspace {
   }
 
   readonly save = async (writes: Write[]): Promise<void> => {
-    const { view, digests } = this;
-    if (!view || !writes.length) return;
-    const savedAt = new Date(this.ports.clock.now()).toISOString();
-    await this.queue.add(batch => prepareEntries(writes, { showroom: view.getState().showroom, digests, batch, savedAt }));
-    digests.store().catch((error: unknown) => appLog.warn('A digest could not be stored', error));
+    if (!writes.length) return;
+    await this.queue.add(batch => this.prepare(writes, batch));
+    this.digests.store().catch((error: unknown) => appLog.warn('A digest could not be stored', error));
     this.sync.request();
   };
+
+  /** Throws what the device can already tell is wrong with the writes. */
+  prepare(writes: Write[], batch: string): QueuedWrite[] {
+    if (!this.view) throw new Error('Nothing can be saved before the first sync');
+    const savedAt = new Date(this.ports.clock.now()).toISOString();
+    return prepareEntries(writes, { showroom: this.view.getState().showroom, digests: this.digests, batch, savedAt });
+  }
 
   readonly delivery = async (recordId: string): Promise<void> => {
     const concerns = ({ write }: QueuedWrite): boolean => write.id === recordId || linksOf(write).next?.id === recordId;

@@ -4,6 +4,7 @@ import type { QueuedWrite } from './QueuedWrite';
 /** The fields by which one record points at another. */
 interface Links {
   customerId?: string;
+  assignedUserId?: string;
   projectId?: string | null;
   quotationId?: string | null;
   productIds?: string[];

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { FormText } from '../../components/forms/FormFields';
+import { Notice } from '../../components/Notice';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import { ask } from '../../contexts/feedback';
+import { useAttention } from '../../hooks/useAttention';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import type { StuckWrite } from '../../hooks/useUnsentWork';
+import { dotted } from '../../utils/displayFormats';
+import { refusalReason, TEXT_FIELDS, typedText, writeTitle, type TextFieldName } from './describeWrite';
+
+const DECIMAL = { inputMode: 'decimal' } as const;
+const LONG = { multiline: true };
+const INPUTS: Partial<Record<TextFieldName, Pick<TextInputProps, 'inputMode' | 'multiline' | 'autoCapitalize'>>> = {
+  phone: { inputMode: 'tel' },
+  email: { inputMode: 'email', autoCapitalize: 'none' },
+  rate: DECIMAL,
+  discountPercent: DECIMAL,
+  taxPercent: DECIMAL,
+  address: LONG,
+  siteAddress: LONG,
+  notes: LONG,
+  outcome: LONG,
+  reason: LONG,
+};
+
+/** Edits the text of a refused write of any kind. It is checked again as a new save would be. */
+export function FixSheet({ stuck, onClose }: { stuck: StuckWrite; onClose: () => void }): ReactElement {
+  const { t } = useTranslation(['sync', 'common']);
+  const attention = useAttention();
+  const { write, subject } = stuck.refused;
+  const fields = typedText(write);
+  const form = useForm<Record<string, string>>({ defaultValues: Object.fromEntries(fields) });
+  const { isDirty } = form.formState;
+  const { submit, failure } = useFormSubmit(form, values => attention.fix(stuck, values).then(onClose));
+
+  const leave = async (): Promise<void> => {
+    const { title, message, stay } = t('common:leave', { returnObjects: true });
+    if (!isDirty || (await ask({ title, message, cancelLabel: stay, confirmLabel: t('common:discard'), destructive: true }))) onClose();
+  };
+
+  return (
+    <BottomSheet
+      title={t('fixTitle')}
+      subtitle={dotted(writeTitle(write), subject)}
+      onClose={() => void leave()}
+      footer={
+        <>
+          <Notice tone="danger" message={failure} />
+          <ActionButton label={t('common:save')} onPress={() => void submit()} />
+        </>
+      }
+    >
+      <Notice tone="warning" message={refusalReason(stuck.refused)} />
+      {fields.map(([name]) => (
+        <FormText key={name} control={form.control} name={name} label={TEXT_FIELDS[name]} {...INPUTS[name]} />
+      ))}
+    </BottomSheet>
+  );
+}
