@@ -1,0 +1,64 @@
+import * as Linking from 'expo-linking';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { showToast } from '../contexts/feedback';
+import { readAccountLink, type AccountLink } from '../domain/accountLinks';
+import { failureMessage } from '../utils/failures';
+import { useSession } from './useSession';
+import { useSignOut } from './useSignOut';
+
+type LinkState = [AccountLink | null, (link: AccountLink | null) => void];
+
+/** The link that started the app, or reached it while running. */
+function useArrivingLink(): LinkState {
+  const [link, setLink] = useState<AccountLink | null>(null);
+  useEffect(() => {
+    const read = (url: string | null): void => {
+      const arrived = readAccountLink(url ?? '');
+      if (!arrived) return;
+      // The token is as good as a password, so it leaves the address bar and the Back button's history.
+      if (Platform.OS === 'web') window.history.replaceState(null, '', '/app/');
+      setLink(arrived);
+    };
+    void Linking.getInitialURL().then(read);
+    const subscription = Linking.addEventListener('url', ({ url }) => read(url));
+    return () => subscription.remove();
+  }, []);
+  return [link, setLink];
+}
+
+/** The invite or reset link to act on. A signed-in user is asked first. */
+export function useAccountLink(): LinkState {
+  const { t } = useTranslation('account');
+  const { phase, inspectLink, signOut } = useSession();
+  const { askFirst } = useSignOut();
+  const [arrived, setArrived] = useArrivingLink();
+  const [link, setLink] = useState<AccountLink | null>(null);
+
+  const signOutFor = async ({ serverUrl, token }: AccountLink): Promise<boolean> => {
+    const message = t('link.signedIn.message', { server: serverUrl });
+    if (!(await askFirst({ title: t('link.signedIn.question'), message, confirmLabel: t('link.signedIn.action') }))) return false;
+    // A link that no longer works should not cost the user their sign-in.
+    await inspectLink(serverUrl, token);
+    await signOut();
+    return true;
+  };
+
+  const take = useEffectEvent(async (opened: AccountLink) => {
+    setArrived(null);
+    try {
+      if (phase === 'signedOut' || phase === 'accessRemoved' || (await signOutFor(opened))) setLink(opened);
+    } catch (error) {
+      showToast({ message: failureMessage(error) });
+    }
+  });
+
+  // Until the stored session has been read, it is not known whether there is anyone to ask.
+  const started = phase !== 'starting';
+  useEffect(() => {
+    if (started && arrived) void take(arrived);
+  }, [started, arrived]);
+
+  return [link, setLink];
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { ask, showToast, type Question } from '../contexts/feedback';
+import { failureMessage } from '../utils/failures';
+import { useSession } from './useSession';
+import { useSyncState } from './useSyncState';
+
+interface SignOut {
+  /** Asks, and says what becomes of any unsent work. */
+  askFirst: (question: Question) => Promise<boolean>;
+  askAndSignOut: () => Promise<void>;
+}
+
+export function useSignOut(): SignOut {
+  const { t } = useTranslation('account');
+  const { signOut } = useSession();
+  const { unsentCount: count } = useSyncState();
+  const askFirst = (question: Question): Promise<boolean> =>
+    ask(count ? { ...question, message: `${question.message}\n\n${t('signOut.unsent', { count })}` } : question);
+  const askAndSignOut = async (): Promise<void> => {
+    if (!(await askFirst({ title: t('signOut.question'), message: t('signOut.message'), confirmLabel: t('signOut.action') }))) return;
+    await signOut().catch((error: unknown) => showToast({ message: failureMessage(error) }));
+  };
+  return { askFirst, askAndSignOut };
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { ChipGroup } from '../../components/ChipGroup';
+import { Notice } from '../../components/Notice';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import { showToast } from '../../contexts/feedback';
+import type { StaffMember } from '../../domain/records';
+import { useApi } from '../../hooks/useApi';
+import { useAttempt } from '../../hooks/useAttempt';
+
+export type HandoverReason = 'deactivate' | 'handover';
+
+interface HandoverSheetProps {
+  reason: HandoverReason;
+  member: StaffMember;
+  workload: string | null;
+  /** Who could take over. The first is proposed. */
+  heirs: StaffMember[];
+  onClose: () => void;
+}
+
+export function HandoverSheet({ reason, member, workload, heirs, onClose }: HandoverSheetProps): ReactElement {
+  const { t } = useTranslation('team');
+  const api = useApi();
+  const { run, busy, failure } = useAttempt();
+  const [handoverTo, setHandoverTo] = useState(heirs[0]?.id);
+  const names = { name: member.name, heir: heirs.find(({ id }) => id === handoverTo)?.name ?? '' };
+  const confirm = async (): Promise<void> => {
+    if (reason === 'deactivate') await api('PATCH', `/users/${member.id}`, { active: false, handoverTo });
+    else await api('POST', `/users/${member.id}/handover`, { handoverTo });
+    showToast({ message: t(`${reason}.done`, names) });
+    onClose();
+  };
+  const variant = reason === 'deactivate' ? 'danger' : 'primary';
+  return (
+    <BottomSheet
+      title={t(`${reason}.title`, names)}
+      subtitle={workload ?? t('workload.none')}
+      onClose={onClose}
+      footer={<ActionButton variant={variant} label={t(`${reason}.confirm`)} busy={busy} onPress={() => run(confirm)} />}
+    >
+      <AppText color="muted">{t(`${reason}.message`)}</AppText>
+      <ChipGroup
+        label={t('heir')}
+        options={heirs.map(({ id, name }) => ({ value: id, label: name }))}
+        value={handoverTo}
+        onChange={setHandoverTo}
+      />
+      <Notice tone="danger" message={failure} />
+    </BottomSheet>
+  );
+}

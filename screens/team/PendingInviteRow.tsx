@@ -1,0 +1,43 @@
+import { isPast } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { Avatar } from '../../components/Avatar';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { ask } from '../../contexts/feedback';
+import type { Invite } from '../../domain/records';
+import { useApi } from '../../hooks/useApi';
+import { useAttempt } from '../../hooks/useAttempt';
+import { dotted, showDay } from '../../utils/displayFormats';
+
+export function PendingInviteRow({ invite }: { invite: Invite }): ReactElement {
+  const { t } = useTranslation(['team', 'common']);
+  const api = useApi();
+  const { run, busy, failure } = useAttempt();
+  const { id, email, role, expiresAt } = invite;
+  const revoke = async (): Promise<void> => {
+    const question = { title: t('revoke.question'), message: t('revoke.message', { email }), confirmLabel: t('revoke.action') };
+    if (await ask({ ...question, destructive: true })) await run(() => api('DELETE', `/invites/${id}`));
+  };
+  return (
+    <>
+      <ListRow
+        leading={<Avatar icon="mail-outline" tone="muted" />}
+        title={email}
+        subtitle={dotted(t(`common:role.${role}`), t(isPast(expiresAt) ? 'invite.expired' : 'invite.expires', { day: showDay(expiresAt) }))}
+        trailing={
+          <ActionButton
+            small
+            variant="danger"
+            label={t('revoke.action')}
+            spokenLabel={t('revoke.spoken', { email })}
+            busy={busy}
+            onPress={revoke}
+          />
+        }
+      />
+      <Notice tone="danger" message={failure} />
+    </>
+  );
+}
