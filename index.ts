@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 import App from './App';
+import './services/reminders/backgroundTopUp';
 
 registerRootComponent(App);

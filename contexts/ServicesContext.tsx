@@ -1,12 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useLayoutEffect, useState, type ReactNode } from 'react';
-import type { Services } from '../services/createServices';
-import { leaseServices } from '../services/deviceServices';
+import { leaseServices, type DeviceServices } from '../services/deviceServices';
 
-const ServicesContext = createContext<Services | null>(null);
+const ServicesContext = createContext<DeviceServices | null>(null);
 
 export function ServicesProvider({ children }: { children: ReactNode }): ReactNode {
-  const [services, setServices] = useState<Services | null>(null);
+  const [services, setServices] = useState<DeviceServices | null>(null);
   useLayoutEffect(() => {
     const lease = leaseServices();
     setServices(lease.services);
@@ -21,7 +20,7 @@ export function ServicesProvider({ children }: { children: ReactNode }): ReactNo
 }
 
 /** For hooks only: screens reach data through those. */
-export function useServices(): Services {
+export function useServices(): DeviceServices {
   const services = useContext(ServicesContext);
   if (!services) throw new Error('useServices needs a ServicesProvider');
   return services;

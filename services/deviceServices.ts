@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 import { systemClock } from '../utils/Clock';
 import { createServices, type Services } from './createServices';
 import type { DevicePorts } from './DevicePorts';
+import { attachReminders } from './reminders/attachReminders';
+import type { Reminders } from './reminders/Reminders';
 import { platformPorts } from './storage/platformPorts';
 
 const devicePorts = (): DevicePorts => ({
@@ -20,19 +22,24 @@ const devicePorts = (): DevicePorts => ({
   },
 });
 
+export interface DeviceServices extends Services {
+  reminders: Reminders;
+}
+
 export interface ServicesLease {
-  services: Services;
+  services: DeviceServices;
   /** Resolves once the stored session has been read, and its cache opened. */
   started: Promise<void>;
   release(): void;
 }
 
-let running: { services: Services; started: Promise<void>; holders: number } | null = null;
+let running: { services: DeviceServices; started: Promise<void>; holders: number } | null = null;
 
 /** The app and its background task can share a process, and must then share one queue. The last to let go stops it. */
 export function leaseServices(): ServicesLease {
   if (!running) {
-    const services = createServices(devicePorts());
+    const core = createServices(devicePorts());
+    const services = { ...core, reminders: attachReminders(core) };
     running = { services, started: services.start(), holders: 0 };
   }
   const held = running;

@@ -1,19 +1,14 @@
 // Which reminders should exist. Times are epoch milliseconds; days and 09:00 are the phone's own.
-import { addDays, setHours, startOfDay, startOfSecond } from 'date-fns';
+import { addDays, startOfDay, startOfSecond } from 'date-fns';
 import { dayBounds, dueLists, pendingFollowUps } from '../followUps/lists';
+import { atClockTime } from '../followUps/slots';
 import type { FollowUp } from '../records';
 import { followUpOccasion, isOwnPending, morningId, morningOccasion, type RemindedShowroom } from './occasions';
+import { LATEST_MS, LEAD_MINUTES, MORNING_TIME, MORNINGS_AHEAD, RINGING_MS } from './timings';
 
-export const LEAD_MINUTES = 15;
-export const MORNING_HOUR = 9;
-const MORNINGS_AHEAD = 7;
-const NAMES_SHOWN = 3;
 /** iOS keeps 64. */
-export const MAX_WAITING = 60;
-/** Within this of its time, a reminder that the system holds may be ringing already, and is left alone. */
-export const RINGING_MS = 10_000;
-/** An inexact alarm can be this late. One held for longer was lost, and its moment has gone. */
-const LATEST_MS = 60 * 60_000;
+const MAX_WAITING = 60;
+const NAMES_SHOWN = 3;
 
 interface Slot {
   /** One reminder at a time has this id. */
@@ -61,10 +56,10 @@ function firstNames(overdue: readonly FollowUp[], showroom: RemindedShowroom): P
 
 function mornings(pending: readonly FollowUp[], showroom: RemindedShowroom, facts: PlanFacts): PlannedReminder[] {
   const today = startOfDay(facts.now);
-  const lastDay = MORNINGS_AHEAD - (+setHours(today, MORNING_HOUR) > facts.now ? 1 : 0);
+  const lastDay = MORNINGS_AHEAD - (+atClockTime(today, MORNING_TIME) > facts.now ? 1 : 0);
   return Array.from({ length: lastDay + 1 }, (_, daysAhead): PlannedReminder[] => {
     const day = addDays(today, daysAhead);
-    const slot = { id: morningId(day), occasion: morningOccasion(showroom.me.id, day), at: +setHours(day, MORNING_HOUR) };
+    const slot = { id: morningId(day), occasion: morningOccasion(showroom.me.id, day), at: +atClockTime(day, MORNING_TIME) };
     if (facts.fired.has(slot.occasion) || !isStillAhead(slot, facts)) return [];
     const { overdue, today: dueToday } = dueLists(pending, dayBounds(day));
     const summary = { overdue: overdue.length, ...firstNames(overdue, showroom), dueToday: dueToday.length, isLast: daysAhead === lastDay };

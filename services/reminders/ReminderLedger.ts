@@ -1,14 +1,12 @@
+import type { Shelf } from '../../repositories/Shelf';
 import { TOO_CLOSE_MS, type Reminder } from './ReminderChannel';
 
-export interface ReminderStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-}
+export type ReminderStorage = Pick<Shelf, 'get' | 'set'>;
 
 /** Occasions, each with its reminder's time. */
 type Entries = [occasion: string, at: number][];
 
-const KEY = 'reminders/ledger';
+const KEY = 'ledger';
 /** Longer than any change of time zone, so that an occasion cannot come round again. */
 const KEPT_MS = 3 * 24 * 60 * 60_000;
 
@@ -17,13 +15,13 @@ export class ReminderLedger {
   private readonly fired = new Map<string, number>();
   /** What was left with the system, which tells nobody when it fires with the app closed. */
   private handedOver?: Entries;
-  private stored: string | null = null;
+  private stored?: string;
 
   constructor(private readonly storage: ReminderStorage) {}
 
   /** Reads afresh each time, since another browser tab may have fired some. */
   async read(): Promise<void> {
-    this.stored = await this.storage.getItem(KEY);
+    this.stored = await this.storage.get(KEY);
     const { fired = [], handedOver = [] }: { fired?: Entries; handedOver?: Entries } = JSON.parse(this.stored ?? '{}');
     for (const [occasion, at] of fired) this.fired.set(occasion, at);
     this.handedOver ??= handedOver;
@@ -46,6 +44,6 @@ export class ReminderLedger {
     this.handedOver = handedOver.map(({ occasion, at }) => [occasion, at]);
     for (const [occasion, at] of this.fired) if (at < now - KEPT_MS) this.fired.delete(occasion);
     const text = JSON.stringify({ fired: [...this.fired], handedOver: this.handedOver });
-    if (text !== this.stored) await this.storage.setItem(KEY, text);
+    if (text !== this.stored) await this.storage.set(KEY, text);
   }
 }

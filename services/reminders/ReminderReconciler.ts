@@ -1,8 +1,8 @@
 import { stillStands, type RemindedShowroom } from '../../domain/reminders/occasions';
 import { planReminders } from '../../domain/reminders/planReminders';
+import type { Clock } from '../../utils/Clock';
 import { matchChannel } from './matchChannel';
 import type { Reminder, ReminderChannel, ReminderPermission } from './ReminderChannel';
-import type { ReminderClock } from './reminderClock';
 import type { ReminderLedger } from './ReminderLedger';
 import { worded } from './reminderWording';
 
@@ -34,16 +34,19 @@ export class ReminderReconciler {
   constructor(
     private readonly channels: Channels,
     private readonly ledger: ReminderLedger,
-    private readonly clock: ReminderClock
+    private readonly clock: Clock
   ) {}
 
-  /** The situation is read after the slow look-ups, so that it is as fresh as it can be. Undefined leaves everything as it is. */
+  /** The situation is read after the slow look-ups, so that it is as fresh as it can be. Without one, the system keeps what it has. */
   async reconcile(readSituation: () => Situation | undefined): Promise<Reconciled | undefined> {
     const { system, inApp } = this.channels;
     const [permission] = await Promise.all([system.permission(), this.ledger.read()]);
     const [heldBySystem, heldInApp, tray] = await Promise.all([system.waiting(), inApp.waiting(), system.inTray()]);
     const situation = readSituation();
-    if (!situation) return undefined;
+    if (!situation) {
+      await Promise.all(heldInApp.map(({ id }) => inApp.cancel(id)));
+      return undefined;
+    }
     const { showroom, isSwitchedOn, isAppOpen, rearm, testAt, dismissed } = situation;
     const now = this.clock.now();
 

@@ -1,16 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import { stillStands, type RemindedShowroom } from '../../domain/reminders/occasions';
-import { RINGING_MS } from '../../domain/reminders/planReminders';
+import { RINGING_MS, TEST_DELAY_SECONDS } from '../../domain/reminders/timings';
+import { appLog } from '../../utils/appLog';
+import type { Clock } from '../../utils/Clock';
 import { MemoryReminderChannel } from './MemoryReminderChannel';
 import type { Reminder, ReminderChannel, ReminderPermission, ReminderResponse } from './ReminderChannel';
-import type { ReminderClock } from './reminderClock';
 import { ReminderLedger, type ReminderStorage } from './ReminderLedger';
 import { ReminderReconciler, type Channels, type Situation } from './ReminderReconciler';
 
-const PREFERENCES_KEY = 'reminders/preferences';
+const PREFERENCES_KEY = 'preferences';
 /** While the app is open, this notices a new day, zone or permission, and retries after a failure. */
 const RECHECK_MS = 60_000;
-export const TEST_DELAY_SECONDS = 5;
 
 /** This phone's, whoever is signed in. */
 interface Preferences {
@@ -32,7 +32,7 @@ export interface ReminderState extends Preferences {
 export interface ReminderDependencies {
   channel: ReminderChannel;
   storage: ReminderStorage;
-  clock: ReminderClock;
+  clock: Clock;
   /** Null when nobody is signed in; undefined while the records are still loading. */
   readShowroom: () => RemindedShowroom | null | undefined;
 }
@@ -120,7 +120,7 @@ export class Reminders {
   async prefer(change: Partial<Preferences>): Promise<void> {
     this.state.setState(change);
     const { isSwitchedOn, wasAsked } = this.state.getState();
-    await Promise.all([this.reconcile(), this.dependencies.storage.setItem(PREFERENCES_KEY, JSON.stringify({ isSwitchedOn, wasAsked }))]);
+    await Promise.all([this.reconcile(), this.dependencies.storage.set(PREFERENCES_KEY, JSON.stringify({ isSwitchedOn, wasAsked }))]);
   }
 
   sendTest(): Promise<void> {
@@ -157,7 +157,7 @@ export class Reminders {
     this.dropStaleCards();
     if (readShowroom() === null) this.takeResponse();
     try {
-      if (!this.hasPreferences) this.state.setState(JSON.parse((await storage.getItem(PREFERENCES_KEY)) ?? '{}'));
+      if (!this.hasPreferences) this.state.setState(JSON.parse((await storage.get(PREFERENCES_KEY)) ?? '{}'));
       this.hasPreferences = true;
       const outcome = await this.reconciler.reconcile(this.readSituation);
       if (outcome) {
@@ -168,11 +168,12 @@ export class Reminders {
         // An alarm that is late by then is shown without waiting for the system.
         recheckAt = Math.min(recheckAt, ...planned.map(({ at }) => at + RINGING_MS).filter(time => time > clock.now()));
       }
-    } catch {
+    } catch (error) {
+      appLog.warn('Reminders could not be reconciled', error);
       this.mustRearm = true;
       this.state.setState({ hasFailed: true });
     }
     this.callOffRecheck?.();
-    this.callOffRecheck = this.isAppOpen ? clock.at(recheckAt, () => void this.reconcile()) : undefined;
+    this.callOffRecheck = this.isAppOpen ? clock.after(recheckAt - clock.now(), () => void this.reconcile()) : undefined;
   }
 }

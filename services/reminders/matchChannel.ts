@@ -1,4 +1,4 @@
-import { RINGING_MS } from '../../domain/reminders/planReminders';
+import { RINGING_MS } from '../../domain/reminders/timings';
 import type { Reminder, ReminderChannel } from './ReminderChannel';
 
 interface Match {

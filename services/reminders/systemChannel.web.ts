@@ -1,6 +1,6 @@
+import type { Clock } from '../../utils/Clock';
 import { MemoryReminderChannel, type ReminderDisplay } from './MemoryReminderChannel';
 import type { ReminderChannel } from './ReminderChannel';
-import type { ReminderClock } from './reminderClock';
 
 const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'denied' } as const;
 
@@ -26,4 +26,4 @@ const browserDisplay: ReminderDisplay = {
   },
 };
 
-export const createSystemChannel = (clock: ReminderClock): ReminderChannel => new MemoryReminderChannel(clock, browserDisplay);
+export const createSystemChannel = (clock: Clock): ReminderChannel => new MemoryReminderChannel(clock, browserDisplay);

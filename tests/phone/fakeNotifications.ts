@@ -6,8 +6,8 @@ const LONGEST_TIMER = 2 ** 31 - 1;
 
 const clock = {
   now: () => Date.now(),
-  at(time: number, task: () => void) {
-    const timer = setTimeout(task, Math.min(time - Date.now(), LONGEST_TIMER));
+  after(delayMs: number, task: () => void) {
+    const timer = setTimeout(task, Math.min(delayMs, LONGEST_TIMER));
     timer.unref?.();
     return () => clearTimeout(timer);
   },

@@ -1,6 +1,6 @@
 // A phone's notifications as expo-notifications 57 shows them to JavaScript, faults included.
 // Written from the library's Kotlin and Swift; where the platforms' own behaviour is unsettled, it takes the worse case.
-import type { ReminderClock } from '../../services/reminders/reminderClock';
+import type { Clock } from '../../utils/Clock';
 
 export const TAP = 'expo.modules.notifications.actions.DEFAULT';
 const IOS_CAP = 64;
@@ -36,7 +36,7 @@ export class FakeNotificationSystem {
 
   constructor(
     readonly platform: 'ios' | 'android',
-    private readonly clock: ReminderClock
+    private readonly clock: Clock
   ) {}
 
   readonly library = {
@@ -131,7 +131,7 @@ export class FakeNotificationSystem {
     this.scheduled.set(identifier, request);
     this.mostScheduled = Math.max(this.mostScheduled, this.scheduled.size);
     const ring = () => (this.unschedule(identifier), this.deliver(request));
-    this.alarms.set(identifier, this.clock.at(time + (isIos ? 0 : this.lateness()), ring));
+    this.alarms.set(identifier, this.clock.after(time - this.clock.now() + (isIos ? 0 : this.lateness()), ring));
     // The oldest request goes, though it is usually the soonest.
     if (isIos && this.scheduled.size > IOS_CAP) this.unschedule(this.scheduled.keys().next().value);
     return identifier;

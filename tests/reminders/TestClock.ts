@@ -1,9 +1,9 @@
-import type { ReminderClock } from '../../services/reminders/reminderClock';
+import type { Clock } from '../../utils/Clock';
 
 /** Lets every promise that can settle do so. */
 export const settle = (): Promise<void> => new Promise(resolve => setImmediate(resolve));
 
-export class TestClock implements ReminderClock {
+export class TestClock implements Clock {
   private time: number;
   private readonly timers = new Set<{ time: number; task: () => void }>();
 
@@ -13,8 +13,8 @@ export class TestClock implements ReminderClock {
 
   readonly now = (): number => this.time;
 
-  at(time: number, task: () => void): () => void {
-    const timer = { time, task };
+  after(delayMs: number, task: () => void): () => void {
+    const timer = { time: this.time + delayMs, task };
     this.timers.add(timer);
     return () => void this.timers.delete(timer);
   }

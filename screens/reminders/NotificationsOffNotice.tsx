@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useReminderControls, useReminderState, useSettingsPages } from '../../hooks/useReminders';
+
+/** Leads to the system's prompt while it will still show one, and to its settings after that. */
+export function NotificationsOffNotice(): ReactElement {
+  const { t } = useTranslation('reminders');
+  const controls = useReminderControls();
+  const canAsk = useReminderState(state => state.permission === 'askable');
+  const { notifications } = useSettingsPages();
+  const { run, failure } = useAttempt();
+  const action = canAsk
+    ? { label: t('question.allow'), onPress: () => void run(() => controls.requestPermission()) }
+    : notifications && { label: t('banner.openSettings'), onPress: () => void run(notifications) };
+  return (
+    <Notice
+      tone="warning"
+      icon="notifications-off"
+      message={failure ?? t(action ? 'banner.message' : 'banner.inBrowser')}
+      action={action}
+    />
+  );
+}

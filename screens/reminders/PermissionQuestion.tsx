@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Stack';
+import { showToast } from '../../contexts/feedback';
+import { LEAD_MINUTES } from '../../domain/reminders/timings';
+import { useReminderControls } from '../../hooks/useReminders';
+import { failureMessage } from '../../utils/failures';
+import { TopStrip } from './TopStrip';
+
+const report = (error: unknown): void => showToast({ message: failureMessage(error) });
+
+/** The system's prompt comes only after a tap here, so it never lands in the middle of other work. */
+export function PermissionQuestion(): ReactElement {
+  const { t } = useTranslation('reminders');
+  const controls = useReminderControls();
+  return (
+    <TopStrip label={t('question.region')}>
+      <Row gap="xs">
+        <AppText variant="detail" maxFontSizeMultiplier={1.5} style={styles.why}>
+          {t(Platform.OS === 'web' ? 'question.whyInBrowser' : 'question.why', { minutes: LEAD_MINUTES })}
+        </AppText>
+        <ActionButton
+          label={t('question.allow')}
+          spokenLabel={t('question.allowSpoken')}
+          onPress={() => void controls.requestPermission().catch(report)}
+        />
+        <IconButton
+          icon="close"
+          color="muted"
+          label={t('question.decline')}
+          onPress={() => void controls.prefer({ wasAsked: true }).catch(report)}
+        />
+      </Row>
+    </TopStrip>
+  );
+}
+
+const styles = StyleSheet.create({ why: { flex: 1 } });
