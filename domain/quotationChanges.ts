@@ -58,6 +58,16 @@ export function patchedDraft(draft: Quotation, patch: Omit<QuotationPatch, 'stat
   return { ...edited, ...totals };
 }
 
+type DraftDefaults = Pick<Quotation, 'hideImages' | 'hideNames' | 'discountPercent' | 'taxPercent' | 'validUntil'>;
+
+export const draftDefaults = ({ taxPercent }: Pick<Business, 'taxPercent'>, today: string): DraftDefaults => ({
+  hideImages: false,
+  hideNames: false,
+  discountPercent: '0',
+  taxPercent,
+  validUntil: defaultValidUntil(today),
+});
+
 export function newDraft(request: QuotationCreate, context: QuotingContext): Quotation {
   const empty: Quotation = {
     id: request.id,
@@ -68,12 +78,8 @@ export function newDraft(request: QuotationCreate, context: QuotingContext): Quo
     customerId: request.customerId,
     projectId: null,
     status: 'draft',
-    hideImages: false,
-    hideNames: false,
-    discountPercent: '0',
-    taxPercent: context.business.taxPercent,
+    ...draftDefaults(context.business, context.today),
     ...totalsOf([], '0', '0'),
-    validUntil: defaultValidUntil(context.today),
     lines: [],
     parties: null,
     createdBy: context.userId,

@@ -1,11 +1,11 @@
-import { statusOn } from './quotationStatus';
+import { OPEN_QUOTATION_STATUSES, statusOn } from './quotationStatus';
 import type { Quotation } from './records';
 import type { QuotationStatus } from './vocabulary';
 
 /** The same narrowing as the query of `GET /quotations`, for the records on a device. */
 export type QuotationFilter = { status?: QuotationStatus; userId?: string; createdFrom?: string; acceptedFrom?: string };
 
-export const matchesQuotationFilter = (quotation: Quotation, filter: QuotationFilter, today: string): boolean =>
+const matchesQuotationFilter = (quotation: Quotation, filter: QuotationFilter, today: string): boolean =>
   (!filter.status || statusOn(quotation, today) === filter.status) &&
   (!filter.userId || quotation.createdBy === filter.userId) &&
   quotation.createdAt >= (filter.createdFrom ?? '') &&
@@ -14,3 +14,22 @@ export const matchesQuotationFilter = (quotation: Quotation, filter: QuotationFi
 /** As on the dashboard, an accepted quotation belongs to the day of its acceptance, and any other to the day that it was made. */
 export const quotationsSince = (instant: string, status: QuotationStatus | undefined): QuotationFilter =>
   status === 'accepted' ? { acceptedFrom: instant } : { createdFrom: instant };
+
+interface ListSources {
+  /** Every open quotation, and some closed ones. */
+  onDevice: ReadonlyMap<string, Quotation>;
+  /** Newest first; of two copies the first is the fresher. */
+  fromServer: readonly Quotation[];
+  /** The server has older ones, which would have to be slipped in above whatever the device showed past this point. */
+  hasMore: boolean;
+}
+
+/** Newest first. The device's copy wins, since it carries the unsent writes. */
+export function listQuotations({ onDevice, fromServer, hasMore }: ListSources, filter: QuotationFilter, today: string): Quotation[] {
+  const closed = fromServer.filter(({ id, status }) => !onDevice.has(id) && !OPEN_QUOTATION_STATUSES.includes(status));
+  const closedOnce = new Map(closed.reverse().map(quotation => [quotation.id, quotation]));
+  const oldest = (hasMore && fromServer.at(-1)?.createdAt) || '';
+  return [...onDevice.values(), ...closedOnce.values()]
+    .filter(quotation => quotation.createdAt >= oldest && matchesQuotationFilter(quotation, filter, today))
+    .sort((a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt));
+}

@@ -4,7 +4,8 @@ import { partiesOf } from '../domain/quotationChanges';
 import type { Business, Customer, Project, Quotation, QuotationLine } from '../domain/records';
 import { i18next } from '../locales/i18n';
 import { dotted, showAmount, showDate, showTileSize } from './displayFormats';
-import { quotationReference, showAreaIn, showBoxes, sumRows, type LabelledValue } from './quotationLabels';
+import { showArea } from './measurement';
+import { quotationReference, showBoxes, sumRows, type LabelledValue } from './quotationLabels';
 
 export type Visibility = Pick<Quotation, 'hideImages' | 'hideNames'>;
 
@@ -55,7 +56,7 @@ const present = (...texts: (string | false | null)[]): string[] => texts.filter(
 
 function lineWording(line: QuotationLine, position: number, hideNames: boolean): Pick<DocumentLine, 'title' | 'details'> {
   const size = showTileSize(line);
-  const place = dotted(line.areaLabel, line.areaSqm && `${showAreaIn(line.areaSqm, 'sqft')} (${showAreaIn(line.areaSqm, 'sqm')})`);
+  const place = dotted(line.areaLabel, line.areaSqm && `${showArea(line.areaSqm, 'sqft')} (${showArea(line.areaSqm, 'sqm')})`);
   if (hideNames) return { title: t('hiddenName', { position, tile: present(size, line.finish).join(' ') }), details: present(place) };
   return { title: line.name, details: present(dotted(line.code, t('size', { size }), line.finish), place) };
 }

@@ -1,14 +1,15 @@
 import Big from 'big.js';
 import type { Totals } from '../domain/pricing';
 import type { Quotation } from '../domain/records';
-import { fromSqm } from '../domain/tiles';
-import type { AreaUnit } from '../domain/vocabulary';
 import { i18next } from '../locales/i18n';
 
 export interface LabelledValue {
   label: string;
   value: string;
 }
+
+/** Stands for an amount while a field that it depends on cannot be read. */
+export const NO_AMOUNT = '–';
 
 /** Q-0042, or Q-0042 v2 for a revision. */
 export function quotationReference({ number, version }: Pick<Quotation, 'number' | 'version'>): string {
@@ -17,8 +18,6 @@ export function quotationReference({ number, version }: Pick<Quotation, 'number'
 }
 
 export const showBoxes = (count: number): string => i18next.t('quotations:boxes', { count });
-
-export const showAreaIn = (sqm: string, unit: AreaUnit): string => `${fromSqm(sqm, unit)} ${i18next.t(`unit.${unit}`)}`;
 
 /** The rows above the total. A discount or tax of 0% is left out. */
 export function sumRows(

@@ -1,0 +1,36 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ask, showToast } from '../contexts/feedback';
+import type { Quotation } from '../domain/records';
+import { failureMessage } from '../utils/failures';
+import { quotationReference } from '../utils/quotationLabels';
+import { useSave } from './useSave';
+
+export type Decision = 'accepted' | 'rejected';
+
+/** Asks, saves, and resolves with whether it was done. A failed save is shown as a toast. */
+export function useQuotationDecision(): (quotation: Quotation, decision: Decision) => Promise<boolean> {
+  const { t } = useTranslation('quotations');
+  const save = useSave();
+  return useCallback(
+    async (quotation, decision) => {
+      const reference = quotationReference(quotation);
+      const confirmed = await ask({
+        title: t(`decide.${decision}.title`, { reference }),
+        message: t(decision === 'accepted' && quotation.projectId ? 'decide.finalAndWon' : 'decide.final'),
+        confirmLabel: t(`decide.${decision}.confirm`),
+        destructive: decision === 'rejected',
+      });
+      if (!confirmed) return false;
+      try {
+        await save([{ kind: 'quotations', action: 'patch', id: quotation.id, body: { status: decision } }]);
+        showToast({ message: t(`decide.${decision}.done`, { reference }) });
+        return true;
+      } catch (error) {
+        showToast({ message: failureMessage(error) });
+        return false;
+      }
+    },
+    [save, t]
+  );
+}
