@@ -75,3 +75,6 @@ export const samePacking = (one: Packing, other: Packing): boolean =>
   one.tilesPerBox === other.tilesPerBox &&
   Math.min(one.widthMm, one.heightMm) === Math.min(other.widthMm, other.heightMm) &&
   Math.max(one.widthMm, one.heightMm) === Math.max(other.widthMm, other.heightMm);
+
+export const totalSqm = (areas: readonly { areaSqm: string }[]): string =>
+  areas.reduce((sum, { areaSqm }) => sum.plus(areaSqm), new Big(0)).toFixed();

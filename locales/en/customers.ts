@@ -18,7 +18,13 @@ export const customers = {
   sourceHint: 'How they heard of you.',
   reassignHint: 'Their projects, quotations and pending follow-ups go along.',
   call: 'Call',
-  newQuotation: 'New quotation',
+  quotations: {
+    title: 'Quotations',
+    add: 'New quotation',
+    none: 'No quotations yet.',
+    loading: 'Looking for older quotations…',
+    partial: 'No connection, so older quotations may be missing.',
+  },
   projects: { title: 'Projects', none: 'No projects yet.', add: 'New project' },
   duplicate: {
     title: 'This phone number is already saved',

@@ -36,7 +36,10 @@ export const products = {
     denied: 'Camera access is off. You can save without a photo, or allow Camera for Tile Sales in your phone’s settings.',
     openSettings: 'Open settings',
     offline: 'A photo needs a connection. You can save without it and add it later.',
-    unreadable: 'That file could not be read as a picture. Choose a JPEG or PNG.',
+    failed: {
+      camera: 'The camera gave no picture. Try again, or choose one from the gallery.',
+      gallery: 'That file could not be read as a picture. Choose a JPEG or PNG.',
+    },
     tooLarge: 'That picture is larger than {{megabytes}} MB. Choose a smaller one.',
   },
 } as const;

@@ -1,0 +1,20 @@
+// Shared by the lists and the dashboard, so that a tile's figure is the length of the list that it opens.
+import { isActiveProject } from './inquiry';
+import type { Customer, Project } from './records';
+import type { Showroom } from './Showroom';
+
+export const CUSTOMER_VIEWS = ['all', 'open', 'archived'] as const;
+export type CustomerView = (typeof CUSTOMER_VIEWS)[number];
+
+export function isInCustomerView(customer: Customer, view: CustomerView, staffId?: string): boolean {
+  if (staffId && customer.assignedUserId !== staffId) return false;
+  return view === 'archived' ? customer.archived : !customer.archived && (view === 'all' || customer.openInquiry);
+}
+
+export const activeProjectsOf = ({ projects, customers }: Pick<Showroom, 'projects' | 'customers'>, staffId?: string): Project[] =>
+  [...projects.values()].filter(
+    project => isActiveProject(project) && (!staffId || customers.get(project.customerId)?.assignedUserId === staffId)
+  );
+
+export const newestFirst = (one: { createdAt: string }, other: { createdAt: string }): number =>
+  Number(one.createdAt < other.createdAt) - Number(one.createdAt > other.createdAt);

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { FormText } from '../../components/forms/FormFields';
+import { BottomSheet } from '../../components/overlays/BottomSheet';
+import type { Packing } from '../../domain/tiles';
+import { dotted, showTileSize } from '../../utils/displayFormats';
+import type { CalculatedLine } from '../../utils/screenParams';
+import { useCalculationForm } from './calculation';
+import { MeasurementFields } from './MeasurementFields';
+import { TileResult } from './TileResult';
+
+interface CalculatorSheetProps {
+  visible: boolean;
+  packing: Packing;
+  initial?: { areaSqm: string | null; areaLabel: string | null; wastagePercent: string | null };
+  onUse: (line: CalculatedLine) => void;
+  onClose: () => void;
+}
+
+function OpenSheet({ packing, initial, onUse, onClose }: CalculatorSheetProps): ReactElement {
+  const { t } = useTranslation('calculator');
+  const form = useCalculationForm({ ...initial, packing });
+  const areaLabel = initial?.areaLabel ?? null;
+  const submit = form.handleSubmit(({ line, count }) => onUse({ ...line, boxes: count.boxes, areaLabel, productId: null }));
+  return (
+    <BottomSheet
+      title={t('title')}
+      subtitle={dotted(areaLabel, t('packing', { size: showTileSize(packing), perBox: packing.tilesPerBox }))}
+      onClose={onClose}
+      footer={
+        <>
+          <TileResult control={form.control} />
+          <ActionButton label={t('use')} onPress={submit} />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <MeasurementFields />
+      </FormProvider>
+      <FormText control={form.control} name="wastagePercent" label={t('wastage')} inputMode="decimal" />
+    </BottomSheet>
+  );
+}
+
+/** The calculator for a tile that is already chosen. Each opening starts from `initial`. */
+export function CalculatorSheet(props: CalculatorSheetProps): ReactElement | null {
+  return props.visible ? <OpenSheet {...props} /> : null;
+}

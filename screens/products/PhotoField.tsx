@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { usePhotoUpload } from '../../hooks/usePhotoUpload';
+import { PhotoChooser, PREVIEW_SIZE, type PhotoChooserProps } from './PhotoChooser';
+import { ServerImage } from './ServerImage';
+
+interface PhotoFieldProps extends Pick<PhotoChooserProps, 'label' | 'onBusyChange'> {
+  value: string | null;
+  onChange: (url: string | null) => void;
+}
+
+/** Uploads the picture as soon as it is chosen. */
+export function PhotoField({ value, onChange, ...chooser }: PhotoFieldProps): ReactElement {
+  const upload = usePhotoUpload();
+  return (
+    <PhotoChooser
+      {...chooser}
+      preview={<ServerImage url={value} size={PREVIEW_SIZE} label={chooser.label} />}
+      onPhoto={async photo => onChange(await upload(photo))}
+      onRemove={value ? () => onChange(null) : undefined}
+    />
+  );
+}

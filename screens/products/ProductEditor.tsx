@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { ActionButton } from '../../components/ActionButton';
+import { FormChoice, FormSwitch, FormText } from '../../components/forms/FormFields';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { Row } from '../../components/Stack';
+import { ask, showToast } from '../../contexts/feedback';
+import { changedFields } from '../../domain/recordChanges';
+import type { Product } from '../../domain/records';
+import { productCreate } from '../../domain/requests/productRequests';
+import { RATE_BASES } from '../../domain/vocabulary';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSave } from '../../hooks/useSave';
+import { useShowroom } from '../../hooks/useShowroom';
+import { fieldNames } from '../../locales/en/validation';
+import { newId } from '../../utils/newId';
+import { asTyped, typedDecimal } from '../../utils/typedFields';
+import { asTypedPacking, typedPacking } from '../../utils/typedPacking';
+import { PhotoField } from './PhotoField';
+
+const productForm = productCreate
+  .omit({ id: true })
+  .extend({ ...typedPacking.shape, rate: typedDecimal(fieldNames.rate).pipe(productCreate.shape.rate) });
+
+const valuesOf = (product?: Product): z.input<typeof productForm> => ({
+  name: product?.name ?? '',
+  code: product?.code ?? '',
+  finish: product?.finish ?? '',
+  ...asTypedPacking(product),
+  rate: asTyped(product?.rate ?? ''),
+  rateBasis: product?.rateBasis ?? 'box',
+  imageUrl: product?.imageUrl ?? null,
+  active: product?.active ?? true,
+});
+
+/** `product` is the record as the screen opened. */
+export function ProductEditor({ product }: { product?: Product }): ReactElement {
+  const { t } = useTranslation(['products', 'common']);
+  const { back } = useAppNavigation();
+  const save = useSave();
+  const currency = useShowroom(showroom => showroom.business.currency);
+  const form = useForm({ resolver: zodResolver(productForm), defaultValues: valuesOf(product) });
+  const { control } = form;
+  const photo = useController({ control, name: 'imageUrl' }).field;
+  const [uploading, setUploading] = useState(false);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const removal = useAttempt();
+
+  const { submit, failure } = useFormSubmit(form, async values => {
+    const patch = product && changedFields(product, values);
+    if (!product || !patch) await save([{ kind: 'products', action: 'create', id: newId(), body: values }]);
+    else if (Object.keys(patch).length) await save([{ kind: 'products', action: 'patch', id: product.id, body: patch }]);
+    showToast({ message: t('saved', { name: values.name }) });
+    allowLeaving();
+    back();
+  });
+
+  const remove = async ({ id, name }: Product): Promise<void> => {
+    const question = { title: t('remove.title', { name }), message: t('remove.message'), confirmLabel: t('common:delete') };
+    if (!(await ask({ ...question, destructive: true }))) return;
+    await save([{ kind: 'products', action: 'delete', id }]);
+    allowLeaving();
+    back();
+  };
+
+  return (
+    <Page
+      title={t(product ? 'edit' : 'new')}
+      footer={
+        <>
+          <Notice tone="danger" message={failure ?? removal.failure} />
+          <ActionButton label={t('common:save')} disabled={uploading} onPress={submit} />
+        </>
+      }
+    >
+      <FormText control={control} name="name" label={fieldNames.name} autoCapitalize="words" autoFocus={!product} />
+      <Row top>
+        <FormText fill control={control} name="code" label={fieldNames.code} autoCapitalize="characters" autoCorrect={false} />
+        <FormText fill control={control} name="finish" label={fieldNames.finish} autoCapitalize="words" />
+      </Row>
+      <Row top>
+        <FormText fill control={control} name="widthMm" label={t('width')} inputMode="numeric" />
+        <FormText fill control={control} name="heightMm" label={t('height')} inputMode="numeric" />
+      </Row>
+      <Row top>
+        <FormText fill control={control} name="tilesPerBox" label={fieldNames.tilesPerBox} inputMode="numeric" />
+        <FormText fill control={control} name="rate" label={t('rateIn', { currency })} inputMode="decimal" />
+      </Row>
+      <FormChoice
+        control={control}
+        name="rateBasis"
+        label={fieldNames.rateBasis}
+        options={RATE_BASES.map(value => ({ value, label: t(`basis.${value}`) }))}
+      />
+      <PhotoField label={fieldNames.photo} value={photo.value ?? null} onChange={photo.onChange} onBusyChange={setUploading} />
+      {product && (
+        <>
+          <FormSwitch control={control} name="active" label={fieldNames.active} hint={t('activeHint')} />
+          <ActionButton variant="danger" label={t('remove.action')} onPress={() => removal.run(() => remove(product))} />
+        </>
+      )}
+    </Page>
+  );
+}

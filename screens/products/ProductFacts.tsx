@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Fact } from '../../components/Fact';
+import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
+import { Column } from '../../components/Stack';
+import { StatusPill } from '../../components/StatusPill';
+import type { Product } from '../../domain/records';
+import { useShowroom } from '../../hooks/useShowroom';
+import { fieldNames } from '../../locales/en/validation';
+import { showAmount, showTileSize } from '../../utils/displayFormats';
+import { ServerImage } from './ServerImage';
+
+/** A product as sales staff see it: to read, not to edit. */
+export function ProductFacts({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation(['products', 'common']);
+  const business = useShowroom(showroom => showroom.business);
+  return (
+    <Page title={t('one')}>
+      <Panel>
+        <Column style={styles.head}>
+          <ServerImage url={product.imageUrl} size={product.imageUrl ? 240 : 96} label={fieldNames.photo} />
+          <AppText variant="title" heading={2} centered>
+            {product.name}
+          </AppText>
+          {!product.active && <StatusPill tone="muted" label={t('inactive')} />}
+        </Column>
+        <Fact label={fieldNames.code} value={product.code} />
+        <Fact label={t('size')} value={t('sizeInMm', { size: showTileSize(product) })} />
+        <Fact label={fieldNames.finish} value={product.finish} />
+        <Fact label={fieldNames.tilesPerBox} value={String(product.tilesPerBox)} />
+        <Fact
+          strong
+          label={fieldNames.rate}
+          value={`${showAmount(product.rate, business)} ${t('per', { unit: t(`common:unit.${product.rateBasis}`) })}`}
+        />
+      </Panel>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ head: { alignItems: 'center' } });

@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { StatusPill, UnsentPill } from '../../components/StatusPill';
+import type { Product } from '../../domain/records';
+import { useShowroom } from '../../hooks/useShowroom';
+import { dotted, showAmount, showTileSize } from '../../utils/displayFormats';
+import { ServerImage } from './ServerImage';
+
+interface ProductRowProps {
+  product: Product;
+  onPress?: (product: Product) => void;
+}
+
+export const ProductRow = memo(function ProductRow({ product, onPress }: ProductRowProps): ReactElement {
+  const { t } = useTranslation(['products', 'common']);
+  const business = useShowroom(showroom => showroom.business);
+  const unsent = useShowroom(showroom => showroom.unsentIds.has(product.id));
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={dotted(product.code, showTileSize(product), product.finish)}
+      leading={<ServerImage url={product.imageUrl} size={48} />}
+      pills={
+        (unsent || !product.active) && (
+          <>
+            {!product.active && <StatusPill tone="muted" label={t('inactive')} />}
+            {unsent && <UnsentPill />}
+          </>
+        )
+      }
+      trailing={
+        <>
+          <AppText variant="label">{showAmount(product.rate, business)}</AppText>
+          <AppText variant="detail" color="muted">
+            {t('per', { unit: t(`common:unit.${product.rateBasis}`) })}
+          </AppText>
+        </>
+      }
+      onPress={onPress && (() => onPress(product))}
+    />
+  );
+});
