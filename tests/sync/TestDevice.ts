@@ -1,0 +1,202 @@
+// A phone that runs the app's real services, on a line, a clock and a storage that a test controls.
+import { randomUUID } from 'node:crypto';
+import type { Showroom } from '../../domain/Showroom';
+import type { Write } from '../../domain/writes';
+import { createServices, type Services } from '../../services/createServices';
+import type { DevicePorts, TabNews, Tokens } from '../../services/DevicePorts';
+import { Attention } from '../../services/sync/Attention';
+import { sortQueue, type StuckWrite } from '../../services/sync/dependencies';
+import type { Workspace } from '../../services/sync/Workspace';
+import type { Colleague } from '../support/Colleague';
+import { AndroidStorage, MB } from './AndroidStorage';
+
+export interface SeenCall {
+  method: string;
+  path: string;
+  body?: Record<string, unknown>;
+  headers: Record<string, string>;
+}
+
+/** Stands between the device and the server. `send` makes the real request, and may be called any number of times. */
+export type Interference = (call: SeenCall, send: (headers?: Record<string, string>) => Promise<Response>) => Promise<Response>;
+
+export const lost = (): Promise<never> => Promise.reject(new TypeError('Network request failed'));
+export const answered = async (status: number, code: string): Promise<Response> => Response.json({ code, message: code }, { status });
+
+/** What a restart keeps, and what the tabs of one browser share. */
+export class Hardware {
+  readonly storage = new AndroidStorage(200 * MB);
+  tokens: Tokens | null = null;
+  readonly tabs = new Map<TestDevice, (news: TabNews) => void>();
+}
+
+const NEVER = new Promise<never>(() => undefined);
+
+export class TestDevice {
+  services!: Services;
+  online = true;
+  clockErrorMs = 0;
+  interfere: Interference = (_call, send) => send();
+  /** The app is killed when it has touched the storage or the network this many more times. */
+  stepsToLive = Infinity;
+  calls: SeenCall[] = [];
+  /** Timers fire only when a test says so. */
+  readonly timers = new Set<{ delayMs: number; call: () => void }>();
+  readonly listeners: { connectivity?: (connected: boolean) => void; foreground?: (inFront: boolean) => void } = {};
+  private life = { isOver: true, end: () => undefined as void, ended: Promise.resolve() };
+
+  constructor(readonly hardware = new Hardware()) {}
+
+  static async of(person: Colleague, hardware?: Hardware): Promise<TestDevice> {
+    const device = new TestDevice(hardware);
+    await device.launch();
+    await device.signIn(person);
+    return device;
+  }
+
+  get isRunning(): boolean {
+    return !this.life.isOver;
+  }
+
+  get phase(): string {
+    return this.services.session.state.getState().phase;
+  }
+
+  get workspace(): Workspace {
+    return this.services.session.current;
+  }
+
+  get showroom(): Showroom {
+    return this.services.showroom.getState();
+  }
+
+  get facts() {
+    return this.services.syncFacts.getState();
+  }
+
+  get stuck(): StuckWrite[] {
+    return sortQueue(this.workspace.queue.entries).stuck;
+  }
+
+  get attention(): Attention {
+    return new Attention(this.workspace);
+  }
+
+  get notices() {
+    return this.workspace.notices.getState();
+  }
+
+  now(): number {
+    return Date.now() + this.clockErrorMs;
+  }
+
+  /** Starts the app, killing it first if it is running. */
+  async launch(): Promise<void> {
+    this.kill();
+    const life = (this.life = { ...this.life, isOver: false });
+    life.ended = new Promise(resolve => (life.end = resolve));
+    this.services = createServices(this.ports());
+    await this.whileAlive(this.services.start());
+  }
+
+  kill(): void {
+    this.life.isOver = true;
+    this.life.end();
+    this.stepsToLive = Infinity;
+    this.timers.clear();
+    this.hardware.tabs.delete(this);
+  }
+
+  /** Resolves with false if the app is killed first. */
+  whileAlive(work: Promise<unknown>): Promise<boolean> {
+    return Promise.race([work.then(() => true), this.life.ended.then(() => false)]);
+  }
+
+  async signIn({ serverUrl, email, password }: Colleague): Promise<void> {
+    await this.services.session.signIn(serverUrl, { email, password });
+    await this.sync();
+  }
+
+  async sync(): Promise<void> {
+    await this.whileAlive(this.services.syncNow());
+  }
+
+  /** Goes online if need be, and syncs. */
+  async reconnect(): Promise<void> {
+    this.online = true;
+    await this.sync();
+  }
+
+  save(...writes: Write[]): Promise<void> {
+    return this.workspace.save(writes);
+  }
+
+  async create(kind: Write['kind'], body: object): Promise<string> {
+    const id = randomUUID();
+    await this.save({ kind, action: 'create', id, body } as Write);
+    return id;
+  }
+
+  private ports(): DevicePorts {
+    const { hardware, life } = this;
+    const isDead = (): boolean => {
+      if (!life.isOver && this.stepsToLive-- <= 0) this.kill();
+      return life.isOver;
+    };
+    // A kill can fall just before a step or just after it.
+    const step =
+      (act: (...args: never[]) => unknown) =>
+      async (...args: never[]) => {
+        if (isDead()) return NEVER;
+        const result = await Promise.resolve(act(...args)).catch(error => (life.isOver ? NEVER : Promise.reject(error)));
+        return isDead() ? NEVER : result;
+      };
+    const listen = (name: keyof TestDevice['listeners']) => listener => {
+      this.listeners[name] = listener;
+      return () => delete this.listeners[name];
+    };
+    const { storage } = hardware;
+    return {
+      pageOrigin: null,
+      fetch: step((address, request) => this.request(address, request)),
+      storage: Object.fromEntries(['keys', 'getMany', 'set', 'removeMany'].map(name => [name, step(storage[name].bind(storage))])),
+      vault: {
+        read: step(() => hardware.tokens),
+        write: step(tokens => (hardware.tokens = tokens)),
+        clear: step(() => (hardware.tokens = null)),
+      },
+      clock: {
+        now: () => this.now(),
+        after: (delayMs, call) => {
+          const timer = { delayMs, call };
+          this.timers.add(timer);
+          return () => this.timers.delete(timer);
+        },
+      },
+      tabs: {
+        tell: news => hardware.tabs.forEach((listener, tab) => tab !== this && setImmediate(listener, news)),
+        listen: listener => {
+          hardware.tabs.set(this, listener);
+          return () => hardware.tabs.delete(this);
+        },
+      },
+      onConnectivity: listen('connectivity'),
+      onForeground: listen('foreground'),
+    };
+  }
+
+  private request(address: string, request: RequestInit): Promise<Response> {
+    if (!this.online) return lost();
+    const { pathname, search } = new URL(address);
+    const call = {
+      method: request.method,
+      path: pathname + search,
+      body: request.body && JSON.parse(request.body),
+      headers: request.headers,
+    };
+    this.calls.push(call);
+    const aborted = new Promise<never>((_resolve, reject) => request.signal.addEventListener('abort', () => reject(new Error('Aborted'))));
+    const send = headers => fetch(address, { ...request, headers: { ...request.headers, ...headers } });
+    return Promise.race([this.interfere(call, send), aborted]);
+  }
+}
