@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useCallback, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ACTION_CLEARANCE, SPACE } from '../utils/designTokens';
 import { usePullToRefresh } from './pullToRefresh';
+import { ShiftingCell, slideRows } from './rowShift';
 
 interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
   items: readonly Item[];
@@ -12,18 +13,35 @@ interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'
   footer?: ReactElement;
   empty?: ReactElement;
   onRefresh?: () => Promise<unknown>;
+  /** Names what is listed, such as the filter. A new one starts from the top; under the same one, rows slide into a gap. */
+  listKey?: string;
 }
 
 const idOf = (item: { id: string }): string => item.id;
+const lostItem = (before: readonly { id: string }[], now: readonly { id: string }[]): boolean =>
+  before !== now && now.length <= before.length && before.some(({ id }, index) => id !== now[index]?.id);
 // A row that arrives at the top should be seen, not scrolled past.
 const STAY_AT_OFFSET = { disabled: true };
 
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
-  const { items, renderRow, header, footer, empty, onRefresh, ...rest } = props;
+  const { items, renderRow, header, footer, empty, onRefresh, listKey, ...rest } = props;
+  const list = useRef<FlashListRef<Item>>(null);
+  const shown = useRef({ listKey, items });
+  // This has to come before the commit that moves the rows, so it cannot be an effect.
+  if (listKey !== undefined && listKey === shown.current.listKey && lostItem(shown.current.items, items)) {
+    list.current?.prepareForLayoutAnimationRender();
+    slideRows();
+  }
+  useLayoutEffect(() => {
+    if (listKey !== shown.current.listKey) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shown.current = { listKey, items };
+  }, [listKey, items]);
   const renderItem = useCallback(({ item }: { item: Item }) => <View style={styles.row}>{renderRow(item)}</View>, [renderRow]);
   return (
     <FlashList
       {...rest}
+      ref={list}
+      CellRendererComponent={ShiftingCell}
       data={items}
       keyExtractor={idOf}
       renderItem={renderItem}

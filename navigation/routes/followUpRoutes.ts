@@ -1,3 +1,5 @@
+import { FollowUpsScreen } from '../../screens/followUps/FollowUpsScreen';
+import { NoNextStepScreen } from '../../screens/followUps/NoNextStepScreen';
 import type { RouteTable } from '../routeTable';
 
-export const followUpRoutes: RouteTable = {};
+export const followUpRoutes: RouteTable = { FollowUps: FollowUpsScreen, NoNextStep: NoNextStepScreen };

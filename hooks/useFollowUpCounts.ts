@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { dueLists, pendingFollowUps, type DueLists, type ListName } from '../domain/followUps/lists';
+import { withNoNextStep } from '../domain/followUps/noNextStep';
+import type { Customer, FollowUp } from '../domain/records';
+import { useDayBounds } from './useClock';
+import { useShowroom } from './useShowroom';
+
+export const usePending = (): readonly FollowUp[] => useShowroom(({ followUps }) => pendingFollowUps(followUps));
+
+export function useDueLists(staffId?: string): DueLists {
+  const pending = usePending();
+  const day = useDayBounds();
+  return useMemo(
+    () => dueLists(staffId ? pending.filter(({ assignedUserId }) => assignedUserId === staffId) : pending, day),
+    [pending, staffId, day]
+  );
+}
+
+export function useNoNextStep(staffId?: string): Customer[] {
+  const customers = useShowroom(showroom => showroom.customers);
+  const followUps = useShowroom(showroom => showroom.followUps);
+  return useMemo(() => withNoNextStep({ customers, followUps }, staffId), [customers, followUps, staffId]);
+}
+
+export function useFollowUpCounts(staffId?: string): Record<ListName | 'noNextStep', number> {
+  const { today, overdue, upcoming } = useDueLists(staffId);
+  return { today: today.length, overdue: overdue.length, upcoming: upcoming.length, noNextStep: useNoNextStep(staffId).length };
+}

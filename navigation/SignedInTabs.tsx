@@ -1,0 +1,65 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { CrashBoundary } from '../components/CrashBoundary';
+import { clearFeedback } from '../contexts/feedback';
+import { NextUpBar } from '../screens/followUps/NextUpBar';
+import { FollowUpSheetHost } from '../screens/followUps/sheets/FollowUpSheetHost';
+import { SyncNotices } from '../screens/sync/SyncNotices';
+import { SyncStrip } from '../screens/sync/SyncStrip';
+import { TAB_ROOTS, type TabRoot } from '../utils/screenParams';
+import { accountRoutes } from './routes/accountRoutes';
+import { catalogueRoutes } from './routes/catalogueRoutes';
+import { followUpRoutes } from './routes/followUpRoutes';
+import { quotationRoutes } from './routes/quotationRoutes';
+import { syncRoutes } from './routes/syncRoutes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const Screens = createNativeStackNavigator();
+const ROUTES = Object.entries({ ...followUpRoutes, ...accountRoutes, ...catalogueRoutes, ...quotationRoutes, ...syncRoutes });
+// Page draws each screen's header.
+const NO_HEADER = { headerShown: false };
+
+const guarded = ({ children }: { children: ReactElement }): ReactElement => <CrashBoundary>{children}</CrashBoundary>;
+
+function stackFrom(root: TabRoot): ComponentType {
+  return function TabStack() {
+    return (
+      <Screens.Navigator
+        initialRouteName={ROUTES.some(([name]) => name === root) ? root : undefined}
+        screenOptions={NO_HEADER}
+        screenLayout={guarded}
+      >
+        {ROUTES.map(([name, component]) => (
+          <Screens.Screen key={name} name={name} component={component} />
+        ))}
+      </Screens.Navigator>
+    );
+  };
+}
+
+const STACKS = TAB_ROOTS.map(root => ({ name: `${root}Tab`, component: stackFrom(root) }));
+
+const renderFoot = (props: BottomTabBarProps): ReactElement => (
+  <>
+    <NextUpBar />
+    <SyncStrip />
+    <TabBar {...props} />
+  </>
+);
+
+export function SignedInTabs(): ReactElement {
+  useEffect(() => clearFeedback, []);
+  return (
+    <>
+      <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderFoot}>
+        {STACKS.map(stack => (
+          <Tabs.Screen key={stack.name} {...stack} />
+        ))}
+      </Tabs.Navigator>
+      <FollowUpSheetHost />
+      <SyncNotices />
+    </>
+  );
+}

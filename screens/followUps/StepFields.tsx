@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { ChipGroup } from '../../components/ChipGroup';
+import { MomentField } from '../../components/forms/MomentField';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Stack';
+import { DAY_CHIPS, type Step, type When } from '../../domain/followUps/proposals';
+import { CHANNELS, type Channel } from '../../domain/vocabulary';
+import type { ExplainedAppointment } from '../../hooks/useAppointment';
+import { channelName, planText } from '../../utils/followUpText';
+import { CHANNEL_ICONS } from './channelIcons';
+
+const WHEN_CHIPS = ['hour', 'tomorrow', 'threeDays', 'week', 'pick'] as const;
+type WhenChip = (typeof WHEN_CHIPS)[number];
+
+function chipOf(when: When): WhenChip | undefined {
+  if (when.kind !== 'days') return when.kind === 'hour' ? 'hour' : 'pick';
+  return WHEN_CHIPS.find(chip => chip !== 'hour' && chip !== 'pick' && DAY_CHIPS[chip] === when.days);
+}
+
+const pickedAt = (at: Date): When => ({ kind: 'picked', at: at.toISOString() });
+
+export function whenOf(chip: Exclude<WhenChip, 'pick'>): When {
+  return chip === 'hour' ? { kind: 'hour' } : { kind: 'days', days: DAY_CHIPS[chip] };
+}
+
+export function MomentFields({ at, onChange }: { at: Date; onChange: (when: When) => void }): ReactElement {
+  const { t } = useTranslation('followUps');
+  const change = (picked: Date): void => onChange(pickedAt(picked));
+  return (
+    <Row top>
+      <MomentField label={t('when.date')} mode="date" value={at} earliest={new Date()} onChange={change} />
+      <MomentField label={t('when.time')} mode="time" value={at} onChange={change} />
+    </Row>
+  );
+}
+
+export function ChannelChips({
+  label,
+  value,
+  onChange,
+}: {
+  label: string;
+  value: Channel;
+  onChange: (channel: Channel) => void;
+}): ReactElement {
+  const options = CHANNELS.map(channel => ({ value: channel, label: channelName(channel), icon: CHANNEL_ICONS[channel] }));
+  return <ChipGroup hideLabel label={label} options={options} value={value} onChange={onChange} />;
+}
+
+interface StepProps {
+  step: Step;
+  appointment: ExplainedAppointment;
+}
+
+/** When and how: the same chips wherever a follow-up is planned. */
+export function StepFields({ step, appointment, onChange }: StepProps & { onChange: (step: Step) => void }): ReactElement {
+  const { t } = useTranslation('followUps');
+  const setWhen = (when: When): void => onChange({ ...step, when });
+  return (
+    <Column>
+      <ChipGroup
+        hideLabel
+        label={t('when.label')}
+        options={WHEN_CHIPS.map(chip => ({ value: chip, label: t(`when.${chip}`) }))}
+        value={appointment.broughtForward ? undefined : chipOf(step.when)}
+        onChange={chip => setWhen(chip === 'pick' ? pickedAt(appointment.at) : whenOf(chip))}
+      />
+      {step.when.kind === 'picked' && <MomentFields at={appointment.at} onChange={setWhen} />}
+      <ChannelChips label={t('plan.channel')} value={step.channel} onChange={channel => onChange({ ...step, channel })} />
+    </Column>
+  );
+}
+
+/** Spells out what will be saved. */
+export function StepSummary({ step, appointment: { at, remarks, isPast } }: StepProps): ReactElement {
+  const { t } = useTranslation('followUps');
+  return (
+    <Row top aria-live="polite">
+      <Icon name="event" color={isPast ? 'danger' : 'primary'} />
+      <Column fill gap="none">
+        <AppText variant="strong">{planText({ channel: step.channel, dueAt: at.toISOString() })}</AppText>
+        {(isPast ? [t('when.past')] : remarks).map(remark => (
+          <AppText key={remark} variant="detail" color={isPast ? 'danger' : 'warning'} numberOfLines={3}>
+            {remark}
+          </AppText>
+        ))}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,152 @@
+import { memo, useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
+import { Column, Row } from '../../../components/Stack';
+import { UnsentPill } from '../../../components/StatusPill';
+import { SwipeActions, type SwipeSide } from '../../../components/SwipeActions';
+import { Tappable } from '../../../components/Tappable';
+import { themedStyles } from '../../../contexts/appearance';
+import { daysSince } from '../../../domain/followUps/lists';
+import type { FollowUp } from '../../../domain/records';
+import { useAmountFormat } from '../../../hooks/useAmountFormat';
+import { useHasPassed, useToday } from '../../../hooks/useClock';
+import { useReachOut } from '../../../hooks/useContact';
+import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
+import { useShowroom } from '../../../hooks/useShowroom';
+import { RADIUS, SPACE } from '../../../utils/designTokens';
+import { dotted, showDayAndTime, showTime } from '../../../utils/displayFormats';
+import { channelName, lastContactText, quotationText } from '../../../utils/followUpText';
+import { CHANNEL_ICONS } from '../channelIcons';
+
+interface FollowUpRowProps {
+  followUp: FollowUp;
+  /** Set while several rows are being selected. */
+  selected?: boolean;
+  onSelect?: (id: string) => void;
+  /** On the customer's own page, the date takes the place of their name. */
+  dated?: boolean;
+}
+
+function DueLabel({ dueAt, dated }: { dueAt: string; dated?: boolean }): ReactElement | null {
+  const { t } = useTranslation('followUps');
+  const passed = useHasPassed(dueAt);
+  useToday();
+  const count = daysSince(dueAt, new Date());
+  const time = showTime(dueAt);
+  if (dated && !passed) return null;
+  const late = count > 0 ? t('row.overdue', { count }) : t(dated ? 'row.lateAlone' : 'row.late', { time });
+  const lateColor = count > 0 ? 'danger' : 'warning';
+  return (
+    <AppText variant="label" color={passed ? lateColor : 'text'}>
+      {passed ? late : time}
+    </AppText>
+  );
+}
+
+export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSelect, dated }: FollowUpRowProps): ReactElement {
+  const { t } = useTranslation('followUps');
+  const styles = useStyles();
+  const { id, channel, assignedUserId } = followUp;
+  const { show, move, complete } = useFollowUpSheets();
+  const reachOut = useReachOut();
+  const today = useToday();
+  const showMoney = useAmountFormat();
+  const customer = useShowroom(({ customers }) => customers.get(followUp.customerId));
+  const quotation = useShowroom(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
+  const colleague = useShowroom(({ me, staff }) => (assignedUserId === me.id ? undefined : staff.get(assignedUserId)?.name));
+  const unsent = useShowroom(({ unsentIds }) => unsentIds.has(id));
+  const onSwipe = useCallback((side: SwipeSide) => (side === 'right' ? complete(id) : move(id)), [complete, move, id]);
+
+  const selecting = selected !== undefined;
+  const name = customer?.name ?? '';
+  const lastContact = customer && lastContactText(customer, new Date());
+  const reach = channel === 'message' ? 'message' : 'call';
+  const action = (label: string): { label: string; spokenLabel: string } => ({
+    label,
+    spokenLabel: t('actionOn', { action: label, name }),
+  });
+  const ownAvatar = dated ? <Avatar icon={CHANNEL_ICONS[channel]} /> : <Avatar name={name} />;
+
+  return (
+    <SwipeActions
+      testID={`swipe-${id}`}
+      enabled={!selecting}
+      onSwipe={onSwipe}
+      right={{ label: t('done'), icon: 'check', tone: 'success' }}
+      left={{ label: t('move'), icon: 'update', tone: 'warning' }}
+    >
+      <View testID="follow-up-row" style={[styles.card, selected && styles.selected]}>
+        <Tappable
+          role={selecting ? 'checkbox' : 'button'}
+          aria-checked={selected}
+          onPress={() => (selecting ? onSelect?.(id) : show(id))}
+          onLongPress={onSelect && (() => onSelect(id))}
+          style={styles.summary}
+        >
+          {selecting ? (
+            <Avatar icon={selected ? 'check-box' : 'check-box-outline-blank'} tone={selected ? 'primary' : 'muted'} />
+          ) : (
+            ownAvatar
+          )}
+          <Column fill gap="none">
+            <View style={styles.headline}>
+              <AppText variant="strong" numberOfLines={2} style={styles.name}>
+                {dated ? showDayAndTime(followUp.dueAt) : name}
+              </AppText>
+              <DueLabel dueAt={followUp.dueAt} dated={dated} />
+            </View>
+            <AppText variant="detail" numberOfLines={2}>
+              {dotted(channelName(channel), followUp.purpose)}
+            </AppText>
+            {quotation && (
+              <AppText variant="detail" color="muted">
+                {quotationText(quotation, today, showMoney)}
+              </AppText>
+            )}
+            {!!lastContact && (
+              <AppText variant="detail" color="muted" numberOfLines={2}>
+                {dotted(lastContact, customer.lastNote && t('row.note', { note: customer.lastNote }))}
+              </AppText>
+            )}
+            {(unsent || !!colleague) && (
+              <Row wrap>
+                {!!colleague && (
+                  <AppText variant="detail" color="muted" numberOfLines={1}>
+                    {t('row.assignee', { name: colleague })}
+                  </AppText>
+                )}
+                {unsent && <UnsentPill />}
+              </Row>
+            )}
+          </Column>
+        </Tappable>
+        {!selecting && (
+          <Row wrap style={styles.buttons}>
+            <ActionButton
+              small
+              grow
+              variant="outlined"
+              icon={CHANNEL_ICONS[reach]}
+              {...action(t(`contact.${reach}`))}
+              onPress={() => reachOut(followUp)}
+            />
+            <ActionButton small grow variant="outlined" icon="update" {...action(t('move'))} onPress={() => move(id)} />
+            <ActionButton small grow variant="tonal" icon="check" {...action(t('done'))} onPress={() => complete(id)} />
+          </Row>
+        )}
+      </View>
+    </SwipeActions>
+  );
+});
+
+const useStyles = themedStyles(palette => ({
+  card: { borderRadius: RADIUS.row, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  selected: { borderColor: palette.primary, backgroundColor: palette.primaryTint },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.ms, padding: SPACE.ms },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  buttons: { paddingHorizontal: SPACE.ms, paddingBottom: SPACE.ms },
+}));

@@ -1,0 +1,88 @@
+import { addDays } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { MomentField } from '../../../components/forms/MomentField';
+import { Notice } from '../../../components/Notice';
+import { BottomSheet } from '../../../components/overlays/BottomSheet';
+import { Row } from '../../../components/Stack';
+import { movesTo, type Move } from '../../../domain/followUps/moves';
+import { DAY_CHIPS } from '../../../domain/followUps/proposals';
+import { firstOpenDay, isOpenOn } from '../../../domain/followUps/slots';
+import type { FollowUp } from '../../../domain/records';
+import { closedDayRemark } from '../../../hooks/useAppointment';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useNow } from '../../../hooks/useClock';
+import { usePending } from '../../../hooks/useFollowUpCounts';
+import { useFollowUpSaves } from '../../../hooks/useFollowUpSaves';
+import { useShowroom } from '../../../hooks/useShowroom';
+import { dotted, showDay, showDayAndTime, showTime, showWeekday } from '../../../utils/displayFormats';
+import { MoveChoices, type MoveChoice } from './MoveChoices';
+
+interface MoveManySheetProps {
+  followUps: readonly FollowUp[];
+  onMoved: () => void;
+  onClose: () => void;
+}
+
+export function MoveManySheet({ followUps, onMoved, onClose }: MoveManySheetProps): ReactElement {
+  const { t } = useTranslation('followUps');
+  const { move } = useFollowUpSaves();
+  const { run, failure } = useAttempt();
+  const now = useNow();
+  const hours = useShowroom(({ business }) => business);
+  const pending = usePending();
+  const [pickedDay, setPickedDay] = useState<Date | null>(null);
+  const movesOn = (day: Date): Move[] => movesTo(day, followUps, pending, { now, hours });
+
+  const spanOf = (moves: readonly Move[]): string | undefined => {
+    const times = [...new Set(moves.map(({ dueAt }) => dueAt))].sort();
+    const [first, last] = [times[0], times.at(-1)];
+    if (!first || !last) return undefined;
+    return first === last ? showDayAndTime(first) : t('when.span', { day: showDay(first), from: showTime(first), to: showTime(last) });
+  };
+  const apply = (moves: readonly Move[]): Promise<void> => run(() => move(moves).then(onMoved).then(onClose));
+  const choice = (name: MoveChoice['name'], day: Date, remark?: string): MoveChoice[] => {
+    const moves = movesOn(day);
+    return moves.length ? [{ name, spelledOut: dotted(spanOf(moves), remark), onPress: () => apply(moves) }] : [];
+  };
+  const choices = (): MoveChoice[] => [
+    ...(isOpenOn(now, hours) ? choice('restOfToday', now) : []),
+    ...(['tomorrow', 'threeDays', 'week'] as const).flatMap(name => {
+      const wanted = addDays(now, DAY_CHIPS[name]);
+      const at = firstOpenDay(wanted, hours);
+      return choice(name, at, closedDayRemark({ at, closedDay: isOpenOn(wanted, hours) ? undefined : wanted }));
+    }),
+    { name: 'pick', onPress: () => setPickedDay(firstOpenDay(addDays(now, 1), hours)) },
+  ];
+
+  const picked = pickedDay && movesOn(pickedDay);
+  const closedRemark = pickedDay && !isOpenOn(pickedDay, hours) && t('when.closedAnyway', { day: showWeekday(pickedDay) });
+  return (
+    <BottomSheet
+      title={t('moving.title')}
+      subtitle={t('moving.count', { count: followUps.length })}
+      onClose={onClose}
+      footer={
+        picked && (
+          <>
+            <AppText variant="strong" color={picked.length ? 'text' : 'danger'}>
+              {picked.length ? dotted(spanOf(picked), closedRemark) : t('when.noSlot')}
+            </AppText>
+            <ActionButton label={t('moving.confirm')} disabled={!picked.length} onPress={() => apply(picked)} />
+          </>
+        )
+      }
+    >
+      <Notice tone="danger" message={failure} />
+      {pickedDay ? (
+        <Row>
+          <MomentField label={t('when.date')} mode="date" value={pickedDay} earliest={now} onChange={setPickedDay} />
+        </Row>
+      ) : (
+        <MoveChoices choices={choices()} />
+      )}
+    </BottomSheet>
+  );
+}
