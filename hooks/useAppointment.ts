@@ -36,7 +36,7 @@ export function useAppointment(step: Step, calendar: Calendar, quotationId?: str
   const { at, broughtForward } = appointment;
   const clashes = step.when.kind === 'days' ? [] : clashesAt(at, calendar.diary);
   const [clash] = clashes;
-  const name = clash && read().customers.get(clash.customerId)?.name;
+  const name = read().customers.get(clash?.customerId ?? '')?.name ?? '';
   const remarks = [
     closedDayRemark(appointment),
     broughtForward && validUntil && i18next.t('followUps:when.broughtForward', { day: showDay(validUntil) }),
