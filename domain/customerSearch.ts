@@ -15,8 +15,17 @@ export const foldText = (text: string): string =>
     .replace(/[\u0300-\u036f]|\s|\0/g, '')
     .replace(/[øłđıßæœς’]/g, letter => UNDECOMPOSED[letter] ?? letter);
 
+// Records never change in place, so each is folded once, however often a list is sorted or searched.
+const haystacks = new WeakMap<Searchable, string>();
+
 /** A customer matches when this contains any of `searchNeedles`. */
-export const searchHaystack = ({ name, phoneE164 }: Searchable): string => `${foldText(name)} ${phoneE164}`;
+export function searchHaystack(customer: Searchable): string {
+  const known = haystacks.get(customer);
+  if (known !== undefined) return known;
+  const haystack = `${foldText(customer.name)} ${customer.phoneE164}`;
+  haystacks.set(customer, haystack);
+  return haystack;
+}
 
 export function searchNeedles(typed: string): string[] {
   const text = foldText(typed);
@@ -25,14 +34,11 @@ export function searchNeedles(typed: string): string[] {
   return /^\+?\d+$/.test(dialled) ? [...new Set([text, dialled.replace(/^0+(?=\d{4})/, '')])] : [text];
 }
 
-const haystacks = new WeakMap<Searchable, string>();
-
 export function customerMatcher(typed: string): (customer: Searchable) => boolean {
   const needles = searchNeedles(typed);
   if (needles[0] === '') return () => true;
   return customer => {
-    const haystack = haystacks.get(customer) ?? searchHaystack(customer);
-    haystacks.set(customer, haystack);
+    const haystack = searchHaystack(customer);
     return needles.some(needle => haystack.includes(needle));
   };
 }

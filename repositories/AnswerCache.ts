@@ -11,12 +11,15 @@ import {
 import type { Activity } from '../domain/activity';
 import type { TimelineAnswer } from '../domain/answers';
 import { Unreachable } from '../utils/failures';
+import { asDataUri, isSmallCopy } from '../utils/images';
 import type { AskServer } from './callServer';
 import type { RecordCache } from './RecordCache';
 import { STORAGE_FORMAT, type Shelf } from './Shelf';
 
 const REMOTE = 'remote';
 const TIMELINE = 'timeline';
+const IMAGE = 'image';
+const IMAGE_IN_MEMORY_MS = 5 * 60_000;
 const REMOTE_ANSWERS_KEPT = 30;
 const FOREVER = { buster: STORAGE_FORMAT, maxAge: Infinity };
 
@@ -31,6 +34,7 @@ function serialize(client: PersistedClient): string {
 export class AnswerCache {
   private readonly remotePersister: Persister;
   private readonly timelinePersister: ReturnType<typeof createQueryPersister>;
+  private readonly imagePersister: ReturnType<typeof createQueryPersister>;
   private readonly storage: AsyncStorage;
 
   constructor(
@@ -48,6 +52,7 @@ export class AnswerCache {
     });
     this.remotePersister = createAsyncStoragePersister({ storage, key: REMOTE, throttleTime: 0, serialize });
     this.timelinePersister = createQueryPersister({ storage, prefix: TIMELINE, refetchOnRestore: 'always', ...FOREVER });
+    this.imagePersister = createQueryPersister({ storage, prefix: IMAGE, refetchOnRestore: false, ...FOREVER });
   }
 
   restore(): Promise<void> {
@@ -74,6 +79,17 @@ export class AnswerCache {
         this.records.keepHistory(customerId, history).catch(() => undefined);
         return items;
       },
+    };
+  }
+
+  /** A picture as a data: URI, since an image tag cannot send the bearer token. Only small copies are stored on the device. */
+  image(url: string): QueryObserverOptions<string> {
+    return {
+      queryKey: [IMAGE, url],
+      persister: isSmallCopy(url) ? this.imagePersister.persisterFn : undefined,
+      queryFn: async () => asDataUri(await this.ask<Blob>({ method: 'GET', path: url, as: 'blob' })),
+      staleTime: Infinity,
+      gcTime: IMAGE_IN_MEMORY_MS,
     };
   }
 

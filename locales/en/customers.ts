@@ -14,15 +14,14 @@ export const customers = {
   goneReason: 'The record was deleted, or now belongs to a colleague.',
   type: { walk_in: 'Walk-in', architect: 'Architect', contractor: 'Contractor', builder: 'Builder', other: 'Other' },
   assignedTo: 'Assigned to',
-  moreDetails: 'More details',
   sourceHint: 'How they heard of you.',
   reassignHint: 'Their projects, quotations and pending follow-ups go along.',
   call: 'Call',
+  notSaved: 'Not saved yet',
   quotations: {
     title: 'Quotations',
     add: 'New quotation',
     none: 'No quotations yet.',
-    loading: 'Looking for older quotations…',
     partial: 'No connection, so older quotations may be missing.',
   },
   projects: { title: 'Projects', none: 'No projects yet.', add: 'New project' },
@@ -32,7 +31,7 @@ export const customers = {
     message: '{{name}} has this number. What you typed here will not be saved.',
     open: 'Open existing',
   },
-  archive: { action: 'Archive', restore: 'Restore', state: 'This customer is archived and left out of the lists.', pill: 'Archived' },
+  archive: { action: 'Archive', restore: 'Restore', done: '{{name}} archived', restored: '{{name}} restored', pill: 'Archived' },
   remove: {
     title: 'Delete {{name}}?',
     final: 'This cannot be undone.',
@@ -44,6 +43,5 @@ export const customers = {
     done: '{{name}} deleted',
     blockedTitle: '{{name}} cannot be deleted',
     blocked: 'A customer with quotations is kept for your records. Archive them to take them out of the lists.',
-    blockedArchived: 'A customer with quotations is kept for your records.',
   },
 } as const;

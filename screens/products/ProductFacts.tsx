@@ -8,15 +8,15 @@ import { Panel } from '../../components/Panel';
 import { Column } from '../../components/Stack';
 import { StatusPill } from '../../components/StatusPill';
 import type { Product } from '../../domain/records';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAmountFormat } from '../../hooks/useAmountFormat';
 import { fieldNames } from '../../locales/en/validation';
-import { showAmount, showTileSize } from '../../utils/displayFormats';
+import { showTileSize } from '../../utils/displayFormats';
 import { ServerImage } from './ServerImage';
 
 /** A product as sales staff see it: to read, not to edit. */
 export function ProductFacts({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation(['products', 'common']);
-  const business = useShowroom(showroom => showroom.business);
+  const amount = useAmountFormat();
   return (
     <Page title={t('one')}>
       <Panel>
@@ -34,7 +34,7 @@ export function ProductFacts({ product }: { product: Product }): ReactElement {
         <Fact
           strong
           label={fieldNames.rate}
-          value={`${showAmount(product.rate, business)} ${t('per', { unit: t(`common:unit.${product.rateBasis}`) })}`}
+          value={`${amount(product.rate)} ${t('per', { unit: t(`common:unit.${product.rateBasis}`) })}`}
         />
       </Panel>
     </Page>

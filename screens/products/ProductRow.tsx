@@ -4,8 +4,9 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusPill, UnsentPill } from '../../components/StatusPill';
 import type { Product } from '../../domain/records';
+import { useAmountFormat } from '../../hooks/useAmountFormat';
 import { useShowroom } from '../../hooks/useShowroom';
-import { dotted, showAmount, showTileSize } from '../../utils/displayFormats';
+import { dotted, showTileSize } from '../../utils/displayFormats';
 import { ServerImage } from './ServerImage';
 
 interface ProductRowProps {
@@ -15,7 +16,7 @@ interface ProductRowProps {
 
 export const ProductRow = memo(function ProductRow({ product, onPress }: ProductRowProps): ReactElement {
   const { t } = useTranslation(['products', 'common']);
-  const business = useShowroom(showroom => showroom.business);
+  const amount = useAmountFormat();
   const unsent = useShowroom(showroom => showroom.unsentIds.has(product.id));
   return (
     <ListRow
@@ -32,7 +33,7 @@ export const ProductRow = memo(function ProductRow({ product, onPress }: Product
       }
       trailing={
         <>
-          <AppText variant="label">{showAmount(product.rate, business)}</AppText>
+          <AppText variant="label">{amount(product.rate)}</AppText>
           <AppText variant="detail" color="muted">
             {t('per', { unit: t(`common:unit.${product.rateBasis}`) })}
           </AppText>

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { IconButton } from '../../components/IconButton';
+import { Page } from '../../components/Page';
+import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
+import { useContact } from '../../hooks/useContact';
+import { useShowroom } from '../../hooks/useShowroom';
+import { CustomerFollowUps, CustomerTimeline } from '../followUps/CustomerFollowUps';
+import { CustomerProjects } from './CustomerProjects';
+import { CustomerRemoval } from './CustomerRemoval';
+import { CustomerSummary } from './CustomerSummary';
+import { MissingCustomer, RefusedChange } from './RefusedCustomer';
+
+export function CustomerDetailScreen(): ReactElement {
+  const { t } = useTranslation('customers');
+  const { id } = useScreenParams('CustomerDetail');
+  const { open } = useAppNavigation();
+  const contact = useContact();
+  const customer = useShowroom(showroom => showroom.customers.get(id));
+  if (!customer) return <MissingCustomer id={id} />;
+  return (
+    <Page
+      title={t('one')}
+      actions={<IconButton icon="edit" label={t('edit')} onPress={() => open('CustomerForm', { id })} />}
+      footer={<ActionButton icon="call" label={t('call')} onPress={() => contact({ customerId: id }, 'call')} />}
+    >
+      <RefusedChange customerId={id} />
+      <CustomerSummary customer={customer} />
+      <CustomerFollowUps customerId={id} />
+      <CustomerProjects customerId={id} />
+      <CustomerTimeline customerId={id} />
+      <CustomerRemoval customer={customer} />
+    </Page>
+  );
+}

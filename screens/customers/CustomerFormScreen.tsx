@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { FormText } from '../../components/forms/FormFields';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { ask } from '../../contexts/feedback';
+import { changedFields } from '../../domain/recordChanges';
+import type { Customer } from '../../domain/records';
+import type { CustomerCreate } from '../../domain/requests/customerRequests';
+import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
+import { useFirstFollowUp } from '../../hooks/useFirstFollowUp';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSave } from '../../hooks/useSave';
+import { useShowroom } from '../../hooks/useShowroom';
+import { useShowroomReader } from '../../hooks/useShowroomReader';
+import { fieldNames } from '../../locales/en/validation';
+import { Refusal } from '../../utils/failures';
+import { newId } from '../../utils/newId';
+import { FirstFollowUpField } from '../followUps/FirstFollowUpField';
+import { CustomerDetailsFields } from './CustomerDetailsFields';
+import { asTypedCustomer, customerForm } from './customerForm';
+
+type Values = Omit<CustomerCreate, 'id'>;
+
+export function CustomerFormScreen(): ReactElement {
+  const { t } = useTranslation(['customers', 'common']);
+  const id = useScreenParams('CustomerForm')?.id;
+  const { back, replace } = useAppNavigation();
+  const save = useSave();
+  const readShowroom = useShowroomReader();
+  const myId = useShowroom(showroom => showroom.me.id);
+  const country = useShowroom(showroom => showroom.business.country);
+  const [customer] = useState(() => (id ? readShowroom().customers.get(id) : undefined));
+  const resolver = useMemo(() => zodResolver(customerForm(country)), [country]);
+  const form = useForm({ resolver, defaultValues: asTypedCustomer(customer, myId) });
+  const { control } = form;
+  const firstFollowUp = useFirstFollowUp(useWatch({ control, name: 'assignedUserId' }) ?? myId);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  const showCustomer = (customerId: string): void => {
+    allowLeaving();
+    replace('CustomerDetail', { id: customerId });
+  };
+  const create = async (body: Values): Promise<void> => {
+    const madeId = newId();
+    await save([{ kind: 'customers', action: 'create', id: madeId, body }, ...firstFollowUp.writesFor(madeId)]);
+    showCustomer(madeId);
+  };
+  const update = async (before: Customer, values: Values): Promise<void> => {
+    const body = changedFields(before, values);
+    if (Object.keys(body).length) await save([{ kind: 'customers', action: 'patch', id: before.id, body }]);
+    allowLeaving();
+    back();
+  };
+  const offerExisting = async ({ id: existingId, name }: Customer): Promise<void> => {
+    const question = { title: t('duplicate.title'), message: t('duplicate.message', { name }), confirmLabel: t('duplicate.open') };
+    if (await ask({ ...question, cancelLabel: t('common:leave.stay') })) showCustomer(existingId);
+    else form.setError('phone', { message: t('duplicate.field', { name }) }, { shouldFocus: true });
+  };
+  const { submit, failure } = useFormSubmit(form, values =>
+    (customer ? update(customer, values) : create(values)).catch((error: unknown) => {
+      const existing = error instanceof Refusal && readShowroom().customers.get(error.answer.existingId ?? '');
+      return existing ? offerExisting(existing) : Promise.reject(error);
+    })
+  );
+
+  return (
+    <Page
+      title={t(customer ? 'edit' : 'new')}
+      footer={
+        <>
+          <Notice tone="danger" message={failure} />
+          <ActionButton label={t('common:save')} onPress={submit} />
+        </>
+      }
+    >
+      <FormText
+        control={control}
+        name="name"
+        label={fieldNames.name}
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoFocus={!customer}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <FormText control={control} name="phone" label={fieldNames.phone} inputMode="tel" />
+      {!customer && <FirstFollowUpField {...firstFollowUp.field} />}
+      <CustomerDetailsFields control={control} customer={customer} />
+    </Page>
+  );
+}

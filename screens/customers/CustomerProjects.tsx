@@ -1,0 +1,36 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { Section } from '../../components/Panel';
+import { newestFirst } from '../../domain/listFilters';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useShowroom } from '../../hooks/useShowroom';
+import { ProjectRow } from '../projects/ProjectRow';
+
+export function CustomerProjects({ customerId }: { customerId: string }): ReactElement {
+  const { t } = useTranslation('customers');
+  const { open } = useAppNavigation();
+  const all = useShowroom(showroom => showroom.projects);
+  const projects = useMemo(
+    () => [...all.values()].filter(project => project.customerId === customerId).sort(newestFirst),
+    [all, customerId]
+  );
+  return (
+    <Section
+      title={t('projects.title')}
+      action={
+        <ActionButton small variant="tonal" icon="add" label={t('projects.add')} onPress={() => open('ProjectForm', { customerId })} />
+      }
+    >
+      {projects.map(project => (
+        <ProjectRow key={project.id} project={project} />
+      ))}
+      {!projects.length && (
+        <AppText variant="detail" color="muted">
+          {t('projects.none')}
+        </AppText>
+      )}
+    </Section>
+  );
+}

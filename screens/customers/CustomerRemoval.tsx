@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { Notice } from '../../components/Notice';
+import { Column, Row } from '../../components/Stack';
+import { ask, showToast } from '../../contexts/feedback';
+import type { Customer } from '../../domain/records';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
+import { useSave } from '../../hooks/useSave';
+import { useShowroomReader } from '../../hooks/useShowroomReader';
+import { showDayAndTime } from '../../utils/displayFormats';
+
+/** Archive, restore and delete. */
+export function CustomerRemoval({ customer }: { customer: Customer }): ReactElement {
+  const { t } = useTranslation(['customers', 'common']);
+  const { back } = useAppNavigation();
+  const { offerToCancel } = useFollowUpSheets();
+  const { run, failure } = useAttempt();
+  const save = useSave();
+  const readShowroom = useShowroomReader();
+  const { id, name, archived, hasQuotations } = customer;
+
+  const toggleArchived = async (): Promise<void> => {
+    await save([{ kind: 'customers', action: 'patch', id, body: { archived: !archived } }]);
+    showToast({ message: t(archived ? 'archive.restored' : 'archive.done', { name }) });
+    if (!archived) offerToCancel({ customerId: id });
+  };
+
+  const whatGoesAlong = (): string => {
+    const { projects, followUps } = readShowroom();
+    const names = [...projects.values()].filter(project => project.customerId === id).map(project => `“${project.name}”`);
+    const times = [...followUps.values()].filter(each => each.customerId === id && each.status === 'pending').map(each => each.dueAt);
+    const lines = [
+      names.length && t('remove.projects', { count: names.length, names: names.join(', ') }),
+      times.length && t('remove.followUps', { count: times.length, times: times.sort().map(showDayAndTime).join('; ') }),
+      customer.lastContactAt && t('remove.history'),
+      t('remove.final'),
+    ];
+    return lines.filter(Boolean).join(' ');
+  };
+
+  const remove = async (): Promise<void> => {
+    if (hasQuotations) {
+      const question = { title: t('remove.blockedTitle', { name }), message: t('remove.blocked'), confirmLabel: t('archive.action') };
+      return (await ask(question)) ? toggleArchived() : undefined;
+    }
+    const question = { title: t('remove.title', { name }), message: whatGoesAlong(), confirmLabel: t('common:delete'), destructive: true };
+    if (!(await ask(question))) return;
+    await save([{ kind: 'customers', action: 'delete', id }]);
+    back();
+    showToast({ message: t('remove.done', { name }) });
+  };
+
+  return (
+    <Column>
+      <Notice tone="danger" message={failure} />
+      <Row wrap>
+        <ActionButton
+          grow
+          variant="outlined"
+          icon={archived ? 'unarchive' : 'archive'}
+          label={t(archived ? 'archive.restore' : 'archive.action')}
+          onPress={() => run(toggleArchived)}
+        />
+        {!(archived && hasQuotations) && (
+          <ActionButton grow variant="danger" icon="delete-outline" label={t('common:delete')} onPress={() => run(remove)} />
+        )}
+      </Row>
+    </Column>
+  );
+}

@@ -1,0 +1,35 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Icon, type IconName } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Stack';
+import type { ProjectArea } from '../../domain/records';
+import { useShowroom } from '../../hooks/useShowroom';
+import { dotted } from '../../utils/displayFormats';
+import { showArea, showSides } from '../../utils/measurement';
+
+interface AreaRowProps {
+  area: ProjectArea;
+  /** What a tap does. */
+  icon: IconName;
+  onPress: (area: ProjectArea) => void;
+}
+
+export const AreaRow = memo(function AreaRow({ area, icon, onPress }: AreaRowProps): ReactElement {
+  const { t } = useTranslation('projects');
+  const unit = useShowroom(showroom => showroom.business.defaultUnit);
+  return (
+    <ListRow
+      title={area.label}
+      subtitle={dotted(t(`surface.${area.surface}`), showSides(area, unit))}
+      trailing={
+        <Row>
+          <AppText variant="label">{showArea(area.areaSqm, unit)}</AppText>
+          <Icon name={icon} color="primary" />
+        </Row>
+      }
+      onPress={() => onPress(area)}
+    />
+  );
+});

@@ -1,0 +1,32 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { Page } from '../../components/Page';
+import { RecordList } from '../../components/RecordList';
+import { activeProjectsOf, newestFirst } from '../../domain/listFilters';
+import type { Project } from '../../domain/records';
+import { useScreenParams } from '../../hooks/useAppNavigation';
+import { useShowroom } from '../../hooks/useShowroom';
+import { ListCount } from '../shared/ListCount';
+import { StaffFilter } from '../shared/StaffFilter';
+import { ProjectRow } from './ProjectRow';
+
+const renderRow = (project: Project): ReactElement => <ProjectRow withCustomer project={project} />;
+
+export function ProjectListScreen(): ReactElement {
+  const { t } = useTranslation('projects');
+  const [staffId, setStaffId] = useState(useScreenParams('Projects')?.staffId);
+  const projects = useShowroom(showroom => showroom.projects);
+  const customers = useShowroom(showroom => showroom.customers);
+  const active = useMemo(() => activeProjectsOf({ projects, customers }, staffId).sort(newestFirst), [projects, customers, staffId]);
+  return (
+    <Page fixed title={t('active')} actions={<StaffFilter value={staffId} onChange={setStaffId} />}>
+      <RecordList
+        items={active}
+        renderRow={renderRow}
+        header={active.length ? <ListCount text={t('count', { count: active.length })} /> : undefined}
+        empty={<EmptyState icon="home-work" title={t('empty.title')} message={t('empty.message')} />}
+      />
+    </Page>
+  );
+}
