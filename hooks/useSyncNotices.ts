@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import type { SyncNotice } from '../services/sync/notices';
 import { useWorkspace } from './useWorkspace';
 
@@ -7,24 +8,23 @@ export type { SyncNotice };
 // A replay can raise many notices in a row; they are handed over together.
 const GATHER_MS = 300;
 
-/** Hands over each notice once, those raised before the app was in view included. */
+/** Hands over each notice once, when the app is in front. */
 export function useSyncNotices(show: (notices: SyncNotice[]) => void): void {
   const { notices } = useWorkspace();
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const gather = (waiting: SyncNotice[]): void => {
+    const gather = (): void => {
       clearTimeout(timer);
-      if (!waiting.length) return;
-      timer = setTimeout(() => {
-        notices.setState([], true);
-        show(waiting);
-      }, GATHER_MS);
+      if (notices.waiting.getState().length && AppState.currentState === 'active')
+        timer = setTimeout(() => show(notices.take()), GATHER_MS);
     };
-    gather(notices.getState());
-    const unsubscribe = notices.subscribe(gather);
+    gather();
+    const unsubscribe = notices.waiting.subscribe(gather);
+    const appState = AppState.addEventListener('change', gather);
     return () => {
       clearTimeout(timer);
       unsubscribe();
+      appState.remove();
     };
   }, [notices, show]);
 }

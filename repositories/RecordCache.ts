@@ -85,7 +85,7 @@ export class RecordCache {
       if (changes.afresh) keepOnly(draft, kind, changes[kind]);
       for (const record of changes[kind]) draft.put(kind, replaceEqualDeep(draft.get(kind, record.id), record));
     }
-    if (changes.afresh) this.openedCustomerIds.clear();
+    for (const id of this.openedCustomerIds) if (changes.afresh || !draft.get('customers', id)) this.openedCustomerIds.delete(id);
     const isNewDay = changes.syncedAt.slice(0, 10) !== this.position?.syncedAt.slice(0, 10);
     if (isNewDay && !changes.afresh) pruneHistory(draft, changes.syncedAt, this.openedCustomerIds);
     this.position = position;

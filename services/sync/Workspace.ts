@@ -16,7 +16,7 @@ import { Courier } from './Courier';
 import { linksOf, sortQueue } from './dependencies';
 import { DigestMemory } from './DigestMemory';
 import { exchange } from './exchange';
-import type { SyncNotice } from './notices';
+import { NoticeTray } from './NoticeTray';
 import { overlaid, type Overlay } from './overlay/overlaid';
 import { prepareEntries } from './prepareEntries';
 import type { QueuedWrite } from './QueuedWrite';
@@ -35,7 +35,7 @@ export interface SharedStores {
 export class Workspace {
   /** Null until the first sync is done. It keeps its last value after closing, for screens on their way out. */
   view: StoreApi<Overlay> | null = null;
-  readonly notices = createStore<SyncNotice[]>(() => []);
+  readonly notices: NoticeTray;
   readonly ask: AskServer;
   readonly records: RecordCache;
   readonly answers: AnswerCache;
@@ -54,9 +54,9 @@ export class Workspace {
     private readonly onFirstView: () => void
   ) {
     const shelf = (name: string): Shelf => new Shelf(ports.storage, `${userId}/${name}`);
-    const notify = (notice: SyncNotice): void => this.notices.setState(waiting => [...waiting, notice], true);
     const ask = (this.ask = line.ask);
     this.shelves = { cache: shelf('cache'), queue: shelf('queue'), drafts: shelf('drafts') };
+    const notify = (this.notices = new NoticeTray(this.shelves.cache)).add;
     this.digests = new DigestMemory(this.shelves.cache);
     this.drafts = new Drafts(this.shelves.drafts, ports.tabs);
     const queue = (this.queue = new WriteQueue(this.shelves.queue, ports.tabs));
@@ -69,7 +69,7 @@ export class Workspace {
 
   async open(): Promise<void> {
     // A cache that cannot be read is fetched again. A queue that cannot be read is not passed over.
-    const cached = [this.records, this.answers, this.digests].map(part =>
+    const cached = [this.records, this.answers, this.digests, this.notices].map(part =>
       part.restore().catch((error: unknown) => appLog.warn('The cache could not be read', error))
     );
     await Promise.all([...cached, this.queue.restore(), this.drafts.restore()]);

@@ -83,7 +83,7 @@ export class TestDevice {
   }
 
   get notices() {
-    return this.workspace.notices.getState();
+    return this.workspace.notices.waiting.getState();
   }
 
   now(): number {
