@@ -42,6 +42,7 @@ header .name { font-size: 15pt; line-height: 1.25; margin-bottom: 2pt; }
 .lines tr { break-inside: avoid; }
 .lines td { padding: 6pt; vertical-align: top; border-bottom: 0.5pt solid ${LIGHT.line}; }
 .lines .item { width: 100%; }
+.lines .figure { padding-left: 12pt; }
 .lines .muted { font-size: 8.5pt; }
 .photo { display: block; width: 40pt; height: 40pt; object-fit: cover; border: 0.5pt solid ${LIGHT.line}; border-radius: 2pt; }
 

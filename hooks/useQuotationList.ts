@@ -1,0 +1,33 @@
+import { parseISO, startOfMonth } from 'date-fns';
+import { useMemo } from 'react';
+import { listQuotations, quotationsSince } from '../domain/quotationFilter';
+import { OPEN_QUOTATION_STATUSES } from '../domain/quotationStatus';
+import type { Quotation } from '../domain/records';
+import type { ScreenParams } from '../utils/screenParams';
+import { useQuotationPages, type QuotationPages } from './useQuotationPages';
+import { useShowroom } from './useShowroom';
+import { useToday } from './useClock';
+
+interface QuotationList extends Omit<QuotationPages, 'loaded'> {
+  items: Quotation[];
+  /** The server has nothing to add. */
+  isComplete: boolean;
+}
+
+/** Open quotations come from the device; closed ones also from the server. */
+export function useQuotationList({ status, thisMonth, staffId }: NonNullable<ScreenParams['Quotations']>): QuotationList {
+  const today = useToday();
+  const onDevice = useShowroom(showroom => showroom.quotations);
+  const filter = useMemo(
+    () => ({ status, userId: staffId, ...(thisMonth && quotationsSince(startOfMonth(parseISO(today)).toISOString(), status)) }),
+    [status, staffId, thisMonth, today]
+  );
+  const needsServer = !status || !OPEN_QUOTATION_STATUSES.includes(status);
+  const { loaded, ...pages } = useQuotationPages(filter, needsServer);
+  const hasMore = !!loaded?.nextCursor && !pages.error;
+  const items = useMemo(
+    () => listQuotations({ onDevice, fromServer: loaded?.items ?? [], hasMore }, filter, today),
+    [onDevice, loaded, hasMore, filter, today]
+  );
+  return { ...pages, items, isComplete: !needsServer || loaded?.nextCursor === null };
+}

@@ -1,0 +1,94 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingAction } from '../../components/FloatingAction';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { RecordList } from '../../components/RecordList';
+import { Spinner } from '../../components/RemoteStatus';
+import { Row } from '../../components/Stack';
+import type { Quotation } from '../../domain/records';
+import { QUOTATION_STATUSES } from '../../domain/vocabulary';
+import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
+import { useQuotationList } from '../../hooks/useQuotationList';
+import { useSyncNow } from '../../hooks/useSyncNow';
+import { failureMessage, Unreachable } from '../../utils/failures';
+import type { ScreenParams } from '../../utils/screenParams';
+import { StaffFilter } from '../shared/StaffFilter';
+import { QuotationRow } from './QuotationRow';
+
+const NO_FILTERS = { status: undefined, thisMonth: undefined, staffId: undefined };
+
+const renderRow = (quotation: Quotation): ReactElement => <QuotationRow quotation={quotation} />;
+
+export function QuotationListScreen(): ReactElement {
+  const { t } = useTranslation(['quotations', 'common']);
+  const navigation = useAppNavigation();
+  // The filters live in the route, so that a dashboard tile can set them.
+  const { setParams } = useNavigation<NavigationProp<ScreenParams, 'Quotations'>>();
+  const { status, thisMonth, staffId } = useScreenParams('Quotations') ?? {};
+  const { items, isComplete, isFetching, error, loadMore, reload } = useQuotationList({ status, thisMonth, staffId });
+  const syncNow = useSyncNow();
+  const statuses = QUOTATION_STATUSES.map(value => ({ value, label: t(`common:quotationStatus.${value}`) }));
+
+  const filters = (
+    <>
+      <ChipGroup
+        scrolls
+        hideLabel
+        label={t('list.status')}
+        options={[{ value: undefined, label: t('common:all') }, ...statuses]}
+        value={status}
+        onChange={chosen => setParams({ status: chosen })}
+      />
+      <Row wrap>
+        <Chip icon="event" label={t('list.thisMonth')} chosen={!!thisMonth} onPress={() => setParams({ thisMonth: !thisMonth })} />
+        {isComplete && (
+          <AppText variant="detail" color="muted">
+            {t('list.count', { count: items.length })}
+          </AppText>
+        )}
+      </Row>
+      {error instanceof Unreachable ? (
+        <Notice tone="muted" icon="cloud-off" message={t('list.partial')} />
+      ) : (
+        !!error && <Notice tone="danger" message={failureMessage(error)} action={{ label: t('common:retry'), onPress: reload }} />
+      )}
+    </>
+  );
+
+  const nothing =
+    status || thisMonth || staffId ? (
+      <EmptyState
+        icon="filter-list"
+        title={t('list.noMatch.title')}
+        action={{ label: t('list.noMatch.action'), onPress: () => setParams(NO_FILTERS) }}
+      />
+    ) : (
+      <EmptyState icon="request-quote" title={t('list.empty.title')} message={t('list.empty.message')} />
+    );
+
+  return (
+    <Page
+      fixed
+      title={t('common:tabs.Quotations')}
+      busy={isFetching}
+      actions={<StaffFilter value={staffId} onChange={chosen => setParams({ staffId: chosen })} />}
+      top={filters}
+    >
+      <RecordList
+        listKey={`${status} ${thisMonth} ${staffId}`}
+        items={items}
+        renderRow={renderRow}
+        empty={isComplete || error ? nothing : <Spinner alone />}
+        onEndReached={loadMore}
+        onRefresh={() => Promise.all([syncNow(), reload()])}
+      />
+      <FloatingAction label={t('list.add')} onPress={() => navigation.open('QuotationEditor')} />
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import { memo, type ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { ListRow } from '../../components/ListRow';
+import { statusOn } from '../../domain/quotationStatus';
+import type { Quotation } from '../../domain/records';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useShowroom } from '../../hooks/useShowroom';
+import { useToday } from '../../hooks/useClock';
+import { dotted, showAmount, showDate } from '../../utils/displayFormats';
+import { quotationReference } from '../../utils/quotationLabels';
+import { QuotationPills } from './QuotationPills';
+
+export const QuotationRow = memo(function QuotationRow({ quotation }: { quotation: Quotation }): ReactElement {
+  const { id, customerId, parties, total, createdAt } = quotation;
+  const navigation = useAppNavigation();
+  const status = statusOn(quotation, useToday());
+  const customerName = useShowroom(showroom => showroom.customers.get(customerId)?.name);
+  const { currency, country } = useShowroom(showroom => showroom.business);
+  return (
+    <ListRow
+      title={quotationReference(quotation)}
+      subtitle={dotted(customerName, showDate(createdAt))}
+      pills={<QuotationPills id={id} status={status} />}
+      trailing={<AppText variant="strong">{showAmount(total, { currency: parties?.business.currency ?? currency, country })}</AppText>}
+      onPress={() => navigation.open('QuotationPreview', { id })}
+    />
+  );
+});

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ActionButton';
+import { Notice } from '../../../components/Notice';
+import { Page } from '../../../components/Page';
+import { RecordList } from '../../../components/RecordList';
+import { Row } from '../../../components/Stack';
+import { showToast } from '../../../contexts/feedback';
+import { LIMITS } from '../../../domain/limits';
+import { draftDefaults } from '../../../domain/quotationChanges';
+import type { Quotation, QuotationLine } from '../../../domain/records';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useSave } from '../../../hooks/useSave';
+import { useShowroom } from '../../../hooks/useShowroom';
+import { useToday } from '../../../hooks/useClock';
+import { fieldNames, problems } from '../../../locales/en/validation';
+import { newId } from '../../../utils/newId';
+import type { ScreenParams } from '../../../utils/screenParams';
+import { ProductPickerSheet } from '../../products/ProductPickerSheet';
+import { draftForm, draftWrites, typedDraft } from './draftForm';
+import { DraftLineRow } from './DraftLineRow';
+import { DraftRecipient } from './DraftRecipient';
+import { DraftTerms } from './DraftTerms';
+import { DraftTotals } from './DraftTotals';
+import { LineSheet } from './LineSheet';
+import { useDraftLines } from './useDraftLines';
+
+type DraftEditorProps = Omit<NonNullable<ScreenParams['QuotationEditor']>, 'id'> & { saved: Quotation | undefined };
+
+export function DraftEditor({ saved, customerId = '', projectId, calculated }: DraftEditorProps): ReactElement {
+  const { t } = useTranslation(['quotations', 'common']);
+  const [navigation, save, today] = [useAppNavigation(), useSave(), useToday()];
+  const business = useShowroom(showroom => showroom.business);
+  const [id] = useState(() => saved?.id ?? newId());
+  const form = useForm({
+    resolver: zodResolver(draftForm),
+    defaultValues: typedDraft(saved ?? { ...draftDefaults(business, today), customerId, projectId: projectId ?? null }),
+  });
+  const { control } = form;
+  const { lines, isChanged, unplaced, picking, setPicking, pick, editing, edit, put, remove } = useDraftLines(saved?.lines, calculated);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty || isChanged);
+
+  const { submit, failure } = useFormSubmit(form, async fields => {
+    await save(draftWrites(id, fields, lines, saved));
+    allowLeaving();
+    if (saved) navigation.back();
+    else navigation.replace('QuotationPreview', { id });
+  });
+
+  const addLine = (): void =>
+    lines.length < LIMITS.quotationLines
+      ? setPicking(true)
+      : showToast({ message: problems.tooMany(fieldNames.lines, LIMITS.quotationLines) });
+
+  const renderRow = useCallback((line: QuotationLine) => <DraftLineRow line={line} onPress={edit} />, [edit]);
+  const header = useMemo(() => <DraftRecipient form={form} isFixed={!!saved} lineCount={lines.length} />, [form, saved, lines.length]);
+  const terms = useMemo(() => <DraftTerms control={control} lines={lines} />, [control, lines]);
+
+  const footer = (
+    <>
+      <Notice tone="danger" message={failure ?? form.formState.errors.customerId?.message} />
+      <DraftTotals control={control} lines={lines} totalOnly />
+      <Row wrap>
+        <ActionButton grow variant="tonal" icon="add" label={t('editor.addLine')} onPress={addLine} />
+        <ActionButton grow label={t('editor.save')} onPress={submit} />
+      </Row>
+    </>
+  );
+
+  return (
+    <Page fixed title={t(saved ? 'editor.editTitle' : 'editor.newTitle')} footer={footer}>
+      <RecordList items={lines} renderRow={renderRow} header={header} footer={terms} />
+      <ProductPickerSheet visible={picking} packing={unplaced} onPick={pick} onClose={() => setPicking(false)} />
+      {editing && (
+        <LineSheet
+          line={editing}
+          projectId={form.getValues('projectId')}
+          onSave={put}
+          onRemove={lines.includes(editing) ? remove : undefined}
+          onClose={() => edit(null)}
+        />
+      )}
+    </Page>
+  );
+}

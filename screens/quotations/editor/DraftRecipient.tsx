@@ -1,0 +1,65 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Avatar } from '../../../components/Avatar';
+import { FormChoice } from '../../../components/forms/FormFields';
+import { ListRow } from '../../../components/ListRow';
+import { Column } from '../../../components/Stack';
+import type { Customer } from '../../../domain/records';
+import { useShowroom } from '../../../hooks/useShowroom';
+import { SPACE } from '../../../utils/designTokens';
+import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
+import type { DraftFields, TypedDraft } from './draftForm';
+
+interface DraftRecipientProps {
+  form: UseFormReturn<TypedDraft, unknown, DraftFields>;
+  /** A saved quotation keeps its customer. */
+  isFixed: boolean;
+  lineCount: number;
+}
+
+/** All that stands above the lines: the customer, the project and the lines' heading. */
+export function DraftRecipient({ form, isFixed, lineCount }: DraftRecipientProps): ReactElement {
+  const { t } = useTranslation('quotations');
+  const [picking, setPicking] = useState(false);
+  const customerId = useWatch({ control: form.control, name: 'customerId' });
+  const customer = useShowroom(showroom => showroom.customers.get(customerId));
+  const allProjects = useShowroom(showroom => showroom.projects);
+  const projects = useMemo(() => [...allProjects.values()].filter(project => project.customerId === customerId), [allProjects, customerId]);
+
+  const choose = ({ id }: Customer): void => {
+    if (id !== customerId) form.setValue('projectId', null);
+    form.setValue('customerId', id, { shouldDirty: true, shouldValidate: true });
+    setPicking(false);
+  };
+
+  return (
+    <Column gap="md" style={styles.block}>
+      <ListRow
+        title={customer?.name ?? t('editor.chooseCustomer')}
+        subtitle={customer?.phone}
+        leading={customer ? <Avatar name={customer.name} /> : <Avatar icon="person-search" />}
+        onPress={isFixed ? undefined : () => setPicking(true)}
+      />
+      {projects.length > 0 && (
+        <FormChoice
+          control={form.control}
+          name="projectId"
+          label={t('document.project')}
+          options={[{ value: null, label: t('editor.noProject') }, ...projects.map(({ id, name }) => ({ value: id, label: name }))]}
+        />
+      )}
+      <Column gap="xs">
+        <AppText variant="strong" heading={2}>
+          {t('editor.lines', { count: lineCount })}
+        </AppText>
+        {lineCount === 0 && <AppText color="muted">{t('editor.noLines')}</AppText>}
+      </Column>
+      <CustomerPickerSheet visible={picking} onPick={choose} onClose={() => setPicking(false)} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ block: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm } });

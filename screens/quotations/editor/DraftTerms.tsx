@@ -1,0 +1,50 @@
+import { format, parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FormSwitch, FormText } from '../../../components/forms/FormFields';
+import { MomentField } from '../../../components/forms/MomentField';
+import { Notice } from '../../../components/Notice';
+import { Panel } from '../../../components/Panel';
+import { Column, Row } from '../../../components/Stack';
+import type { QuotationLine } from '../../../domain/records';
+import { useToday } from '../../../hooks/useClock';
+import { fieldNames } from '../../../locales/en/validation';
+import { SPACE } from '../../../utils/designTokens';
+import type { DraftControl } from './draftForm';
+import { DraftTotals } from './DraftTotals';
+
+/** All that stands below the lines. */
+export function DraftTerms({ control, lines }: { control: DraftControl; lines: QuotationLine[] }): ReactElement {
+  const { t } = useTranslation('quotations');
+  const today = useToday();
+  const { field: validUntil, fieldState } = useController({ control, name: 'validUntil' });
+  return (
+    <Column gap="md" style={styles.block}>
+      <Panel>
+        <Row top gap="ms">
+          <FormText fill control={control} name="discountPercent" label={t('editor.discount')} inputMode="decimal" placeholder="0" />
+          <FormText fill control={control} name="taxPercent" label={t('editor.tax')} inputMode="decimal" placeholder="0" />
+        </Row>
+        <DraftTotals control={control} lines={lines} />
+      </Panel>
+      <Panel>
+        <Row>
+          <MomentField
+            mode="date"
+            label={fieldNames.validUntil}
+            value={parseISO(validUntil.value)}
+            earliest={parseISO(today)}
+            onChange={day => validUntil.onChange(format(day, 'yyyy-MM-dd'))}
+          />
+        </Row>
+        <Notice tone="warning" message={fieldState.error?.message ?? (validUntil.value < today ? t('preview.obstacle.past_date') : null)} />
+        <FormSwitch control={control} name="hideImages" label={fieldNames.hideImages} hint={t('editor.hideImagesHint')} />
+        <FormSwitch control={control} name="hideNames" label={fieldNames.hideNames} hint={t('editor.hideNamesHint')} />
+      </Panel>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ block: { paddingTop: SPACE.sm } });

@@ -1,0 +1,46 @@
+// What the editor's fields hold, and the write that they become.
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+import { lineRequestOf } from '../../../domain/quotationChanges';
+import { changedFields } from '../../../domain/recordChanges';
+import type { Quotation, QuotationLine } from '../../../domain/records';
+import { quotationCreate } from '../../../domain/requests/quotationRequests';
+import type { Write } from '../../../domain/writes';
+import { fieldNames } from '../../../locales/en/validation';
+import { asTyped, typedDecimal } from '../../../utils/typedFields';
+
+const { shape } = quotationCreate;
+
+const typedPercent = (field: string, rule: z.ZodType<string, string | number>): z.ZodType<string, string> =>
+  z
+    .string()
+    .transform(typed => typed.trim().replace(/%$/, '') || '0')
+    .pipe(typedDecimal(field))
+    .pipe(rule);
+
+export const draftForm = z.object({
+  customerId: shape.customerId,
+  projectId: shape.projectId.unwrap(),
+  discountPercent: typedPercent(fieldNames.discount, shape.discountPercent.unwrap()),
+  taxPercent: typedPercent(fieldNames.tax, shape.taxPercent.unwrap()),
+  validUntil: shape.validUntil.unwrap(),
+  hideImages: shape.hideImages.unwrap(),
+  hideNames: shape.hideNames.unwrap(),
+});
+
+export type TypedDraft = z.input<typeof draftForm>;
+export type DraftFields = z.output<typeof draftForm>;
+export type DraftControl = Control<TypedDraft, unknown, DraftFields>;
+
+export function typedDraft(fields: DraftFields): TypedDraft {
+  const { customerId, projectId, discountPercent, taxPercent, validUntil, hideImages, hideNames } = fields;
+  const percents = { discountPercent: discountPercent === '0' ? '' : asTyped(discountPercent), taxPercent: asTyped(taxPercent) };
+  return { customerId, projectId, ...percents, validUntil, hideImages, hideNames };
+}
+
+/** A create, or a patch of what differs from `saved`; nothing when nothing differs. */
+export function draftWrites(id: string, fields: DraftFields, lines: QuotationLine[], saved: Quotation | undefined): Write[] {
+  if (!saved) return [{ kind: 'quotations', action: 'create', id, body: { ...fields, lines: lines.map(lineRequestOf) } }];
+  const body = { ...changedFields(saved, fields), ...(lines !== saved.lines && { lines: lines.map(lineRequestOf) }) };
+  return Object.keys(body).length ? [{ kind: 'quotations', action: 'patch', id, body }] : [];
+}

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { Panel } from '../../../components/Panel';
+import { Column, Row } from '../../../components/Stack';
+import { SwitchRow } from '../../../components/SwitchRow';
+import { isDecidable, isEditable, isRevisable } from '../../../domain/quotationStatus';
+import type { Quotation } from '../../../domain/records';
+import type { QuotationStatus } from '../../../domain/vocabulary';
+import { fieldNames } from '../../../locales/en/validation';
+import { showDate } from '../../../utils/displayFormats';
+import { QuotationPills } from '../QuotationPills';
+import type { QuotationActions } from './useQuotationActions';
+
+interface QuotationControlsProps {
+  quotation: Quotation;
+  status: QuotationStatus;
+  actions: QuotationActions;
+}
+
+/** The part of the preview that is for staff: the status, what can be done next, and the two switches. */
+export function QuotationControls({ quotation, status, actions }: QuotationControlsProps): ReactElement {
+  const { t } = useTranslation(['quotations', 'common']);
+  const { id, sentAt, acceptedAt } = quotation;
+  const isCurrent = status !== 'superseded';
+  return (
+    <Panel>
+      <Row wrap>
+        <QuotationPills id={id} status={status} />
+        {!!sentAt && (
+          <AppText variant="detail" color="muted">
+            {acceptedAt ? t('preview.acceptedOn', { date: showDate(acceptedAt) }) : t('preview.sentOn', { date: showDate(sentAt) })}
+          </AppText>
+        )}
+      </Row>
+      {isDecidable(status) && (
+        <Row wrap>
+          <ActionButton
+            grow
+            small
+            variant="tonal"
+            icon="check"
+            label={t('common:quotationStatus.accepted')}
+            onPress={() => actions.decide('accepted')}
+          />
+          <ActionButton
+            grow
+            small
+            variant="danger"
+            icon="close"
+            label={t('common:quotationStatus.rejected')}
+            onPress={() => actions.decide('rejected')}
+          />
+        </Row>
+      )}
+      {isCurrent && (
+        <>
+          <Row wrap>
+            {isRevisable(status) && (
+              <ActionButton
+                grow
+                small
+                variant="outlined"
+                icon="edit"
+                label={t('preview.revise')}
+                busy={actions.waitingFor === 'revise'}
+                onPress={actions.revise}
+              />
+            )}
+            <ActionButton grow small variant="outlined" icon="event" label={t('preview.followUp')} onPress={actions.scheduleFollowUp} />
+          </Row>
+          <Column gap="none">
+            {(['hideImages', 'hideNames'] as const).map(name => (
+              <SwitchRow
+                key={name}
+                label={fieldNames[name]}
+                value={actions.visibility[name]}
+                disabled={!!actions.waitingFor}
+                onChange={hidden => actions.setVisibility({ [name]: hidden })}
+              />
+            ))}
+            {!isEditable(status) && (
+              <AppText variant="detail" color="muted">
+                {t('preview.oneOff')}
+              </AppText>
+            )}
+          </Column>
+        </>
+      )}
+    </Panel>
+  );
+}

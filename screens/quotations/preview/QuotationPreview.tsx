@@ -1,0 +1,85 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '../../../components/ActionButton';
+import { IconButton } from '../../../components/IconButton';
+import { Notice } from '../../../components/Notice';
+import { Page } from '../../../components/Page';
+import { Section } from '../../../components/Panel';
+import { RecordList } from '../../../components/RecordList';
+import { Column, Row } from '../../../components/Stack';
+import { isEditable, shareObstacle, statusOn } from '../../../domain/quotationStatus';
+import type { Quotation } from '../../../domain/records';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { SPACE } from '../../../utils/designTokens';
+import { quotationDocument, type DocumentLine, type DocumentSources } from '../../../utils/quotationDocument';
+import { quotationReference } from '../../../utils/quotationLabels';
+import { DocumentFoot, DocumentHead } from './DocumentPanels';
+import { DocumentLineRow } from './DocumentLineRow';
+import { QuotationControls } from './QuotationControls';
+import { useQuotationActions } from './useQuotationActions';
+
+export function QuotationPreview({ quotation, sources }: { quotation: Quotation; sources: DocumentSources }): ReactElement {
+  const { t } = useTranslation(['quotations', 'common']);
+  const navigation = useAppNavigation();
+  const actions = useQuotationActions(quotation, sources);
+  const { hideImages, hideNames } = actions.visibility;
+  const document = useMemo(
+    () => quotationDocument(quotation, { hideImages, hideNames }, sources),
+    [quotation, hideImages, hideNames, sources]
+  );
+  const renderRow = useCallback((line: DocumentLine) => <DocumentLineRow line={line} />, []);
+  const status = statusOn(quotation, sources.today);
+  const isDraft = isEditable(status);
+  const obstacle = shareObstacle(quotation, sources.today);
+
+  const header = (
+    <Column gap="md" style={styles.header}>
+      <QuotationControls quotation={quotation} status={status} actions={actions} />
+      <Section title={t('preview.customerView')}>
+        <DocumentHead document={document} />
+      </Section>
+    </Column>
+  );
+
+  const footer = (
+    <>
+      <Notice tone="danger" message={actions.failure} />
+      <Notice tone={isDraft ? 'warning' : 'muted'} message={obstacle && t(`preview.obstacle.${obstacle}`)} />
+      <Row wrap>
+        {isDraft && (
+          <ActionButton
+            grow
+            variant="tonal"
+            icon="edit"
+            label={t('common:edit')}
+            disabled={!!actions.waitingFor}
+            onPress={() => navigation.open('QuotationEditor', { id: quotation.id })}
+          />
+        )}
+        {!obstacle && (
+          <ActionButton
+            grow
+            icon="share"
+            label={t(isDraft ? 'preview.share' : 'preview.shareAgain')}
+            busy={actions.waitingFor === 'share'}
+            onPress={actions.share}
+          />
+        )}
+      </Row>
+    </>
+  );
+
+  return (
+    <Page
+      fixed
+      title={quotationReference(quotation)}
+      actions={isDraft && <IconButton icon="delete-outline" label={t('preview.deleteDraft')} onPress={actions.deleteDraft} />}
+      footer={footer}
+    >
+      <RecordList items={document.lines} renderRow={renderRow} header={header} footer={<DocumentFoot document={document} />} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: SPACE.xs, paddingBottom: SPACE.sm } });

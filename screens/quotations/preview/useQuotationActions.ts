@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ask, showToast } from '../../../contexts/feedback';
+import type { ItemAnswer } from '../../../domain/answers';
+import { isDecidable, isEditable } from '../../../domain/quotationStatus';
+import type { Quotation } from '../../../domain/records';
+import { useApi } from '../../../hooks/useApi';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useDelivery } from '../../../hooks/useDelivery';
+import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
+import { useQuotationDecision, type Decision } from '../../../hooks/useQuotationDecision';
+import { useQuotationShare } from '../../../hooks/useQuotationShare';
+import { useSave } from '../../../hooks/useSave';
+import { failureMessage } from '../../../utils/failures';
+import type { DocumentSources, Visibility } from '../../../utils/quotationDocument';
+
+export interface QuotationActions {
+  visibility: Visibility;
+  setVisibility: (change: Partial<Visibility>) => void;
+  share: () => void;
+  revise: () => void;
+  decide: (decision: Decision) => void;
+  deleteDraft: () => void;
+  scheduleFollowUp: () => void;
+  /** The request to the server that is under way. */
+  waitingFor: 'share' | 'revise' | null;
+  failure: string | null;
+}
+
+/** One action runs at a time. */
+export function useQuotationActions(quotation: Quotation, sources: DocumentSources): QuotationActions {
+  const { t } = useTranslation(['quotations', 'common']);
+  const [api, deliver, save, navigation, followUps] = [useApi(), useDelivery(), useSave(), useAppNavigation(), useFollowUpSheets()];
+  const [sharePdf, askDecision] = [useQuotationShare(), useQuotationDecision()];
+  const { run, failure } = useAttempt();
+  const [waitingFor, setWaitingFor] = useState<QuotationActions['waitingFor']>(null);
+  // A draft's switches are saved. Those of a quotation that was shared stay here, for the next PDF alone.
+  const [unsaved, setUnsaved] = useState<Partial<Visibility>>({});
+  const { id, customerId, projectId, version, hideImages, hideNames } = quotation;
+  const visibility = { hideImages, hideNames, ...unsaved };
+
+  const request = (name: 'share' | 'revise', work: () => Promise<void>): Promise<void> =>
+    run(() => {
+      setWaitingFor(name);
+      return work().finally(() => setWaitingFor(null));
+    });
+
+  return {
+    visibility,
+    waitingFor,
+    failure,
+    setVisibility: async change => {
+      const switched = { ...unsaved, ...change };
+      setUnsaved(switched);
+      if (!isEditable(quotation.status)) return;
+      try {
+        await save([{ kind: 'quotations', action: 'patch', id, body: change }]);
+      } catch (error) {
+        showToast({ message: failureMessage(error) });
+      }
+      setUnsaved(latest => (latest === switched ? {} : latest));
+    },
+    share: () =>
+      request('share', async () => {
+        const shared = await sharePdf(id, visibility, sources);
+        if (isDecidable(shared.status)) followUps.offerAfterShare(id);
+      }),
+    revise: () =>
+      request('revise', async () => {
+        await deliver(id);
+        const { item: draft } = await api<ItemAnswer<Quotation>>('POST', `/quotations/${id}/revise`, {});
+        navigation.replace('QuotationPreview', { id: draft.id });
+        showToast({ message: t('preview.revised', { version: draft.version }) });
+      }),
+    decide: decision => run(async () => (await askDecision(quotation, decision)) && followUps.offerToCancel({ quotationId: id })),
+    deleteDraft: () =>
+      run(async () => {
+        const message = version > 1 ? t('remove.restores', { version: version - 1 }) : t('remove.message');
+        if (!(await ask({ title: t('remove.title'), message, confirmLabel: t('common:delete'), destructive: true }))) return;
+        await save([{ kind: 'quotations', action: 'delete', id }]);
+        navigation.back();
+        showToast({ message: t('remove.done') });
+      }),
+    scheduleFollowUp: () => followUps.schedule({ customerId, projectId: projectId ?? undefined, quotationId: id }),
+  };
+}
