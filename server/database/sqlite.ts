@@ -1,0 +1,40 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { groupCommit } from './groupCommit';
+import { migrate } from './migrate';
+import type { Store, Tables } from './tables';
+
+const CACHED_STATEMENTS = 500;
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'temp_store = MEMORY'];
+
+export const sqliteFile = (dataDir: string): string => join(dataDir, 'tile-sales.sqlite');
+
+function statementCache(connection: Sqlite.Database): (text: string) => Sqlite.Statement {
+  const statements = new Map<string, Sqlite.Statement>();
+  return text => {
+    const cached = statements.get(text);
+    if (cached) return cached;
+    if (statements.size === CACHED_STATEMENTS) statements.clear();
+    const statement = connection.prepare(text);
+    statements.set(text, statement);
+    return statement;
+  };
+}
+
+export async function openSqlite(dataDir: string): Promise<Store> {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const connection = new Sqlite(sqliteFile(dataDir));
+  const prepare = statementCache(connection);
+  const sql = new Kysely<Tables>({ dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }) });
+  const write = groupCommit(sql, { execute: statement => prepare(statement).run(), isOpen: () => connection.inTransaction });
+  try {
+    for (const pragma of PRAGMAS) connection.pragma(pragma);
+    await write(transaction => migrate(transaction, { key: 'text', bytes: 'blob' }));
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  return { sql, write, close: () => sql.destroy() };
+}

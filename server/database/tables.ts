@@ -1,0 +1,116 @@
+// A synced record is stored whole, as the JSON `doc` that the API answers. The columns beside it are for finding and counting.
+import type { Expression, Generated, Kysely, SqlBool } from 'kysely';
+import type { Activity } from '../../domain/activity';
+import type { Invite } from '../../domain/records';
+import type { ContactResult, FollowUpStatus, ProjectStatus, QuotationStatus, Role } from '../../domain/vocabulary';
+
+/** SQLite has no booleans. */
+export type Flag = 0 | 1;
+export const flagOf = (value: boolean): Flag => (value ? 1 : 0);
+
+interface Stamped {
+  id: string;
+  /** The business's clock at the last write that a device must hear of. */
+  stamp: number;
+}
+
+interface Stored extends Stamped {
+  businessId: string;
+  doc: string;
+}
+
+interface Held extends Stored {
+  /** The customer's assignee: the one salesperson who may see the record. */
+  holderId: string;
+}
+
+interface OfCustomer extends Held {
+  customerId: string;
+  createdAt: string;
+}
+
+export interface Tables {
+  serverFacts: { name: 'secret' | 'epoch'; value: string };
+  businesses: { id: string; clock: number; accountStamp: number; doc: string };
+  users: Stamped & {
+    businessId: string | null;
+    email: string;
+    name: string;
+    role: Role;
+    active: Flag;
+    pushToken: string | null;
+    passwordHash: string;
+    roleChanges: Generated<number>;
+    createdAt: string;
+    updatedAt: string;
+  };
+  signIns: { id: string; userId: string; tokenHash: string; expiresAt: string };
+  passwordAttempts: { email: string; address: string; attempts: number; expiresAt: string };
+  links: Stamped & {
+    tokenHash: string;
+    businessId: string | null;
+    /** Whose password the link resets. Null for an invite. */
+    userId: string | null;
+    email: string | null;
+    role: Role;
+    status: Invite['status'];
+    createdBy: string | null;
+    createdAt: string;
+    expiresAt: string;
+  };
+  receipts: { keyHash: string; request: string; customerId: string | null; answer: string };
+  images: { id: string; uploadedBy: string; small: Buffer; full: Buffer };
+  products: Stored & { sortName: string; active: Flag };
+  customers: Held & { phoneE164: string; searchText: string; archived: Flag; openInquiry: Flag; hasNextStep: Generated<Flag> };
+  projects: OfCustomer & { status: ProjectStatus };
+  quotations: OfCustomer & {
+    projectId: string | null;
+    status: QuotationStatus;
+    validUntil: string;
+    createdBy: string;
+    acceptedAt: string | null;
+    totalMinor: number;
+    /** When any version of this number was first shared. */
+    firstSentAt: string | null;
+    /** What a superseded version goes back to if its revision is deleted. */
+    statusBefore: QuotationStatus | null;
+  };
+  quotedProducts: { quotationId: string; productId: string };
+  followUps: OfCustomer & {
+    quotationId: string | null;
+    previousId: string | null;
+    assignedUserId: string;
+    status: FollowUpStatus;
+    dueAt: string;
+    completedAt: string | null;
+    result: ContactResult | null;
+    logged: Flag;
+    /** It was moved after going overdue. */
+    movedLate: Generated<Flag>;
+    /** A successor that an undo or a second completion took back. It is never pending again. */
+    withdrawn: Generated<Flag>;
+  };
+  /** One row for each completion that stands, so two for a follow-up that two devices completed. */
+  contacts: {
+    customerId: string;
+    completedAt: string;
+    stamp: number;
+    followUpId: string;
+    result: ContactResult | null;
+    outcome: string | null;
+  };
+  activities: Stored & Pick<Activity, 'userId' | 'entity' | 'entityId' | 'action'> & { customerId: string | null };
+  /** A record that was deleted, or taken from its holder. */
+  removals: Stamped & { businessId: string; kind: string; holderId: string };
+}
+
+export type Sql = Kysely<Tables>;
+export type Condition = Expression<SqlBool>;
+
+export interface Store {
+  /** For reads. Inside `write`, use the handle that it passes. */
+  sql: Sql;
+  /** All of `work` or none of it. Resolves once it is on disk. */
+  write<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,124 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
+import { z } from 'zod';
+import { errorAnswerSchema } from '../../domain/answers';
+import { idField } from '../../domain/requests/fields';
+import { fieldNames } from '../../locales/en/validation';
+import { unauthenticated } from '../ApiError';
+import type { Viewing, Writing } from '../repositories/scope';
+import type { Caller } from '../repositories/signIns';
+import type { Backend } from '../services/backend';
+import { identify, requireBusiness, requireOwner, viewAs } from '../services/callers';
+import { writeAs, type Repeatable } from '../services/writes';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller;
+  }
+}
+
+declare module '@fastify/jwt' {
+  interface FastifyJWT {
+    payload: { sid: string };
+  }
+}
+
+export interface Endpoint<Query, Body> {
+  route: `${'GET' | 'POST' | 'PATCH' | 'DELETE'} /${string}`;
+  summary: string;
+  ownerOnly?: boolean;
+  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  /** For /openapi.json. Answers are checked against it by the tests, not at run time. */
+  answer: z.ZodType;
+}
+
+export interface Call<Query, Body> {
+  id: string;
+  query: Query;
+  body: Body;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+/** A string is JSON that is ready to send. */
+type Answer = Promise<object | string>;
+
+const HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+const idParams = z.object({ id: idField(fieldNames.id) });
+
+export function repeatableOf({ headers, caller, method, routeOptions, params, body }: FastifyRequest): Repeatable | null {
+  const key = headers['idempotency-key'];
+  const { id = '' } = { ...(body as { id?: string }), ...(params as { id?: string }) };
+  return key ? { key: `${caller.user.id} ${key}`, request: `${method} ${routeOptions.url} ${id}` } : null;
+}
+
+/** Every route is declared through one of these four methods, which settle who may call it before its body is read. */
+export class Endpoints {
+  constructor(
+    private readonly app: FastifyInstance,
+    readonly backend: Backend
+  ) {}
+
+  /** Needs no token. */
+  open<Query, Body>(endpoint: Endpoint<Query, Body>, handle: (call: Call<Query, Body>) => Answer): void {
+    this.declare(endpoint, null, handle);
+  }
+
+  /** Needs a token, but no business yet. */
+  account<Query, Body>(endpoint: Endpoint<Query, Body>, handle: (caller: Caller, call: Call<Query, Body>) => Answer): void {
+    this.declare(endpoint, { needsBusiness: false }, call => handle(call.request.caller, call));
+  }
+
+  read<Query>(endpoint: Endpoint<Query, never>, handle: (viewing: Viewing, call: Call<Query, never>) => Answer): void {
+    this.declare(endpoint, { needsBusiness: true }, call => handle(viewAs(this.backend, call.request.caller), call));
+  }
+
+  /** Runs in one transaction, and once for each Idempotency-Key. */
+  write<Body>(endpoint: Endpoint<never, Body>, handle: (writing: Writing, call: Call<never, Body>) => Promise<object>): void {
+    this.declare(endpoint, { needsBusiness: true }, call =>
+      writeAs(this.backend, call.request.caller, repeatableOf(call.request), writing => handle(writing, call))
+    );
+  }
+
+  private signInIdOf({ headers }: FastifyRequest): string {
+    try {
+      return this.app.jwt.verify<{ sid: string }>(/^Bearer (.+)/i.exec(headers.authorization ?? '')?.[1] ?? '').sid;
+    } catch {
+      throw unauthenticated();
+    }
+  }
+
+  private declare<Query, Body>(
+    { route, summary, ownerOnly, query, body, answer }: Endpoint<Query, Body>,
+    access: { needsBusiness: boolean } | null,
+    handle: (call: Call<Query, Body>) => Answer
+  ): void {
+    const [method, url] = route.split(' ') as [HTTPMethods, string];
+    const admit = async (request: FastifyRequest): Promise<void> => {
+      request.caller = await identify(this.backend.store.sql, this.signInIdOf(request));
+      if (access?.needsBusiness) requireBusiness(request.caller);
+      if (ownerOnly) requireOwner(request.caller.user);
+    };
+    this.app.route<{ Params: { id: string } }>({
+      method,
+      url,
+      schema: {
+        summary: ownerOnly ? `${summary} (owners only)` : summary,
+        security: access ? [{ bearer: [] }] : [],
+        ...(url.includes(':id') && { params: idParams }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { 200: answer, default: errorAnswerSchema },
+      },
+      onRequest: access ? [admit] : [],
+      handler: (request, reply) =>
+        handle({
+          id: request.params.id,
+          query: request.query as Query,
+          body: request.body as Body,
+          request,
+          reply: reply.headers(HEADERS),
+        }),
+    });
+  }
+}

@@ -1,0 +1,53 @@
+import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
+import { v7 as timeOrderedId } from 'uuid';
+import type { Activity } from '../../domain/activity';
+import type { ActivityQuery } from '../../domain/requests/listQueries';
+import type { Tables } from '../database/tables';
+import type { Ordering } from './paging';
+import { given } from './recordFilters';
+import { activityInScope, ofVisibleCustomer, type Viewing, type Writing } from './scope';
+
+export type Happening = Pick<Activity, 'entity' | 'entityId' | 'action' | 'detail'> & { customerId?: string };
+
+const eb = expressionBuilder<Tables, 'activities'>();
+
+/** Ids sort by the business's clock, then by order within a write. */
+export const NEWEST_FIRST: Ordering = { column: 'id', descending: true };
+
+export async function logActivity(writing: Writing, { customerId, detail, ...subject }: Happening): Promise<Activity> {
+  const { sql, user, business, clock, at } = writing;
+  const shared = {
+    id: timeOrderedId({ msecs: clock, seq: writing.nextInSequence() }),
+    businessId: business.id,
+    userId: user.id,
+    ...subject,
+  };
+  const activity = { ...shared, userName: user.name, detail, at };
+  await sql
+    .insertInto('activities')
+    .values({ ...shared, customerId: customerId ?? null, stamp: clock, doc: JSON.stringify(activity) })
+    .execute();
+  return activity;
+}
+
+export function activitiesQuery(
+  viewing: Viewing,
+  query: Partial<ActivityQuery>
+): SelectQueryBuilder<Tables, 'activities', { doc: string }> {
+  const aboutEntity = (id: string) => eb('id', 'in', eb.selectFrom('activities').select('id').where('entityId', '=', id));
+  const conditions = [activityInScope(viewing), ...given(query.entityId, aboutEntity), ...given(query.userId, id => eb('userId', '=', id))];
+  return viewing.sql.selectFrom('activities').select('doc').where(eb.and(conditions));
+}
+
+/** Newest first: all that happened to follow-ups, and quotations shared, decided or revised. */
+export async function timelineEntries(viewing: Viewing, customerId: string): Promise<Activity[]> {
+  const quotationStep = eb.and([eb('entity', '=', 'quotation'), eb('action', 'in', ['share', 'status'])]);
+  const rows = await viewing.sql
+    .selectFrom('activities')
+    .select('doc')
+    .where(ofVisibleCustomer(viewing, customerId))
+    .where(eb.or([eb('entity', '=', 'follow_up'), quotationStep]))
+    .orderBy('id', 'desc')
+    .execute();
+  return rows.map(row => JSON.parse(row.doc));
+}

@@ -1,0 +1,51 @@
+import type { Business } from '../../domain/records';
+import type { Sql, Tables } from '../database/tables';
+import type { Writing } from './scope';
+
+/**
+ * Moves the clock to now, or on by a millisecond. The row stays locked until the commit, so a business's writes
+ * commit in the order of their stamps, and a sync that has seen one stamp has missed no earlier one.
+ */
+export const advanceClock = (sql: Sql, id: string, now: number): Promise<Pick<Tables['businesses'], 'clock' | 'accountStamp'>> =>
+  sql
+    .updateTable('businesses')
+    .set(eb => ({
+      clock: eb
+        .case()
+        .when('clock', '<', now)
+        .then(now)
+        .else(eb('clock', '+', 1))
+        .end(),
+    }))
+    .where('id', '=', id)
+    .returning(['clock', 'accountStamp'])
+    .executeTakeFirstOrThrow();
+
+/** False if the id is taken. */
+export async function insertBusiness(sql: Sql, business: Business, clock: number): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await sql
+    .insertInto('businesses')
+    .values({ id: business.id, clock, accountStamp: clock, doc: JSON.stringify(business) })
+    .onConflict(conflict => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
+}
+
+export async function saveBusiness(writing: Writing, business: Business): Promise<void> {
+  const columns = { accountStamp: writing.clock, doc: JSON.stringify(business) };
+  await writing.sql.updateTable('businesses').set(columns).where('id', '=', business.id).execute();
+  writing.business = business;
+}
+
+/** Tells devices, and writes already under way, that the staff changed. */
+export async function markAccountChanged(sql: Sql, id: string): Promise<void> {
+  await sql
+    .updateTable('businesses')
+    .set(eb => ({ accountStamp: eb.ref('clock') }))
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function findBusiness(sql: Sql, id: string): Promise<Business> {
+  return JSON.parse((await sql.selectFrom('businesses').select('doc').where('id', '=', id).executeTakeFirstOrThrow()).doc);
+}

@@ -1,0 +1,42 @@
+import type { Updateable } from 'kysely';
+import { foldText, searchHaystack } from '../../domain/customerSearch';
+import { toMinorUnits } from '../../domain/pricing';
+import type { RecordKind, RecordTypes } from '../../domain/records';
+import { flagOf, type Tables } from '../database/tables';
+
+export type Columns<Kind extends RecordKind> = Updateable<Tables[Kind]>;
+
+/** The columns that repeat a record's fields. They are derived here on every save, so they cannot drift from its `doc`. */
+export const columnsOf: { [Kind in RecordKind]: (record: RecordTypes[Kind]) => Columns<Kind> } = {
+  products: ({ name, active }) => ({ sortName: foldText(name), active: flagOf(active) }),
+  customers: customer => ({
+    holderId: customer.assignedUserId,
+    phoneE164: customer.phoneE164,
+    searchText: searchHaystack(customer),
+    archived: flagOf(customer.archived),
+    openInquiry: flagOf(customer.openInquiry),
+  }),
+  projects: ({ customerId, createdAt, status }) => ({ customerId, createdAt, status }),
+  quotations: ({ customerId, createdAt, status, projectId, validUntil, createdBy, acceptedAt, total }) => ({
+    customerId,
+    createdAt,
+    status,
+    projectId,
+    validUntil,
+    createdBy,
+    acceptedAt,
+    totalMinor: toMinorUnits(total),
+  }),
+  followUps: ({ customerId, createdAt, status, quotationId, previousId, assignedUserId, dueAt, completedAt, result, logged }) => ({
+    customerId,
+    createdAt,
+    status,
+    quotationId,
+    previousId,
+    assignedUserId,
+    dueAt,
+    completedAt,
+    result,
+    logged: flagOf(logged),
+  }),
+};

@@ -1,0 +1,31 @@
+import { expressionBuilder, sql as raw, type SelectQueryBuilder } from 'kysely';
+import type { RecordKind } from '../../domain/records';
+import type { Condition, Tables } from '../database/tables';
+import { inScope, type Viewing, type Writing } from './scope';
+
+const eb = expressionBuilder<Tables, RecordKind | 'removals'>();
+
+/** Call this while the records still exist with the holder who is losing them. */
+export async function noteRemovals({ sql, clock }: Writing, kind: RecordKind, which: Condition): Promise<void> {
+  const holder = kind === 'products' ? raw.lit('') : raw.ref<string>('holderId');
+  const leaving = eb
+    .selectFrom(kind)
+    .select(['businessId', 'id', raw.lit(kind).as('kind'), holder.as('holderId'), eb.cast(eb.val(clock), 'bigint').as('stamp')])
+    .where(which);
+  await sql
+    .insertInto('removals')
+    .columns(['businessId', 'id', 'kind', 'holderId', 'stamp'])
+    .expression(leaving)
+    .onConflict(conflict => conflict.columns(['id', 'kind', 'businessId', 'holderId']).doUpdateSet({ stamp: clock }))
+    .execute();
+}
+
+/** What the viewer once could see and now cannot. A record that has since come back is left out. */
+export function removalsQuery(viewing: Viewing, kind: RecordKind): SelectQueryBuilder<Tables, 'removals', object> {
+  const present = eb.selectFrom(kind).select('id').whereRef('id', '=', 'removals.id').where(inScope(viewing, kind));
+  return viewing.sql
+    .selectFrom('removals')
+    .where(inScope(viewing, kind))
+    .where('kind', '=', kind)
+    .where(eb.not(eb.exists(present)));
+}

@@ -1,0 +1,46 @@
+// Who may see what, as SQL. Every read of a business's records goes through here.
+import { expressionBuilder } from 'kysely';
+import { isOwner } from '../../domain/access';
+import type { WriteContext } from '../../domain/recordChanges';
+import type { Business, RecordKind, User } from '../../domain/records';
+import type { Condition, Sql, Tables } from '../database/tables';
+
+/** One request's view of the database. */
+export interface Viewing {
+  sql: Sql;
+  user: User;
+  business: Business;
+  /** The business's clock when the request began: every write stamped up to it has been committed. */
+  clock: number;
+  now: number;
+}
+
+/** A write holds its business's clock, so no other write to that business runs until it ends. */
+export interface Writing extends Viewing, WriteContext {
+  business: Business;
+  /** Counts up, to order what one write logs. */
+  nextInSequence: () => number;
+}
+
+export type ChildKind = Exclude<RecordKind, 'customers' | 'products'>;
+export const CHILD_KINDS: readonly ChildKind[] = ['projects', 'quotations', 'followUps'];
+
+const eb = expressionBuilder<Tables, RecordKind | 'activities'>();
+
+export function inScope({ user, business }: Viewing, kind: RecordKind): Condition {
+  const inBusiness = eb('businessId', '=', business.id);
+  return isOwner(user) || kind === 'products' ? inBusiness : eb.and([inBusiness, eb('holderId', '=', user.id)]);
+}
+
+/** As `inScope`, for one customer's records. It leaves the planner only the customer's index to choose. */
+export const ofVisibleCustomer = (viewing: Viewing, customerId: string): Condition =>
+  eb('customerId', '=', eb.selectFrom('customers').select('id').where('id', '=', customerId).where(inScope(viewing, 'customers')));
+
+/** A salesperson sees what happened to their customers, and their own doings that concern no customer. */
+export function activityInScope(viewing: Viewing): Condition {
+  const inBusiness = eb('businessId', '=', viewing.business.id);
+  if (isOwner(viewing.user)) return inBusiness;
+  const customer = eb.selectFrom('customers').select('id').whereRef('customers.id', '=', 'activities.customerId');
+  const ownDoing = eb.and([eb('customerId', 'is', null), eb('userId', '=', viewing.user.id)]);
+  return eb.and([inBusiness, eb.or([ownDoing, eb.exists(customer.where(inScope(viewing, 'customers')))])]);
+}

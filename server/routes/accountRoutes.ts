@@ -1,0 +1,29 @@
+import { businessSchema, userSchema } from '../../domain/records';
+import { profilePatch } from '../../domain/requests/accountRequests';
+import { businessCreate, businessPatch } from '../../domain/requests/businessRequests';
+import { repeatableOf, type Endpoints } from '../http/Endpoints';
+import { editBusiness, setUpBusiness } from '../services/businessProfile';
+import { editProfile } from '../services/team';
+import { writeToAccount } from '../services/writes';
+import { itemAnswer, writeAnswer } from './answerSchemas';
+
+export function accountRoutes(api: Endpoints): void {
+  api.account({ route: 'GET /me', summary: 'Read the signed-in user', answer: itemAnswer(userSchema) }, async ({ user }) => ({
+    item: user,
+  }));
+  api.account(
+    { route: 'PATCH /me', summary: 'Change one’s own name or push token', body: profilePatch, answer: writeAnswer(userSchema) },
+    (seen, { request, body }) => writeToAccount(api.backend, seen, repeatableOf(request), (sql, caller) => editProfile(sql, caller, body))
+  );
+
+  const change = { ownerOnly: true, answer: writeAnswer(businessSchema) };
+  api.account({ route: 'POST /business', summary: 'Set up the business', body: businessCreate, ...change }, (seen, { request, body }) =>
+    writeToAccount(api.backend, seen, repeatableOf(request), (sql, caller) => setUpBusiness(sql, caller, body))
+  );
+  api.read({ route: 'GET /business', summary: 'Read the business', answer: itemAnswer(businessSchema) }, async ({ business }) => ({
+    item: business,
+  }));
+  api.write({ route: 'PATCH /business', summary: 'Edit the business', body: businessPatch, ...change }, (writing, { body }) =>
+    editBusiness(writing, body)
+  );
+}

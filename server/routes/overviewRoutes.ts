@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { activitySchema } from '../../domain/activity';
+import { dashboardAnswerSchema, reportAnswerSchema, syncAnswerSchema } from '../../domain/answers';
+import { ownerNoteRequest } from '../../domain/requests/accountRequests';
+import { activityQuery, dashboardQuery, reportQuery, syncQuery } from '../../domain/requests/listQueries';
+import type { Endpoints } from '../http/Endpoints';
+import { readServerFact } from '../repositories/serverFacts';
+import { readDashboard } from '../services/dashboard';
+import { syncPage } from '../services/deviceSync';
+import { listActivities } from '../services/lists';
+import { readReport } from '../services/reports';
+import { sendToOwner } from '../services/team';
+import { listAnswerOf, writeAnswer } from './answerSchemas';
+
+export function overviewRoutes(api: Endpoints): void {
+  api.open(
+    { route: 'GET /health', summary: 'Check the server and its database', answer: z.object({ status: z.literal('ok') }) },
+    async () => {
+      await readServerFact(api.backend.store.sql, 'epoch');
+      return { status: 'ok' };
+    }
+  );
+  api.read({ route: 'GET /sync', summary: 'Read all that a device keeps', query: syncQuery, answer: syncAnswerSchema }, (viewing, call) =>
+    syncPage(viewing, call.request.caller, call.query)
+  );
+  api.read(
+    { route: 'GET /dashboard', summary: 'Read today’s figures', query: dashboardQuery, answer: dashboardAnswerSchema },
+    (viewing, { query }) => readDashboard(viewing, query)
+  );
+  api.read(
+    { route: 'GET /reports', summary: 'Read the figures for a date range', query: reportQuery, answer: reportAnswerSchema },
+    (viewing, { query }) => readReport(viewing, query)
+  );
+  api.read(
+    { route: 'GET /activities', summary: 'List activity, newest first', query: activityQuery, answer: listAnswerOf(activitySchema) },
+    (viewing, { query }) => listActivities(viewing, query)
+  );
+  api.write(
+    {
+      route: 'POST /activities/owner-note',
+      summary: 'Send refused work to the owner',
+      body: ownerNoteRequest,
+      answer: writeAnswer(activitySchema),
+    },
+    (writing, { body }) => sendToOwner(writing, body)
+  );
+}

@@ -1,0 +1,41 @@
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { photoQuery } from '../../domain/requests/listQueries';
+import { LIMITS } from '../../domain/limits';
+import { RuleError } from '../../domain/RuleError';
+import { refusals } from '../../locales/en/refusals';
+import { tooLarge } from '../ApiError';
+import { repeatableOf, type Endpoints } from '../http/Endpoints';
+import { readPhoto, storePhoto, toJpegs } from '../services/photos';
+import { writeToAccount } from '../services/writes';
+import { writeAnswer } from './answerSchemas';
+
+async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  try {
+    const part = await request.file();
+    if (part) return await part.toBuffer();
+  } catch (error) {
+    // Anything else that the parser throws means a body that holds no readable file.
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge(refusals.photoTooLarge(LIMITS.photoBytes));
+  }
+  throw new RuleError('file', refusals.photoMissing);
+}
+
+export function photoRoutes(api: Endpoints): void {
+  const answer = writeAnswer(z.object({ id: z.guid(), url: z.string() }));
+  api.account(
+    { route: 'POST /images', summary: 'Upload a photo as the multipart field “file”', ownerOnly: true, answer },
+    async (caller, call) => {
+      const jpegs = await toJpegs(await readUpload(call.request));
+      return writeToAccount(api.backend, caller, repeatableOf(call.request), (sql, { user }) => storePhoto({ sql, user }, jpegs));
+    }
+  );
+  api.account(
+    { route: 'GET /images/:id', summary: 'Read a photo', query: photoQuery, answer: z.file().mime('image/jpeg') },
+    async ({ user }, { id, query, reply }) => {
+      const jpeg = await readPhoto({ sql: api.backend.store.sql, user }, id, query.size);
+      reply.headers({ 'content-type': 'image/jpeg', 'cache-control': 'private, max-age=31536000, immutable', vary: 'authorization' });
+      return jpeg;
+    }
+  );
+}

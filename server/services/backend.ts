@@ -1,0 +1,17 @@
+import { openDatabase } from '../database/openDatabase';
+import type { Store } from '../database/tables';
+import { ensureServerFacts, readServerFact } from '../repositories/serverFacts';
+import type { ServerSettings } from '../settings';
+
+/** What the services stand on. It is built once and holds nothing that another process could change. */
+export interface Backend {
+  store: Store;
+  secret: string;
+  now: () => number;
+}
+
+export async function openBackend(settings: Pick<ServerSettings, 'databaseUrl' | 'dataDir'>, now = () => Date.now()): Promise<Backend> {
+  const store = await openDatabase(settings);
+  await store.write(ensureServerFacts);
+  return { store, secret: await readServerFact(store.sql, 'secret'), now };
+}

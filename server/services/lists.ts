@@ -1,0 +1,65 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { RecordKind } from '../../domain/records';
+import type { ActivityQuery, PageQuery } from '../../domain/requests/listQueries';
+import { instantOf } from '../calendar';
+import type { Tables } from '../database/tables';
+import { activitiesQuery, NEWEST_FIRST } from '../repositories/activities';
+import { BY_STAMP, readPage, stampedAfter, stampedUpTo, type Ordering, type Position } from '../repositories/paging';
+import type { RecordFilter } from '../repositories/recordFilters';
+import { docsQuery } from '../repositories/recordLists';
+import { removalsQuery } from '../repositories/removals';
+import type { Viewing } from '../repositories/scope';
+import { decodeCursor, encodeCursor } from './cursors';
+import { answeredDoc } from './expiry';
+
+interface ListSource<Table extends keyof Tables, Row> {
+  query: SelectQueryBuilder<Tables, Table, Row>;
+  ordering: Ordering;
+  toJson: (row: Row & Position) => string;
+  /** Set for records that can be deleted or leave the caller's scope. */
+  kind?: RecordKind;
+}
+
+/** Splices stored JSON into an answer, which spares parsing and serialising every record. `rest` must not be empty. */
+export function answerWithLists(lists: Record<string, string[]>, rest: object): string {
+  const spliced = Object.entries(lists).map(([name, docs]) => `"${name}":[${docs.join(',')}],`);
+  return `{${spliced.join('')}${JSON.stringify(rest).slice(1)}`;
+}
+
+async function removedIds(viewing: Viewing, kind: RecordKind, since: number, clock: number): Promise<string[]> {
+  const query = removalsQuery(viewing, kind).where(stampedAfter(since)).where(stampedUpTo(clock));
+  return (await query.select('id').distinct().execute()).map(row => row.id);
+}
+
+/** A ListAnswer, as JSON. With `updatedSince`, records come in the order that they changed, and the last page has the removals. */
+export async function listAnswer<Table extends keyof Tables, Row>(
+  viewing: Viewing,
+  { query, ordering: usualOrdering, toJson, kind }: ListSource<Table, Row>,
+  { limit, cursor, updatedSince }: PageQuery
+): Promise<string> {
+  const since = updatedSince === undefined ? null : Date.parse(updatedSince);
+  const ordering = since !== null && kind ? BY_STAMP : usualOrdering;
+  const { clock, after } = decodeCursor(cursor, ordering, viewing.clock);
+  const wanted = since === null ? query : query.where(stampedAfter(since)).where(stampedUpTo(clock));
+  const { rows, next } = await readPage(wanted, { ordering, after, limit });
+  return answerWithLists(
+    { items: rows.map(toJson) },
+    {
+      nextCursor: next && encodeCursor({ clock, source: 0, after: next }),
+      removedIds: kind && since !== null && !next ? await removedIds(viewing, kind, since, clock) : [],
+      syncedAt: instantOf(clock),
+    }
+  );
+}
+
+export function listRecords(viewing: Viewing, filter: RecordFilter, page: PageQuery): Promise<string> {
+  const { kind, ordering } = filter;
+  return listAnswer(
+    viewing,
+    { query: docsQuery(viewing, filter), ordering, kind, toJson: row => answeredDoc(viewing, kind, row.doc) },
+    page
+  );
+}
+
+export const listActivities = (viewing: Viewing, query: ActivityQuery): Promise<string> =>
+  listAnswer(viewing, { query: activitiesQuery(viewing, query), ordering: NEWEST_FIRST, toJson: row => row.doc }, query);

@@ -1,0 +1,87 @@
+// The one path of every signed-in write: take the clock, make sure of the caller, do the work once.
+import { randomUUID } from 'node:crypto';
+import { isOwner, maySeeCustomer } from '../../domain/access';
+import type { User } from '../../domain/records';
+import { refusals } from '../../locales/en/refusals';
+import { clash, notFound } from '../ApiError';
+import { instantOf } from '../calendar';
+import type { Sql } from '../database/tables';
+import { advanceClock } from '../repositories/businesses';
+import { findReceipt, insertReceipt } from '../repositories/receipts';
+import type { Writing } from '../repositories/scope';
+import type { Caller } from '../repositories/signIns';
+import { lockUser } from '../repositories/users';
+import type { Backend } from './backend';
+import { identify, requireBusiness, requireOwner } from './callers';
+import { hashOf } from './tokens';
+
+export interface Repeatable {
+  /** The user's id and their Idempotency-Key. */
+  key: string;
+  /** Names what was asked, so that the key cannot fetch another write's answer. */
+  request: string;
+}
+
+function customerIdOf({ item }: { item?: { id: string; customerId?: string; phoneE164?: string } }): string | null {
+  return (item?.phoneE164 ? item.id : item?.customerId) ?? null;
+}
+
+export async function earlierAnswer(sql: Sql, user: User, repeatable: Repeatable | null): Promise<string | undefined> {
+  const receipt = repeatable && (await findReceipt(sql, hashOf(repeatable.key)));
+  if (!receipt) return undefined;
+  const { request, assignedUserId, answer } = receipt;
+  if (request !== repeatable.request) throw clash('key_reused', refusals.keyReused);
+  if (assignedUserId && !maySeeCustomer(user, { assignedUserId })) throw notFound('customers');
+  return answer;
+}
+
+/** Resolves to the answer as JSON. `caller.clock` is the write's stamp. */
+export function writeToAccount(
+  { store, now }: Backend,
+  seen: Caller,
+  repeatable: Repeatable | null,
+  work: (sql: Sql, caller: Caller) => Promise<object>
+): Promise<string> {
+  async function takeTurn(sql: Sql): Promise<Caller> {
+    if (!seen.business) {
+      await lockUser(sql, seen.user.id);
+      const caller = await identify(sql, seen.signInId);
+      return { ...caller, clock: caller.business ? (await advanceClock(sql, caller.business.id, now())).clock : now() };
+    }
+    const { clock, accountStamp } = await advanceClock(sql, seen.business.id, now());
+    if (accountStamp === seen.accountStamp) return { ...seen, clock };
+    // The business or its staff changed while this write waited.
+    const caller = await identify(sql, seen.signInId);
+    if (isOwner(seen.user)) requireOwner(caller.user);
+    return caller;
+  }
+
+  return store.write(async sql => {
+    const caller = await takeTurn(sql);
+    const earlier = await earlierAnswer(sql, caller.user, repeatable);
+    if (earlier) return earlier;
+    const result = await work(sql, caller);
+    const answer = JSON.stringify(result);
+    if (repeatable) {
+      await insertReceipt(sql, { keyHash: hashOf(repeatable.key), request: repeatable.request, customerId: customerIdOf(result), answer });
+    }
+    return answer;
+  });
+}
+
+export function writingFor(sql: Sql, caller: Caller, now: number): Writing {
+  const { user, clock } = caller;
+  let sequence = 0;
+  const context = { userId: user.id, at: instantOf(clock), newId: randomUUID, nextInSequence: () => sequence++ };
+  return { sql, user, business: requireBusiness(caller), clock, now, ...context };
+}
+
+/** Resolves to the answer as JSON. */
+export function writeAs(
+  backend: Backend,
+  seen: Caller,
+  repeatable: Repeatable | null,
+  work: (writing: Writing) => Promise<object>
+): Promise<string> {
+  return writeToAccount(backend, seen, repeatable, (sql, caller) => work(writingFor(sql, caller, backend.now())));
+}
