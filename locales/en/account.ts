@@ -45,7 +45,7 @@ export const account = {
     title: 'Business Setup',
     message: 'These details go on your quotations. You can change them later in Settings.',
     action: 'Finish setup',
-    logoFailed: 'Your business is set up, but without its logo. {{reason}} Add it in Settings.',
+    logoFailed: 'Your business is set up, but its logo could not be uploaded. Add it in Settings.',
   },
   business: {
     name: 'Business name',

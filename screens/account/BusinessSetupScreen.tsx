@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -7,20 +7,25 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { Thumbnail } from '../../components/Thumbnail';
 import { themedStyles } from '../../contexts/appearance';
+import { useBusinessSetup } from '../../hooks/useBusinessSetup';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSession } from '../../hooks/useSession';
+import type { PickedPhoto } from '../../hooks/usePhotoChoice';
 import { useSignOut } from '../../hooks/useSignOut';
+import { fieldNames } from '../../locales/en/validation';
+import { PhotoChooser, PREVIEW_SIZE } from '../products/PhotoChooser';
 import { BusinessFields } from './BusinessFields';
 import { businessForm, defaultsFromPhone } from './businessForm';
 
 export function BusinessSetupScreen(): ReactElement {
   const { t } = useTranslation('account');
   const styles = useStyles();
-  const { setUpBusiness } = useSession();
+  const setUp = useBusinessSetup();
+  const [logo, setLogo] = useState<PickedPhoto>();
   const { askAndSignOut } = useSignOut();
   const form = useForm({ resolver: zodResolver(businessForm), defaultValues: defaultsFromPhone() });
-  const { submit, busy, failure } = useFormSubmit(form, setUpBusiness);
+  const { submit, busy, failure } = useFormSubmit(form, business => setUp(business, logo));
   return (
     <SafeAreaView edges={['bottom']} style={styles.frame}>
       <Page
@@ -34,7 +39,17 @@ export function BusinessSetupScreen(): ReactElement {
         }
       >
         <AppText color="muted">{t('setup.message')}</AppText>
-        <BusinessFields control={form.control} logo={null} />
+        <BusinessFields
+          control={form.control}
+          logo={
+            <PhotoChooser
+              label={fieldNames.logo}
+              preview={<Thumbnail uri={logo?.uri} size={PREVIEW_SIZE} />}
+              onPhoto={setLogo}
+              onRemove={logo && (() => setLogo(undefined))}
+            />
+          }
+        />
       </Page>
     </SafeAreaView>
   );

@@ -1,11 +1,12 @@
 // The form that Business Setup and Business profile share.
 import countryToCurrency from 'country-to-currency';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
 import type { Business } from '../../domain/records';
 import { businessCreate, businessPatch } from '../../domain/requests/businessRequests';
 import { fieldNames } from '../../locales/en/validation';
+import { phoneTimeZone } from '../../utils/phoneTimeZone';
 import { asTyped, typedDecimal, typedWhole } from '../../utils/typedFields';
 
 export const businessForm = businessCreate.omit({ id: true, opensAt: true, closesAt: true, closedDays: true }).extend({
@@ -29,7 +30,7 @@ export function defaultsFromPhone(): BusinessValues {
     phone: '',
     address: '',
     country,
-    timeZone: getCalendars()[0].timeZone ?? '',
+    timeZone: phoneTimeZone() ?? '',
     currency: currencyCode ?? CURRENCIES[country] ?? '',
     defaultUnit: SQUARE_FOOT_COUNTRIES.includes(country) ? 'sqft' : 'sqm',
     taxPercent: '',

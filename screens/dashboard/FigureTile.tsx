@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Tappable } from '../../components/Tappable';
+import { useTints } from '../../components/tints';
+import { themedStyles } from '../../contexts/appearance';
+import { RADIUS, SPACE, type Tone } from '../../utils/designTokens';
+
+interface FigureTileProps {
+  label: string;
+  /** A dash stands in until it is known. */
+  figure: number | string | undefined;
+  /** Colours the tile while its count is above zero. */
+  tone?: Tone;
+  onPress: () => void;
+}
+
+/** Shares a Row equally with its neighbours. */
+export function FigureTile({ label, figure, tone, onPress }: FigureTileProps): ReactElement {
+  const styles = useStyles();
+  const tints = useTints();
+  const shown = figure ?? '–';
+  const callsOut = figure ? tone : undefined;
+  return (
+    <Tappable aria-label={`${shown} ${label}`} onPress={() => onPress()} style={[styles.tile, callsOut && tints[callsOut]]}>
+      <AppText variant="figure" color={callsOut} maxFontSizeMultiplier={1.4}>
+        {shown}
+      </AppText>
+      <AppText variant="detail" color={callsOut ? 'text' : 'muted'} maxFontSizeMultiplier={1.4}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    padding: SPACE.ms,
+    borderRadius: RADIUS.panel,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.surface,
+  },
+}));

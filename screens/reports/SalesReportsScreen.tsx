@@ -1,0 +1,63 @@
+import { parseISO } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '../../components/ChipGroup';
+import { MomentField } from '../../components/forms/MomentField';
+import { Notice } from '../../components/Notice';
+import { Page } from '../../components/Page';
+import { RemoteStatus } from '../../components/RemoteStatus';
+import { Row } from '../../components/Stack';
+import type { ReportAnswer } from '../../domain/answers';
+import { useRemote } from '../../hooks/useRemote';
+import { useToday } from '../../hooks/useClock';
+import { phoneTimeZone } from '../../utils/phoneTimeZone';
+import { StaffFilter } from '../shared/StaffFilter';
+import { FollowUpReport } from './FollowUpReport';
+import { QuotationReport } from './QuotationReport';
+import { asDay, namedRange, RANGE_NAMES, type DayRange, type RangeName } from './reportRanges';
+
+export function SalesReportsScreen(): ReactElement {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'reports' });
+  const today = useToday();
+  const [staffId, setStaffId] = useState<string>();
+  const [chosen, setChosen] = useState<RangeName | DayRange>('month');
+  const range = typeof chosen === 'string' ? namedRange(chosen, today) : chosen;
+  const inOrder = range.from <= range.to;
+  const query = { ...range, userId: staffId, timeZone: phoneTimeZone() };
+  const { data, error, isFetching, refetch } = useRemote<ReportAnswer>('/reports', query, { enabled: inOrder });
+  return (
+    <Page
+      title={t('title')}
+      busy={isFetching && !!data}
+      onRefresh={refetch}
+      actions={<StaffFilter value={staffId} onChange={setStaffId} />}
+    >
+      <ChipGroup<typeof chosen>
+        hideLabel
+        scrolls
+        label={t('range')}
+        options={RANGE_NAMES.map(value => ({ value, label: t(value) }))}
+        value={chosen}
+        onChange={setChosen}
+      />
+      <Row top gap="ms">
+        {(['from', 'to'] as const).map(end => (
+          <MomentField
+            key={end}
+            mode="date"
+            label={t(end)}
+            value={parseISO(range[end])}
+            onChange={day => setChosen({ ...range, [end]: asDay(day) })}
+          />
+        ))}
+      </Row>
+      {inOrder ? <RemoteStatus data={data} error={error} refetch={refetch} /> : <Notice tone="danger" message={t('backwards')} />}
+      {inOrder && data && (
+        <>
+          <FollowUpReport report={data} />
+          <QuotationReport report={data} />
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormText } from '../../components/forms/FormFields';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBusinessEdit } from '../../hooks/useBusinessEdit';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { fieldNames } from '../../locales/en/validation';
+import { BusinessFields } from '../account/BusinessFields';
+import { businessForm, valuesOf } from '../account/businessForm';
+import { PhotoField } from '../products/PhotoField';
+import { SettingsFormPage } from './SettingsFormPage';
+
+export function BusinessProfileScreen(): ReactElement {
+  const { t } = useTranslation('account');
+  const { back } = useAppNavigation();
+  const { seen, saveChanges } = useBusinessEdit();
+  const form = useForm({ resolver: zodResolver(businessForm), defaultValues: valuesOf(seen) });
+  const { control } = form;
+  const { field: logo } = useController({ control, name: 'logoUrl' });
+  const [uploading, setUploading] = useState(false);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const saving = useFormSubmit(form, values => saveChanges(values).then(allowLeaving).then(back));
+  return (
+    <SettingsFormPage title={t('profile.title')} {...saving} busy={saving.busy || uploading}>
+      <BusinessFields
+        control={control}
+        logo={<PhotoField label={fieldNames.logo} value={logo.value ?? null} onChange={logo.onChange} onBusyChange={setUploading} />}
+        numbering={
+          <FormText
+            control={control}
+            name="nextQuoteNo"
+            label={fieldNames.nextQuoteNo}
+            hint={t('profile.nextNumberHint')}
+            inputMode="numeric"
+          />
+        }
+      />
+    </SettingsFormPage>
+  );
+}

@@ -1,0 +1,45 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Column, Row } from '../../components/Stack';
+import { themedStyles } from '../../contexts/appearance';
+import type { Activity } from '../../domain/activity';
+import { RADIUS, SPACE } from '../../utils/designTokens';
+import { dotted, showDate, showDayAndTime, showTime } from '../../utils/displayFormats';
+
+export const ActivityRow = memo(function ActivityRow({ activity }: { activity: Activity }): ReactElement {
+  const { t } = useTranslation(['team', 'common']);
+  const styles = useStyles();
+  const { event, label, version = 1, result, dueAt, assigneeName, note } = activity.detail;
+  const isForOwner = event === 'sent_to_owner';
+  const facts = dotted(
+    label,
+    version > 1 && t('log.version', { version }),
+    result && t(`common:result.${result}`),
+    dueAt && t('log.due', { when: showDayAndTime(dueAt) }),
+    assigneeName && t('log.assignee', { name: assigneeName })
+  );
+  return (
+    <Row top gap="ms" style={styles.card}>
+      <Avatar name={activity.userName} tone={isForOwner ? 'warning' : 'primary'} />
+      <Column fill gap="none">
+        <AppText variant="strong">{t(`log.event.${event}`, { record: t(`log.record.${activity.entity}`) })}</AppText>
+        {!!facts && <AppText variant="detail">{facts}</AppText>}
+        {!!note && (
+          // What was sent to the owner exists nowhere else, so it is never cut short.
+          <AppText variant="detail" selectable numberOfLines={isForOwner ? undefined : 3}>
+            {note}
+          </AppText>
+        )}
+        <AppText variant="detail" color="muted">
+          {dotted(activity.userName, `${showDate(activity.at)}, ${showTime(activity.at)}`)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+});
+
+const useStyles = themedStyles(palette => ({
+  card: { padding: SPACE.ms, borderRadius: RADIUS.row, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+}));
