@@ -1,0 +1,87 @@
+import { call, callsFrom, local, MINUTE, priyaHas } from '../../tests/reminders/sampleWork';
+import { setPhoneZone } from '../../tests/support/phoneZone';
+import { planReminders } from './planReminders';
+
+const plan = (showroom, now, facts = {}) => planReminders(showroom, { now, fired: new Set(), held: new Set(), ...facts });
+const ofKind = (kind, planned) => planned.filter(reminder => reminder.kind === kind);
+const followUpTimes = planned => ofKind('followUp', planned).map(({ id, at }) => [id, at]);
+
+beforeEach(() => setPhoneZone('Asia/Kolkata'));
+
+test('R2 plans only the signed-in user’s own pending follow-ups', () => {
+  const due = local('15:00');
+  const others = [{ assignedUserId: 'rahul' }, { status: 'done' }, { status: 'cancelled' }, { customerId: 'removed' }];
+  const showroom = priyaHas(call('mine', due), ...others.map((fields, index) => call(`other-${index}`, due, fields)));
+  expect(followUpTimes(plan(showroom, local('10:00')))).toEqual([['mine', local('14:45')]]);
+  expect(ofKind('morning', plan(showroom, local('10:00')))[0].overdue).toBe(1);
+});
+
+test('R3 keeps a reminder whose moment has passed until the follow-up is due, and not after', () => {
+  const showroom = priyaHas(call('a', local('10:00')));
+  expect(followUpTimes(plan(showroom, local('09:59:59')))).toEqual([['a', local('09:45')]]);
+  expect(followUpTimes(plan(showroom, local('10:00')))).toEqual([]);
+});
+
+test('R3 keeps one that the system is late with for an hour', () => {
+  const showroom = priyaHas(call('a', local('10:00')));
+  const held = new Set([plan(showroom, local('08:00'))[0].occasion]);
+  expect(followUpTimes(plan(showroom, local('10:44'), { held }))).toHaveLength(1);
+  expect(followUpTimes(plan(showroom, local('10:45'), { held }))).toEqual([]);
+});
+
+test('R4 plans seven mornings, each with what will be overdue by then', () => {
+  const showroom = priyaHas(
+    call('old', local('16:00', -2), { customerId: 'vikram' }),
+    call('today', local('18:00')),
+    call('today-again', local('23:59')),
+    call('midnight', local('00:00', 1), { customerId: 'lata' }),
+    call('friday', local('08:00', 2), { customerId: 'omar' })
+  );
+  const mornings = ofKind('morning', plan(showroom, local('08:00')));
+  expect(mornings.map(({ at }) => at)).toEqual([0, 1, 2, 3, 4, 5, 6].map(days => local('09:00', days)));
+  expect(mornings.slice(0, 4)).toMatchObject([
+    { overdue: 1, dueToday: 2, names: ['Vikram Shah'], hasOtherNames: false },
+    { overdue: 3, dueToday: 1, names: ['Vikram Shah', 'Anita Rao'], hasOtherNames: false },
+    { overdue: 4, dueToday: 1, names: ['Vikram Shah', 'Anita Rao', 'Lata Iyer'], hasOtherNames: false },
+    { overdue: 5, dueToday: 0, names: ['Vikram Shah', 'Anita Rao', 'Lata Iyer'], hasOtherNames: true },
+  ]);
+  expect(mornings.map(({ isLast }) => isLast)).toEqual([false, false, false, false, false, false, true]);
+  expect(ofKind('morning', plan(showroom, local('09:00'))).map(({ at }) => at)).toEqual(
+    [1, 2, 3, 4, 5, 6, 7].map(days => local('09:00', days))
+  );
+});
+
+test('R4 plans no morning on which nothing is overdue', () => {
+  const mornings = ofKind('morning', plan(priyaHas(call('a', local('08:00', 5))), local('10:00')));
+  expect(mornings.map(({ at }) => at)).toEqual([local('09:00', 6), local('09:00', 7)]);
+  expect(plan(priyaHas(), local('10:00'))).toEqual([]);
+});
+
+test('R4 stays at 09:00 local across New York’s clock change', () => {
+  setPhoneZone('America/New_York');
+  const due = Date.parse('2027-03-13T10:00:00-05:00');
+  const times = ofKind('morning', plan(priyaHas(call('a', due)), due)).map(({ at }) => new Date(at).toISOString());
+  expect(times.slice(0, 2)).toEqual(['2027-03-14T13:00:00.000Z', '2027-03-15T13:00:00.000Z']);
+});
+
+test.each([
+  [53, 53, 0],
+  [54, 52, 1],
+  [100, 52, 1],
+])('R6 with %i follow-ups, %i wait beside the mornings, and %i notice', (count, fitting, notices) => {
+  const calls = callsFrom(local('12:00'), count);
+  const planned = plan(priyaHas(...[...calls].reverse()), local('10:00'));
+  expect(planned).toHaveLength(60);
+  expect(ofKind('morning', planned)).toHaveLength(7);
+  expect(ofKind('followUp', planned).map(({ id }) => id)).toEqual(calls.slice(0, fitting).map(({ id }) => id));
+  expect(ofKind('overflow', planned).map(({ at }) => at)).toEqual(Array(notices).fill(local('11:45') + fitting * 15 * MINUTE));
+});
+
+test('R6 counts a test reminder among the 60, but not those that fire at once', () => {
+  const now = local('10:00');
+  const soon = Array.from({ length: 70 }, (_, index) => call(`soon-${index}`, local('10:05')));
+  const planned = plan(priyaHas(...soon, ...callsFrom(local('12:00'), 100)), now, { testAt: now + 5_000 });
+  expect(planned.filter(({ at }) => at <= now)).toHaveLength(70);
+  expect(planned.filter(({ at }) => at > now)).toHaveLength(60);
+  expect(ofKind('test', planned)).toHaveLength(1);
+});
