@@ -1,8 +1,22 @@
-import { parsePhoneNumberFromString, validatePhoneNumberLength, type CountryCode } from 'libphonenumber-js/min';
+import {
+  getExampleNumber,
+  parsePhoneNumberFromString,
+  validatePhoneNumberLength,
+  type CountryCode,
+  type PhoneNumber,
+} from 'libphonenumber-js/min';
+import examples from 'libphonenumber-js/mobile/examples';
 import { problems } from '../locales/en/validation';
 import { plainDigits, type Reading } from './typedNumbers';
 
 export const PHONE_PUNCTUATION = /[\s()./\u2010-\u2015\u2212-]/g;
+
+/** Against a mobile number of the same country. India has numbers of 8 to 13 digits, so "possible" alone lets a slip through. */
+function extraDigits(phone: PhoneNumber): number {
+  const country = phone.country ?? phone.getPossibleCountries()[0];
+  const example = country && getExampleNumber(country, examples);
+  return example ? phone.nationalNumber.length - example.nationalNumber.length : 0;
+}
 
 /** The E.164 form by which phones are compared. */
 export function readPhone(typed: string, country: string): Reading {
@@ -10,8 +24,12 @@ export function readPhone(typed: string, country: string): Reading {
   if (!/^\+?\d+$/.test(dialled)) return { problem: problems.phone.NOT_A_NUMBER };
   // A leading 0 is part of the number in a few countries, such as Italy, so the number as typed goes first.
   const readings = [dialled, dialled.replace(/^0/, '')].map(text => parsePhoneNumberFromString(text, country as CountryCode));
-  const phone = readings.find(reading => reading?.isValid()) ?? readings.find(reading => reading?.isPossible());
+  const possible = readings.filter((reading): reading is PhoneNumber => !!reading?.isPossible());
+  // A range newer than the library's tables is not yet "valid", so the right length is enough.
+  const phone = possible.find(reading => reading.isValid()) ?? possible.find(reading => extraDigits(reading) === 0);
   if (phone) return { value: phone.number };
+  const closest = possible.at(-1);
+  if (closest) return { problem: extraDigits(closest) > 0 ? problems.phone.TOO_LONG : problems.phone.TOO_SHORT };
   const fault = validatePhoneNumberLength(dialled, country as CountryCode) ?? 'INVALID_LENGTH';
   return { problem: problems.phone[fault === 'NOT_A_NUMBER' ? 'TOO_SHORT' : fault] };
 }

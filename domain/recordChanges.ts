@@ -1,8 +1,10 @@
 // What a create or a patch makes of a record. The server stores the result; a device shows it while the write is queued.
+import { fieldNames, problems } from '../locales/en/validation';
 import { FRESH_DIGEST } from './inquiry';
 import { readPhone } from './phoneNumbers';
 import type { Business, Customer, Product, Project, ProjectArea } from './records';
 import type { CustomerCreate, CustomerPatch } from './requests/customerRequests';
+import { measureField } from './requests/fields';
 import type { ProductCreate } from './requests/productRequests';
 import type { AreaRequest, ProjectCreate, ProjectPatch } from './requests/projectRequests';
 import { RuleError } from './RuleError';
@@ -65,12 +67,18 @@ export function newProduct(request: ProductCreate, context: WriteContext): Produ
   return { ...request, ...stampsOf(context), finish, imageUrl, active };
 }
 
-function measured({ id, label, surface, lengthM = null, widthM = null, areaSqm }: AreaRequest, context: WriteContext): ProjectArea {
-  return { id: id ?? context.newId(), label, surface, lengthM, widthM, areaSqm: areaSqm ?? rectangleArea(lengthM ?? '0', widthM ?? '0') };
+const AREA = measureField(fieldNames.area);
+
+function measured(area: AreaRequest, index: number, context: WriteContext): ProjectArea {
+  const { id = context.newId(), label, surface, lengthM = null, widthM = null } = area;
+  // Two sides that are each within the limit can still multiply past it.
+  const { data: areaSqm, error } = AREA.safeParse(area.areaSqm ?? rectangleArea(lengthM ?? '0', widthM ?? '0'));
+  if (error) throw new RuleError(`areas.${index}.areaSqm`, error.issues[0]?.message ?? problems.areaOrSides);
+  return { id, label, surface, lengthM, widthM, areaSqm };
 }
 
 export const patchedProject = (project: Project, patch: ProjectPatch, context: WriteContext): Project =>
-  withFields(project, { ...patch, areas: patch.areas?.map(area => measured(area, context)) });
+  withFields(project, { ...patch, areas: patch.areas?.map((area, index) => measured(area, index, context)) });
 
 export function newProject(request: ProjectCreate, context: WriteContext): Project {
   const { id, customerId, name } = request;

@@ -7,18 +7,18 @@ export type DecimalMark = '.' | ',';
 export type Reading = { value: string; problem?: never } | { value?: never; problem: string };
 
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
-// The zero of the Arabic, Persian, Devanagari, Bengali and Gujarati digits.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xae6];
+// Arabic and Persian digits start at a multiple of 16, and those of the Indian scripts at 6 past one.
+const OTHER_DIGITS =
+  /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0a66-\u0a6f\u0ae6-\u0aef\u0b66-\u0b6f\u0be6-\u0bef\u0c66-\u0c6f\u0ce6-\u0cef\u0d66-\u0d6f]/g;
+// Normalising would turn 10² into 102.
+const RAISED_DIGIT = /[²³¹\u2070-\u2089]/;
 
 /** Drops invisible pasted characters and turns other scripts' digits into 0–9. */
 export const plainDigits = (typed: string): string =>
   typed
     .replace(INVISIBLE, '')
     .normalize('NFKC')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0ae6-\u0aef]/g, digit => {
-      const code = digit.charCodeAt(0);
-      return String(Math.min(...ZEROS.filter(zero => zero <= code).map(zero => code - zero)));
-    })
+    .replace(OTHER_DIGITS, digit => String((digit.charCodeAt(0) % 16) - (digit < '\u0900' ? 0 : 6)))
     .trim();
 
 /** The value if `mark` is the decimal mark, with the rest in Western or Indian groups. */
@@ -31,10 +31,10 @@ function readWith(typed: string, mark: DecimalMark): string | null {
 }
 
 export function readNumber(field: string, typed: string, mark: DecimalMark): Reading {
-  const text = plainDigits(typed);
+  const text = plainDigits(typed).replace('\u066b', mark);
   if (!text) return { problem: problems.required(field) };
-  if (text.length > 40) return { problem: problems.notNumber(field) };
-  if (/^[-−]\s*\d/.test(text)) return { problem: problems.negative(field) };
+  if (text.length > 40 || RAISED_DIGIT.test(typed)) return { problem: problems.notNumber(field) };
+  if (/^[-−]\s*[.,]?\d/.test(text)) return { problem: problems.negative(field) };
   const [point, comma] = [readWith(text, '.'), readWith(text, ',')];
   // Where the comma is the decimal mark, people type a point for either purpose.
   if (mark === ',' && text.includes('.') && point && comma && point !== comma) return { problem: problems.ambiguousNumber(field, text) };
@@ -43,10 +43,11 @@ export function readNumber(field: string, typed: string, mark: DecimalMark): Rea
   return { problem: comma ? problems.ambiguousNumber(field, text) : problems.notNumber(field) };
 }
 
-const FEET_AND_INCHES = /^(?:([\d.,]+) ?(?:'|ft|feet) ?-? ?)?(?:([\d.,]+) ?("|''|in)?)?$/i;
+const FEET_AND_INCHES = /^(?:([\d.,]+) ?(?:'|ft|feet|foot) ?-? ?)?(?:([\d.,]+) ?("|''|in|inch|inches)?)?$/i;
 
 /** Feet, as a number or as `10'6"`. */
 export function readFeet(field: string, typed: string, mark: DecimalMark): Reading {
+  if (RAISED_DIGIT.test(typed)) return { problem: problems.notLength(field) };
   const text = plainDigits(typed)
     .replace(/[‘’′`]/g, "'")
     .replace(/[“”]/g, '"');

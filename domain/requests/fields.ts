@@ -3,6 +3,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { fieldNames, problems } from '../../locales/en/validation';
 import { LIMITS } from '../limits';
+import { plainDigits } from '../typedNumbers';
 
 type Complaint = { error: (issue: { input?: unknown }) => string };
 type Optional<Schema extends z.ZodType> = z.ZodOptional<z.ZodNullable<Schema>>;
@@ -20,7 +21,9 @@ const boundedText = (field: string, max: number): z.ZodString =>
     .max(max, { error: problems.tooLong(field, max), abort: true });
 
 export const requiredText = (field: string, max: number = LIMITS.name): z.ZodString =>
-  boundedText(field, max).min(1, { error: problems.required(field), abort: true });
+  boundedText(field, max)
+    .min(1, { error: problems.required(field), abort: true })
+    .refine(value => !!plainDigits(value), { error: problems.required(field), abort: true });
 
 export const blankableText = (field: string, max: number = LIMITS.name): z.ZodString => boundedText(field, max);
 
@@ -30,7 +33,7 @@ export const optionalText = (field: string, max: number = LIMITS.name): Optional
     .transform(value => value || null)
     .nullish();
 
-const isEmail = (value: string): boolean => z.regexes.unicodeEmail.test(value) && /@[^.]+\..+/.test(value);
+const isEmail = (value: string): boolean => z.regexes.unicodeEmail.test(value) && /@[^.,;<>]+(\.[^.,;<>]+)+$/.test(value);
 
 export const emailField = requiredText(fieldNames.email).toLowerCase().refine(isEmail, problems.notEmail);
 
