@@ -29,6 +29,12 @@ test('R3 keeps one that the system is late with for an hour', () => {
   expect(followUpTimes(plan(showroom, local('10:45'), { held }))).toEqual([]);
 });
 
+test('R3 is on time in the hour that comes twice when the clocks go back', () => {
+  setPhoneZone('America/New_York');
+  const showroom = priyaHas(call('a', Date.parse('2027-11-07T01:30:00.500-05:00')));
+  expect(followUpTimes(plan(showroom, Date.parse('2027-11-07T00:00:00Z')))).toEqual([['a', Date.parse('2027-11-07T01:15:00-05:00')]]);
+});
+
 test('R4 plans seven mornings, each with what will be overdue by then', () => {
   const showroom = priyaHas(
     call('old', local('16:00', -2), { customerId: 'vikram' }),

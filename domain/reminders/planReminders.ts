@@ -1,5 +1,5 @@
 // Which reminders should exist. Times are epoch milliseconds; days and 09:00 are the phone's own.
-import { addDays, startOfDay, startOfSecond } from 'date-fns';
+import { addDays, startOfDay } from 'date-fns';
 import { dayBounds, dueLists, pendingFollowUps } from '../followUps/lists';
 import { atClockTime } from '../followUps/slots';
 import type { FollowUp } from '../records';
@@ -40,6 +40,9 @@ export interface PlanFacts {
   testAt?: number;
 }
 
+/** iOS rounds a firing time down. Done by arithmetic: Date’s setters slip an hour when the clocks go back. */
+const wholeSecond = (time: number): number => Math.floor(time / 1_000) * 1_000;
+
 const nameOf = (showroom: RemindedShowroom, customerId: string): string => showroom.customers.get(customerId)?.name ?? '';
 
 const isStillAhead = ({ occasion, at }: Slot, { now, held }: PlanFacts): boolean =>
@@ -69,7 +72,7 @@ function mornings(pending: readonly FollowUp[], showroom: RemindedShowroom, fact
 
 function tests({ me }: RemindedShowroom, facts: PlanFacts): PlannedReminder[] {
   if (facts.testAt === undefined) return [];
-  const slot = { id: 'test', occasion: `${me.id}/test/${facts.testAt}`, at: +startOfSecond(facts.testAt) };
+  const slot = { id: 'test', occasion: `${me.id}/test/${facts.testAt}`, at: wholeSecond(facts.testAt) };
   return !facts.fired.has(slot.occasion) && isStillAhead(slot, facts) ? [{ ...slot, kind: 'test' }] : [];
 }
 
@@ -79,8 +82,7 @@ function followUpReminders(pending: readonly FollowUp[], room: number, showroom:
   const tooOld = new Date(facts.now - LATEST_MS).toISOString();
   for (const followUp of pending.filter(({ dueAt }) => dueAt > tooOld)) {
     const dueAt = Date.parse(followUp.dueAt);
-    // Whole seconds, because iOS rounds a firing time down.
-    const slot = { id: followUp.id, occasion: followUpOccasion(followUp), at: +startOfSecond(dueAt) - LEAD_MINUTES * 60_000 };
+    const slot = { id: followUp.id, occasion: followUpOccasion(followUp), at: wholeSecond(dueAt) - LEAD_MINUTES * 60_000 };
     if (facts.fired.has(slot.occasion) || (dueAt <= facts.now && !isStillAhead(slot, facts))) continue;
     (takesRoom(slot, facts) ? waiting : atOnce).push({ ...slot, kind: 'followUp', followUp, name: nameOf(showroom, followUp.customerId) });
     if (waiting.length > room) break;

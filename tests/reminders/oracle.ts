@@ -36,6 +36,7 @@ interface Debt {
   time: number;
   /** The app was closed, and it was not among the soonest. */
   mayNotFit: boolean;
+  isStillOwedIn: (later: Period) => boolean;
 }
 
 const two = (number: number) => String(number).padStart(2, '0');
@@ -63,11 +64,13 @@ function debtsOf(period: Period, end: number): Debt[] {
       occasion: `${userId} ${task.id} ${task.dueAt}`,
       time: Math.max(start, Math.floor(due(task) / 1000) * 1000 - 15 * MINUTE),
       mayNotFit: !isAppOpen && queue.indexOf(task) >= SURE_ROOM,
+      isStillOwedIn: later => ownPending(later).some(({ id, dueAt }) => id === task.id && dueAt === task.dueAt),
     }));
   const mornings = [0, 1, 2, 3, 4, 5, 6, 7].map(daysAhead => dayIn(zone, ranAt, daysAhead)).filter(day => day.nine > ranAt);
   for (const { name, midnight, nine } of mornings.slice(0, 7)) {
-    const isOwed = nine > start && nine < end && pending.some(task => due(task) < midnight);
-    if (isOwed) debts.push({ occasion: `${userId} ${name}`, time: nine, mayNotFit: false });
+    const isStillOwedIn = (later: Period) => later.zone === zone && ownPending(later).some(task => due(task) < midnight);
+    if (nine > start && nine < end && isStillOwedIn(period))
+      debts.push({ occasion: `${userId} ${name}`, time: nine, mayNotFit: false, isStillOwedIn });
   }
   return debts;
 }
@@ -111,13 +114,14 @@ export function judge(periods: Period[], lateness: number): { faults: string[]; 
   periods.slice(0, -1).forEach((period, index) => {
     if (!period.userId || !(period.isAppOpen || period.canSystemFire)) return;
     const end = periods[index + 1].start;
-    for (const { occasion, time, mayNotFit } of debtsOf(period, end)) {
-      const deadline = time + (period.isAppOpen ? 11_000 : lateness);
+    for (const { occasion, time, mayNotFit, isStillOwedIn } of debtsOf(period, end)) {
+      const deadline = time + (period.isAppOpen && time + 11_000 < end ? 11_000 : Math.max(lateness, 11_000));
       debts++;
       if (firedAt.get(occasion) <= deadline) continue;
       if (mayNotFit && overflows.some(overflow => overflow >= period.ranAt && overflow <= deadline)) continue;
-      // Something was done to the phone before the deadline. If the reminder is still owed, a later period answers for it.
-      if (deadline >= end) continue;
+      const beforeDeadline = periods.slice(index + 1).filter(later => later.start <= deadline);
+      const excuses = (later: Period) => mayNotFit || !later.canSystemFire || later.userId !== period.userId || !isStillOwedIn(later);
+      if (beforeDeadline.some(excuses) || deadline >= periods.at(-1).start) continue;
       faults.push(`${occasion} was missed at ${new Date(time).toISOString()}`);
     }
   });
