@@ -12,7 +12,7 @@ export const useReminderState = <Selected>(selector: (state: ReminderState) => S
 /** What a screen may ask of the reminders. Scheduling and cancelling are not among them. */
 export const useReminderControls = (): Pick<
   Reminders,
-  'respond' | 'takeResponse' | 'dismiss' | 'requestPermission' | 'prefer' | 'sendTest'
+  'dismiss' | 'requestPermission' | 'prefer' | 'sendTest'
 > => useServices().reminders;
 
 export const useSettingsPages = (): SettingsPages => useMemo(settingsPages, []);

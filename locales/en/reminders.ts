@@ -25,7 +25,6 @@ export const reminders = {
     more_one: '{{count}} more reminder',
     more_other: '{{count}} more reminders',
   },
-  notPending: 'That follow-up is no longer pending. Nothing was changed.',
   question: {
     region: 'Notifications',
     why: 'Be reminded {{minutes}} minutes before each follow-up, even with the app closed.',

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
+import { useReminderActions } from '../../hooks/useReminderActions';
 import { useReminderControls, type ReminderCard } from '../../hooks/useReminders';
 import { SPACE } from '../../utils/designTokens';
 import { TopStrip } from './TopStrip';
@@ -21,7 +22,12 @@ const BUTTONS = [
 export function ReminderCards({ cards, newest }: { cards: readonly ReminderCard[]; newest: ReminderCard }): ReactElement {
   const { t } = useTranslation('reminders');
   const controls = useReminderControls();
+  const act = useReminderActions();
   const { title, text, kind, occasion } = newest;
+  const answer = (action: 'open' | (typeof BUTTONS)[number]['action']): void => {
+    controls.dismiss([newest]);
+    act({ reminder: newest, action });
+  };
 
   useEffect(() => {
     // A browser refuses to vibrate unasked, and iOS has no live regions.
@@ -32,7 +38,7 @@ export function ReminderCards({ cards, newest }: { cards: readonly ReminderCard[
   return (
     <TopStrip label={t('card.region')}>
       <Row gap="xs" top>
-        <Tappable onPress={() => controls.respond({ reminder: newest, action: 'open' })} style={styles.summary}>
+        <Tappable onPress={() => answer('open')} style={styles.summary}>
           <Icon name="notifications-active" color="primary" />
           <Column fill gap="none">
             <AppText variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
@@ -54,7 +60,7 @@ export function ReminderCards({ cards, newest }: { cards: readonly ReminderCard[
               grow
               {...look}
               label={t(`action.${action}`)}
-              onPress={() => controls.respond({ reminder: newest, action })}
+              onPress={() => answer(action)}
             />
           ))}
         </Row>

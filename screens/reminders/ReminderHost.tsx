@@ -4,8 +4,14 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useReminderState } from '../../hooks/useReminders';
 import { useReminderUpkeep } from '../../hooks/useReminderUpkeep';
 import { useSession } from '../../hooks/useSession';
+import { useTrayResponses } from '../../hooks/useTrayResponses';
 import { PermissionQuestion } from './PermissionQuestion';
 import { ReminderCards } from './ReminderCards';
+
+function TrayResponses(): null {
+  useTrayResponses();
+  return null;
+}
 
 function StripContent(): ReactElement | null {
   const cards = useReminderState(state => state.cards);
@@ -33,6 +39,7 @@ export function ReminderHost({ children }: { children: ReactNode }): ReactElemen
         {isReady && <StripContent />}
       </View>
       <SafeAreaInsetsContext value={loweredInsets}>{children}</SafeAreaInsetsContext>
+      {isReady && <TrayResponses />}
     </View>
   );
 }

@@ -23,9 +23,10 @@ export interface ReminderState extends Preferences {
   permission: ReminderPermission | null;
   nextAt: number | null;
   hasFailed: boolean;
+  isAppOpen: boolean;
   /** Fired with the app open and not yet answered, oldest first. */
   cards: readonly Reminder[];
-  /** A tap or a button that the screens have yet to act on. */
+  /** A tap or a button in the tray that the screens have yet to act on. */
   response: ReminderResponse | null;
 }
 
@@ -45,6 +46,7 @@ export class Reminders {
     permission: null,
     nextAt: null,
     hasFailed: false,
+    isAppOpen: false,
     cards: [],
     response: null,
   }));
@@ -52,7 +54,6 @@ export class Reminders {
   private readonly ledger: ReminderLedger;
   private readonly reconciler: ReminderReconciler;
   private readonly dismissed = new Set<string>();
-  private isAppOpen = false;
   private mustRearm = true;
   private hasPreferences = false;
   private testAt?: number;
@@ -75,7 +76,7 @@ export class Reminders {
   }
 
   setAppOpen(isAppOpen: boolean): Promise<void> {
-    this.isAppOpen = isAppOpen;
+    this.state.setState({ isAppOpen });
     // The user may be back from allowing exact alarms, which only new alarms gain from.
     this.mustRearm ||= isAppOpen;
     return this.reconcile();
@@ -89,11 +90,6 @@ export class Reminders {
     });
     return this.queued;
   }
-
-  readonly respond = (response: ReminderResponse): void => {
-    this.state.setState({ response });
-    this.dismiss([response.reminder]);
-  };
 
   /** Gives the waiting response to one caller only. */
   takeResponse(): ReminderResponse | null {
@@ -128,6 +124,11 @@ export class Reminders {
     return this.reconcile();
   }
 
+  private readonly respond = (response: ReminderResponse): void => {
+    this.state.setState({ response });
+    this.dismiss([response.reminder]);
+  };
+
   private readonly show = (reminder: Reminder): void => {
     this.ledger.noteFired(reminder);
     const others = this.state.getState().cards.filter(({ id }) => id !== reminder.id);
@@ -146,9 +147,10 @@ export class Reminders {
   private readonly readSituation = (): Situation | undefined => {
     const showroom = this.dependencies.readShowroom();
     if (showroom === undefined) return undefined;
-    const { isAppOpen, mustRearm: rearm, testAt, dismissed } = this;
+    const { isSwitchedOn, isAppOpen } = this.state.getState();
+    const { mustRearm: rearm, testAt, dismissed } = this;
     this.mustRearm = false;
-    return { showroom, isSwitchedOn: this.state.getState().isSwitchedOn, isAppOpen, rearm, testAt, dismissed };
+    return { showroom, isSwitchedOn, isAppOpen, rearm, testAt, dismissed };
   };
 
   private async runPass(): Promise<void> {
@@ -174,6 +176,6 @@ export class Reminders {
       this.state.setState({ hasFailed: true });
     }
     this.callOffRecheck?.();
-    this.callOffRecheck = this.isAppOpen ? clock.after(recheckAt - clock.now(), () => void this.reconcile()) : undefined;
+    this.callOffRecheck = this.state.getState().isAppOpen ? clock.after(recheckAt - clock.now(), () => void this.reconcile()) : undefined;
   }
 }
