@@ -26,11 +26,7 @@ const guarded = ({ children }: { children: ReactElement }): ReactElement => <Cra
 function stackFrom(root: TabRoot): ComponentType {
   return function TabStack() {
     return (
-      <Screens.Navigator
-        initialRouteName={ROUTES.some(([name]) => name === root) ? root : undefined}
-        screenOptions={NO_HEADER}
-        screenLayout={guarded}
-      >
+      <Screens.Navigator initialRouteName={root} screenOptions={NO_HEADER} screenLayout={guarded}>
         {ROUTES.map(([name, component]) => (
           <Screens.Screen key={name} name={name} component={component} />
         ))}

@@ -12,9 +12,12 @@ export interface DayBounds {
   end: string;
 }
 
+/** Counted from midnight: a late hour that a clock change skips would land a day too far. */
+export const dayAfter = (from: Date, days: number): Date => startOfDay(addDays(startOfDay(from), days));
+
 export const dayBounds = (now: Date): DayBounds => ({
   start: startOfDay(now).toISOString(),
-  end: startOfDay(addDays(now, 1)).toISOString(),
+  end: dayAfter(now, 1).toISOString(),
 });
 
 export function listOf(dueAt: string, { start, end }: DayBounds): ListName {

@@ -1,6 +1,7 @@
-import { addDays, eachDayOfInterval, endOfDay, isSameDay, parseISO, startOfDay } from 'date-fns';
+import { eachDayOfInterval, endOfDay, isSameDay, parseISO } from 'date-fns';
 import { closesInquiry } from '../inquiry';
 import type { Channel, ContactResult } from '../vocabulary';
+import { dayAfter } from './lists';
 import { atClockTime, firstOpenDay, inOneHour, isOpenOn, spreadOver, type Calendar } from './slots';
 
 /** A proposed day gives way to a quotation's end; one that the user chose does not. */
@@ -43,14 +44,14 @@ function freeSlotOn(day: Date, calendar: Calendar): Date {
 }
 
 function lastValidDay(validUntil: string, { now, hours }: Calendar): Date | undefined {
-  const [start, end] = [startOfDay(addDays(now, 1)), parseISO(validUntil)];
+  const [start, end] = [dayAfter(now, 1), parseISO(validUntil)];
   return start > end ? undefined : eachDayOfInterval({ start, end }).findLast(day => isOpenOn(day, hours));
 }
 
 /** The time that a step would be saved with. `validUntil` is the last day of a linked sent quotation. */
 export function appointmentFor({ when, channel }: Step, calendar: Calendar, validUntil?: string): Appointment {
   if (when.kind === 'picked') return { at: new Date(when.at) };
-  const wanted = when.kind === 'hour' ? inOneHour(calendar.now) : addDays(calendar.now, when.days);
+  const wanted = when.kind === 'hour' ? inOneHour(calendar.now) : dayAfter(calendar.now, when.days);
   const day = firstOpenDay(wanted, calendar.hours);
   const closedDay = isSameDay(day, wanted) ? undefined : wanted;
   if (when.kind === 'hour') return { at: closedDay ? freeSlotOn(day, calendar) : wanted, closedDay };

@@ -1,6 +1,7 @@
 // Finds quarter-hours for follow-ups within opening hours, in the phone's own time zone.
-import { addDays, addHours, addMinutes, set, startOfMinute } from 'date-fns';
+import { addHours, addMinutes, set, startOfMinute } from 'date-fns';
 import type { Business, FollowUp } from '../records';
+import { dayAfter } from './lists';
 
 const SLOT_MS = 15 * 60_000;
 const LEAD_MINUTES = 20;
@@ -36,7 +37,7 @@ export const inOneHour = (now: Date): Date => startOfMinute(addHours(now, 1));
 export const isOpenOn = (day: Date, hours: OpeningHours): boolean => !hours.closedDays.includes(day.getDay());
 
 export function firstOpenDay(from: Date, hours: OpeningHours): Date {
-  const week = [0, 1, 2, 3, 4, 5, 6].map(days => addDays(from, days));
+  const week = [0, 1, 2, 3, 4, 5, 6].map(days => dayAfter(from, days));
   return week.find(day => isOpenOn(day, hours)) ?? from;
 }
 

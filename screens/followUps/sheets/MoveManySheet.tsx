@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
@@ -7,6 +6,7 @@ import { MomentField } from '../../../components/forms/MomentField';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
+import { dayAfter } from '../../../domain/followUps/lists';
 import { movesTo, type Move } from '../../../domain/followUps/moves';
 import { DAY_CHIPS } from '../../../domain/followUps/proposals';
 import { firstOpenDay, isOpenOn } from '../../../domain/followUps/slots';
@@ -50,11 +50,11 @@ export function MoveManySheet({ followUps, onMoved, onClose }: MoveManySheetProp
   const choices = (): MoveChoice[] => [
     ...(isOpenOn(now, hours) ? choice('restOfToday', now) : []),
     ...(['tomorrow', 'threeDays', 'week'] as const).flatMap(name => {
-      const wanted = addDays(now, DAY_CHIPS[name]);
+      const wanted = dayAfter(now, DAY_CHIPS[name]);
       const at = firstOpenDay(wanted, hours);
       return choice(name, at, closedDayRemark({ at, closedDay: isOpenOn(wanted, hours) ? undefined : wanted }));
     }),
-    { name: 'pick', onPress: () => setPickedDay(firstOpenDay(addDays(now, 1), hours)) },
+    { name: 'pick', onPress: () => setPickedDay(firstOpenDay(dayAfter(now, 1), hours)) },
   ];
 
   const picked = pickedDay && movesOn(pickedDay);
