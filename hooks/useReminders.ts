@@ -10,9 +10,6 @@ export const useReminderState = <Selected>(selector: (state: ReminderState) => S
   useStore(useServices().reminders.state, selector);
 
 /** What a screen may ask of the reminders. Scheduling and cancelling are not among them. */
-export const useReminderControls = (): Pick<
-  Reminders,
-  'dismiss' | 'requestPermission' | 'prefer' | 'sendTest'
-> => useServices().reminders;
+export const useReminderControls = (): Pick<Reminders, 'dismiss' | 'requestPermission' | 'prefer' | 'sendTest'> => useServices().reminders;
 
 export const useSettingsPages = (): SettingsPages => useMemo(settingsPages, []);

@@ -54,14 +54,7 @@ export function ReminderCards({ cards, newest }: { cards: readonly ReminderCard[
       {kind === 'followUp' && (
         <Row wrap style={styles.buttons}>
           {BUTTONS.map(({ action, ...look }) => (
-            <ActionButton
-              key={action}
-              small
-              grow
-              {...look}
-              label={t(`action.${action}`)}
-              onPress={() => answer(action)}
-            />
+            <ActionButton key={action} small grow {...look} label={t(`action.${action}`)} onPress={() => answer(action)} />
           ))}
         </Row>
       )}

@@ -7,7 +7,10 @@ import { setPhoneZone } from '../support/phoneZone';
 
 const mockOpened: string[] = [];
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: async link => void mockOpened.push(link) }));
-jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { scheme: 'tilesales', android: { package: 'app.tilesales' } } } }));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: { expoConfig: { scheme: 'tilesales', android: { package: 'app.tilesales' } } },
+}));
 
 const MINUTE = 60_000;
 const backend = withServer();
@@ -86,7 +89,10 @@ test('acceptance check 9 with permission denied: the banner and the in-app remin
   await press('tab', /^Follow-ups/);
   await press('button', 'Open settings');
   if (Platform.OS === 'ios') expect(Linking.openSettings).toHaveBeenCalled();
-  else expect(phoneSystem.openedActivities).toEqual([[expect.stringContaining('APP_NOTIFICATION'), { extra: { 'android.provider.extra.APP_PACKAGE': 'app.tilesales' } }]]);
+  else
+    expect(phoneSystem.openedActivities).toEqual([
+      [expect.stringContaining('APP_NOTIFICATION'), { extra: { 'android.provider.extra.APP_PACKAGE': 'app.tilesales' } }],
+    ]);
   await setAppState('background');
   system.permission = 'granted';
   await setAppState('active');
