@@ -8,6 +8,7 @@ import { useContact } from '../../hooks/useContact';
 import { useShowroom } from '../../hooks/useShowroom';
 import { CustomerFollowUps, CustomerTimeline } from '../followUps/CustomerFollowUps';
 import { CustomerProjects } from './CustomerProjects';
+import { CustomerQuotations } from './CustomerQuotations';
 import { CustomerRemoval } from './CustomerRemoval';
 import { CustomerSummary } from './CustomerSummary';
 import { MissingCustomer, RefusedChange } from './RefusedCustomer';
@@ -29,6 +30,7 @@ export function CustomerDetailScreen(): ReactElement {
       <CustomerSummary customer={customer} />
       <CustomerFollowUps customerId={id} />
       <CustomerProjects customerId={id} />
+      <CustomerQuotations customerId={id} />
       <CustomerTimeline customerId={id} />
       <CustomerRemoval customer={customer} />
     </Page>

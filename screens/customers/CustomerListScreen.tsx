@@ -57,6 +57,7 @@ export function CustomerListScreen(): ReactElement {
     >
       <RecordList
         items={customers}
+        listKey={`${view} ${staffId} ${search}`}
         renderRow={renderRow}
         header={customers.length ? <ListCount text={t('count', { count: customers.length })} /> : undefined}
         empty={<EmptyState icon="search-off" title={t('noMatch.title')} message={t('noMatch.message')} />}

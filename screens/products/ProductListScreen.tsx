@@ -22,7 +22,7 @@ export function ProductListScreen(): ReactElement {
   const renderRow = useCallback((product: Product) => <ProductRow product={product} onPress={openProduct} />, [openProduct]);
   return (
     <Page fixed title={t('title')} top={<SearchField label={t('search')} onSearch={setSearch} />}>
-      <RecordList items={products} renderRow={renderRow} empty={<NoProducts searching={!!search.trim()} />} />
+      <RecordList listKey={search} items={products} renderRow={renderRow} empty={<NoProducts searching={!!search.trim()} />} />
       {owner && <FloatingAction label={t('add')} onPress={() => open('ProductForm')} />}
     </Page>
   );

@@ -35,7 +35,7 @@ function Choices({ onPick, packing }: ChoicesProps): ReactElement {
         <SearchField label={t('search')} onSearch={setSearch} />
         <Notice message={packing && t('fitting', { size: showTileSize(packing), perBox: packing.tilesPerBox })} />
       </Column>
-      <RecordList items={choices} renderRow={renderRow} empty={<NoProducts searching={!!search.trim()} />} />
+      <RecordList listKey={search} items={choices} renderRow={renderRow} empty={<NoProducts searching={!!search.trim()} />} />
     </>
   );
 }

@@ -14,6 +14,7 @@ import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
 import { useShowroom } from '../../hooks/useShowroom';
 import { fieldNames } from '../../locales/en/validation';
 import { showArea } from '../../utils/measurement';
+import { CustomerQuotations } from '../customers/CustomerQuotations';
 import { CustomerRow } from '../customers/CustomerRow';
 import { ProductRow } from '../products/ProductRow';
 import { RecordGone } from '../shared/RecordGone';
@@ -69,6 +70,7 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
           </AppText>
         )}
       </Section>
+      <CustomerQuotations customerId={customerId} projectId={projectId} />
     </Page>
   );
 }

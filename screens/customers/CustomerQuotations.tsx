@@ -1,0 +1,49 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { Section } from '../../components/Panel';
+import { newestFirst } from '../../domain/listFilters';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCustomerHistory } from '../../hooks/useCustomerHistory';
+import { useShowroom } from '../../hooks/useShowroom';
+import { QuotationRow } from '../quotations/QuotationRow';
+
+/** A customer's quotations, or those of one of their projects. */
+export function CustomerQuotations({ customerId, projectId }: { customerId: string; projectId?: string }): ReactElement {
+  const { t } = useTranslation('customers');
+  const { open } = useAppNavigation();
+  // A device keeps only open quotations; the history brings the rest.
+  const { isPartial } = useCustomerHistory(customerId);
+  const hasAny = useShowroom(showroom => showroom.customers.get(customerId)?.hasQuotations);
+  const all = useShowroom(showroom => showroom.quotations);
+  const quotations = useMemo(
+    () =>
+      [...all.values()].filter(each => each.customerId === customerId && (!projectId || each.projectId === projectId)).sort(newestFirst),
+    [all, customerId, projectId]
+  );
+  const note = isPartial && hasAny ? t('quotations.partial') : !quotations.length && t('quotations.none');
+  return (
+    <Section
+      title={t('quotations.title')}
+      action={
+        <ActionButton
+          small
+          variant="tonal"
+          icon="add"
+          label={t('quotations.add')}
+          onPress={() => open('QuotationEditor', { customerId, projectId })}
+        />
+      }
+    >
+      {quotations.map(quotation => (
+        <QuotationRow key={quotation.id} quotation={quotation} />
+      ))}
+      {note && (
+        <AppText variant="detail" color="muted">
+          {note}
+        </AppText>
+      )}
+    </Section>
+  );
+}
