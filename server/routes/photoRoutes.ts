@@ -11,14 +11,13 @@ import { writeToAccount } from '../services/writes';
 import { writeAnswer } from './answerSchemas';
 
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
-  try {
-    const part = await request.file();
-    if (part) return await part.toBuffer();
-  } catch (error) {
-    // Anything else that the parser throws means a body that holds no readable file.
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge(refusals.photoTooLarge(LIMITS.photoBytes));
-  }
-  throw new RuleError('file', refusals.photoMissing);
+  // Whatever the parser throws means a body that holds no readable file.
+  const part = await request.file({ throwFileSizeLimit: false }).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  // The plugin's own check misses a cut that falls exactly between two chunks.
+  if (part?.file.truncated) throw tooLarge(refusals.photoTooLarge(LIMITS.photoBytes));
+  if (!bytes) throw new RuleError('file', refusals.photoMissing);
+  return bytes;
 }
 
 export function photoRoutes(api: Endpoints): void {

@@ -14,7 +14,7 @@ async function administer(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-async function scratchDatabase() {
+export async function scratchDatabase() {
   if (!process.env.TEST_DATABASE_URL) return { url: undefined, drop: async () => {} };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);

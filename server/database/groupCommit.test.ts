@@ -1,0 +1,50 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
+import { outageOf } from './outages';
+import { openSqlite, sqliteFile } from './sqlite';
+
+let folder, store, onlooker;
+
+beforeEach(async () => {
+  folder = mkdtempSync(join(tmpdir(), 'tile-sales-'));
+  store = await openSqlite(folder);
+  onlooker = new Sqlite(sqliteFile(folder));
+});
+
+afterEach(async () => {
+  onlooker.close();
+  await store.close();
+  rmSync(folder, { recursive: true });
+});
+
+const insert = (handle, name, value = '') => handle.insertInto('serverFacts').values({ name, value }).execute();
+const committed = () => onlooker.prepare('select name from serverFacts order by name').pluck().all();
+
+test('every commit is synced to disk', async () => {
+  expect((await sql`pragma synchronous`.execute(store.sql)).rows).toEqual([{ synchronous: 2 }]);
+});
+
+test('a write that fails is undone alone, and none is answered before the commit', async () => {
+  const failing = async handle => {
+    await insert(handle, 'b');
+    throw new Error('refused');
+  };
+  const writes = [handle => insert(handle, 'a'), failing, handle => insert(handle, 'c')];
+  const seen = await Promise.all(writes.map(work => store.write(work).then(committed, String)));
+  expect(seen).toEqual([['a', 'c'], 'Error: refused', ['a', 'c']]);
+});
+
+test('when the disk fills, exactly the writes that were answered are kept, and later ones work', async () => {
+  await sql`pragma max_page_count = 1`.execute(store.sql);
+  const values = { a: '', b: 'x'.repeat(1e6), c: '' };
+  const outcomes = await Promise.all(
+    Object.entries(values).map(([name, value]) => store.write(handle => insert(handle, name, value)).then(() => name, outageOf))
+  );
+  expect(outcomes[1]).toBe('diskFull');
+  expect(committed()).toEqual(outcomes.filter(outcome => outcome !== 'diskFull'));
+  await store.write(handle => insert(handle, 'later'));
+  expect(committed()).toContain('later');
+});

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, expectRefused, nextStep, withApi } from './harness';
+import { requestFor, ROUTES, send, stockedShop } from './routeTable';
+
+const api = withApi();
+let shop;
+
+beforeAll(async () => {
+  shop = await stockedShop(api);
+});
+
+const keyed = (key = randomUUID()) => ({ 'idempotency-key': key });
+const writes = Object.keys(ROUTES).filter(route => !route.startsWith('GET') && ROUTES[route].who !== 'anyone' && !ROUTES[route].success);
+
+test.each(writes)('%s gives a repeat the same answer and changes nothing', async route => {
+  const request = { ...(await requestFor(route, shop)), headers: keyed() };
+  const answer = async () => {
+    const response = await send(api.server.url, shop.owner.accessToken, request);
+    return [response.status, await response.text()];
+  };
+  const state = async () => [(await shop.owner.call('GET', '/activities?limit=1')).items, await shop.owner.item('GET', '/me')];
+  const first = await answer();
+  const before = await state();
+  expect([first[0], await answer()]).toEqual([200, first]);
+  expect(await state()).toEqual(before);
+});
+
+test('repeats at the same moment, after later edits, a year on and after a restart all get the first answer', async () => {
+  const { priya, make } = shop;
+  const followUp = await make.followUp();
+  const [body, headers] = [{ outcome: 'Spoke', next: nextStep() }, keyed()];
+  const completion = () => priya.call('POST', `/follow-ups/${followUp.id}/complete`, body, headers);
+  const [first, ...rest] = await Promise.all(Array.from({ length: 8 }, completion));
+  expect([first.conflict, ...rest]).toEqual([false, ...Array(7).fill(first)]);
+  await priya.call('POST', `/follow-ups/${followUp.id}/reopen`);
+  api.pass(365 * DAY);
+  await api.server.restart();
+  expect(await completion()).toEqual(first);
+  expect((await priya.item('GET', `/follow-ups/${followUp.id}`)).status).toBe('pending');
+});
+
+test('a key belongs to one user and one request, and a refused write does not spend it', async () => {
+  const { priya, rahul } = shop;
+  const headers = keyed();
+  const add = (person, phone) => person.call('POST', '/customers', { id: randomUUID(), name: 'Dev', phone }, headers);
+  await expectRefused(add(priya, '12'), 400, 'invalid');
+  await add(priya, '9845011111');
+  expect((await add(rahul, '9845022222')).item.assignedUserId).toBe(rahul.id);
+  await expectRefused(add(priya, '9845033333'), 409, 'key_reused');
+});
+
+test('scope is checked again on a repeat', async () => {
+  const { owner, priya, rahul, make } = shop;
+  const { id, customerId } = await make.followUp();
+  const edits = [`/follow-ups/${id}`, `/customers/${customerId}`].map(path => () => priya.call('PATCH', path, { notes: 'x' }, keyed(path)));
+  for (const edit of edits) await edit();
+  await owner.call('PATCH', `/customers/${customerId}`, { assignedUserId: rahul.id });
+  for (const edit of edits) await expectRefused(edit(), 404, 'not_found');
+});

@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { PASSWORD } from '../support/Colleague';
+import { hire, uniqueEmail } from '../support/openShop';
+import { complete, expectInvalid, expectRefused, idsOf, nextStep, tokenOf, withApi } from './harness';
+
+const api = withApi();
+const assigneeOf = async (owner, path, { id }) => (await owner.item('GET', `${path}/${id}`)).assignedUserId;
+const editUser = (owner, user, patch) => owner.item('PATCH', `/users/${user.id}`, patch);
+
+test('a deactivated user is refused at once, by every door, until reactivated', async () => {
+  const { owner, priya } = await api.openShop();
+  const credentials = { email: priya.email, password: PASSWORD };
+  const { refreshToken } = await api.post('/auth/login', credentials);
+  await editUser(owner, priya, { active: false });
+  await expectRefused(priya.call('GET', '/sync'), 403, 'deactivated');
+  await expectRefused(api.post('/auth/refresh', { refreshToken }), 403, 'deactivated');
+  await expectRefused(api.post('/auth/login', credentials), 403, 'deactivated');
+  await expectInvalid(owner.addCustomer({ assignedUserId: priya.id }), 'assignedUserId');
+  await editUser(owner, priya, { active: true });
+  await api.post('/auth/login', credentials);
+  expect((await owner.list('/activities', { entityId: priya.id })).map(({ detail }) => detail.event)).toEqual([
+    'reactivated',
+    'deactivated',
+  ]);
+});
+
+test('N4: a follow-up goes to the customer’s assignee or an owner, and moves along with the customer', async () => {
+  const { owner, priya, rahul } = await api.openShop();
+  const customer = await priya.addCustomer();
+  await expectInvalid(owner.addFollowUp(customer, { assignedUserId: rahul.id }), 'assignedUserId');
+  const [hers, owners] = [await owner.addFollowUp(customer), await owner.addFollowUp(customer, { assignedUserId: owner.id })];
+  const { item: done } = await complete(priya, await priya.addFollowUp(customer));
+  expect(hers.assignedUserId).toBe(priya.id);
+
+  await owner.call('PATCH', `/customers/${customer.id}`, { assignedUserId: rahul.id });
+  const assignees = await Promise.all([hers, owners, done].map(followUp => assigneeOf(rahul, '/follow-ups', followUp)));
+  expect(assignees).toEqual([rahul.id, owner.id, priya.id]);
+  await expectRefused(priya.call('GET', `/follow-ups/${hers.id}`), 404, 'not_found');
+  const { items } = await rahul.call('GET', `/customers/${customer.id}/timeline`);
+  expect(items.slice(0, 2)).toMatchObject([
+    { userName: 'Meera Shah', detail: { event: 'reassigned', assigneeName: 'Rahul Verma' } },
+    { userName: 'Priya Nair', detail: { event: 'completed' } },
+  ]);
+});
+
+test('N4: work that starts from a former assignee’s finished follow-up goes to the present one', async () => {
+  const { owner, priya, rahul } = await api.openShop();
+  const customer = await priya.addCustomer();
+  const [first, second] = [await priya.addFollowUp(customer), await priya.addFollowUp(customer)];
+  await Promise.all([complete(priya, first), complete(priya, second)]);
+  await owner.call('PATCH', `/customers/${customer.id}`, { assignedUserId: rahul.id });
+  expect(await rahul.item('POST', `/follow-ups/${first.id}/reopen`)).toMatchObject({ status: 'pending', assignedUserId: rahul.id });
+  expect((await complete(rahul, second, { next: nextStep() })).next.assignedUserId).toBe(rahul.id);
+});
+
+test('N5: deactivating hands the work to the acting owner, or to whoever is named', async () => {
+  const { owner, priya, rahul } = await api.openShop();
+  const customer = await priya.addCustomer();
+  const followUp = await priya.addFollowUp(customer);
+  const holders = async () => [await assigneeOf(owner, '/customers', customer), await assigneeOf(owner, '/follow-ups', followUp)];
+  await expectInvalid(editUser(owner, priya, { active: false, handoverTo: priya.id }), 'handoverTo');
+  await editUser(owner, priya, { active: false, handoverTo: rahul.id });
+  expect(await holders()).toEqual([rahul.id, rahul.id]);
+  await expectInvalid(editUser(owner, rahul, { active: false, handoverTo: priya.id }), 'handoverTo');
+  await editUser(owner, rahul, { active: false });
+  expect(await holders()).toEqual([owner.id, owner.id]);
+});
+
+test('N5: a handover alone leaves the user active, and a colleague’s customer’s follow-up goes to that colleague', async () => {
+  const { owner, priya, rahul } = await api.openShop();
+  const own = await owner.addCustomer();
+  const borrowed = await owner.addFollowUp(await priya.addCustomer(), { assignedUserId: owner.id });
+  expect(await owner.item('POST', `/users/${owner.id}/handover`, { handoverTo: rahul.id })).toMatchObject({ active: true });
+  expect(idsOf(await rahul.list('/customers'))).toEqual([own.id]);
+  expect(await assigneeOf(owner, '/follow-ups', borrowed)).toBe(priya.id);
+});
+
+test('no write that races a deactivation leaves a customer with the leaver', async () => {
+  const { owner, priya } = await api.openShop();
+  const adding = () => Array.from({ length: 10 }, () => priya.addCustomer());
+  await Promise.allSettled([...adding(), editUser(owner, priya, { active: false }), ...adding()]);
+  expect(await owner.list('/customers', { assignedUserId: priya.id })).toEqual([]);
+});
+
+test('the last owner stays, even when two owners remove each other at once', async () => {
+  const { owner } = await api.openShop();
+  await expectRefused(editUser(owner, owner, { active: false }), 409, 'last_owner');
+  await expectRefused(editUser(owner, owner, { role: 'sales' }), 409, 'last_owner');
+  const partner = await hire(owner, 'Partner', uniqueEmail('partner'), 'owner');
+  const tries = await Promise.allSettled([editUser(owner, partner, { active: false }), editUser(partner, owner, { active: false })]);
+  expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+});
+
+test('an owner who becomes a salesperson loses their links, their reach and their colleagues’ follow-ups', async () => {
+  const { owner, priya } = await api.openShop();
+  const partner = await hire(owner, 'Partner', uniqueEmail('partner'), 'owner');
+  const { link } = await partner.call('POST', '/invites', { id: randomUUID(), email: uniqueEmail('friend'), role: 'owner' });
+  const followUp = await partner.addFollowUp(await priya.addCustomer(), { assignedUserId: partner.id });
+  const { epoch } = await partner.call('GET', '/sync');
+  await editUser(owner, partner, { role: 'sales' });
+  await expectInvalid(api.post('/auth/inspect-link', { token: tokenOf(link) }), 'token');
+  expect(await assigneeOf(owner, '/follow-ups', followUp)).toBe(priya.id);
+  expect(await partner.list('/customers')).toEqual([]);
+  expect((await partner.call('GET', '/sync')).epoch).not.toBe(epoch);
+});
+
+test('R11: a push token is stored, and shown to its user alone', async () => {
+  const { owner, priya } = await api.openShop();
+  await priya.call('PATCH', '/me', { name: 'Priya N', pushToken: 'device-1', role: 'owner' });
+  expect(await priya.item('GET', '/me')).toMatchObject({ name: 'Priya N', pushToken: 'device-1', role: 'sales' });
+  expect(await owner.list('/users')).toContainEqual(expect.objectContaining({ name: 'Priya N', pushToken: null }));
+});
+
+test('“Send to owner” reaches the owner’s log once, and no colleague’s', async () => {
+  const { owner, priya, rahul } = await api.openShop();
+  const note = { id: randomUUID(), text: 'Anita Rao, wants <b>grey</b>' };
+  await priya.call('POST', '/activities/owner-note', note);
+  await priya.call('POST', '/activities/owner-note', note);
+  expect(await owner.list('/activities', { userId: priya.id })).toMatchObject([{ detail: { event: 'sent_to_owner', note: note.text } }]);
+  expect(await rahul.list('/activities')).toEqual([]);
+});
