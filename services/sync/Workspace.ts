@@ -63,7 +63,7 @@ export class Workspace {
     const records = (this.records = new RecordCache(stores.queries, this.shelves.cache));
     const answers = (this.answers = new AnswerCache(stores.queries, this.shelves.cache, records, ask));
     const feed = new ChangeFeed(ask, progress => this.report({ progress }));
-    const parts = { queue, records, answers, feed, notify, courier: new Courier(queue, ask, notify) };
+    const parts = { queue, records, answers, feed, notify, digests: this.digests, courier: new Courier(queue, ask, notify) };
     this.sync = new SyncSchedule(() => exchange({ ...parts, shown: () => this.view?.getState().showroom }), ports.clock, this.report);
   }
 

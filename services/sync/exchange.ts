@@ -4,6 +4,7 @@ import type { ChangeFeed } from '../../repositories/ChangeFeed';
 import type { RecordCache } from '../../repositories/RecordCache';
 import { Refusal } from '../../utils/failures';
 import type { Courier } from './Courier';
+import type { DigestMemory } from './DigestMemory';
 import { assignmentNotice, type SyncNotice } from './notices';
 import type { WriteQueue } from './WriteQueue';
 
@@ -13,6 +14,7 @@ export interface ExchangeParts {
   feed: ChangeFeed;
   records: RecordCache;
   answers: AnswerCache;
+  digests: DigestMemory;
   shown(): Showroom | undefined;
   notify(notice: SyncNotice): void;
 }
@@ -41,6 +43,7 @@ async function pull(parts: ExchangeParts): Promise<void> {
 
   await records.store();
   if (delivered.size) await queue.change(entry => (delivered.has(entry.key) ? null : entry));
+  await parts.digests.keepOnly((parts.shown() ?? after).customers);
 }
 
 /**

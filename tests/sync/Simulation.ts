@@ -35,7 +35,8 @@ function traceOf({ kind, action, id, body }: Write): ((activity: Activity) => bo
   const about = (fits: (activity: Activity) => boolean) => (activity: Activity) => activity.entityId === id && fits(activity);
   if (action === 'create') return about(each => each.action === 'create');
   if (action === 'complete' || action === 'log') return about(({ detail }) => detail.event !== 'reopened' && detail.note === body.outcome);
-  if (kind === 'customers' && body?.name) return about(({ detail }) => detail.event === 'edited' && detail.label === body.name);
+  if (kind === 'customers' && body?.name)
+    return about(({ detail }) => ['edited', 'archived'].includes(detail.event) && detail.label === body.name);
   return body?.dueAt ? about(({ detail }) => detail.event === 'moved' && detail.dueAt === body.dueAt) : null;
 }
 

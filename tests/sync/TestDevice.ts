@@ -112,6 +112,11 @@ export class TestDevice {
     return Promise.race([work.then(() => true), this.life.ended.then(() => false)]);
   }
 
+  /** For what the app does by itself, with nothing to await. The test's own time-out ends a wait in vain. */
+  async until(holds: () => boolean): Promise<void> {
+    while (!holds()) await new Promise(resolve => setTimeout(resolve, 2).unref());
+  }
+
   async signIn({ serverUrl, email, password }: Colleague): Promise<void> {
     await this.services.session.signIn(serverUrl, { email, password });
     await this.sync();

@@ -93,7 +93,9 @@ export const OTHER_SAVES: Save[] = [
   WALK_IN,
   WALK_IN,
   on('customers', any, (_customer, scene) => patch({ name: scene.text() })),
-  on('customers', any, ({ archived }, scene) => patch(scene.dice.below(2) ? { archived: !archived } : { phone: phone(scene.dice) })),
+  on('customers', any, ({ archived }, scene) =>
+    patch({ name: scene.text(), ...(scene.dice.below(2) ? { archived: !archived } : { phone: phone(scene.dice) }) })
+  ),
   on(
     'customers',
     ({ hasQuotations }) => !hasQuotations,

@@ -1,6 +1,7 @@
 import type { Activity, ActivityDetail } from '../../../domain/activity';
 import type { WriteContext } from '../../../domain/recordChanges';
 import type { Customer, RecordKind, RecordTypes } from '../../../domain/records';
+import type { Showroom } from '../../../domain/Showroom';
 import { RecordDraft } from '../../../repositories/RecordDraft';
 import type { QueuedWrite } from '../QueuedWrite';
 
@@ -34,6 +35,6 @@ export class Ledger extends RecordDraft {
   }
 }
 
-export interface Step extends WriteContext, Pick<QueuedWrite, 'digestBefore'> {
+export interface Step extends WriteContext, Pick<QueuedWrite, 'digestBefore'>, Pick<Showroom, 'staff'> {
   ledger: Ledger;
 }

@@ -1,32 +1,42 @@
 // A customer's digest sums up history that the device does not keep, so queued writes can only adjust it.
+import { compareText } from '../../../domain/followUps/lists';
 import { afterContact, closesInquiry, FRESH_DIGEST, isActiveProject, isOpenInquiry, type ContactDigest } from '../../../domain/inquiry';
 import { OPEN_QUOTATION_STATUSES } from '../../../domain/quotationStatus';
-import type { Customer, CustomerDigest, FollowUp } from '../../../domain/records';
+import type { Customer, FollowUp } from '../../../domain/records';
 import type { Ledger } from './Ledger';
 
-type OutcomeDigest = ContactDigest & Pick<CustomerDigest, 'closedByOutcome'>;
+export function digestAfterContact(customer: Customer, contact: FollowUp): Partial<Customer> {
+  if ((contact.completedAt ?? '') < (customer.lastContactAt ?? '')) return {};
+  return { ...afterContact(customer, contact), closedByOutcome: closesInquiry(contact.result) };
+}
 
-const withContact = (digest: OutcomeDigest, contact: FollowUp): OutcomeDigest => ({
-  ...afterContact(digest, contact),
-  closedByOutcome: closesInquiry(contact.result),
-});
-
-export const digestAfterContact = (customer: Customer, contact: FollowUp): Partial<Customer> =>
-  (contact.completedAt ?? '') < (customer.lastContactAt ?? '') ? {} : withContact(customer, contact);
+/** Whether the last outcome ended the inquiry with nothing made since. For when a later record has just been taken away. */
+function isClosedByOutcome(ledger: Ledger, { id, lastResult, lastContactAt }: Customer): boolean {
+  if (!closesInquiry(lastResult)) return false;
+  const followUps = ledger.ofCustomer('followUps', id);
+  // The server goes by when the outcome reached it, which is later than its own time if it was saved offline.
+  const arrivedAt = followUps.find(({ completedAt }) => completedAt === lastContactAt)?.updatedAt ?? '';
+  const scheduled = followUps.filter(({ logged, previousId, status }) => !logged && !(previousId && status === 'cancelled'));
+  const made = [...scheduled, ...ledger.ofCustomer('projects', id), ...ledger.ofCustomer('quotations', id)];
+  return made.every(({ createdAt }) => createdAt < arrivedAt || createdAt < (lastContactAt ?? ''));
+}
 
 /** Starts from the digest as it was before the completion, if this device made it, and adds the contacts known since. */
-export function digestAfterUndo(ledger: Ledger, customer: Customer, undone: FollowUp, before = FRESH_DIGEST): Partial<Customer> {
-  const followUps = ledger.ofCustomer('followUps', customer.id);
-  const contacts = followUps
-    .filter(({ status, completedAt }) => status === 'done' && (completedAt ?? '') > (before.lastContactAt ?? ''))
-    .sort((a, b) => Date.parse(a.completedAt ?? '') - Date.parse(b.completedAt ?? ''));
-  const { lastResult, lastNote, lastContactAt, noAnswerRun } = contacts.reduce(withContact, before);
-  if ((undone.completedAt ?? '') < (customer.lastContactAt ?? '') && lastContactAt !== customer.lastContactAt) return {};
-  // Unless it was only a logged contact, the undone follow-up is pending again, and may be what reopened the inquiry.
-  const made = [...followUps.filter(({ status }) => status === 'pending'), ...ledger.ofCustomer('projects', customer.id)];
-  const wasClosed = contacts.length ? closesInquiry(lastResult) : before.closedByOutcome;
-  const closedByOutcome = wasClosed && made.every(({ createdAt }) => createdAt < (lastContactAt ?? ''));
-  return { lastResult, lastNote, lastContactAt, noAnswerRun, closedByOutcome };
+export function digestAfterUndo(ledger: Ledger, customer: Customer, undone: FollowUp, remembered = FRESH_DIGEST): Partial<Customer> {
+  const done = ledger.ofCustomer('followUps', customer.id).filter(({ status }) => status === 'done');
+  const contacts = done
+    .filter(({ completedAt }) => (completedAt ?? '') > (remembered.lastContactAt ?? ''))
+    .sort((a, b) => compareText(a.completedAt ?? '', b.completedAt ?? ''));
+  const { lastResult, lastNote, lastContactAt, noAnswerRun } = contacts.reduce<ContactDigest>(afterContact, remembered);
+  const missesLatest = undone.completedAt !== customer.lastContactAt && lastContactAt !== customer.lastContactAt;
+  const digest = missesLatest ? {} : { lastResult, lastNote, lastContactAt, noAnswerRun };
+  return { ...digest, closedByOutcome: isClosedByOutcome(ledger, { ...customer, ...digest }) };
+}
+
+/** After a project or a draft is deleted. */
+export function reconsiderOutcome(ledger: Ledger, customerId: string): void {
+  const customer = ledger.get('customers', customerId);
+  if (customer) ledger.stir(customerId, { closedByOutcome: customer.closedByOutcome || isClosedByOutcome(ledger, customer) });
 }
 
 export function settleInquiry(ledger: Ledger, customerId: string): void {

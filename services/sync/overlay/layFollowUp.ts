@@ -1,3 +1,4 @@
+import { mayTakeFollowUp } from '../../../domain/access';
 import type { ActivityDetail } from '../../../domain/activity';
 import { cancelled, completed, isUndoable, loggedContact, newFollowUp, reopened, successorOf } from '../../../domain/followUps/transitions';
 import { withFields } from '../../../domain/recordChanges';
@@ -39,12 +40,14 @@ function complete(step: Step, followUp: FollowUp, request: CompletionRequest): v
 
 function undo(step: Step, followUp: FollowUp): void {
   const { ledger } = step;
-  const successors = successorsOf(step, followUp);
-  if (!isUndoable(followUp, successors)) return;
-  for (const successor of successors) ledger.write('followUps', cancelled(successor));
-  record(step, reopened(followUp), { event: 'reopened' });
   const customer = ledger.get('customers', followUp.customerId);
-  if (customer) ledger.stir(customer.id, digestAfterUndo(ledger, customer, followUp, step.digestBefore));
+  const successors = successorsOf(step, followUp);
+  if (!customer || !isUndoable(followUp, successors)) return;
+  for (const successor of successors) ledger.write('followUps', cancelled(successor));
+  const assignee = step.staff.get(followUp.assignedUserId);
+  const { assignedUserId } = assignee && mayTakeFollowUp(assignee, customer) ? followUp : customer;
+  record(step, { ...reopened(followUp), assignedUserId }, { event: 'reopened' });
+  ledger.stir(customer.id, digestAfterUndo(ledger, customer, followUp, step.digestBefore));
 }
 
 function edit(step: Step, followUp: FollowUp, patch: FollowUpPatch): void {

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { newDraft, patchedDraft, type QuotingContext } from '../../../domain/quotationChanges';
 import { isDecidable, isEditable } from '../../../domain/quotationStatus';
 import type { Quotation } from '../../../domain/records';
+import { reconsiderOutcome } from './digests';
 import type { WriteOf } from './layRecords';
 import type { Step } from './Ledger';
 
@@ -27,6 +28,7 @@ function discard({ ledger }: Step, { id, customerId, parentId }: Quotation): voi
   }
   const hasOthers = Boolean(parentId ?? ledger.get('customers', customerId)?.lastDecidedAt);
   ledger.stir(customerId, { hasQuotations: hasOthers || ledger.ofCustomer('quotations', customerId).length > 0 });
+  reconsiderOutcome(ledger, customerId);
 }
 
 export function layQuotation(write: WriteOf<'quotations'>, step: Step): void {

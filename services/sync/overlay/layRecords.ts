@@ -1,5 +1,6 @@
 import { newCustomer, newProduct, newProject, patchedCustomer, patchedProject, withFields } from '../../../domain/recordChanges';
 import type { Write } from '../../../domain/writes';
+import { reconsiderOutcome } from './digests';
 import type { Step } from './Ledger';
 
 export type WriteOf<Kind> = Write & { kind: Kind };
@@ -10,7 +11,7 @@ export function layCustomer(write: WriteOf<'customers'>, step: Step): void {
   if (write.action === 'create')
     return customer ? undefined : ledger.write('customers', newCustomer({ ...write.body, id: write.id }, step));
   if (!customer) return;
-  if (write.action === 'delete') return ledger.remove('customers', write.id);
+  if (write.action === 'delete') return customer.hasQuotations ? undefined : ledger.remove('customers', write.id);
 
   const edited = patchedCustomer(customer, write.body, step);
   ledger.write('customers', edited);
@@ -34,11 +35,13 @@ export function layProject(write: WriteOf<'projects'>, step: Step): void {
   ledger.stir(project.customerId);
   if (write.action === 'patch') return ledger.write('projects', patchedProject(project, write.body, step));
 
+  const isLinked = ({ projectId }: { projectId: string | null }): boolean => projectId === project.id;
+  if (ledger.ofCustomer('quotations', project.customerId).some(isLinked)) return;
   ledger.remove('projects', project.id);
-  for (const kind of ['quotations', 'followUps'] as const) {
-    const linked = ledger.ofCustomer(kind, project.customerId).filter(({ projectId }) => projectId === project.id);
-    for (const record of linked) ledger.write(kind, { ...record, projectId: null });
+  for (const followUp of ledger.ofCustomer('followUps', project.customerId).filter(isLinked)) {
+    ledger.write('followUps', { ...followUp, projectId: null });
   }
+  reconsiderOutcome(ledger, project.customerId);
 }
 
 export function layProduct(write: WriteOf<'products'>, step: Step): void {

@@ -1,4 +1,4 @@
-import type { Business } from '../../../domain/records';
+import type { Showroom } from '../../../domain/Showroom';
 import { newId } from '../../../utils/newId';
 import { linksOf } from '../dependencies';
 import type { QueuedWrite } from '../QueuedWrite';
@@ -7,18 +7,19 @@ import { layQuotation } from './layQuotation';
 import { layCustomer, layProduct, layProject } from './layRecords';
 import type { Ledger } from './Ledger';
 
-export interface Writer {
-  business: Business;
-  me: { id: string };
-}
+export type Writer = Pick<Showroom, 'me' | 'business' | 'staff'>;
 
 /**
  * Does to the device's records what the server will do to its own. Where the records already hold the effect
  * (the answer was lost, but a sync brought it) or the target is gone, it does nothing. Throws RuleError.
  */
-export function layWrite(ledger: Ledger, entry: Pick<QueuedWrite, 'write' | 'savedAt' | 'digestBefore'>, { business, me }: Writer): void {
+export function layWrite(
+  ledger: Ledger,
+  entry: Pick<QueuedWrite, 'write' | 'savedAt' | 'digestBefore'>,
+  { business, me, staff }: Writer
+): void {
   const { write, savedAt: at, digestBefore } = entry;
-  const step = { ledger, business, userId: me.id, at, newId, digestBefore };
+  const step = { ledger, business, staff, userId: me.id, at, newId, digestBefore };
   for (const id of [write.id, linksOf(write).next?.id]) if (id) ledger.unsentIds.add(id);
   switch (write.kind) {
     case 'customers':

@@ -6,7 +6,7 @@ import type { Account } from '../../../repositories/RecordCache';
 import { recordMapsOf, type AnyRecord } from '../../../repositories/RecordDraft';
 import type { QueuedWrite } from '../QueuedWrite';
 import { settleInquiry } from './digests';
-import { layWrite } from './layWrite';
+import { layWrite, type Writer } from './layWrite';
 import { Ledger, type UnsentEvent } from './Ledger';
 
 export interface OverlayInputs {
@@ -36,13 +36,11 @@ function reusing(earlier: ReadonlyMap<string, AnyRecord>, ledger: Ledger, kind: 
 
 const isSameSet = (a: ReadonlySet<string>, b: ReadonlySet<string>): boolean => a.size === b.size && [...a].every(id => b.has(id));
 
-function showroomOf({ account }: OverlayInputs, ledger: Ledger, earlier: Overlay | null): Showroom {
-  const { me, business } = account;
-  const staff = earlier?.account.staff === account.staff ? earlier.showroom.staff : new Map(account.staff.map(each => [each.id, each]));
-  if (!earlier) return { me, business, staff, unsentIds: ledger.unsentIds, ...ledger.maps };
+function showroomOf(writer: Writer, ledger: Ledger, earlier: Overlay | null): Showroom {
+  if (!earlier) return { ...writer, unsentIds: ledger.unsentIds, ...ledger.maps };
   const before = earlier.showroom;
   const unsentIds = isSameSet(before.unsentIds, ledger.unsentIds) ? before.unsentIds : ledger.unsentIds;
-  const showroom = { me, business, staff, unsentIds, ...recordMapsOf(kind => reusing(before[kind], ledger, kind)) };
+  const showroom = { ...writer, unsentIds, ...recordMapsOf(kind => reusing(before[kind], ledger, kind)) };
   return Object.entries(showroom).every(([name, value]) => before[name as keyof Showroom] === value) ? before : showroom;
 }
 
@@ -53,11 +51,13 @@ export function overlaid(inputs: OverlayInputs, earlier: Overlay | null): Overla
   const start = hasSameBase && earlier.writes.every(({ write }, index) => writes[index]?.write === write) ? earlier : null;
   if (start?.writes.length === writes.length) return start;
 
+  const staff = earlier?.account.staff === account.staff ? earlier.showroom.staff : new Map(account.staff.map(each => [each.id, each]));
+  const writer = { ...account, staff };
   const ledger = new Ledger(start?.showroom ?? records);
   for (const id of start?.showroom.unsentIds ?? []) ledger.unsentIds.add(id);
   for (const entry of writes.slice(start?.writes.length ?? 0)) {
     try {
-      layWrite(ledger, entry, account);
+      layWrite(ledger, entry, writer);
     } catch (error) {
       // It held when it was saved, but the records have moved on. The server will refuse it, and say why.
       if (!(error instanceof RuleError)) throw error;
@@ -65,5 +65,5 @@ export function overlaid(inputs: OverlayInputs, earlier: Overlay | null): Overla
   }
   for (const customerId of ledger.stirredCustomerIds) settleInquiry(ledger, customerId);
   const events = replaceEqualDeep(earlier?.events, [...(start?.events ?? []), ...ledger.events]);
-  return { ...inputs, events, showroom: showroomOf(inputs, ledger, earlier) };
+  return { ...inputs, events, showroom: showroomOf(writer, ledger, earlier) };
 }

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { RuleError } from '../../domain/RuleError';
+import { Unreachable } from '../../utils/failures';
+import { withShopServer } from './shopServer';
+import { answered, lost, TestDevice } from './TestDevice';
+import { complete, edit, inAnHour, walkIn } from './writes';
+
+const backend = withShopServer();
+const writesOf = (device: TestDevice) => device.calls.filter(call => call.headers['idempotency-key']);
+
+async function priyaWithCustomer() {
+  const shop = await backend.openShop();
+  const customer = await shop.priya.addCustomer();
+  const followUp = await shop.priya.addFollowUp(customer);
+  return { ...shop, customer, followUp, device: await TestDevice.of(shop.priya) };
+}
+
+test('saves made offline survive a restart, then go in order, each once, however many syncs are asked for', async () => {
+  const { device, customer, owner } = await priyaWithCustomer();
+  device.online = false;
+  const [farah, call] = walkIn();
+  await device.save(farah, call);
+  // A clock put back must not reorder the queue.
+  device.clockErrorMs = -86_400_000;
+  await device.save(edit('customers', customer, { notes: 'first' }));
+  await device.save(edit('customers', customer, { notes: 'second' }));
+  await device.launch();
+  await device.sync();
+  expect(device.facts).toMatchObject({ online: false, unsentCount: 4 });
+  expect([...device.showroom.unsentIds]).toEqual([farah.id, call.id, customer.id]);
+
+  device.online = true;
+  device.listeners.connectivity(true);
+  device.listeners.foreground(true);
+  await Promise.all([device.sync(), device.sync()]);
+  expect(writesOf(device).map(({ path, body }) => body.notes ?? path)).toEqual(['/customers', '/follow-ups', 'first', 'second']);
+  expect(device.facts).toMatchObject({ online: true, unsentCount: 0, error: null });
+  expect(await owner.item('GET', `/customers/${customer.id}`)).toMatchObject({ notes: 'second' });
+  expect(device.notices).toEqual([]);
+  expect(device.hardware.storage.text).not.toContain('/queue/');
+});
+
+test('a save that breaks a rule, or repeats a phone that the device can see, stores none of its writes', async () => {
+  const { device, customer } = await priyaWithCustomer();
+  await expect(device.save(...walkIn({ phone: '12' }))).rejects.toEqual(new RuleError('phone', 'Phone has too few digits'));
+  await expect(device.save(...walkIn({ name: ' ' }))).rejects.toMatchObject({ field: 'name', message: 'Name is required' });
+  await expect(device.save(...walkIn({ phone: `+91 ${customer.phone}` }))).rejects.toMatchObject({
+    status: 409,
+    answer: { code: 'duplicate_phone', existingId: customer.id },
+  });
+  expect(device.facts.unsentCount).toBe(0);
+});
+
+test('an edit that meets a colleague’s still applies, with one notice that names the record', async () => {
+  const { device, customer, owner } = await priyaWithCustomer();
+  device.online = false;
+  await device.save(edit('customers', customer, { notes: 'Priya’s' }));
+  await device.save(edit('customers', customer, { source: 'Referral' }));
+  await owner.call('PATCH', `/customers/${customer.id}`, { notes: 'Meera’s', address: '12 MG Road' });
+  await device.reconnect();
+
+  expect(device.showroom.customers.get(customer.id)).toMatchObject({ notes: 'Priya’s', source: 'Referral', address: '12 MG Road' });
+  expect(device.notices).toEqual([{ about: 'conflict', kind: 'customers', subject: 'Anita Rao' }]);
+});
+
+test('C7: a second completion says what became of the first one’s successor', async () => {
+  const { device, followUp, owner } = await priyaWithCustomer();
+  const next = () => ({ id: randomUUID(), dueAt: inAnHour(), channel: 'call' });
+  await owner.call('POST', `/follow-ups/${followUp.id}/complete`, { outcome: 'Meera called', next: next() });
+  await device.save(complete(followUp, { outcome: 'Priya called', next: next() }));
+  await device.sync();
+  expect(device.notices).toEqual([{ about: 'secondCompletion', subject: 'Anita Rao', earlierSuccessor: 'replaced' }]);
+});
+
+test('failures back off from a second to a minute, and a good sync polls every minute', async () => {
+  const { device } = await priyaWithCustomer();
+  const delays = [];
+  device.interfere = () => answered(503, 'unavailable');
+  for (let round = 0; round < 8; round++) {
+    await device.sync();
+    delays.push(...[...device.timers].map(timer => timer.delayMs / 1000));
+  }
+  expect(delays).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
+
+  await new Promise(resolve => {
+    device.interfere = (_call, send) => send().finally(resolve);
+    for (const timer of [...device.timers]) timer.call();
+  });
+  await device.sync();
+  expect([...device.timers].map(timer => timer.delayMs)).toEqual([60_000]);
+  expect(device.facts.error).toBeNull();
+});
+
+test('a slow line shows as syncing, and a request that never answers is given up and sent again', async () => {
+  const { device, customer } = await priyaWithCustomer();
+  const fire = delayMs => [...device.timers].find(timer => timer.delayMs === delayMs).call();
+  await new Promise(resolve => {
+    device.interfere = () => new Promise(() => resolve(undefined));
+    void device.save(edit('customers', customer, { notes: 'Slow' }));
+  });
+  expect(device.facts.syncing).toBe(false);
+  fire(1_000);
+  expect(device.facts.syncing).toBe(true);
+  device.interfere = (_call, send) => send();
+  fire(20_000);
+  await device.sync();
+  expect(device.facts).toMatchObject({ syncing: false, unsentCount: 0 });
+  expect(new Set(writesOf(device).map(call => call.headers['idempotency-key'])).size).toBe(1);
+});
+
+test('a write that keeps crashing the server is set aside, and the rest go on', async () => {
+  const { device, customer, followUp } = await priyaWithCustomer();
+  device.interfere = (call, send) => (call.method === 'PATCH' ? answered(500, 'internal') : send());
+  await device.save(edit('customers', customer, { notes: 'Crashes' }), complete(followUp));
+  for (let round = 0; round < 5; round++) await device.sync();
+  expect(device.facts).toMatchObject({ attentionCount: 1, unsentCount: 1, error: null });
+});
+
+test('waiting for a delivery gives the server’s record, or says why not', async () => {
+  const { device, customer, owner, rahul } = await priyaWithCustomer();
+  const product = await owner.addProduct();
+  await device.sync();
+  device.interfere = lost;
+  const id = await device.create('quotations', {
+    customerId: customer.id,
+    lines: [{ productId: product.id, boxes: 16 }],
+    discountPercent: '10',
+  });
+  expect(device.showroom.quotations.get(id)).toMatchObject({ number: null, total: '16992.00' });
+  await expect(device.workspace.delivery(id)).rejects.toBeInstanceOf(Unreachable);
+
+  device.interfere = (_call, send) => send();
+  await device.workspace.delivery(id);
+  expect(device.showroom.quotations.get(id)).toMatchObject({ number: 'Q-0001', total: '16992.00' });
+
+  await owner.call('PATCH', `/customers/${customer.id}`, { assignedUserId: rahul.id });
+  await device.save(edit('quotations', { id }, { discountPercent: '5' }));
+  await expect(device.workspace.delivery(id)).rejects.toMatchObject({ status: 404 });
+});

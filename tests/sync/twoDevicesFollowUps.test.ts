@@ -1,0 +1,48 @@
+import { dayBounds, dueLists, pendingFollowUps } from '../../domain/followUps/lists';
+import type { FollowUp } from '../../domain/records';
+import { FOLLOW_UP_SAVES } from './randomSaves';
+import { withShopServer } from './shopServer';
+import { seeds, Simulation } from './Simulation';
+
+const STEPS = 60;
+const backend = withShopServer();
+
+function expectSoundLists(followUps: ReadonlyMap<string, FollowUp>, now: number): void {
+  const pending = [...followUps.values()].filter(({ status }) => status === 'pending');
+  const listed = Object.values(dueLists(pendingFollowUps(followUps), dayBounds(new Date(now)))).flat();
+  expect(listed.map(({ id }) => id).sort()).toEqual(pending.map(({ id }) => id).sort());
+  const predecessors = pending.flatMap(({ previousId }) => previousId ?? []);
+  expect(predecessors).toEqual([...new Set(predecessors)]);
+}
+
+test.each(seeds(8))(
+  'seed %i: no note is lost, no follow-up has two pending successors, and each pending one is in one list',
+  async seed => {
+    const shop = await backend.openShop();
+    const { owner, priya } = shop;
+    const simulation = new Simulation(shop, seed);
+    const { dice } = simulation;
+    // Few records, so that the two devices often work on the same one.
+    for (const name of ['Anita Rao', 'Vikram Shah'])
+      await priya.addFollowUp(await priya.addCustomer({ id: dice.id(), name }), { id: dice.id() });
+    await simulation.join(owner, seed % 2 ? priya : owner);
+
+    for (let step = 0; step < STEPS; step++) {
+      const player = dice.pick(simulation.players);
+      await simulation.revive(player);
+      if (!dice.below(5)) player.device.online = !player.device.online;
+      if (dice.below(8)) await simulation.save(player, FOLLOW_UP_SAVES);
+      else await simulation.mishap(player);
+      for (const look of [() => undefined, () => player.device.sync()]) {
+        await look();
+        if (player.device.showroom) expectSoundLists(player.device.showroom.followUps, player.device.now());
+      }
+    }
+
+    await simulation.calmDown();
+    const onServer = await owner.list<FollowUp>('/follow-ups');
+    expectSoundLists(new Map(onServer.map(followUp => [followUp.id, followUp])), Date.now());
+    await simulation.expectEverySaveOnceOrInAttention();
+    await simulation.expectDevicesEqualServer();
+  }
+);
