@@ -43,7 +43,7 @@ const ofCustomer = fields => async shop => ({ id: randomUUID(), customerId: (awa
  */
 export const ROUTES = {
   'GET /health': { who: 'anyone' },
-  'POST /auth/login': { who: 'anyone', body: ({ owner }) => ({ email: owner.email, password: PASSWORD }) },
+  'POST /auth/login': { who: 'anyone', body: ({ rahul }) => ({ email: rahul.email, password: PASSWORD }) },
   'POST /auth/inspect-link': { who: 'anyone', body: async shop => ({ token: await newLink(shop) }) },
   'POST /auth/accept-invite': { who: 'anyone', body: async shop => ({ token: await newLink(shop), name: 'New', password: PASSWORD }) },
   'POST /auth/refresh': { who: 'anyone', body: newRefreshToken },
