@@ -40,7 +40,8 @@ interface Debt {
 }
 
 const two = (number: number) => String(number).padStart(2, '0');
-const due = (task: Task) => Date.parse(task.dueAt);
+const dueTimes = new WeakMap<Task, number>();
+const due = (task: Task) => dueTimes.get(task) ?? dueTimes.set(task, Date.parse(task.dueAt)).get(task);
 const ownPending = ({ tasks, userId }: Period) => tasks.filter(task => task.status === 'pending' && task.assignedUserId === userId);
 
 const days = new Map<string, { name: string; midnight: number; nine: number }>();
