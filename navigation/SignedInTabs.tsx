@@ -14,6 +14,7 @@ import { followUpRoutes } from './routes/followUpRoutes';
 import { quotationRoutes } from './routes/quotationRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator();
 const Screens = createNativeStackNavigator();
@@ -22,6 +23,8 @@ const ROUTES = Object.entries({ ...followUpRoutes, ...accountRoutes, ...catalogu
 const NO_HEADER = { headerShown: false };
 
 const guarded = ({ children }: { children: ReactElement }): ReactElement => <CrashBoundary>{children}</CrashBoundary>;
+
+const inScene = ({ children }: { children: ReactElement }): ReactElement => <TabScene>{children}</TabScene>;
 
 function stackFrom(root: TabRoot): ComponentType {
   return function TabStack() {
@@ -49,7 +52,7 @@ export function SignedInTabs(): ReactElement {
   useEffect(() => clearFeedback, []);
   return (
     <>
-      <Tabs.Navigator screenOptions={NO_HEADER} tabBar={renderFoot}>
+      <Tabs.Navigator screenOptions={NO_HEADER} screenLayout={inScene} tabBar={renderFoot}>
         {STACKS.map(stack => (
           <Tabs.Screen key={stack.name} {...stack} />
         ))}
