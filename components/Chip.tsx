@@ -11,9 +11,12 @@ interface ChipProps {
   onPress: () => void;
   role?: 'radio' | 'checkbox' | 'button';
   icon?: IconName;
+  /** Widens to help fill its line. */
+  grow?: boolean;
+  square?: boolean;
 }
 
-export function Chip({ label, chosen, onPress, role = 'checkbox', icon }: ChipProps): ReactElement {
+export function Chip({ label, chosen, onPress, role = 'checkbox', icon, grow, square }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = chosen ? 'onPrimary' : 'text';
   return (
@@ -22,7 +25,7 @@ export function Chip({ label, chosen, onPress, role = 'checkbox', icon }: ChipPr
       aria-label={label}
       aria-checked={role === 'button' ? undefined : chosen}
       onPress={() => onPress()}
-      style={[styles.chip, chosen && styles.chosen]}
+      style={[styles.chip, chosen && styles.chosen, grow && styles.grow, square && styles.square]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
@@ -46,5 +49,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.surface,
   },
   chosen: { borderColor: palette.primary, backgroundColor: palette.primary },
+  grow: { flexGrow: 1 },
+  square: { borderRadius: RADIUS.row },
   label: { flexShrink: 1 },
 }));

@@ -20,15 +20,20 @@ export interface ChipGroupProps<Value> {
   hideLabel?: boolean;
   /** One line that scrolls sideways, for a list's filters. */
   scrolls?: boolean;
+  /** Each line of chips fills the width. */
+  grow?: boolean;
+  /** Sets this group apart from a round one beside it. */
+  square?: boolean;
 }
 
 /** One choice among a few. */
-export function ChipGroup<Value>({ label, options, value, onChange, hideLabel, scrolls }: ChipGroupProps<Value>): ReactElement {
+export function ChipGroup<Value>({ label, options, value, onChange, hideLabel, scrolls, ...shape }: ChipGroupProps<Value>): ReactElement {
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={!scrolls}>
       {options.map(option => (
         <Chip
           key={String(option.value)}
+          {...shape}
           role="radio"
           label={option.label}
           icon={option.icon}

@@ -123,3 +123,8 @@ test('L6: more follow-ups than slots are spread evenly', () => {
   const loads = [...new Set(moves.map(({ dueAt }) => dueAt))].map(time => moves.filter(({ dueAt }) => dueAt === time).length);
   expect(loads).toEqual([...Array(8).fill(3), ...Array(28).fill(2)]);
 });
+
+test('S2: In 1 hour is 60 minutes on, in the hour that repeats when the clocks go back', () => {
+  setPhoneZone('America/New_York');
+  expect(appointmentFor(call({ kind: 'hour' }), calendarAt('2027-11-07T05:30:20Z')).at.toISOString()).toBe('2027-11-07T06:30:00.000Z');
+});

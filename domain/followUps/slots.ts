@@ -1,9 +1,10 @@
 // Finds quarter-hours for follow-ups within opening hours, in the phone's own time zone.
-import { addHours, addMinutes, set, startOfMinute } from 'date-fns';
+import { addMinutes, set } from 'date-fns';
 import type { Business, FollowUp } from '../records';
 import { dayAfter } from './lists';
 
-const SLOT_MS = 15 * 60_000;
+const MINUTE_MS = 60_000;
+const SLOT_MS = 15 * MINUTE_MS;
 const LEAD_MINUTES = 20;
 
 export type OpeningHours = Pick<Business, 'opensAt' | 'closesAt' | 'closedDays'>;
@@ -32,7 +33,7 @@ export function diaryOf(pending: readonly FollowUp[], assigneeId: string, leftOu
 
 export const clashesAt = (time: Date, diary: Diary): readonly FollowUp[] => diary.get(slotNumber(time.getTime())) ?? [];
 
-export const inOneHour = (now: Date): Date => startOfMinute(addHours(now, 1));
+export const inOneHour = (now: Date): Date => new Date((Math.floor(now.getTime() / MINUTE_MS) + 60) * MINUTE_MS);
 
 export const isOpenOn = (day: Date, hours: OpeningHours): boolean => !hours.closedDays.includes(day.getDay());
 

@@ -50,7 +50,7 @@ export const followUps = {
     time: 'Time',
     closed: 'Closed on {{closed}}, so moved to {{open}}.',
     closedAnyway: 'The showroom is closed on {{day}}.',
-    broughtForward: 'Brought forward, because the quotation ends on {{day}}.',
+    broughtForward: 'Brought forward: the quotation ends {{day}}.',
     clash_one: 'Clashes with {{name}} at {{time}}.',
     clash_other: 'Clashes with {{name}} at {{time}}, among {{count}} follow-ups.',
     past: 'That time has passed. Pick a later one.',
@@ -111,7 +111,7 @@ export const followUps = {
     confirm_other: 'Cancel follow-ups',
     keepAll: 'Keep',
   },
-  detail: { purpose: 'Purpose', project: 'Project', quotation: 'Quotation', phone: 'Phone', openCustomer: 'Open customer' },
+  detail: { purpose: 'Purpose', project: 'Project', phone: 'Phone', openCustomer: 'Open customer' },
   contact: {
     call: 'Call',
     sms: 'SMS',

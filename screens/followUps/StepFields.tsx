@@ -46,7 +46,7 @@ export function ChannelChips({
   onChange: (channel: Channel) => void;
 }): ReactElement {
   const options = CHANNELS.map(channel => ({ value: channel, label: channelName(channel), icon: CHANNEL_ICONS[channel] }));
-  return <ChipGroup hideLabel label={label} options={options} value={value} onChange={onChange} />;
+  return <ChipGroup hideLabel grow square label={label} options={options} value={value} onChange={onChange} />;
 }
 
 interface StepProps {
@@ -59,9 +59,10 @@ export function StepFields({ step, appointment, onChange }: StepProps & { onChan
   const { t } = useTranslation('followUps');
   const setWhen = (when: When): void => onChange({ ...step, when });
   return (
-    <Column>
+    <Column gap="ms">
       <ChipGroup
         hideLabel
+        grow
         label={t('when.label')}
         options={WHEN_CHIPS.map(chip => ({ value: chip, label: t(`when.${chip}`) }))}
         value={appointment.broughtForward ? undefined : chipOf(step.when)}

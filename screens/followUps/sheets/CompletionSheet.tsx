@@ -88,6 +88,7 @@ export function CompletionSheet({ customer, followUp, onClose }: CompletionSheet
     >
       {!followUp && <ChannelChips label={t('completion.how')} value={draft.channel} onChange={channel => change({ channel })} />}
       <ChipGroup
+        grow
         hideLabel={!!followUp}
         label={t('completion.outcome')}
         options={CONTACT_RESULTS.map(value => ({ value, label: t(`common:result.${value}`) }))}

@@ -64,8 +64,8 @@ export function DetailSheet({ followUp, customer, onClose }: Subject & { onClose
         <Fact label={t('detail.purpose')} value={followUp.purpose} />
         <Fact label={t('detail.phone')} value={customer.phone} />
         <Fact label={t('detail.project')} value={projects.get(followUp.projectId ?? '')?.name} />
-        <Fact label={t('detail.quotation')} value={quotation && quotationText(quotation, today, showMoney)} />
         <Fact label={t('plan.assignee')} value={assignedUserId === me.id ? null : staff.get(assignedUserId)?.name} />
+        {quotation && <AppText>{quotationText(quotation, today, showMoney)}</AppText>}
         {!!lastContact && <AppText color="muted">{[lastContact, customer.lastNote].filter(Boolean).join('\n')}</AppText>}
       </Panel>
       <Row wrap gap="none">
