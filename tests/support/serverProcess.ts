@@ -77,8 +77,10 @@ export class ServerProcess {
   }
 
   async dispose(): Promise<void> {
-    await this.stop('SIGKILL');
-    if (!this.options.env?.DATA_DIR) rmSync(this.dataDir, { recursive: true, force: true });
+    // Nothing waits until the end, so that this also works while the calling process exits.
+    const stopped = this.stop('SIGKILL');
+    if (!this.options.env?.DATA_DIR) rmSync(this.dataDir, { recursive: true, force: true, maxRetries: 5 });
+    await stopped;
   }
 
   private isRunning(): boolean {
