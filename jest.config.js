@@ -1,5 +1,5 @@
 const ES_MODULES =
-  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|@shopify/flash-list|uuid';
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|@shopify/flash-list|uuid|country-to-currency';
 const testPathIgnorePatterns = ['/node_modules/', '/dist/'];
 
 const phone = platform => ({
