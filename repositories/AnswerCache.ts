@@ -51,7 +51,7 @@ export class AnswerCache {
       removeItem: (key: string) => shelf.remove([key]).catch(ignore),
     });
     this.remotePersister = createAsyncStoragePersister({ storage, key: REMOTE, throttleTime: 0, serialize });
-    this.timelinePersister = createQueryPersister({ storage, prefix: TIMELINE, refetchOnRestore: 'always', ...FOREVER });
+    this.timelinePersister = createQueryPersister({ storage, prefix: TIMELINE, ...FOREVER });
     this.imagePersister = createQueryPersister({ storage, prefix: IMAGE, refetchOnRestore: false, ...FOREVER });
   }
 
@@ -62,7 +62,9 @@ export class AnswerCache {
   /** Stores each answer as it arrives. Returns a function that stops it. */
   watch(): () => void {
     return this.queries.getQueryCache().subscribe(event => {
-      if (event.type === 'updated' && event.action.type === 'success' && event.query.queryKey[0] === REMOTE) void this.storeRemote();
+      if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) return;
+      if (event.query.queryKey[0] === REMOTE) void this.storeRemote();
+      if (event.query.queryKey[0] === TIMELINE) void this.timelinePersister.persistQuery(event.query);
     });
   }
 
@@ -73,8 +75,10 @@ export class AnswerCache {
   timeline(customerId: string): QueryObserverOptions<Activity[]> {
     return {
       queryKey: [TIMELINE, customerId],
-      persister: this.timelinePersister.persisterFn,
-      queryFn: async () => {
+      queryFn: async ({ queryKey }) => {
+        // The persister's own restore-then-refetch leaves the refetch's failure unhandled.
+        const kept = !this.queries.getQueryData(queryKey) && (await this.timelinePersister.retrieveQuery<Activity[]>(hashKey(queryKey)));
+        if (kept) this.queries.setQueryData(queryKey, kept);
         const { items, ...history } = await this.ask<TimelineAnswer>({ method: 'GET', path: `/customers/${customerId}/timeline` });
         this.records.keepHistory(customerId, history).catch(() => undefined);
         return items;

@@ -77,11 +77,7 @@ export class Workspace {
   }
 
   start(): void {
-    const onChange = (): void => {
-      const hadView = this.view !== null;
-      this.publish();
-      if (this.view && !hadView) this.onFirstView();
-    };
+    const onChange = (): void => (this.view || !this.records.state.getState().account ? this.publish() : void this.showOnceStored());
     this.watchers = [this.records.state.subscribe(onChange), this.queue.state.subscribe(onChange), this.answers.watch()];
     this.sync.start();
   }
@@ -90,7 +86,7 @@ export class Workspace {
     const { cache, queue, drafts } = this.shelves;
     this.line.close();
     this.sync.stop();
-    for (const stopWatching of this.watchers) stopWatching();
+    for (const stopWatching of this.watchers.splice(0)) stopWatching();
     this.stores.showroom.setState(null, true);
     this.stores.syncFacts.setState(IDLE);
     await Promise.all([keepCache ? cache.close() : cache.destroy(), queue.close(), drafts.close()]);
@@ -128,6 +124,14 @@ export class Workspace {
     } catch (error) {
       appLog.warn('Another tab’s change could not be read', error);
     }
+  }
+
+  /** The first sync ends only when a restart without signal would open in the lists. A full disk is reported by the sync. */
+  private async showOnceStored(): Promise<void> {
+    await this.records.store().catch(() => undefined);
+    if (!this.watchers.length) return;
+    this.publish();
+    this.onFirstView();
   }
 
   private unsettled(): QueuedWrite[] {

@@ -71,6 +71,7 @@ test('a 401 that one refresh does not cure returns to sign-in, with the queue ke
 test('days later, the app starts offline in its lists; an expired token is refreshed once, and a lost refresh signs no one out', async () => {
   const { device } = await priyaWithUnsentWork();
   device.clockErrorMs = backend.aheadMs = 20 * DAY;
+  device.hardware.tokens.accessToken += 'expired';
   await device.launch();
   expect(device.phase).toBe('ready');
   expect(device.showroom.customers.size).toBe(2);
