@@ -4,6 +4,7 @@ export const account = {
     server: 'Server address',
     serverHint: 'Your showroom’s own server. An invite link fills this in.',
     badServer: 'Server address must look like https://tiles.example.com',
+    noServer: 'Signing in needs a connection, and {{server}} did not answer. Check the address and your signal.',
     action: 'Sign in',
     help: 'New here, or forgot your password? Ask your showroom’s owner for a link.',
   },

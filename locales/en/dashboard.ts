@@ -2,7 +2,7 @@ export const dashboard = {
   addProduct: 'Add your first product',
   addProductWhy: 'Quotations are built from your tiles',
   addCustomer: 'Add customer',
-  addCustomerWhy: 'A name and a phone number are enough',
+  addCustomerWhy: 'A name and a phone are enough',
   today: 'Due today',
   overdue: 'Overdue',
   noNextStep: 'No next step',

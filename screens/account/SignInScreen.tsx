@@ -11,10 +11,12 @@ import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { readServerAddress, type AccountLink } from '../../domain/accountLinks';
 import { signInRequest } from '../../domain/requests/accountRequests';
+import { RuleError } from '../../domain/RuleError';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSession } from '../../hooks/useSession';
 import { fieldNames } from '../../locales/en/validation';
 import { i18next } from '../../locales/i18n';
+import { Unreachable } from '../../utils/failures';
 import { EMAIL_INPUT, PasswordField, VERBATIM } from './CredentialFields';
 import { GatePage } from './GatePage';
 import { PasteLinkSheet } from './PasteLinkSheet';
@@ -31,9 +33,13 @@ export function SignInScreen({ onLink }: { onLink: (link: AccountLink) => void }
   const { serverUrl, signIn } = useSession();
   const [pasting, setPasting] = useState(false);
   const form = useForm({ resolver: zodResolver(signInForm), defaultValues: { server: serverUrl ?? '', email: '', password: '' } });
-  const { submit, busy, failure } = useFormSubmit(form, ({ server, ...credentials }) => signIn(server, credentials));
-  const { control } = form;
   const onPhone = Platform.OS !== 'web';
+  const { submit, busy, failure } = useFormSubmit(form, ({ server, ...credentials }) =>
+    signIn(server, credentials).catch((error: unknown) => {
+      throw onPhone && error instanceof Unreachable ? new RuleError('server', t('signIn.noServer', { server })) : error;
+    })
+  );
+  const { control } = form;
   return (
     <GatePage title={t('common:appName')} message={t('signIn.tagline')}>
       <Panel>

@@ -19,8 +19,13 @@ export const AcceptedChart = memo(function AcceptedChart({ months }: { months: D
   const showAmount = useAmountFormat();
   const country = useShowroom(({ business }) => business.country);
   const [width, setWidth] = useState(0);
-  const points = months.map(({ month, value }) => ({ value: Number(value), label: format(parseISO(month), 'MMM') }));
-  const step = gridStep(Math.max(...points.map(point => point.value)));
+  const points = months.map(({ month, value }) => ({
+    value: Number(value),
+    label: format(parseISO(month), 'MMM'),
+    hideDataPoint: !Number(value),
+  }));
+  const highest = Math.max(...points.map(point => point.value));
+  const step = gridStep(highest);
   const spoken = months.map(({ month, value }) => `${format(parseISO(month), 'MMMM')} ${showAmount(value)}`).join(', ');
   return (
     <View
@@ -43,6 +48,7 @@ export const AcceptedChart = memo(function AcceptedChart({ months }: { months: D
           maxValue={step * SECTIONS}
           noOfSections={SECTIONS}
           yAxisLabelTexts={Array.from({ length: SECTIONS + 1 }, (_, line) => shortNumber(line * step, country))}
+          hideYAxisText={!highest}
           yAxisLabelWidth={AXIS_WIDTH}
           yAxisThickness={0}
           yAxisTextStyle={styles.axis}

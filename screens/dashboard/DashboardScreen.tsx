@@ -1,21 +1,26 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../components/ActionButton';
 import { Page } from '../../components/Page';
+import { Panel, Section } from '../../components/Panel';
 import { RemoteStatus } from '../../components/RemoteStatus';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLiveFigures } from '../../hooks/useLiveFigures';
 import { StaffFilter } from '../shared/StaffFilter';
+import { AcceptedChart } from './AcceptedChart';
 import { FirstSteps } from './FirstSteps';
 import { FollowUpTiles } from './FollowUpTiles';
-import { MonthFigures } from './MonthFigures';
+import { MonthTiles } from './MonthTiles';
 import { PipelineTiles } from './PipelineTiles';
 
 export function DashboardScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['dashboard', 'common']);
+  const { open } = useAppNavigation();
   const [staffId, setStaffId] = useState<string>();
   const { data, error, isFetching, refetch } = useLiveFigures(staffId);
   return (
     <Page
-      title={t('tabs.Dashboard')}
+      title={t('common:tabs.Dashboard')}
       busy={isFetching && !!data}
       onRefresh={refetch}
       actions={<StaffFilter value={staffId} onChange={setStaffId} />}
@@ -23,8 +28,18 @@ export function DashboardScreen(): ReactElement {
       <FirstSteps />
       <FollowUpTiles staffId={staffId} />
       <PipelineTiles staffId={staffId} />
-      <MonthFigures staffId={staffId} figures={data} />
+      <MonthTiles staffId={staffId} figures={data} />
       <RemoteStatus data={data} error={error} refetch={refetch} />
+      {data && (
+        <Section
+          title={t('chart')}
+          action={<ActionButton small variant="quiet" label={t('reports.title')} onPress={() => open('Reports')} />}
+        >
+          <Panel>
+            <AcceptedChart months={data.acceptedByMonth} />
+          </Panel>
+        </Section>
+      )}
     </Page>
   );
 }

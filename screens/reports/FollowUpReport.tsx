@@ -10,7 +10,7 @@ import { Rate, ReportLine, ShareBar } from './ReportParts';
 const STATES = [
   { state: 'doneOnTime', tone: 'success' },
   { state: 'doneLate', tone: 'warning' },
-  { state: 'open', tone: 'danger' },
+  { state: 'open', tone: 'primary' },
   { state: 'cancelled', tone: 'muted' },
 ] as const;
 

@@ -49,7 +49,14 @@ export function ReportLine({ label, value, tone }: { label: string; value: strin
 }
 
 const useStyles = themedStyles(palette => ({
-  track: { flexDirection: 'row', height: SPACE.sm, borderRadius: RADIUS.round, overflow: 'hidden', backgroundColor: palette.mutedTint },
+  track: {
+    flexDirection: 'row',
+    gap: 2,
+    height: SPACE.sm,
+    borderRadius: RADIUS.round,
+    overflow: 'hidden',
+    backgroundColor: palette.mutedTint,
+  },
   key: { width: 10, height: 10, borderRadius: RADIUS.round },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 }));

@@ -11,6 +11,7 @@ import { inviteRequest } from '../../domain/requests/accountRequests';
 import { ROLES } from '../../domain/vocabulary';
 import { useApi } from '../../hooks/useApi';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { askToDiscard } from '../../hooks/useLeaveGuard';
 import { fieldNames } from '../../locales/en/validation';
 import { newId } from '../../utils/newId';
 import { EMAIL_INPUT } from '../account/CredentialFields';
@@ -29,11 +30,14 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
     setMade({ link, recipient: invite.email });
   });
   if (made) return <LinkSheet purpose="invite" {...made} onClose={onClose} />;
+  const close = async (): Promise<void> => {
+    if (!form.getValues('email') || (await askToDiscard())) onClose();
+  };
   const roles = ROLES.map(value => ({ value, label: t(`common:role.${value}`) }));
   return (
     <BottomSheet
       title={t('invite.action')}
-      onClose={onClose}
+      onClose={close}
       footer={<ActionButton label={t('invite.create')} busy={busy} onPress={submit} />}
     >
       <FormText control={form.control} name="email" {...EMAIL_INPUT} autoComplete="off" onSubmitEditing={submit} />

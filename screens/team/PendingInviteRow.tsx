@@ -2,7 +2,6 @@ import { isPast } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ask } from '../../contexts/feedback';
@@ -23,7 +22,6 @@ export function PendingInviteRow({ invite }: { invite: Invite }): ReactElement {
   return (
     <>
       <ListRow
-        leading={<Avatar icon="mail-outline" tone="muted" />}
         title={email}
         subtitle={dotted(t(`common:role.${role}`), t(isPast(expiresAt) ? 'invite.expired' : 'invite.expires', { day: showDay(expiresAt) }))}
         trailing={

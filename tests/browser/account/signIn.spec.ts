@@ -46,7 +46,10 @@ test('an invite link leaves the address bar, makes the account, and works once',
   await expect(heading(page, 'Join Kaveri Tiles')).toBeVisible();
   await expect(page.getByText(item.email)).toBeVisible();
   await expect(page).toHaveURL(`${server.url}/app/`);
-  await expect(button(page, 'Open in the app')).toBeVisible();
+  await page.evaluate('navigation.onnavigate = event => { window.opened = event.destination.url; event.preventDefault(); }');
+  await button(page, 'Open in the app').click();
+  const appLink = `tilesales://invite?server=${encodeURIComponent(server.url)}&token=${link.split('token=').pop()}`;
+  await expect.poll(() => page.evaluate('window.opened')).toBe(appLink);
 
   await field(page, 'Password').fill('short');
   await button(page, 'Create account').click();
@@ -117,5 +120,6 @@ test('sign-out says when there is unsent work, which is sent on that user’s re
 
   await goOnline(page);
   await submitSignIn(page, shop.priya);
+  await expect(heading(page, 'Dashboard')).toBeVisible();
   await expect.poll(() => shop.owner.list('/customers')).toMatchObject([{ name: 'Anita Rao' }]);
 });

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
-import { Panel, Section } from '../../components/Panel';
+import { Section } from '../../components/Panel';
 import { Row } from '../../components/Stack';
 import { isOwner } from '../../domain/access';
 import type { DashboardAnswer } from '../../domain/answers';
@@ -9,18 +8,11 @@ import { useAmountFormat } from '../../hooks/useAmountFormat';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMonthCount } from '../../hooks/useDashboardCounts';
 import { useShowroom } from '../../hooks/useShowroom';
-import { AcceptedChart } from './AcceptedChart';
 import { FigureTile } from './FigureTile';
 
 const STATUSES = ['draft', 'sent', 'accepted'] as const;
 
-export const MonthFigures = memo(function MonthFigures({
-  staffId,
-  figures,
-}: {
-  staffId?: string;
-  figures?: DashboardAnswer;
-}): ReactElement {
+export const MonthTiles = memo(function MonthTiles({ staffId, figures }: { staffId?: string; figures?: DashboardAnswer }): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const { open } = useAppNavigation();
   const showAmount = useAmountFormat();
@@ -33,31 +25,19 @@ export const MonthFigures = memo(function MonthFigures({
   };
   const listOf = (status: (typeof STATUSES)[number]) => () => open('Quotations', { status, thisMonth: true, staffId: creatorId });
   return (
-    <>
-      <Section title={t('thisMonth')}>
-        <Row>
-          {STATUSES.map(status => (
-            <FigureTile key={status} figure={counts[status]} label={t(`common:quotationStatus.${status}`)} onPress={listOf(status)} />
-          ))}
-        </Row>
-        <Row>
-          <FigureTile
-            figure={figures && showAmount(figures.acceptedValueThisMonth)}
-            label={t('acceptedValue')}
-            onPress={listOf('accepted')}
-          />
-        </Row>
-      </Section>
-      {figures && (
-        <Section
-          title={t('chart')}
-          action={<ActionButton small variant="quiet" label={t('reports.title')} onPress={() => open('Reports')} />}
-        >
-          <Panel>
-            <AcceptedChart months={figures.acceptedByMonth} />
-          </Panel>
-        </Section>
-      )}
-    </>
+    <Section title={t('thisMonth')}>
+      <Row>
+        {STATUSES.map(status => (
+          <FigureTile key={status} figure={counts[status]} label={t(`common:quotationStatus.${status}`)} onPress={listOf(status)} />
+        ))}
+      </Row>
+      <Row>
+        <FigureTile
+          figure={figures && showAmount(figures.acceptedValueThisMonth)}
+          label={t('acceptedValue')}
+          onPress={listOf('accepted')}
+        />
+      </Row>
+    </Section>
   );
 });
