@@ -1,4 +1,5 @@
 import { readSettings, type ServerSettings } from '../settings';
+import { backUp, restore } from './backupCommands';
 import { printOwnerInvite, printResetLink } from './linkCommands';
 import { serve } from './serve';
 
@@ -13,6 +14,8 @@ const COMMANDS: Command[] = [
   { name: 'serve', summary: 'Run the API and the web app', run: serve },
   { name: 'invite-owner', argument: 'EMAIL', summary: 'Print a link that sets up a new business', run: printOwnerInvite },
   { name: 'reset-password', argument: 'EMAIL', summary: 'Print a link that sets a new password', run: printResetLink },
+  { name: 'backup', argument: 'FILE', summary: 'Copy all data to a new file, even while serving', run: backUp },
+  { name: 'restore', argument: 'FILE', summary: 'Replace all data with a backup, while not serving', run: restore },
 ];
 
 const USAGE = [

@@ -1,0 +1,80 @@
+import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import type { Business } from '../../domain/records';
+import { openSqlite, sqliteFile } from '../database/sqlite';
+import { renewEpoch } from '../repositories/serverFacts';
+import { copyDatabase } from './takeBackup';
+
+export interface Restored {
+  businesses: Business[];
+  /** Where the data that was replaced now is, if there was any. */
+  replacedFile: string | null;
+}
+
+const codeOf = (error: unknown): string => (error as NodeJS.ErrnoException).code ?? '';
+const isDamage = (error: unknown): boolean => /^SQLITE_(NOTADB|CORRUPT)/.test(codeOf(error));
+
+function copyIfSound(file: string, target: string): void {
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new Error(`There is no file at ${file}.`);
+  const unsound = new Error(`${file} is not a Tile Sales backup, or is damaged. Nothing was changed.`);
+  const backup = new Sqlite(file, { readonly: true });
+  try {
+    const isOurs = backup.prepare(`select 1 from sqlite_master where name = 'serverFacts'`).get();
+    if (!isOurs || backup.pragma('integrity_check', { simple: true }) !== 'ok') throw unsound;
+    copyDatabase(backup, target);
+  } catch (error) {
+    throw isDamage(error) ? unsound : error;
+  } finally {
+    backup.close();
+  }
+}
+
+/** Opening it migrates an older release's data, and refuses a newer one's. */
+async function makeCurrent(dataDir: string): Promise<Business[]> {
+  const store = await openSqlite(dataDir);
+  try {
+    await store.write(renewEpoch);
+    return (await store.sql.selectFrom('businesses').select('doc').execute()).map(row => JSON.parse(row.doc));
+  } finally {
+    await store.close();
+  }
+}
+
+/** SQLite leaves WAL mode only for a connection that is alone. Damage is no obstacle: it is the usual reason to restore. */
+function requireUnused(file: string): void {
+  const database = new Sqlite(file, { timeout: 1_000 });
+  try {
+    database.pragma('journal_mode = delete');
+  } catch (error) {
+    if (codeOf(error) === 'SQLITE_BUSY') throw new Error('A server is using this data. Stop it, then restore. Nothing was changed.');
+    if (!isDamage(error)) throw error;
+  } finally {
+    database.close();
+  }
+}
+
+function setAside(file: string): string {
+  requireUnused(file);
+  const aside = `${file}.replaced-${new Date().toISOString().replace(/\D/g, '')}`;
+  for (const suffix of ['-shm', '-wal', '']) if (existsSync(file + suffix)) renameSync(file + suffix, aside + suffix);
+  return aside;
+}
+
+/** The present data is touched only once the backup has proved usable, and is kept beside it. */
+export async function restoreBackup(dataDir: string, file: string): Promise<Restored> {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const staging = mkdtempSync(join(dataDir, 'restoring-'));
+  try {
+    copyIfSound(file, sqliteFile(staging));
+    const businesses = await makeCurrent(staging);
+    const live = sqliteFile(dataDir);
+    const replacedFile = existsSync(live) ? setAside(live) : null;
+    // A log left by a deleted database would be replayed into this one.
+    for (const suffix of ['-shm', '-wal']) rmSync(live + suffix, { force: true });
+    renameSync(sqliteFile(staging), live);
+    return { businesses, replacedFile };
+  } finally {
+    rmSync(staging, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,24 @@
+import { execFileSync } from 'node:child_process';
+import { findProgram } from '../../scripts/lib/findProgram';
+import { runningShop } from './runningShop';
+
+// A limit on file size makes the server's own writes fail, with no need to be root or to fill a real disk.
+const onLinux = findProgram('prlimit') ? describe : describe.skip;
+
+onLinux('a disk with no room', () => {
+  const run = runningShop('sqlite');
+  const limitFiles = bytes => execFileSync('prlimit', ['--pid', String(run.server.pid), `--fsize=${bytes}:`]);
+
+  test('refuses a save with a clear error, keeps reading, and recovers without a restart', async () => {
+    const { priya } = run;
+    await priya.addCustomer({ name: 'Before' });
+
+    limitFiles(1);
+    await expect(priya.addCustomer({ name: 'Refused' })).rejects.toMatchObject({ status: 503, answer: { code: 'unavailable' } });
+    expect(await priya.list('/customers')).toMatchObject([{ name: 'Before' }]);
+
+    limitFiles('unlimited');
+    await priya.addCustomer({ name: 'After' });
+    expect((await priya.list('/customers')).map(({ name }) => name).sort()).toEqual(['After', 'Before']);
+  });
+});
