@@ -1,0 +1,184 @@
+import { expectAccessible } from '../support/accessibility';
+import { goOffline, goOnline, openTab, tab } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import {
+  at,
+  button,
+  chip,
+  day,
+  expectCounts,
+  expectOnServer,
+  isoDay,
+  listTab,
+  openCustomer,
+  row,
+  rowsTopDown,
+  sheet,
+  startMorning,
+  withFollowUp,
+  withSentQuotation,
+} from './morning';
+
+test('L1, L2: three lists in due order, with counts that roll over at midnight', async ({ page, shop }) => {
+  const due = { Later: at(0, '17:00'), Late: at(0, '10:30'), Old: at(-3), Yesterday: at(-1, '23:59'), Tomorrow: at(1), Third: at(3) };
+  for (const [name, dueAt] of Object.entries(due)) await withFollowUp(shop.priya, `${name} Rao`, dueAt);
+  await startMorning(page, shop.priya);
+  await expectCounts(page, 2, 2, 2);
+  await expect(tab(page, 'Follow-ups')).toHaveAccessibleName('Follow-ups, 4 due');
+  await expect.poll(() => rowsTopDown(page)).toEqual(['Late Rao', 'Later Rao']);
+  await expect(row(page, 'Late Rao')).toContainText('10:30 · late');
+  await expect(row(page, 'Later Rao')).not.toContainText('· late');
+  await expectAccessible(page);
+  await listTab(page, 'Overdue').click();
+  await expect.poll(() => rowsTopDown(page)).toEqual(['Old Rao', 'Yesterday Rao']);
+  await expect(row(page, 'Old Rao')).toContainText('3 days overdue');
+  await expect(row(page, 'Yesterday Rao')).toContainText('1 day overdue');
+  await expectAccessible(page);
+  await listTab(page, 'Upcoming').click();
+  for (const name of [`Tomorrow · ${day(1)}`, day(3)]) await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+  await expectAccessible(page);
+
+  await page.clock.fastForward('13:01:00');
+  await expectCounts(page, 1, 4, 1);
+  await expect(tab(page, 'Follow-ups')).toHaveAccessibleName('Follow-ups, 5 due');
+});
+
+test('L2: a change of time zone regroups the lists, and the dashboard counts unsent changes', async ({ newDevice, shop }) => {
+  await withFollowUp(shop.priya, 'Anita Rao', at(0, '23:00'));
+  const page = await newDevice({ timezoneId: '' });
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Tokyo' });
+  await startMorning(page, shop.priya);
+  await expectCounts(page, 0, 0, 1);
+  await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Kolkata' });
+  await page.clock.fastForward('01:00');
+  await expectCounts(page, 1, 0, 0);
+
+  await goOffline(page);
+  await button(page, 'Move, Anita Rao').click();
+  await button(sheet(page), /^Tomorrow/).click();
+  await openTab(page, 'Dashboard');
+  await expect(page.getByRole('button', { name: /due today/i })).toHaveAccessibleName(/\b0\b/);
+});
+
+test('L3: a row says whom, when, how, why, the quotation and the last outcome; swipes are shortcuts', async ({ page, shop }) => {
+  const { customer, links } = await withSentQuotation(shop, { validUntil: isoDay(3) });
+  const earlier = await shop.priya.addFollowUp(customer, { dueAt: at(-4) });
+  await shop.priya.call('POST', `/follow-ups/${earlier.id}/complete`, { result: 'needs_time', completedAt: at(-4) });
+  await shop.priya.addFollowUp(customer, { dueAt: at(0, '15:00'), purpose: 'Confirm kitchen shade', ...links });
+  await startMorning(page, shop.priya);
+  await expect(row(page, 'Anita Rao')).toContainText(
+    `Anita Rao15:00Call · Confirm kitchen shadeQ-0001 · ₹16,992.00 · ends ${day(3)}Last: Needs time, 4 days ago`
+  );
+
+  const touch = await page.context().newCDPSession(page);
+  for (const [distance, title] of [
+    [150, 'How did it go?'],
+    [-150, 'Move to'],
+  ]) {
+    const y = (await row(page, 'Anita Rao').boundingBox()).y + 40;
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 195, y }] });
+    for (let step = 1; step <= 10; step++)
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: 195 + (distance * step) / 10, y }] });
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(page.getByRole('dialog', { includeHidden: true })).toHaveAccessibleName(title);
+    await button(sheet(page), 'Close').click();
+  }
+});
+
+test('L5: search, channel and staff narrow the lists', async ({ page, shop }) => {
+  await withFollowUp(shop.priya, 'Zoë D’Souza', at(0, '15:00'));
+  await withFollowUp(shop.priya, 'Anita Rao', at(0, '16:00'), { channel: 'visit' });
+  await withFollowUp(shop.rahul, 'Vikram Shah', at(-1));
+  await startMorning(page, shop.owner);
+  await expectCounts(page, 2, 1, 0);
+  await button(page, 'Search and filter').click();
+  await page.getByLabel('Search by customer').fill("ZOE d'souza");
+  await expect.poll(() => rowsTopDown(page)).toEqual(['Zoë D’Souza']);
+  await page.getByRole('radio', { name: 'Visit' }).click();
+  await expect(page.getByText('No follow-up matches')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Clear search').click();
+  await expect.poll(() => rowsTopDown(page)).toEqual(['Anita Rao']);
+  await button(page, 'Close search').click();
+  await button(page, 'Staff: All staff').click();
+  await button(sheet(page), 'Rahul Verma').click();
+  await expectCounts(page, 0, 1, 0);
+});
+
+test('L6: selected rows move to another day; after closing, today is not offered', async ({ page, shop }) => {
+  for (const name of ['Anita', 'Bela', 'Chetan']) await withFollowUp(shop.priya, name, at(-1));
+  await startMorning(page, shop.priya, '19:05');
+  await listTab(page, 'Overdue').click();
+  await button(page, 'Select several').click();
+  for (const name of [/Anita/, /Chetan/]) await page.getByRole('checkbox', { name }).click();
+  await expectAccessible(page);
+  await button(page, 'Move 2').click();
+  await expect(button(sheet(page), /^Tomorrow/)).toBeVisible();
+  await expect(sheet(page)).not.toContainText('Rest of today');
+  await button(sheet(page), 'Pick').click();
+  await page.getByLabel('Date', { exact: true }).fill(isoDay(0));
+  await expect(button(sheet(page), 'Move')).toBeDisabled();
+  await page.getByLabel('Date', { exact: true }).fill(isoDay(4));
+  await button(sheet(page), 'Move').click();
+  await expect.poll(() => rowsTopDown(page)).toEqual(['Bela']);
+  await expectOnServer(
+    shop.priya,
+    {},
+    [at(-1), at(4), at(4, '10:15')].map(dueAt => ({ dueAt: dueAt.toISOString() }))
+  );
+});
+
+test('L7: Today ends with what was done, and empty lists say what comes next', async ({ page, shop }) => {
+  await withFollowUp(shop.priya, 'Anita Rao', at(0, '10:30'));
+  await startMorning(page, shop.priya);
+  await button(page, 'Done, Anita Rao').click();
+  await chip(page, 'Interested').click();
+  await button(sheet(page), 'Save').click();
+  await expect(page.getByText(`Next: Anita Rao, ${day(2)}, 10:00.`)).toBeVisible();
+  await expect(button(page, /Call · Interested/)).toHaveCount(0);
+  await button(page, 'Done today (1)').click();
+  await expect(button(page, /Anita Rao.*Call · Interested/)).toBeVisible();
+  await expectAccessible(page);
+  await listTab(page, 'Overdue').click();
+  await expect(page.getByText('Nothing is overdue')).toBeVisible();
+});
+
+test('L8: the timeline says who did what, newest first, and says when it is only what the phone has', async ({ page, shop }) => {
+  const { customer, followUp } = await withFollowUp(shop.priya, 'Anita Rao', at(-2));
+  await shop.owner.item('PATCH', `/follow-ups/${followUp.id}`, { dueAt: at(0, '10:30') });
+  await shop.priya.share(await shop.priya.addQuotation(customer, await shop.owner.addProduct()));
+  await startMorning(page, shop.priya);
+  await openCustomer(page, 'Anita Rao');
+  const entries = page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
+  const earlier = [/Quotation Q-0001 shared.*Priya Nair/, /Call moved to .*10:30Was .*Meera Shah/, /Call scheduled for .*Priya Nair/];
+  await expect(entries).toContainText(earlier);
+  await expectAccessible(page);
+
+  await goOffline(page);
+  await page.reload();
+  await openCustomer(page, 'Anita Rao');
+  await button(page, 'Done, Anita Rao').click();
+  await chip(page, 'No answer').click();
+  await page.getByLabel('Note').fill('Rang twice');
+  await button(sheet(page), 'Save').click();
+  const all = [/Call scheduled for/, /Call done · No answer“Rang twice”.*Priya Nair/, ...earlier];
+  await expect(entries).toContainText(all);
+  await expect(page.getByText('This is what is on this phone')).toBeVisible();
+  const count = await entries.count();
+  await goOnline(page);
+  await expect(page.getByText('This is what is on this phone')).toBeHidden();
+  await expect(entries).toContainText(all);
+  await expect(entries).toHaveCount(count);
+});
+
+test('a long name and purpose fit a 320-point screen', async ({ newDevice, shop }) => {
+  const page = await newDevice({ viewport: { width: 320, height: 568 } });
+  const name = 'Venkatanarasimharajuvaripeta Constructions and Interiors Private Limited';
+  await withFollowUp(shop.priya, name, at(0, '10:30'), { purpose: 'w'.repeat(200) });
+  await startMorning(page, shop.priya);
+  await button(page, `Done, ${name}`).scrollIntoViewIfNeeded();
+  for (const action of ['Call', 'Move', 'Done']) await expect(button(page, `${action}, ${name}`)).toBeInViewport({ ratio: 1 });
+  await button(page, `Done, ${name}`).click();
+  for (const control of [chip(page, 'Not interested'), button(sheet(page), 'Save')]) await expect(control).toBeInViewport({ ratio: 1 });
+});
