@@ -17,9 +17,17 @@ async function shrink({ uri, width, height, mimeType }: ImagePickerAsset): Promi
   return { file: new File(saved.uri), uri: saved.uri };
 }
 
+// Before Android 10 the camera also needs storage access, which launching it asks for.
+const wasRefused = (error: unknown): boolean => (error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS';
+
 /** The gallery is the system's own picker, which needs no permission on either platform. */
 export async function pickPhoto(source: PhotoSource): Promise<PhotoChoice> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
-  const { assets } = await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({ mediaTypes: 'images' });
-  return assets?.[0] ? shrink(assets[0]) : 'cancelled';
+  try {
+    const { assets } = await (source === 'camera' ? launchCameraAsync : launchImageLibraryAsync)({ mediaTypes: 'images' });
+    return assets?.[0] ? await shrink(assets[0]) : 'cancelled';
+  } catch (error) {
+    if (wasRefused(error)) return 'denied';
+    throw error;
+  }
 }

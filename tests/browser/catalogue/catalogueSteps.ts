@@ -1,0 +1,31 @@
+import type { Locator, Page } from '@playwright/test';
+import { openTab } from '../support/device';
+import { expect } from '../support/fixtures';
+
+// By role, since that leaves out the screens underneath.
+export const button = (within: Page | Locator, name: string | RegExp): Locator => within.getByRole('button', { name, exact: true });
+export const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
+export const row = (within: Page | Locator, text: string): Locator => within.getByRole('button').filter({ hasText: text });
+export const choose = (page: Page, name: string): Promise<void> => page.getByRole('radio', { name, exact: true }).click();
+export const heading = (page: Page, name: string): Locator => page.getByRole('heading', { name, exact: true });
+export const shown = (page: Page, text: string): Locator => page.getByText(text).filter({ visible: true });
+
+export async function fill(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [name, value] of Object.entries(values)) await field(page, name).fill(value);
+}
+
+export async function openFromMore(page: Page, name: 'Products' | 'Calculator'): Promise<void> {
+  await openTab(page, 'More');
+  await row(page, name).first().click();
+}
+
+export async function openCustomer(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Customers');
+  await row(page, name).click();
+  await heading(page, name).waitFor();
+}
+
+export async function expectResult(page: Page, figures: Record<string, string | number>): Promise<void> {
+  for (const [label, value] of Object.entries(figures))
+    await expect(page.getByRole('group', { name: `${label}: ${value}`, exact: true })).toBeVisible();
+}
