@@ -156,3 +156,18 @@ test('deleting a customer names what goes along', async ({ page, shop }) => {
   await expectAccessible(page);
   await expect.poll(() => shop.owner.list('/projects')).toEqual([]);
 });
+
+test('going back finds the list where it was left, with the edit showing', async ({ page, shop }) => {
+  await Promise.all(Array.from({ length: 60 }, (_, index) => shop.priya.addCustomer({ name: `Customer ${index + 10}` })));
+  await signIn(page, shop.priya);
+  await openTab(page, 'Customers');
+  await row(page, 'Customer 12').hover();
+  await page.mouse.wheel(0, 2000);
+  await row(page, 'Customer 42').click();
+  await button(page, 'Edit customer').click();
+  await fill(page, { Name: 'Customer 42 of Pune' });
+  await button(page, 'Save').click();
+  await heading(page, 'Customer 42 of Pune').waitFor();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Customer 42 of Pune')).toBeInViewport();
+});
