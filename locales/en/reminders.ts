@@ -34,8 +34,8 @@ export const reminders = {
     decline: 'No notifications for now',
   },
   banner: {
-    message: 'Notifications are off, so reminders show only in the app.',
-    inBrowser: 'Notifications are off, so reminders show only in the app. Allow them in this site’s browser settings.',
+    message: 'Notifications are not allowed, so reminders show only in the app.',
+    inBrowser: 'Notifications are not allowed, so reminders show only in the app. Allow them in this site’s browser settings.',
     openSettings: 'Open settings',
   },
   settings: {

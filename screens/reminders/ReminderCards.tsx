@@ -41,7 +41,7 @@ export function ReminderCards({ cards, newest }: { cards: readonly ReminderCard[
         <Tappable onPress={() => answer('open')} style={styles.summary}>
           <Icon name="notifications-active" color="primary" />
           <Column fill gap="none">
-            <AppText variant="strong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            <AppText variant="strong" numberOfLines={3} maxFontSizeMultiplier={1.5}>
               {title}
             </AppText>
             <AppText variant="detail" numberOfLines={kind === 'followUp' ? 1 : 3} maxFontSizeMultiplier={1.5}>
@@ -73,6 +73,6 @@ export function ReminderCards({ cards, newest }: { cards: readonly ReminderCard[
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.ms },
   buttons: { paddingRight: SPACE.ms },
-  others: { paddingRight: SPACE.xs, marginVertical: -SPACE.xs },
+  others: { paddingRight: SPACE.xs, marginVertical: -SPACE.sm },
   count: { flex: 1 },
 });

@@ -16,5 +16,5 @@ export function TopStrip({ label, children }: { label: string; children: ReactNo
 
 const useStyles = themedStyles(palette => ({
   strip: { backgroundColor: palette.primaryTint, borderBottomWidth: 1, borderColor: palette.line },
-  content: { ...READABLE, gap: SPACE.xs, paddingVertical: SPACE.sm, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+  content: { ...READABLE, gap: SPACE.sm, paddingVertical: SPACE.sm, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
 }));

@@ -1,5 +1,5 @@
 import type { Shelf } from '../../repositories/Shelf';
-import { TOO_CLOSE_MS, type Reminder } from './ReminderChannel';
+import type { Reminder } from './ReminderChannel';
 
 export type ReminderStorage = Pick<Shelf, 'get' | 'set'>;
 
@@ -35,9 +35,9 @@ export class ReminderLedger {
     this.fired.set(occasion, at);
   }
 
-  /** What the system no longer holds, once its time has come, has fired. */
-  inferFired(held: ReadonlySet<string>, now: number): void {
-    for (const [occasion, at] of this.handedOver ?? []) if (!held.has(occasion) && at <= now + TOO_CLOSE_MS) this.fired.set(occasion, at);
+  /** What was due by then, and the system no longer holds, has fired. */
+  inferFired(held: ReadonlySet<string>, dueBy: number): void {
+    for (const [occasion, at] of this.handedOver ?? []) if (!held.has(occasion) && at <= dueBy) this.fired.set(occasion, at);
   }
 
   async write(handedOver: readonly Reminder[], now: number): Promise<void> {

@@ -1,8 +1,9 @@
 import { stillStands, type RemindedShowroom } from '../../domain/reminders/occasions';
 import { planReminders } from '../../domain/reminders/planReminders';
+import { LEAD_MINUTES } from '../../domain/reminders/timings';
 import type { Clock } from '../../utils/Clock';
 import { matchChannel } from './matchChannel';
-import type { Reminder, ReminderChannel, ReminderPermission } from './ReminderChannel';
+import { TOO_CLOSE_MS, type Reminder, type ReminderChannel, type ReminderPermission } from './ReminderChannel';
 import type { ReminderLedger } from './ReminderLedger';
 import { worded } from './reminderWording';
 
@@ -52,8 +53,8 @@ export class ReminderReconciler {
 
     const held = new Set([...heldBySystem, ...heldInApp].map(({ occasion }) => occasion));
     for (const reminder of tray) this.ledger.noteFired(reminder);
-    // With the permission withdrawn, what the system let go of was probably never shown.
-    if (permission === 'granted') this.ledger.inferFired(held, now);
+    // With the permission withdrawn, the latest reminders were probably never shown, and are still in time for a card.
+    this.ledger.inferFired(held, permission === 'granted' ? now + TOO_CLOSE_MS : now - LEAD_MINUTES * 60_000);
     const planned = showroom ? planReminders(showroom, { now, held, testAt, fired: this.ledger.firedOccasions() }).map(worded) : [];
 
     const usesSystem = permission === 'granted' && isSwitchedOn;

@@ -66,15 +66,22 @@ describe.each(['ios', 'android'])('on %s', platform => {
     ]);
   });
 
-  test('R4 flying west does not bring the same morning twice, and the next is at 09:00 there', async () => {
-    await openAt(platform, local('08:00'), call('a', local('10:00', -1)));
-    phone.kill();
-    expect(await alertsUntil(local('09:30'))).toHaveLength(1);
-    setPhoneZone('Europe/London');
-    await phone.open();
-    phone.kill();
-    expect(await alertsUntil(local('12:00', 1))).toEqual([[Date.parse('2027-01-07T09:00:00Z'), 'system', '1 follow-up is overdue']]);
-  });
+  test.each(['granted', 'denied'])(
+    'R4 flying west does not bring the same morning twice (landing with permission %s)',
+    async permission => {
+      await openAt(platform, local('08:00'), call('a', local('10:00', -1)));
+      phone.kill();
+      expect(await alertsUntil(local('09:30'))).toHaveLength(1);
+      setPhoneZone('Europe/London');
+      phone.system.tray.clear();
+      phone.system.permission = permission;
+      await phone.open();
+      phone.system.permission = 'granted';
+      await phone.restart();
+      phone.kill();
+      expect(await alertsUntil(local('12:00', 1))).toEqual([[Date.parse('2027-01-07T09:00:00Z'), 'system', '1 follow-up is overdue']]);
+    }
+  );
 
   test.each([{ status: 'done' }, { status: 'cancelled' }, { assignedUserId: 'rahul' }])(
     'R5 %j withdraws the reminder, waiting or shown, and leaves it out of tomorrow’s count',

@@ -10,7 +10,12 @@ const NAME_LENGTH = 32;
 
 function shortened(name: string): string {
   const characters = [...name];
-  return characters.length > NAME_LENGTH ? `${characters.slice(0, NAME_LENGTH - 1).join('')}…` : name;
+  return characters.length > NAME_LENGTH
+    ? `${characters
+        .slice(0, NAME_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : name;
 }
 
 function morningWording({ overdue, names, hasOtherNames, dueToday, isLast }: MorningSummary): Wording {

@@ -35,7 +35,8 @@ interface Debt {
   /** When it should fire. */
   time: number;
   /** The app was closed, and it was not among the soonest. */
-  mayNotFit: boolean;
+  mayNotFit?: boolean;
+  isMorning?: boolean;
   isStillOwedIn: (later: Period) => boolean;
 }
 
@@ -71,7 +72,7 @@ function debtsOf(period: Period, end: number): Debt[] {
   for (const { name, midnight, nine } of mornings.slice(0, 7)) {
     const isStillOwedIn = (later: Period) => later.zone === zone && ownPending(later).some(task => due(task) < midnight);
     if (nine > start && nine < end && isStillOwedIn(period))
-      debts.push({ occasion: `${userId} ${name}`, time: nine, mayNotFit: false, isStillOwedIn });
+      debts.push({ occasion: `${userId} ${name}`, time: nine, isMorning: true, isStillOwedIn });
   }
   return debts;
 }
@@ -112,10 +113,14 @@ export function judge(periods: Period[], lateness: number): { faults: string[]; 
   }
 
   let debts = 0;
+  // A morning that passed while nothing could show is not owed again to someone who flies west.
+  const lapsedMornings = new Set<string>();
   periods.slice(0, -1).forEach((period, index) => {
-    if (!period.userId || !(period.isAppOpen || period.canSystemFire)) return;
     const end = periods[index + 1].start;
-    for (const { occasion, time, mayNotFit, isStillOwedIn } of debtsOf(period, end)) {
+    for (const { occasion, time, isMorning, mayNotFit, isStillOwedIn } of debtsOf(period, end)) {
+      const canShow = period.isAppOpen || period.canSystemFire;
+      if (!canShow && isMorning) lapsedMornings.add(occasion);
+      if (!canShow || lapsedMornings.has(occasion)) continue;
       const deadline = time + (period.isAppOpen && time + 11_000 < end ? 11_000 : Math.max(lateness, 11_000));
       debts++;
       if (firedAt.get(occasion) <= deadline) continue;
