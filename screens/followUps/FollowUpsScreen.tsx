@@ -10,7 +10,7 @@ import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Column, Row } from '../../components/Stack';
-import { openSheet } from '../../contexts/followUpSheets';
+import { openSheet, useOpenSheets } from '../../contexts/followUpSheets';
 import { LIST_NAMES, type ListName } from '../../domain/followUps/lists';
 import type { FollowUp } from '../../domain/records';
 import type { Channel } from '../../domain/vocabulary';
@@ -30,11 +30,17 @@ import { listItems, type ListItem } from './list/listItems';
 
 const kindOf = ({ status }: ListItem): string => status;
 
+/** Gives way to the bar that offers the next one due. */
+function ScheduleAction(): ReactElement | null {
+  const { t } = useTranslation('followUps');
+  const { schedule } = useFollowUpSheets();
+  return useOpenSheets(state => state.justSaved) ? null : <FloatingAction label={t('schedule')} onPress={schedule} />;
+}
+
 export function FollowUpsScreen(): ReactElement {
   const { t } = useTranslation('followUps');
   const { setParams } = useNavigation<{ setParams: (params: ScreenParams['FollowUps']) => void }>();
   const { list = 'today', staffId } = useScreenParams('FollowUps') ?? {};
-  const { schedule } = useFollowUpSheets();
   const syncNow = useSyncNow();
   const [filtering, setFiltering] = useState(false);
   const [search, setSearch] = useState('');
@@ -152,7 +158,7 @@ export function FollowUpsScreen(): ReactElement {
           </Column>
         }
       />
-      {!selection && <FloatingAction label={t('schedule')} onPress={schedule} />}
+      {!selection && <ScheduleAction />}
     </Page>
   );
 }
