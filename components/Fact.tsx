@@ -18,4 +18,4 @@ export function Fact({ label, value, strong }: { label: string; value: string | 
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '55%' }, value: { flex: 1, textAlign: 'right' } });
+const styles = StyleSheet.create({ label: { maxWidth: '55%', flexShrink: 0 }, value: { flex: 1, minWidth: 0, textAlign: 'right' } });
