@@ -1,4 +1,5 @@
 // Installs what is missing and builds what is stale. Usage: node scripts/build.mjs [server] [web]
+// The npm scripts that follow it read `exec X || X`: Debian's sh passes a SIGTERM on only after `exec`, which Windows lacks.
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
