@@ -12,6 +12,7 @@ export const dashboard = {
   thisMonth: 'Quotations this month',
   acceptedValue: 'Accepted value',
   chart: 'Accepted value, 6 months',
+  chartEmpty: 'Accepted quotations will show here',
   reports: {
     title: 'Reports',
     range: 'Date range',

@@ -3,6 +3,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import { AppText } from '../../components/AppText';
 import { themedStyles, usePalette } from '../../contexts/appearance';
 import type { DashboardAnswer } from '../../domain/answers';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
@@ -36,6 +37,11 @@ export const AcceptedChart = memo(function AcceptedChart({ months }: { months: D
       // A tab that is out of view measures as zero.
       onLayout={({ nativeEvent }) => setWidth(last => nativeEvent.layout.width || last)}
     >
+      {!highest && (
+        <AppText variant="detail" color="muted" centered style={styles.note}>
+          {t('chartEmpty')}
+        </AppText>
+      )}
       {width > 0 && (
         <LineChart
           data={points}
@@ -49,6 +55,7 @@ export const AcceptedChart = memo(function AcceptedChart({ months }: { months: D
           noOfSections={SECTIONS}
           yAxisLabelTexts={Array.from({ length: SECTIONS + 1 }, (_, line) => shortNumber(line * step, country))}
           hideYAxisText={!highest}
+          hideRules={!highest}
           yAxisLabelWidth={AXIS_WIDTH}
           yAxisThickness={0}
           yAxisTextStyle={styles.axis}
@@ -68,5 +75,6 @@ export const AcceptedChart = memo(function AcceptedChart({ months }: { months: D
 
 const useStyles = themedStyles(palette => ({
   frame: { height: PLOT_HEIGHT + LABELS_HEIGHT, pointerEvents: 'none' },
+  note: { position: 'absolute', top: PLOT_HEIGHT / 2, width: '100%' },
   axis: { fontSize: TYPE.caption.fontSize, color: palette.muted },
 }));
