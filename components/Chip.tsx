@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
-interface ChipProps {
+export interface ChipProps {
   label: string;
   chosen: boolean;
   onPress: () => void;

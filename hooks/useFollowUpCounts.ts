@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { dueLists, pendingFollowUps, type DueLists, type ListName } from '../domain/followUps/lists';
 import { withNoNextStep } from '../domain/followUps/noNextStep';
 import type { Customer, FollowUp } from '../domain/records';
+import type { RecordMaps } from '../domain/Showroom';
 import { useDayBounds } from './useClock';
 import { useShowroom } from './useShowroom';
 
@@ -16,10 +17,18 @@ export function useDueLists(staffId?: string): DueLists {
   );
 }
 
+let lastLooked: (Pick<RecordMaps, 'customers' | 'followUps'> & { found: Customer[] }) | undefined;
+
+/** It looks at every customer, so it follows a save a moment later, and once for all who ask. */
 export function useNoNextStep(staffId?: string): Customer[] {
-  const customers = useShowroom(showroom => showroom.customers);
-  const followUps = useShowroom(showroom => showroom.followUps);
-  return useMemo(() => withNoNextStep({ customers, followUps }, staffId), [customers, followUps, staffId]);
+  const customers = useDeferredValue(useShowroom(showroom => showroom.customers));
+  const followUps = useDeferredValue(useShowroom(showroom => showroom.followUps));
+  return useMemo(() => {
+    if (lastLooked?.customers !== customers || lastLooked.followUps !== followUps) {
+      lastLooked = { customers, followUps, found: withNoNextStep({ customers, followUps }) };
+    }
+    return lastLooked.found.filter(({ assignedUserId }) => !staffId || assignedUserId === staffId);
+  }, [customers, followUps, staffId]);
 }
 
 export function useFollowUpCounts(staffId?: string): Record<ListName | 'noNextStep', number> {

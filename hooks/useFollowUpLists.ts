@@ -13,7 +13,12 @@ interface ListFilter {
   staffId?: string;
 }
 
-export function useFollowUpLists({ search, channel, staffId }: ListFilter): DueLists & { done: FollowUp[] } {
+export interface FilteredLists extends DueLists {
+  done: FollowUp[];
+  filter: ListFilter;
+}
+
+export function useFollowUpLists({ search, channel, staffId }: ListFilter): FilteredLists {
   const followUps = useShowroom(showroom => showroom.followUps);
   const customers = useShowroom(showroom => (search ? showroom.customers : null));
   const pending = usePending();
@@ -25,6 +30,7 @@ export function useFollowUpLists({ search, channel, staffId }: ListFilter): DueL
       const customer = customers?.get(followUp.customerId);
       return !customer || matches(customer);
     };
-    return { ...dueLists(pending.filter(passes), day), done: doneOn(followUps, day).filter(passes) };
+    const lists = dueLists(search || channel || staffId ? pending.filter(passes) : pending, day);
+    return { ...lists, done: doneOn(followUps, day).filter(passes), filter: { search, channel, staffId } };
   }, [followUps, pending, customers, search, channel, staffId, day]);
 }

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { Offstage } from '../components/Offstage';
 import { clearFeedback } from '../contexts/feedback';
 import { NextUpBar } from '../screens/followUps/NextUpBar';
 import { FollowUpSheetHost } from '../screens/followUps/sheets/FollowUpSheetHost';
@@ -14,7 +16,6 @@ import { followUpRoutes } from './routes/followUpRoutes';
 import { quotationRoutes } from './routes/quotationRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
 
 const Tabs = createBottomTabNavigator();
 const Screens = createNativeStackNavigator();
@@ -23,6 +24,11 @@ const ROUTES = Object.entries({ ...followUpRoutes, ...accountRoutes, ...catalogu
 const NO_HEADER = { headerShown: false };
 
 const guarded = ({ children }: { children: ReactElement }): ReactElement => <CrashBoundary>{children}</CrashBoundary>;
+
+// In the browser a tab that is out of view stays in the page, where the keyboard could still reach it.
+function TabScene({ children }: { children: ReactElement }): ReactElement {
+  return <Offstage hidden={!useIsFocused()}>{children}</Offstage>;
+}
 
 const inScene = ({ children }: { children: ReactElement }): ReactElement => <TabScene>{children}</TabScene>;
 

@@ -1,6 +1,7 @@
 // Days are the phone's own: everything here uses the local time zone.
 import { addDays, differenceInCalendarDays, startOfDay } from 'date-fns';
 import type { FollowUp } from '../records';
+import { boundary, keptSorted } from '../sortedRecords';
 
 export const LIST_NAMES = ['today', 'overdue', 'upcoming'] as const;
 export type ListName = (typeof LIST_NAMES)[number];
@@ -27,30 +28,30 @@ export function listOf(dueAt: string, { start, end }: DayBounds): ListName {
 
 export const daysSince = (moment: string, now: Date): number => differenceInCalendarDays(now, new Date(moment));
 
-export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+/** In due order. */
+export const pendingFollowUps = keptSorted<FollowUp>(
+  ({ dueAt }) => dueAt,
+  ({ status }) => status === 'pending'
+);
 
-const inDueOrder = (a: FollowUp, b: FollowUp): number => compareText(a.dueAt, b.dueAt) || compareText(a.id, b.id);
-
-const pendingByMap = new WeakMap<object, FollowUp[]>();
-
-/** In due order. Sorted once for each version of the map, however many screens ask. */
-export function pendingFollowUps(followUps: ReadonlyMap<string, FollowUp>): readonly FollowUp[] {
-  const pending = pendingByMap.get(followUps) ?? [...followUps.values()].filter(({ status }) => status === 'pending').sort(inDueOrder);
-  pendingByMap.set(followUps, pending);
-  return pending;
-}
+/** How many of these, in due order, are due before a time. */
+export const countBefore = (pending: readonly FollowUp[], time: string): number => boundary(pending, ({ dueAt }) => dueAt < time);
 
 export function dueLists(pending: readonly FollowUp[], day: DayBounds): DueLists {
-  const lists: DueLists = { today: [], overdue: [], upcoming: [] };
-  for (const followUp of pending) lists[listOf(followUp.dueAt, day)].push(followUp);
-  return lists;
+  const [start, end] = [countBefore(pending, day.start), countBefore(pending, day.end)];
+  return { overdue: pending.slice(0, start), today: pending.slice(start, end), upcoming: pending.slice(end) };
 }
+
+const doneFollowUps = keptSorted<FollowUp>(
+  ({ completedAt }) => completedAt ?? '',
+  ({ status }) => status === 'done'
+);
 
 /** Newest first. */
 export const doneOn = (followUps: ReadonlyMap<string, FollowUp>, day: DayBounds): FollowUp[] =>
-  [...followUps.values()]
-    .filter(({ status, completedAt }) => status === 'done' && completedAt && listOf(completedAt, day) === 'today')
-    .sort((a, b) => compareText(b.completedAt ?? '', a.completedAt ?? ''));
+  doneFollowUps(followUps)
+    .filter(({ completedAt }) => listOf(completedAt ?? '', day) === 'today')
+    .reverse();
 
 export interface NextInPass {
   followUp: FollowUp;
@@ -61,8 +62,8 @@ export interface NextInPass {
 /** The same person's next follow-up that is due, from the list that they are working through before the other one. */
 export function nextInPass(followUps: ReadonlyMap<string, FollowUp>, finished: FollowUp, day: DayBounds): NextInPass | null {
   const isTheirs = (followUp: FollowUp): boolean => followUp.assignedUserId === finished.assignedUserId && !followUp.logged;
-  const { today, overdue } = dueLists(pendingFollowUps(followUps).filter(isTheirs), day);
-  const left = listOf(finished.dueAt, day) === 'overdue' ? [...overdue, ...today] : [...today, ...overdue];
+  const { today, overdue } = dueLists(pendingFollowUps(followUps), day);
+  const left = (listOf(finished.dueAt, day) === 'overdue' ? overdue.concat(today) : today.concat(overdue)).filter(isTheirs);
   const followUp = left.find(({ previousId }) => previousId !== finished.id);
   const done = doneOn(followUps, day).filter(isTheirs).length;
   return followUp ? { followUp, position: done + 1, total: done + left.length } : null;

@@ -1,7 +1,8 @@
 import { statusOn } from '../quotationStatus';
 import type { Customer, Quotation } from '../records';
 import type { RecordMaps } from '../Showroom';
-import { compareText, pendingFollowUps } from './lists';
+import { compareText } from '../sortedRecords';
+import { pendingFollowUps } from './lists';
 
 export interface Unattended {
   id: string;
@@ -10,11 +11,9 @@ export interface Unattended {
   quotation: Quotation | undefined;
 }
 
-export function withNoNextStep({ customers, followUps }: Pick<RecordMaps, 'customers' | 'followUps'>, staffId?: string): Customer[] {
+export function withNoNextStep({ customers, followUps }: Pick<RecordMaps, 'customers' | 'followUps'>): Customer[] {
   const attended = new Set(pendingFollowUps(followUps).map(({ customerId }) => customerId));
-  return [...customers.values()].filter(
-    ({ id, openInquiry, assignedUserId }) => openInquiry && !attended.has(id) && (!staffId || assignedUserId === staffId)
-  );
+  return [...customers.values()].filter(({ id, openInquiry }) => openInquiry && !attended.has(id));
 }
 
 export const silentSince = (customer: Customer): string => customer.lastContactAt ?? customer.createdAt;

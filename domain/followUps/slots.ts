@@ -1,7 +1,7 @@
 // Finds quarter-hours for follow-ups within opening hours, in the phone's own time zone.
 import { addMinutes, set } from 'date-fns';
 import type { Business, FollowUp } from '../records';
-import { dayAfter } from './lists';
+import { countBefore, dayAfter } from './lists';
 
 const MINUTE_MS = 60_000;
 const SLOT_MS = 15 * MINUTE_MS;
@@ -9,8 +9,8 @@ const LEAD_MINUTES = 20;
 
 export type OpeningHours = Pick<Business, 'opensAt' | 'closesAt' | 'closedDays'>;
 
-/** One person's pending follow-ups, by the quarter-hour that each falls in. */
-export type Diary = ReadonlyMap<number, readonly FollowUp[]>;
+/** One person's pending follow-ups in a quarter-hour. */
+export type Diary = (slot: number) => readonly FollowUp[];
 
 export interface Calendar {
   now: Date;
@@ -21,17 +21,14 @@ export interface Calendar {
 // Every zone's offset is a whole number of quarter-hours, so these line up with local clocks.
 const slotNumber = (time: number): number => Math.floor(time / SLOT_MS);
 
+/** `pending` is in due order. */
 export function diaryOf(pending: readonly FollowUp[], assigneeId: string, leftOut: ReadonlySet<string>): Diary {
-  const diary = new Map<number, FollowUp[]>();
-  for (const followUp of pending) {
-    if (followUp.assignedUserId !== assigneeId || leftOut.has(followUp.id)) continue;
-    const slot = slotNumber(Date.parse(followUp.dueAt));
-    if (!diary.get(slot)?.push(followUp)) diary.set(slot, [followUp]);
-  }
-  return diary;
+  const startOf = (slot: number): number => countBefore(pending, new Date(slot * SLOT_MS).toISOString());
+  return slot =>
+    pending.slice(startOf(slot), startOf(slot + 1)).filter(({ id, assignedUserId }) => assignedUserId === assigneeId && !leftOut.has(id));
 }
 
-export const clashesAt = (time: Date, diary: Diary): readonly FollowUp[] => diary.get(slotNumber(time.getTime())) ?? [];
+export const clashesAt = (time: Date, diary: Diary): readonly FollowUp[] => diary(slotNumber(time.getTime()));
 
 export const inOneHour = (now: Date): Date => new Date((Math.floor(now.getTime() / MINUTE_MS) + 60) * MINUTE_MS);
 
@@ -56,7 +53,7 @@ function slotsOn(day: Date, { now, hours }: Calendar): number[] {
 
 /** `count` times on a day, in order: free slots first, then the least crowded. None if the day has no slot left. */
 export function spreadOver(day: Date, count: number, calendar: Calendar): Date[] {
-  const loads = slotsOn(day, calendar).map(slot => ({ slot, load: calendar.diary.get(slot)?.length ?? 0 }));
+  const loads = slotsOn(day, calendar).map(slot => ({ slot, load: calendar.diary(slot).length }));
   if (!loads.length) return [];
   const chosen = Array.from({ length: count }, () => {
     const lightest = loads.reduce((best, other) => (other.load < best.load ? other : best));

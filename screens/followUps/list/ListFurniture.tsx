@@ -6,10 +6,11 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { themedStyles } from '../../../contexts/appearance';
-import { daysSince, type DueLists, type ListName } from '../../../domain/followUps/lists';
+import { daysSince, type ListName } from '../../../domain/followUps/lists';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useClock';
 import { useNoNextStep } from '../../../hooks/useFollowUpCounts';
+import type { FilteredLists } from '../../../hooks/useFollowUpLists';
 import { useShowroom } from '../../../hooks/useShowroom';
 import { RADIUS, SPACE } from '../../../utils/designTokens';
 import { dotted, showDay, showDayAndTime } from '../../../utils/displayFormats';
@@ -55,16 +56,16 @@ export function NoNextStepLink({ staffId }: { staffId?: string }): ReactElement 
 
 interface EmptyListProps {
   list: ListName;
-  lists: DueLists;
-  filtered: boolean;
+  lists: FilteredLists;
   onOpen: (list: ListName) => void;
 }
 
-export function EmptyList({ list, lists, filtered, onOpen }: EmptyListProps): ReactElement {
+export function EmptyList({ list, lists, onOpen }: EmptyListProps): ReactElement {
   const { t } = useTranslation('followUps');
   const next = lists.today[0] ?? lists.upcoming[0];
   const name = useShowroom(({ customers }) => customers.get(next?.customerId ?? '')?.name ?? '');
-  if (filtered) return <EmptyState icon="search-off" title={t('empty.filtered')} message={t('empty.filteredHint')} />;
+  if (lists.filter.search || lists.filter.channel)
+    return <EmptyState icon="search-off" title={t('empty.filtered')} message={t('empty.filteredHint')} />;
   const count = lists.overdue.length;
   const waiting = count > 0 && t('empty.waiting', { count });
   const coming = next && t('empty.next', { name, when: showDayAndTime(next.dueAt) });

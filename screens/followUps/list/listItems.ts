@@ -1,8 +1,12 @@
-import { dayBounds, type DueLists, type ListName } from '../../../domain/followUps/lists';
+import { dayBounds, type ListName } from '../../../domain/followUps/lists';
 import type { FollowUp } from '../../../domain/records';
+import type { FilteredLists } from '../../../hooks/useFollowUpLists';
 
 export type ListItem =
-  FollowUp | { id: string; status: 'day'; dueAt: string } | { id: string; status: 'fold'; count: number } | { id: string; status: 'empty' };
+  | FollowUp
+  | { id: string; status: 'day'; dueAt: string }
+  | { id: string; status: 'fold'; count: number }
+  | { id: string; status: 'empty'; lists: FilteredLists };
 
 function underDayHeadings(followUps: readonly FollowUp[]): ListItem[] {
   const items: ListItem[] = [];
@@ -18,9 +22,9 @@ function underDayHeadings(followUps: readonly FollowUp[]): ListItem[] {
 }
 
 /** A list's rows, with its headings, its empty state and, for Today, what was done. */
-export function listItems(list: ListName, lists: DueLists & { done: FollowUp[] }, showsDone: boolean): readonly ListItem[] {
+export function listItems(list: ListName, lists: FilteredLists, showsDone: boolean): readonly ListItem[] {
   const rows = list === 'upcoming' ? underDayHeadings(lists.upcoming) : lists[list];
-  const body: ListItem[] = rows.length ? rows : [{ id: 'empty', status: 'empty' }];
+  const body: ListItem[] = rows.length ? rows : [{ id: 'empty', status: 'empty', lists }];
   if (list !== 'today' || !lists.done.length) return body;
   return [...body, { id: 'fold', status: 'fold', count: lists.done.length }, ...(showsDone ? lists.done : [])];
 }

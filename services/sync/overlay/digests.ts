@@ -1,5 +1,5 @@
 // A customer's digest sums up history that the device does not keep, so queued writes can only adjust it.
-import { compareText } from '../../../domain/followUps/lists';
+import { compareText } from '../../../domain/sortedRecords';
 import { afterContact, closesInquiry, FRESH_DIGEST, isActiveProject, isOpenInquiry, type ContactDigest } from '../../../domain/inquiry';
 import { OPEN_QUOTATION_STATUSES } from '../../../domain/quotationStatus';
 import type { Customer, FollowUp } from '../../../domain/records';

@@ -96,7 +96,7 @@ test('L5: search, channel and staff narrow the lists', async ({ page, shop }) =>
   await page.getByLabel('Search by customer').fill("ZOE d'souza");
   await expect.poll(() => rowsTopDown(page)).toEqual(['Zoë D’Souza']);
   await page.getByRole('radio', { name: 'Visit' }).click();
-  await expect(page.getByText('No follow-up matches')).toBeVisible();
+  await expect(page.getByText('No follow-up matches').filter({ visible: true })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Clear search').click();
   await expect.poll(() => rowsTopDown(page)).toEqual(['Anita Rao']);

@@ -47,7 +47,7 @@ export const sheet = (page: Page): Locator => page.getByRole('dialog');
 export const question = (page: Page): Locator => page.getByRole('alertdialog');
 export const button = (within: Page | Locator, name: string | RegExp): Locator => within.getByRole('button', { name, exact: true });
 export const chip = (page: Page, name: string): Locator => sheet(page).getByRole('radio', { name, exact: true });
-export const row = (page: Page, name: string): Locator => page.getByTestId('follow-up-row').filter({ hasText: name });
+export const row = (page: Page, name: string): Locator => page.getByTestId('follow-up-row').filter({ hasText: name, visible: true });
 
 export async function expectCounts(page: Page, today: number, overdue: number, upcoming: number): Promise<void> {
   await expect(page.getByRole('tablist', { name: 'Lists' })).toHaveText(`Today${today}Overdue${overdue}Upcoming${upcoming}`);
