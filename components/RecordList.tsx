@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ACTION_CLEARANCE, SPACE } from '../utils/designTokens';
 import { usePullToRefresh } from './pullToRefresh';
 import { ShiftingCell, slideRows } from './rowShift';
+import { useStretch } from './useStretch';
 
 interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
   items: readonly Item[];
@@ -24,7 +25,8 @@ const lostItem = (before: readonly { id: string }[], now: readonly { id: string 
 const STAY_AT_OFFSET = { disabled: true };
 
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
-  const { items, renderRow, header, footer, empty, onRefresh, listKey, ...rest } = props;
+  const { items: all, onEndReached, renderRow, header, footer, empty, onRefresh, listKey, ...rest } = props;
+  const [items, extend] = useStretch(all, listKey);
   const list = useRef<FlashListRef<Item>>(null);
   const shown = useRef({ listKey, items });
   // This has to come before the commit that moves the rows, so it cannot be an effect.
@@ -46,7 +48,8 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       keyExtractor={idOf}
       renderItem={renderItem}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={extend ? undefined : footer}
+      onEndReached={extend ?? onEndReached}
       ListEmptyComponent={empty}
       refreshControl={usePullToRefresh(onRefresh)}
       maintainVisibleContentPosition={STAY_AT_OFFSET}

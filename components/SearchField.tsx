@@ -8,7 +8,8 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 
-const PAUSE_MS = 120;
+// Long enough for the typed letter to be painted first.
+const PAUSE_MS = 20;
 
 interface SearchFieldProps {
   label: string;
