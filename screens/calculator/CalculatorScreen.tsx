@@ -58,12 +58,12 @@ export function CalculatorScreen(): ReactElement {
           <MeasurementFields />
         </FormProvider>
       </Panel>
+      {product ? (
+        <ProductRow product={product} onPress={() => setPicking(true)} />
+      ) : (
+        <ActionButton variant="tonal" icon="grid-view" label={t('chooseProduct')} onPress={() => setPicking(true)} />
+      )}
       <Panel>
-        {product ? (
-          <ProductRow product={product} onPress={() => setPicking(true)} />
-        ) : (
-          <ActionButton variant="tonal" icon="grid-view" label={t('chooseProduct')} onPress={() => setPicking(true)} />
-        )}
         <Row top>
           <FormText fill control={control} name="widthMm" label={t('tileWidth')} inputMode="numeric" />
           <FormText fill control={control} name="heightMm" label={t('tileHeight')} inputMode="numeric" />

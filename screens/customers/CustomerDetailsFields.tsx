@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { FormChoice, FormText } from '../../components/forms/FormFields';
 import { Column } from '../../components/Stack';
 import { isOwner } from '../../domain/access';
+import { compareText } from '../../domain/followUps/lists';
 import type { Customer } from '../../domain/records';
 import { CUSTOMER_TYPES } from '../../domain/vocabulary';
 import { useShowroom } from '../../hooks/useShowroom';
@@ -15,7 +16,9 @@ export function CustomerDetailsFields({ control, customer }: { control: Customer
   const { t } = useTranslation('customers');
   const owner = useShowroom(showroom => isOwner(showroom.me));
   const staff = useShowroom(showroom => showroom.staff);
-  const assignees = [...staff.values()].filter(({ id, active }) => active || id === customer?.assignedUserId);
+  const assignees = [...staff.values()]
+    .filter(({ id, active }) => active || id === customer?.assignedUserId)
+    .sort((one, other) => compareText(one.name, other.name));
   return (
     <>
       {owner && assignees.length > 1 && (

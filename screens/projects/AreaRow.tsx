@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -24,8 +25,10 @@ export const AreaRow = memo(function AreaRow({ area, icon, onPress }: AreaRowPro
       title={area.label}
       subtitle={dotted(t(`surface.${area.surface}`), showSides(area, unit))}
       trailing={
-        <Row>
-          <AppText variant="label">{showArea(area.areaSqm, unit)}</AppText>
+        <Row style={styles.figure}>
+          <AppText variant="label" style={styles.text}>
+            {showArea(area.areaSqm, unit)}
+          </AppText>
           <Icon name={icon} color="primary" />
         </Row>
       }
@@ -33,3 +36,5 @@ export const AreaRow = memo(function AreaRow({ area, icon, onPress }: AreaRowPro
     />
   );
 });
+
+const styles = StyleSheet.create({ figure: { maxWidth: '100%' }, text: { flexShrink: 1, textAlign: 'right' } });
