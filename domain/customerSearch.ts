@@ -8,12 +8,15 @@ type Searchable = Pick<Customer, 'name' | 'phoneE164'>;
 const UNDECOMPOSED: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ', '’': "'" };
 
 /** Text without case, accents or spacing. */
-export const foldText = (text: string): string =>
-  plainDigits(text)
+export function foldText(text: string): string {
+  // Most names are plain ASCII, and normalising 10,000 of them holds up a phone.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase().replace(/ /g, '');
+  return plainDigits(text)
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]|\s|\0/g, '')
     .replace(/[øłđıßæœς’]/g, letter => UNDECOMPOSED[letter] ?? letter);
+}
 
 // Records never change in place, so each is folded once, however often a list is sorted or searched.
 const haystacks = new WeakMap<Searchable, string>();
