@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
@@ -19,6 +19,8 @@ export function CustomerDetailScreen(): ReactElement {
   const { open } = useAppNavigation();
   const contact = useContact();
   const customer = useShowroom(showroom => showroom.customers.get(id));
+  // What lies below the fold waits for the first frame.
+  const isPainted = useDeferredValue(true, false);
   if (!customer) return <MissingCustomer id={id} />;
   return (
     <Page
@@ -29,10 +31,14 @@ export function CustomerDetailScreen(): ReactElement {
       <RefusedChange customerId={id} />
       <CustomerSummary customer={customer} />
       <CustomerFollowUps customerId={id} />
-      <CustomerProjects customerId={id} />
-      <CustomerQuotations customerId={id} />
-      <CustomerTimeline customerId={id} />
-      <CustomerRemoval customer={customer} />
+      {isPainted && (
+        <>
+          <CustomerProjects customerId={id} />
+          <CustomerQuotations customerId={id} />
+          <CustomerTimeline customerId={id} />
+          <CustomerRemoval customer={customer} />
+        </>
+      )}
     </Page>
   );
 }

@@ -158,16 +158,19 @@ test('deleting a customer names what goes along', async ({ page, shop }) => {
 });
 
 test('going back finds the list where it was left, with the edit showing', async ({ page, shop }) => {
-  await Promise.all(Array.from({ length: 60 }, (_, index) => shop.priya.addCustomer({ name: `Customer ${index + 10}` })));
+  await Promise.all(Array.from({ length: 150 }, (_, index) => shop.priya.addCustomer({ name: `Customer ${index + 100}` })));
   await signIn(page, shop.priya);
   await openTab(page, 'Customers');
-  await row(page, 'Customer 12').hover();
-  await page.mouse.wheel(0, 2000);
-  await row(page, 'Customer 42').click();
+  await row(page, 'Customer 102').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(row(page, 'Customer 230')).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await row(page, 'Customer 230').click();
   await button(page, 'Edit customer').click();
-  await fill(page, { Name: 'Customer 42 of Pune' });
+  await fill(page, { Name: 'Customer 230 of Pune' });
   await button(page, 'Save').click();
-  await heading(page, 'Customer 42 of Pune').waitFor();
+  await heading(page, 'Customer 230 of Pune').waitFor();
   await button(page, 'Back').click();
-  await expect(row(page, 'Customer 42 of Pune')).toBeInViewport();
+  await expect(row(page, 'Customer 230 of Pune')).toBeInViewport();
 });
