@@ -2,6 +2,7 @@
 import { isActiveProject } from './inquiry';
 import type { Customer, Project } from './records';
 import type { Showroom } from './Showroom';
+import { compareText } from './sortedRecords';
 
 export const CUSTOMER_VIEWS = ['all', 'open', 'archived'] as const;
 export type CustomerView = (typeof CUSTOMER_VIEWS)[number];
@@ -17,4 +18,4 @@ export const activeProjectsOf = ({ projects, customers }: Pick<Showroom, 'projec
   );
 
 export const newestFirst = (one: { createdAt: string }, other: { createdAt: string }): number =>
-  Number(one.createdAt < other.createdAt) - Number(one.createdAt > other.createdAt);
+  compareText(other.createdAt, one.createdAt);

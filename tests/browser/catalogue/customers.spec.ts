@@ -25,7 +25,9 @@ test('S6: a walk-in is a name, a phone and Save, offline too', async ({ page, sh
   expect(await shop.owner.list('/customers')).toMatchObject([
     { phoneE164: '+919876543210', type: 'walk_in', assignedUserId: shop.priya.id },
   ]);
-  expect(await shop.owner.list('/follow-ups')).toMatchObject([{ status: 'pending', channel: 'call', assignedUserId: shop.priya.id }]);
+  await expect
+    .poll(() => shop.owner.list('/follow-ups'))
+    .toMatchObject([{ status: 'pending', channel: 'call', assignedUserId: shop.priya.id }]);
 });
 
 test('bad input names each field and loses nothing; an owner assigns the customer', async ({ page, shop }) => {

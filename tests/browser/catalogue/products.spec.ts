@@ -49,9 +49,9 @@ test('an owner adds a product with a photo, which then shows offline', async ({ 
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(row(page, 'Onyx Blue').first()).toContainText('OB-612 · 600×1200₹1,250.50per sq m');
-  expect(await shop.priya.list('/products')).toMatchObject([
-    { rate: '1250.50', rateBasis: 'sqm', imageUrl: expect.stringMatching(/^\/images/) },
-  ]);
+  await expect
+    .poll(() => shop.priya.list('/products'))
+    .toMatchObject([{ rate: '1250.50', rateBasis: 'sqm', imageUrl: expect.stringMatching(/^\/images/) }]);
 
   await goOffline(page);
   await page.reload();
