@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Panel, Section } from '../../components/Panel';
@@ -53,7 +53,7 @@ function CompletionCard({ name, figures }: { name: string; figures: FollowUpFigu
   );
 }
 
-export function FollowUpReport({ report }: { report: ReportAnswer }): ReactElement {
+export const FollowUpReport = memo(function FollowUpReport({ report }: { report: ReportAnswer }): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const people = report.followUpsByStaff.filter(({ due }) => due > 0);
   return (
@@ -67,4 +67,4 @@ export function FollowUpReport({ report }: { report: ReportAnswer }): ReactEleme
       </AppText>
     </Section>
   );
-}
+});

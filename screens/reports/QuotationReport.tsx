@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Panel, Section } from '../../components/Panel';
@@ -51,7 +51,7 @@ function BarList({
   );
 }
 
-export function QuotationReport({ report }: { report: ReportAnswer }): ReactElement {
+export const QuotationReport = memo(function QuotationReport({ report }: { report: ReportAnswer }): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const { conversion, quotationsByStatus, valueByStaff } = report;
   const statuses = QUOTATION_STATUSES.filter(status => status !== 'superseded');
@@ -80,4 +80,4 @@ export function QuotationReport({ report }: { report: ReportAnswer }): ReactElem
       />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
 import { MomentField } from '../../components/forms/MomentField';
@@ -25,6 +25,8 @@ export function SalesReportsScreen(): ReactElement {
   const inOrder = range.from <= range.to;
   const query = { ...range, userId: staffId, timeZone: phoneTimeZone() };
   const { data, error, isFetching, refetch } = useRemote<ReportAnswer>('/reports', query, { enabled: inOrder });
+  // A card for each colleague takes a while to draw, so the tap is answered first.
+  const report = useDeferredValue(inOrder && data, false);
   return (
     <Page
       title={t('title')}
@@ -52,10 +54,10 @@ export function SalesReportsScreen(): ReactElement {
         ))}
       </Row>
       {inOrder ? <RemoteStatus data={data} error={error} refetch={refetch} /> : <Notice tone="danger" message={t('backwards')} />}
-      {inOrder && data && (
+      {report && (
         <>
-          <FollowUpReport report={data} />
-          <QuotationReport report={data} />
+          <FollowUpReport report={report} />
+          <QuotationReport report={report} />
         </>
       )}
     </Page>

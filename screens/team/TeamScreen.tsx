@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { Avatar } from '../../components/Avatar';
@@ -18,6 +18,8 @@ export function TeamScreen(): ReactElement {
   const { open } = useAppNavigation();
   const { users, invites, error, isFetching, refetch } = useTeam();
   const [inviting, setInviting] = useState(false);
+  // The rows follow a frame behind, so the tap is answered first.
+  const opened = useDeferredValue(true, false);
   return (
     <Page
       title={t('title')}
@@ -29,7 +31,7 @@ export function TeamScreen(): ReactElement {
         <MenuRow icon="history" title={t('log.title')} subtitle={t('log.about')} onPress={() => open('ActivityLog')} />
       </Panel>
       <RemoteStatus data={users} error={error} refetch={refetch} />
-      {users && (
+      {opened && users && (
         <Section title={t('people')}>
           {users.map(user => (
             <ListRow
@@ -43,7 +45,7 @@ export function TeamScreen(): ReactElement {
           ))}
         </Section>
       )}
-      {invites.length > 0 && (
+      {opened && invites.length > 0 && (
         <Section title={t('invite.pending')}>
           {invites.map(invite => (
             <PendingInviteRow key={invite.id} invite={invite} />

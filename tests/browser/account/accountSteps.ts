@@ -15,3 +15,13 @@ export async function chooseStaff(page: Page, name: string): Promise<void> {
   await button(page, /^Staff: /).click();
   await page.getByRole('dialog').getByText(name, { exact: true }).click();
 }
+
+/** From the empty dashboard's prompt, with no first follow-up. */
+export async function addFirstCustomer(page: Page): Promise<void> {
+  await button(page, /^Add customer/).click();
+  await field(page, 'Name').fill('Anita Rao');
+  await field(page, 'Phone').fill('98450 12345');
+  await page.getByRole('switch').click();
+  await button(page, 'Save').click();
+  await field(page, 'Name').waitFor({ state: 'hidden' });
+}

@@ -1,7 +1,7 @@
 import { expectAccessible } from '../support/accessibility';
 import { goOffline, openTab, shopTime, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { button, chooseStaff, field, heading } from './accountSteps';
+import { addFirstCustomer, button, chooseStaff, heading } from './accountSteps';
 
 /** Every customer is "Buyer N" and every project "Site N", so that rows can be counted. */
 async function fillShop({ owner, priya, rahul }) {
@@ -75,12 +75,7 @@ test('offline, the last figures stay and unsent work is counted', async ({ page,
   await expect(button(page, '₹0.00 Accepted value')).toBeVisible();
   await expect(button(page, /^Add your first product/)).toHaveCount(0);
   await goOffline(page);
-  await button(page, /^Add customer/).click();
-  await field(page, 'Name').fill('Anita Rao');
-  await field(page, 'Phone').fill('98450 12345');
-  await page.getByRole('switch').click();
-  await button(page, 'Save').click();
-  await expect(field(page, 'Name')).toBeHidden();
+  await addFirstCustomer(page);
   await page.reload();
   for (const tile of ['1 Open inquiries', '1 No next step', '₹0.00 Accepted value']) await expect(button(page, tile)).toBeVisible();
   await expect(page.getByText('This is what was last loaded')).toBeVisible();

@@ -3,7 +3,7 @@ import { uniqueEmail } from '../../support/openShop';
 import { expectAccessible } from '../support/accessibility';
 import { goOffline, goOnline, signIn, submitSignIn, tab } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { button, field, heading, openFromMore } from './accountSteps';
+import { addFirstCustomer, button, field, heading, openFromMore } from './accountSteps';
 
 const invite = (shop, email = uniqueEmail('kiran')) => shop.owner.call('POST', '/invites', { id: randomUUID(), email, role: 'sales' });
 
@@ -106,11 +106,7 @@ test('a link opened while signed in asks first, and a dead one signs no one out'
 test('sign-out says when there is unsent work, which is sent on that user’s return', async ({ page, shop }) => {
   await signIn(page, shop.priya);
   await goOffline(page);
-  await button(page, /^Add customer/).click();
-  await field(page, 'Name').fill('Anita Rao');
-  await field(page, 'Phone').fill('98450 12345');
-  await page.getByRole('switch').click();
-  await button(page, 'Save').click();
+  await addFirstCustomer(page);
   await openFromMore(page);
   await expect(button(page, /^Unsent work/)).toContainText('1 waiting');
   await expectAccessible(page);
