@@ -11,7 +11,6 @@ import type { Customer } from '../../domain/records';
 import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
 import { useCustomerMatches } from '../../hooks/useCustomerMatches';
 import { useShowroom } from '../../hooks/useShowroom';
-import { useStretch } from '../../hooks/useStretch';
 import { ListCount } from '../shared/ListCount';
 import { StaffFilter } from '../shared/StaffFilter';
 import { CustomerRow } from './CustomerRow';
@@ -28,7 +27,6 @@ export function CustomerListScreen(): ReactElement {
   const hasCustomers = useShowroom(showroom => showroom.customers.size > 0);
   const matches = useCustomerMatches(search);
   const customers = useMemo(() => matches.filter(customer => isInCustomerView(customer, view, staffId)), [matches, view, staffId]);
-  const stretch = useStretch(customers, `${view} ${staffId} ${search}`);
   const add = { label: t('add'), onPress: () => open('CustomerForm') };
 
   if (!hasCustomers) {
@@ -58,7 +56,8 @@ export function CustomerListScreen(): ReactElement {
       }
     >
       <RecordList
-        {...stretch}
+        items={customers}
+        listKey={`${view} ${staffId} ${search}`}
         renderRow={renderRow}
         header={customers.length ? <ListCount text={t('count', { count: customers.length })} /> : undefined}
         empty={<EmptyState icon="search-off" title={t('noMatch.title')} message={t('noMatch.message')} />}

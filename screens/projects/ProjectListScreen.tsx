@@ -7,7 +7,6 @@ import { activeProjectsOf, newestFirst } from '../../domain/listFilters';
 import type { Project } from '../../domain/records';
 import { useScreenParams } from '../../hooks/useAppNavigation';
 import { useShowroom } from '../../hooks/useShowroom';
-import { useStretch } from '../../hooks/useStretch';
 import { ListCount } from '../shared/ListCount';
 import { StaffFilter } from '../shared/StaffFilter';
 import { ProjectRow } from './ProjectRow';
@@ -20,11 +19,11 @@ export function ProjectListScreen(): ReactElement {
   const projects = useShowroom(showroom => showroom.projects);
   const customers = useShowroom(showroom => showroom.customers);
   const active = useMemo(() => activeProjectsOf({ projects, customers }, staffId).sort(newestFirst), [projects, customers, staffId]);
-  const stretch = useStretch(active, staffId ?? '');
   return (
     <Page fixed title={t('active')} actions={<StaffFilter value={staffId} onChange={setStaffId} />}>
       <RecordList
-        {...stretch}
+        items={active}
+        listKey={staffId ?? ''}
         renderRow={renderRow}
         header={active.length ? <ListCount text={t('count', { count: active.length })} /> : undefined}
         empty={<EmptyState icon="home-work" title={t('empty.title')} message={t('empty.message')} />}
