@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { systemClock } from '../utils/Clock';
 import { createServices, type Services } from './createServices';
 import type { DevicePorts } from './DevicePorts';
+import { discardPdfs } from './pdf/pdfOutput';
 import { attachReminders } from './reminders/attachReminders';
 import type { Reminders } from './reminders/Reminders';
 import { platformPorts } from './storage/platformPorts';
@@ -40,6 +41,7 @@ export function leaseServices(): ServicesLease {
   if (!running) {
     const core = createServices(devicePorts());
     const services = { ...core, reminders: attachReminders(core) };
+    core.session.state.subscribe(({ phase }) => (phase === 'signedOut' || phase === 'accessRemoved') && discardPdfs());
     running = { services, started: services.start(), holders: 0 };
   }
   const held = running;

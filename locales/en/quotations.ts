@@ -8,6 +8,7 @@ export const quotations = {
   list: {
     add: 'New quotation',
     status: 'Status',
+    anyStatus: 'All statuses',
     thisMonth: 'This month',
     count_one: '{{count}} quotation',
     count_other: '{{count}} quotations',
@@ -51,8 +52,8 @@ export const quotations = {
     revise: 'Revise',
     followUp: 'Schedule follow-up',
     deleteDraft: 'Delete draft',
-    sentOn: 'Sent {{date}}',
-    acceptedOn: 'Accepted {{date}}',
+    sentOn: 'Shared on {{date}}',
+    acceptedOn: 'Accepted on {{date}}',
     revised: 'Version {{version}} is ready to edit',
     obstacle: {
       no_lines: 'Add at least one line before sharing.',

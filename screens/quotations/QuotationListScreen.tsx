@@ -41,13 +41,13 @@ export function QuotationListScreen(): ReactElement {
         scrolls
         hideLabel
         label={t('list.status')}
-        options={[{ value: undefined, label: t('common:all') }, ...statuses]}
+        options={[{ value: undefined, label: t('list.anyStatus') }, ...statuses]}
         value={status}
         onChange={chosen => setParams({ status: chosen })}
       />
       <Row wrap>
         <Chip icon="event" label={t('list.thisMonth')} chosen={!!thisMonth} onPress={() => setParams({ thisMonth: !thisMonth })} />
-        {isComplete && (
+        {isComplete && items.length > 0 && (
           <AppText variant="detail" color="muted">
             {t('list.count', { count: items.length })}
           </AppText>

@@ -6,7 +6,7 @@ import type { Quotation } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useShowroom } from '../../hooks/useShowroom';
 import { useToday } from '../../hooks/useClock';
-import { dotted, showAmount, showDate } from '../../utils/displayFormats';
+import { showAmount, showDate } from '../../utils/displayFormats';
 import { quotationReference } from '../../utils/quotationLabels';
 import { QuotationPills } from './QuotationPills';
 
@@ -19,9 +19,16 @@ export const QuotationRow = memo(function QuotationRow({ quotation }: { quotatio
   return (
     <ListRow
       title={quotationReference(quotation)}
-      subtitle={dotted(customerName, showDate(createdAt))}
+      subtitle={customerName}
       pills={<QuotationPills id={id} status={status} />}
-      trailing={<AppText variant="strong">{showAmount(total, { currency: parties?.business.currency ?? currency, country })}</AppText>}
+      trailing={
+        <>
+          <AppText variant="strong">{showAmount(total, { currency: parties?.business.currency ?? currency, country })}</AppText>
+          <AppText variant="detail" color="muted">
+            {showDate(createdAt)}
+          </AppText>
+        </>
+      }
       onPress={() => navigation.open('QuotationPreview', { id })}
     />
   );

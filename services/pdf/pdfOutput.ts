@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { appLog } from '../../utils/appLog';
 import { PAGE } from './pageLayout';
 
 /** Where expo-print writes, on both platforms. */
@@ -9,7 +10,11 @@ const PRINT_FOLDER = 'Print';
 /** Android's share sheet closes before the chosen app has read the file, so a PDF stays until the next one or sign-out. */
 export function discardPdfs(): void {
   const folder = new Directory(Paths.cache, PRINT_FOLDER);
-  if (folder.exists) folder.delete();
+  try {
+    if (folder.exists) folder.delete();
+  } catch (error) {
+    appLog.warn('An earlier PDF could not be deleted', error);
+  }
 }
 
 /** Makes the PDF, and resolves with the function that hands it to the share sheet. */

@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { runInThisContext } from 'node:vm';
 import { AppState } from 'react-native';
 import './fakeNotifications';
+import './fakePdfOutput';
 import { phone, resetPhone } from './fakePhone';
 
 const mockPhone = phone;

@@ -18,8 +18,8 @@ export const DraftLineRow = memo(function DraftLineRow({ line, onPress }: DraftL
   const rate = t('ratePer', { rate: show(line.rate), unit: t(`common:unit.${line.rateBasis}`) });
   return (
     <ListRow
-      title={dotted(line.name, line.areaLabel)}
-      subtitle={dotted(showBoxes(line.boxes), rate)}
+      title={line.name}
+      subtitle={dotted(line.areaLabel, showBoxes(line.boxes), rate)}
       trailing={<AppText variant="strong">{show(line.amount)}</AppText>}
       onPress={() => onPress(line)}
     />

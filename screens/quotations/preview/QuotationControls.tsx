@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Panel } from '../../../components/Panel';
@@ -16,24 +17,30 @@ import type { QuotationActions } from './useQuotationActions';
 interface QuotationControlsProps {
   quotation: Quotation;
   status: QuotationStatus;
+  total: string;
   actions: QuotationActions;
 }
 
 /** The part of the preview that is for staff: the status, what can be done next, and the two switches. */
-export function QuotationControls({ quotation, status, actions }: QuotationControlsProps): ReactElement {
+export function QuotationControls({ quotation, status, total, actions }: QuotationControlsProps): ReactElement {
   const { t } = useTranslation(['quotations', 'common']);
   const { id, sentAt, acceptedAt } = quotation;
   const isCurrent = status !== 'superseded';
   return (
     <Panel>
-      <Row wrap>
-        <QuotationPills id={id} status={status} />
+      <Column gap="none">
+        <Row wrap>
+          <AppText variant="title" style={styles.total}>
+            {total}
+          </AppText>
+          <QuotationPills id={id} status={status} />
+        </Row>
         {!!sentAt && (
           <AppText variant="detail" color="muted">
             {acceptedAt ? t('preview.acceptedOn', { date: showDate(acceptedAt) }) : t('preview.sentOn', { date: showDate(sentAt) })}
           </AppText>
         )}
-      </Row>
+      </Column>
       {isDecidable(status) && (
         <Row wrap>
           <ActionButton
@@ -91,3 +98,5 @@ export function QuotationControls({ quotation, status, actions }: QuotationContr
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ total: { flexGrow: 1 } });

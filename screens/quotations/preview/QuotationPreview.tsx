@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
@@ -19,6 +19,8 @@ import { DocumentLineRow } from './DocumentLineRow';
 import { QuotationControls } from './QuotationControls';
 import { useQuotationActions } from './useQuotationActions';
 
+const renderRow = (line: DocumentLine): ReactElement => <DocumentLineRow line={line} />;
+
 export function QuotationPreview({ quotation, sources }: { quotation: Quotation; sources: DocumentSources }): ReactElement {
   const { t } = useTranslation(['quotations', 'common']);
   const navigation = useAppNavigation();
@@ -28,14 +30,13 @@ export function QuotationPreview({ quotation, sources }: { quotation: Quotation;
     () => quotationDocument(quotation, { hideImages, hideNames }, sources),
     [quotation, hideImages, hideNames, sources]
   );
-  const renderRow = useCallback((line: DocumentLine) => <DocumentLineRow line={line} />, []);
   const status = statusOn(quotation, sources.today);
   const isDraft = isEditable(status);
   const obstacle = shareObstacle(quotation, sources.today);
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <QuotationControls quotation={quotation} status={status} actions={actions} />
+      <QuotationControls quotation={quotation} status={status} total={document.total} actions={actions} />
       <Section title={t('preview.customerView')}>
         <DocumentHead document={document} />
       </Section>

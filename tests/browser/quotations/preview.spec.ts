@@ -1,0 +1,127 @@
+import { expectAccessible } from '../support/accessibility';
+import { goOffline, goOnline, openTab, shopTime, signIn } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { addPicturedProduct, button, openQuotation, shareHtml, sharePdf, shown } from '../support/quotations';
+
+const question = page => page.getByRole('alertdialog');
+const dayFromToday = days => shopTime(days, '12:00').toISOString().slice(0, 10);
+
+test('N3: accepting asks first, works offline, wins the project and offers to cancel the follow-up', async ({ page, shop: { owner } }) => {
+  const customer = await owner.addCustomer();
+  const project = await owner.addProject(customer);
+  await owner.addFollowUp(customer, { dueAt: shopTime(3, '11:00') });
+  await owner.share(await owner.addQuotation(customer, await addPicturedProduct(owner), { projectId: project.id }));
+  await signIn(page, owner);
+  await openQuotation(page);
+  await expectAccessible(page);
+  await goOffline(page);
+
+  await button(page, 'Accepted').click();
+  await expect(question(page)).toContainText('This cannot be taken back.');
+  await button(question(page), 'Cancel').click();
+  await button(page, 'Accepted').click();
+  await button(question(page), 'Mark accepted').click();
+  await button(question(page), 'Cancel follow-up').click();
+  await expect(shown(page, 'Pending sync')).toBeVisible();
+  await expect(button(page, /^(Accepted|Rejected|Revise|Edit)$/)).toHaveCount(0);
+
+  await goOnline(page);
+  const statuses = () => Promise.all(['/quotations', '/projects', '/follow-ups'].map(async path => (await owner.list(path))[0].status));
+  await expect.poll(statuses).toEqual(['accepted', 'won', 'cancelled']);
+});
+
+test('a rejected quotation can be revised, and deleting that draft brings it back', async ({ page, shop: { owner } }) => {
+  await owner.share(await owner.addQuotation(await owner.addCustomer(), await owner.addProduct()));
+  await signIn(page, owner);
+  await openQuotation(page);
+  await expect(button(page, 'Delete draft')).toHaveCount(0);
+  await button(page, 'Rejected').click();
+  await expect(question(page)).toContainText('This cannot be taken back.');
+  await button(question(page), 'Mark rejected').click();
+  await button(page, 'Revise').click();
+
+  await button(page, 'Delete draft').click();
+  await expect(question(page)).toContainText('Version 1 becomes the current one again.');
+  await button(question(page), 'Delete').click();
+  await expect(button(page, /^Q-0001 /)).toHaveText([/Rejected/]);
+  expect(await owner.list('/quotations')).toMatchObject([{ version: 1, status: 'rejected' }]);
+});
+
+test('N2: sharing proposes a follow-up about the quotation, unless there is one', async ({ page, shop: { owner } }) => {
+  const { id } = await owner.addQuotation(await owner.addCustomer(), await owner.addProduct());
+  await signIn(page, owner);
+  await openQuotation(page);
+  await shareHtml(page);
+  await button(page.getByRole('dialog', { name: 'Follow up on this quotation?' }), /^(Save|Schedule)$/).click();
+  await expect.poll(() => owner.list('/follow-ups')).toMatchObject([{ quotationId: id }]);
+
+  await shareHtml(page);
+  await button(page, 'Schedule follow-up').click();
+  await expect(page.getByRole('dialog')).toHaveAccessibleName('Schedule a follow-up');
+});
+
+test('a draft with no lines, or past its date, says why it cannot be shared', async ({ page, shop: { owner } }) => {
+  const [customer, product] = await Promise.all([owner.addCustomer(), owner.addProduct()]);
+  await owner.addQuotation(customer, product, { lines: [] });
+  await owner.addQuotation(customer, product, { validUntil: dayFromToday(-2) });
+  await signIn(page, owner);
+  for (const [number, reason] of Object.entries({ 'Q-0001': /^Add at least one line/, 'Q-0002': /^The validity date has passed/ })) {
+    await openQuotation(page, number);
+    await expect(shown(page, reason)).toBeVisible();
+    await expect(button(page, 'Share PDF')).toHaveCount(0);
+    await button(page, 'Back').click();
+  }
+});
+
+test('a long PDF repeats its headings, and holds typed text as it was typed', async ({ page, shop: { owner } }) => {
+  const name = `<b>Onyx</b> & "Honey" 'Gold' Мрамор`;
+  const product = await addPicturedProduct(owner, { name });
+  await owner.call('PATCH', '/business', { terms: 'Breakage < 2% is normal', logoUrl: product.imageUrl });
+  const lines = Array.from({ length: 60 }, () => ({ productId: product.id, boxes: 1 }));
+  await owner.addQuotation(await owner.addCustomer({ name: '<img src=x> Rao' }), product, { lines });
+  await signIn(page, owner);
+  await openQuotation(page);
+
+  const { pages, text } = await sharePdf(page);
+  expect(pages.length).toBeGreaterThan(2);
+  for (const onPage of pages.filter(onPage => onPage.includes(name))) expect(onPage.replaceAll(' ', '')).toContain('QUANTITYRATEAMOUNT');
+  expect(text.split(name)).toHaveLength(61);
+  for (const expected of ['Kaveri Tiles', '<img src=x> Rao', 'Total ₹70,800.00', 'Breakage < 2% is normal'])
+    expect(text).toContain(expected);
+});
+
+test('the list pages through closed quotations, and filters by status, month and staff', async ({ page, shop: { owner, priya } }) => {
+  const [customer, product] = await Promise.all([priya.addCustomer(), owner.addProduct()]);
+  for (let made = 0; made < 35; made += 1) {
+    const { id } = await priya.share(await priya.addQuotation(customer, product));
+    await priya.call('PATCH', `/quotations/${id}`, { status: 'accepted' });
+  }
+  await owner.addQuotation(customer, product);
+  await signIn(page, owner);
+  await openTab(page, 'Quotations');
+  await expect(button(page, /^Q-0035 /)).toContainText('Accepted');
+  await expectAccessible(page);
+
+  await page.getByRole('radio', { name: 'Accepted' }).click();
+  await button(page, /^Q-0035 /).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(button(page, /^Q-0001 /)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await expect(shown(page, '35 quotations')).toBeVisible();
+  await button(page, /^Q-0001 /).click();
+  await expect(shown(page, 'Statuario White')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await page.getByRole('radio', { name: 'Draft' }).click();
+  await expect(shown(page, '1 quotation')).toBeVisible();
+  await button(page, 'Staff: All staff').click();
+  await page.getByRole('dialog').getByText('Priya Nair').click();
+  await expect(shown(page, 'No quotation matches')).toBeVisible();
+  await expectAccessible(page);
+
+  await goOffline(page);
+  await button(page, 'Clear filters').click();
+  await page.getByRole('checkbox', { name: 'This month' }).click();
+  await expect(shown(page, /^No connection\. Some accepted/)).toBeVisible();
+});
