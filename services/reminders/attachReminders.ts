@@ -4,6 +4,9 @@ import type { Services } from '../createServices';
 import { Reminders } from './Reminders';
 import { createSystemChannel } from './systemChannel';
 
+/** Lets the screen show the user’s own save first. Leaving the app does not wait for this. */
+const AFTER_PAINT_MS = 150;
+
 /** Reconciles after every sync, save, sign-in and sign-out. */
 export function attachReminders({ ports, session, showroom }: Services): Reminders {
   function readShowroom(): Showroom | null | undefined {
@@ -15,7 +18,12 @@ export function attachReminders({ ports, session, showroom }: Services): Reminde
   const { clock, storage } = ports;
   const reminders = new Reminders({ channel: createSystemChannel(clock), storage: new Shelf(storage, 'reminders'), clock, readShowroom });
   const reconcile = (): void => void reminders.reconcile();
+  let callOff: (() => void) | undefined;
   session.state.subscribe(reconcile);
-  showroom.subscribe(reconcile);
+  showroom.subscribe(current => {
+    callOff?.();
+    if (current?.unsentIds.size) callOff = clock.after(AFTER_PAINT_MS, reconcile);
+    else reconcile();
+  });
   return reminders;
 }

@@ -19,7 +19,7 @@ let shop, customer, system;
 const inMinutes = (minutes: number) => new Date(Date.now() + minutes * MINUTE);
 const addCall = (minutes: number, by = shop.priya) => by.addFollowUp(customer, { dueAt: inMinutes(minutes), purpose: 'Confirm shade' });
 const onServer = ({ id }) => shop.owner.item('GET', `/follow-ups/${id}`);
-const press = async (role: string, name: string | RegExp, scope = screen) => fireEvent.press(await scope.findByRole(role, { name }));
+const press = async (role: string, name: string | RegExp, scope = screen) => void fireEvent.press(await scope.findByRole(role, { name }));
 const card = async () => within(await screen.findByLabelText('Reminder'));
 const BANNER = /reminders show only in the app/;
 
@@ -78,6 +78,7 @@ test('acceptance check 9: due in 10 minutes with notifications allowed, one arri
 
 test('acceptance check 9 with permission denied: the banner and the in-app reminder show instead, once', async () => {
   system.permission = 'denied';
+  Linking.openSettings.mockResolvedValue();
   await addCall(10);
   await startApp(shop.priya);
   await (await card()).findByRole('button', { name: 'In 1 hour' });

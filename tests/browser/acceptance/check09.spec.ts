@@ -24,7 +24,7 @@ test('acceptance check 9: a follow-up due in 10 minutes brings a notification, a
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Nothing left for today')).toBeVisible();
   await expect(reminderCard(page)).toBeHidden();
-  await expect(page.getByText(BANNER)).toBeHidden();
+  await expect(page.getByText(BANNER).filter({ visible: true })).toBeHidden();
   await expect.poll(() => shownNotifications(page)).toMatchObject([{ isClosed: true }]);
   await expect.poll(() => shop.priya.list('/follow-ups', { status: 'done' })).toHaveLength(1);
 });
@@ -34,7 +34,7 @@ test('acceptance check 9 with permission denied: the banner and the in-app remin
   await signIn(page, shop.priya);
   await expect(reminderCard(page)).toContainText(TITLE);
   await openTab(page, 'Follow-ups');
-  await expect(page.getByText(BANNER)).toBeVisible();
+  await expect(page.getByText(BANNER).filter({ visible: true })).toBeVisible();
   await expectAccessible(page);
 
   await reminderCard(page).getByRole('button', { name: 'Done' }).click();

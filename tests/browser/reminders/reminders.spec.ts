@@ -85,7 +85,7 @@ test('R8 and R10 the question can be put off; the banner then asks, and Settings
   await button(page, 'No notifications for now').click();
   await openTab(page, 'Follow-ups');
   await button(page, 'Allow').click();
-  await expect(page.getByText(/reminders show only in the app/)).toBeHidden();
+  await expect(page.getByText(/reminders show only in the app/).filter({ visible: true })).toBeHidden();
 
   await openTab(page, 'More');
   await page.getByRole('button', { name: /^Settings/ }).click();
