@@ -1,22 +1,19 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { onCloseGesture } from './closeGesture';
+import { holdInput } from './holdInput';
 import { useLayers } from './Layer';
 import { QuestionDialog } from './QuestionDialog';
 import { ToastStack } from './ToastStack';
-
-// `inert` is the browser's; the phones ignore it.
-const COVERED = { 'aria-hidden': true, inert: true };
 
 function Layers(): ReactElement[] {
   const layers = [...useLayers(state => state.layers)];
   const [topId] = layers.at(-1) ?? [];
   useEffect(() => {
     if (!topId) return undefined;
-    return onCloseGesture(() => useLayers.getState().layers.get(topId)?.onClose());
+    return holdInput(() => useLayers.getState().layers.get(topId)?.onClose());
   }, [topId]);
   return layers.map(([id, { content }]) => (
-    <View key={id} style={StyleSheet.absoluteFill} {...(id !== topId && COVERED)}>
+    <View key={id} style={StyleSheet.absoluteFill} aria-hidden={id !== topId}>
       {content}
     </View>
   ));
@@ -29,7 +26,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   useEffect(() => useLayers.subscribe((now, before) => now.layers.size > before.layers.size && Keyboard.dismiss()), []);
   return (
     <View style={styles.fill}>
-      <View role="main" style={styles.fill} {...(covered && COVERED)}>
+      <View role="main" style={styles.fill} aria-hidden={covered}>
         {children}
       </View>
       <QuestionDialog />

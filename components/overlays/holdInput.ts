@@ -1,7 +1,7 @@
 import { BackHandler } from 'react-native';
 
-/** Android's back button. Returns a function that stops listening. */
-export function onCloseGesture(close: () => void): () => void {
+/** Android's back button closes the top layer. Returns a function that stops listening. */
+export function holdInput(close: () => void): () => void {
   const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
     close();
     return true;

@@ -1,0 +1,22 @@
+const focusTopLayer = (): void =>
+  [...document.querySelectorAll('[aria-modal]')].at(-1)?.querySelector<HTMLElement>('[tabindex="0"]')?.focus();
+
+/** Keeps the keyboard in the top layer, where Escape closes it. `inert` would too, but it restyles the whole app. */
+export function holdInput(close: () => void): () => void {
+  const listening = new AbortController();
+  const { signal } = listening;
+  const isCovered = (): boolean => !!document.activeElement?.closest('[aria-hidden=true]');
+  document.addEventListener('keyup', ({ key }) => key === 'Escape' && close(), { signal });
+  document.addEventListener('focusin', () => isCovered() && focusTopLayer(), { signal });
+  document.addEventListener(
+    'keydown',
+    event => {
+      if (!isCovered()) return;
+      event.preventDefault();
+      event.stopPropagation();
+      focusTopLayer();
+    },
+    { signal, capture: true }
+  );
+  return () => listening.abort();
+}
