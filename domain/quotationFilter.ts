@@ -1,5 +1,6 @@
 import { OPEN_QUOTATION_STATUSES, statusOn } from './quotationStatus';
 import type { Quotation } from './records';
+import { boundary, keptSorted } from './sortedRecords';
 import type { QuotationStatus } from './vocabulary';
 
 /** The same narrowing as the query of `GET /quotations`, for the records on a device. */
@@ -24,12 +25,21 @@ interface ListSources {
   hasMore: boolean;
 }
 
+const oldestFirst = keptSorted<Quotation>(({ createdAt }) => createdAt);
+
 /** Newest first. The device's copy wins, since it carries the unsent writes. */
 export function listQuotations({ onDevice, fromServer, hasMore }: ListSources, filter: QuotationFilter, today: string): Quotation[] {
   const closed = fromServer.filter(({ id, status }) => !onDevice.has(id) && !OPEN_QUOTATION_STATUSES.includes(status));
   const closedOnce = new Map(closed.reverse().map(quotation => [quotation.id, quotation]));
   const oldest = (hasMore && fromServer.at(-1)?.createdAt) || '';
-  return [...onDevice.values(), ...closedOnce.values()]
-    .filter(quotation => quotation.createdAt >= oldest && matchesQuotationFilter(quotation, filter, today))
-    .sort((a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt));
+  const isListed = (quotation: Quotation): boolean => quotation.createdAt >= oldest && matchesQuotationFilter(quotation, filter, today);
+  const listed = oldestFirst(onDevice).filter(isListed).reverse();
+  for (const quotation of [...closedOnce.values()].filter(isListed)) {
+    listed.splice(
+      boundary(listed, other => other.createdAt >= quotation.createdAt),
+      0,
+      quotation
+    );
+  }
+  return listed;
 }

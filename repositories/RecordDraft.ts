@@ -11,13 +11,17 @@ export const recordMapsOf = (mapOf: (kind: RecordKind) => ReadonlyMap<string, An
 
 export const NO_RECORDS = recordMapsOf(() => new Map());
 
+// One save asks about one customer, which a scan answers far sooner than an index can be built.
+const SCANS_BEFORE_INDEXING = 20;
+
 /** Edits a set of records without touching it. A map is copied on its first change, so the rest keep their identity. */
 export class RecordDraft {
   readonly changedIds = new Map<RecordKind, Set<string>>();
   private readonly copies = new Map<RecordKind, Map<string, AnyRecord>>();
   private readonly idsByCustomer = new Map<RecordKind, Map<string, Set<string>>>();
+  private scansLeft = SCANS_BEFORE_INDEXING;
 
-  constructor(private readonly original: RecordMaps) {}
+  constructor(readonly original: RecordMaps) {}
 
   get maps(): RecordMaps {
     return recordMapsOf(kind => this.all(kind));
@@ -47,6 +51,7 @@ export class RecordDraft {
 
   ofCustomer<Kind extends OwnedKind>(kind: Kind, customerId: string): RecordTypes[Kind][] {
     let index = this.idsByCustomer.get(kind);
+    if (!index && this.scansLeft-- > 0) return Array.from(this.all(kind).values()).filter(record => record.customerId === customerId);
     if (!index) {
       this.idsByCustomer.set(kind, (index = new Map()));
       for (const record of this.all(kind).values()) addTo(index, record);

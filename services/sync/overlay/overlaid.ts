@@ -25,8 +25,10 @@ export interface Overlay extends OverlayInputs {
 function reusing(earlier: ReadonlyMap<string, AnyRecord>, ledger: Ledger, kind: RecordKind): ReadonlyMap<string, AnyRecord> {
   if (ledger.all(kind) === earlier) return earlier;
   let isSame = ledger.all(kind).size === earlier.size;
-  for (const [id, record] of ledger.all(kind)) {
-    const before = earlier.get(id);
+  // A ledger begun on the earlier map differs from it only where it was written to.
+  const suspects = ledger.original[kind] === earlier ? (ledger.changedIds.get(kind) ?? []) : ledger.all(kind).keys();
+  for (const id of suspects) {
+    const [before, record] = [earlier.get(id), ledger.get(kind, id)];
     if (record === before) continue;
     if (before && replaceEqualDeep(before, record) === before) ledger.put(kind, before);
     else isSame = false;
