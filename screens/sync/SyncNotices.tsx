@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { showToast } from '../../contexts/feedback';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSyncNotices, type SyncNotice } from '../../hooks/useSyncNotices';
 import { i18next } from '../../locales/i18n';
+import { useOpenUnsentWork } from './useOpenUnsentWork';
 
 const NAMES_SHOWN = 5;
 const t = i18next.getFixedT(null, 'sync');
@@ -18,7 +18,7 @@ function textOf(notice: Exclude<SyncNotice, { about: 'refusal' }>): string {
 
 /** Tells the user of conflicts, refusals and newly assigned work. Many of one sort become one toast. */
 export function SyncNotices(): null {
-  const { open } = useAppNavigation();
+  const openUnsentWork = useOpenUnsentWork();
   const show = useCallback(
     (notices: SyncNotice[]) => {
       for (const notice of notices) if (notice.about === 'assigned') showToast({ message: textOf(notice) });
@@ -31,9 +31,9 @@ export function SyncNotices(): null {
       const refusals = notices.filter(notice => notice.about === 'refusal');
       if (!refusals[0]) return;
       const message = t('notice.refusal', { count: refusals.length, subject: refusals[0].subject });
-      showToast({ message, action: { label: t('notice.review'), onPress: () => open('NeedsAttention') } });
+      showToast({ message, action: { label: t('notice.review'), onPress: openUnsentWork } });
     },
-    [open]
+    [openUnsentWork]
   );
   useSyncNotices(show);
   return null;

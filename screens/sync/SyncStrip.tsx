@@ -7,24 +7,24 @@ import { Row } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { useTints } from '../../components/tints';
 import { usePalette } from '../../contexts/appearance';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSyncState } from '../../hooks/useSyncState';
 import { SPACE } from '../../utils/designTokens';
 import { dotted } from '../../utils/displayFormats';
 import { StorageFailure } from '../../utils/failures';
+import { useOpenUnsentWork } from './useOpenUnsentWork';
 
 /** The app's one indicator of the connection. It draws nothing while all is well, and is a button only when a tap is needed. */
 export function SyncStrip(): ReactElement | null {
   const { t } = useTranslation('sync');
   const { online, syncing, error, unsentCount, attentionCount } = useSyncState();
-  const { open } = useAppNavigation();
+  const openUnsentWork = useOpenUnsentWork();
   const tints = useTints();
   const palette = usePalette();
 
   if (attentionCount) {
     const label = dotted(!online && t('strip.offline'), t('strip.attention', { count: attentionCount }));
     return (
-      <Tappable aria-label={label} onPress={() => open('NeedsAttention')} style={[styles.strip, tints.warning]}>
+      <Tappable aria-label={label} onPress={openUnsentWork} style={[styles.strip, tints.warning]}>
         <Icon name="warning-amber" size={18} color="warning" />
         <AppText variant="label" color="warning" style={styles.text}>
           {label}

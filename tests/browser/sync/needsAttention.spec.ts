@@ -24,6 +24,8 @@ test('refused walk-ins wait with their reason and text, until they are fixed, se
   await expect(shown(page, 'A colleague already has a customer with this phone number').first()).toBeVisible();
   await expect(shown(page, 'Phone: 98450 11111')).toBeVisible();
   await expectAccessible(page);
+  await button(page, '3 changes need attention').click();
+  await expect(page.getByText('Phone: 98450 11111')).toHaveCount(1);
 
   await button(page, 'Fix: Farah Khan').click();
   await field(page, 'Phone').fill('984');
