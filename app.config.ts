@@ -27,6 +27,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    // A backup would carry customers and unsent saves to another phone, with tokens that only this one can decrypt.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/adaptive-icon.png', backgroundColor: BLUE },
     // Without it, expo-notifications falls back to alarms that can be an hour late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],

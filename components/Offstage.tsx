@@ -3,8 +3,9 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 /** Fills its parent. While hidden it keeps its layout and scroll position, but cannot be seen, touched, focused or read out. */
 export function Offstage({ hidden, children }: { hidden: boolean; children: ReactNode }): ReactElement {
+  // Not collapsable, or a phone would move the content to another native parent at each change.
   return (
-    <View aria-hidden={hidden} style={[StyleSheet.absoluteFill, hidden && styles.hidden]}>
+    <View collapsable={false} aria-hidden={hidden} style={[StyleSheet.absoluteFill, hidden && styles.hidden]}>
       {children}
     </View>
   );

@@ -33,7 +33,9 @@ export function Page({ title, children, actions, top, footer, fixed, busy, onRef
   const styles = useStyles();
   const navigation = useContext(NavigationContext);
   const [hasBack] = useState(() => (navigation?.getState().index ?? 0) > 0);
-  const { top: paddingTop, left: paddingLeft, right: paddingRight } = useSafeAreaInsets();
+  const { top: paddingTop, left: paddingLeft, right: paddingRight, bottom } = useSafeAreaInsets();
+  // Inside the tabs, their bar keeps a page clear of the phone's home bar.
+  const paddingBottom = navigation ? 0 : bottom;
   const refreshControl = usePullToRefresh(onRefresh);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop, paddingLeft, paddingRight }]}>
@@ -54,7 +56,7 @@ export function Page({ title, children, actions, top, footer, fixed, busy, onRef
         </ScrollView>
       )}
       {!!footer && (
-        <View style={styles.footer}>
+        <View style={[styles.footer, { paddingBottom }]}>
           <Column style={styles.footerContent}>{footer}</Column>
         </View>
       )}

@@ -64,9 +64,11 @@ export function SwipeActions({ onSwipe, enabled, children, testID, ...swipes }: 
     <View style={styles.frame}>
       {side && <Underlay {...swipes[side]} side={side} />}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        {/* Letting go of a swipe must not also press what is under the finger. */}
+        {/* Letting go of a swipe must not also press what is under the finger. A flattened view would re-parent the row mid-swipe. */}
         <Animated.View style={sliding}>
-          <View style={side && styles.untouchable}>{children}</View>
+          <View collapsable={false} style={side && styles.untouchable}>
+            {children}
+          </View>
         </Animated.View>
       </GestureDetector>
     </View>

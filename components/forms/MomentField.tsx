@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { min, startOfDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { showDate, showTime } from '../../utils/displayFormats';
@@ -9,7 +10,9 @@ import type { MomentFieldProps } from './momentFieldProps';
 
 /** The phone's own date or time picker. It fills its share of a Row. */
 export function MomentField({ label, mode, value, onChange, earliest }: MomentFieldProps): ReactElement {
-  const picker = { mode, value, minimumDate: earliest, onValueChange: (_event: unknown, picked: Date) => onChange(picked) };
+  // iOS shows its minimum in place of an earlier value without saying so, and counts the minimum's time of day too.
+  const minimumDate = earliest && startOfDay(min([earliest, value]));
+  const picker = { mode, value, minimumDate, onValueChange: (_event: unknown, picked: Date) => onChange(picked) };
   const shown = mode === 'date' ? showDate(value) : showTime(value);
   return (
     <Column gap="xs" fill>

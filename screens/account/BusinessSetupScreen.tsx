@@ -2,13 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Thumbnail } from '../../components/Thumbnail';
-import { themedStyles } from '../../contexts/appearance';
 import { useBusinessSetup } from '../../hooks/useBusinessSetup';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { PickedPhoto } from '../../hooks/usePhotoChoice';
@@ -20,39 +18,34 @@ import { businessForm, defaultsFromPhone } from './businessForm';
 
 export function BusinessSetupScreen(): ReactElement {
   const { t } = useTranslation('account');
-  const styles = useStyles();
   const setUp = useBusinessSetup();
   const [logo, setLogo] = useState<PickedPhoto>();
   const { askAndSignOut } = useSignOut();
   const form = useForm({ resolver: zodResolver(businessForm), defaultValues: defaultsFromPhone() });
   const { submit, busy, failure } = useFormSubmit(form, business => setUp(business, logo));
   return (
-    <SafeAreaView edges={['bottom']} style={styles.frame}>
-      <Page
-        title={t('setup.title')}
-        actions={<ActionButton small variant="quiet" label={t('signOut.action')} onPress={askAndSignOut} />}
-        footer={
-          <>
-            <Notice tone="danger" message={failure} />
-            <ActionButton label={t('setup.action')} busy={busy} onPress={submit} />
-          </>
+    <Page
+      title={t('setup.title')}
+      actions={<ActionButton small variant="quiet" label={t('signOut.action')} onPress={askAndSignOut} />}
+      footer={
+        <>
+          <Notice tone="danger" message={failure} />
+          <ActionButton label={t('setup.action')} busy={busy} onPress={submit} />
+        </>
+      }
+    >
+      <AppText color="muted">{t('setup.message')}</AppText>
+      <BusinessFields
+        control={form.control}
+        logo={
+          <PhotoChooser
+            label={fieldNames.logo}
+            preview={<Thumbnail uri={logo?.uri} size={PREVIEW_SIZE} />}
+            onPhoto={setLogo}
+            onRemove={logo && (() => setLogo(undefined))}
+          />
         }
-      >
-        <AppText color="muted">{t('setup.message')}</AppText>
-        <BusinessFields
-          control={form.control}
-          logo={
-            <PhotoChooser
-              label={fieldNames.logo}
-              preview={<Thumbnail uri={logo?.uri} size={PREVIEW_SIZE} />}
-              onPhoto={setLogo}
-              onRemove={logo && (() => setLogo(undefined))}
-            />
-          }
-        />
-      </Page>
-    </SafeAreaView>
+      />
+    </Page>
   );
 }
-
-const useStyles = themedStyles(palette => ({ frame: { flex: 1, backgroundColor: palette.surface } }));
