@@ -30,6 +30,7 @@ export const activityDetailSchema = z.object({
   purpose: z.string().nullish(),
   dueAt: z.iso.datetime().optional(),
   fromDueAt: z.iso.datetime().optional(),
+  completedAt: z.iso.datetime().nullish().describe('When the contact was made. Earlier than `at` if it was recorded offline'),
   result: z.enum(CONTACT_RESULTS).nullish(),
   note: z.string().nullish().describe('A completion’s note, a reason for cancelling, or the text sent to the owner'),
   assigneeName: z.string().optional(),

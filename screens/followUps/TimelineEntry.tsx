@@ -55,7 +55,7 @@ export function TimelineEntry({ entry, onUndo }: { entry: Activity; onUndo?: () 
           </AppText>
         )}
         <AppText variant="detail" color="muted">
-          {dotted(entry.userName, showDayAndTime(entry.at))}
+          {dotted(entry.userName, showDayAndTime(entry.detail.completedAt ?? entry.at))}
         </AppText>
       </Column>
       {onUndo && <ActionButton small variant="quiet" label={t('common:undo')} onPress={onUndo} />}

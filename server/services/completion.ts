@@ -23,7 +23,7 @@ function notInFuture<Request extends CompletionRequest>(request: Request, writin
 }
 
 const logOutcome = (writing: Writing, done: FollowUp, customer: Customer, event: 'completed' | 'logged'): Promise<void> =>
-  logFollowUpEvent(writing, done, customer, { event, result: done.result, note: done.outcome });
+  logFollowUpEvent(writing, done, customer, { event, completedAt: done.completedAt, result: done.result, note: done.outcome });
 
 async function withdraw(writing: Writing, successor: FollowUp, customer: Customer): Promise<void> {
   await saveChange(writing, 'followUps', successor, cancelled(successor), { withdrawn: 1 });

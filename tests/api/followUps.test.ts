@@ -171,3 +171,15 @@ test('L8: the timeline says who did what, newest first, with the quotations in b
   ]);
   expect([answer.followUps.length, answer.quotations.length]).toEqual([2, 1]);
 });
+
+test('L8: a contact recorded offline keeps its own time in the timeline', async () => {
+  const [called, visited] = [api.fromNow(-2 * DAY), api.fromNow(-DAY)];
+  await complete(priya, followUp, { completedAt: called });
+  await priya.call('POST', '/follow-ups/log', { id: randomUUID(), customerId: customer.id, channel: 'visit', completedAt: visited });
+  const { items } = await priya.call('GET', `/customers/${customer.id}/timeline`);
+  expect(items.map(({ detail }) => [detail.event, detail.completedAt])).toEqual([
+    ['logged', visited],
+    ['completed', called],
+    ['scheduled', undefined],
+  ]);
+});

@@ -144,6 +144,14 @@ test('L7: Today ends with what was done, and empty lists say what comes next', a
   await expect(page.getByText('Nothing is overdue')).toBeVisible();
 });
 
+test('L8: a call recorded offline shows when it was made, not when it reached the server', async ({ page, shop }) => {
+  const { followUp } = await withFollowUp(shop.priya, 'Anita Rao', at(-3));
+  await shop.priya.call('POST', `/follow-ups/${followUp.id}/complete`, { completedAt: at(-3, '16:47') });
+  await startMorning(page, shop.priya);
+  await openCustomer(page, 'Anita Rao');
+  await expect(page.getByRole('list', { name: 'Timeline' }).getByRole('listitem').first()).toHaveText(/Call done.*Priya Nair · .*, 16:47/);
+});
+
 test('L8: the timeline says who did what, newest first, and says when it is only what the phone has', async ({ page, shop }) => {
   const { customer, followUp } = await withFollowUp(shop.priya, 'Anita Rao', at(-2));
   await shop.owner.item('PATCH', `/follow-ups/${followUp.id}`, { dueAt: at(0, '10:30') });
