@@ -2,6 +2,7 @@ import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Activity } from '../../domain/activity';
 import type { ActivityQuery } from '../../domain/requests/listQueries';
+import { compiledOnce } from '../database/compiledOnce';
 import type { Tables } from '../database/tables';
 import type { Ordering } from './paging';
 import { given } from './recordFilters';
@@ -14,6 +15,8 @@ const eb = expressionBuilder<Tables, 'activities'>();
 /** Ids sort by the business's clock, then by order within a write. */
 export const NEWEST_FIRST: Ordering = { column: 'id', descending: true };
 
+const insertOne = compiledOnce((sql, row: Tables['activities']) => sql.insertInto('activities').values(row));
+
 export async function logActivity(writing: Writing, { customerId, detail, ...subject }: Happening): Promise<Activity> {
   const { sql, user, business, clock, at } = writing;
   const shared = {
@@ -23,10 +26,7 @@ export async function logActivity(writing: Writing, { customerId, detail, ...sub
     ...subject,
   };
   const activity = { ...shared, userName: user.name, detail, at };
-  await sql
-    .insertInto('activities')
-    .values({ ...shared, customerId: customerId ?? null, stamp: clock, doc: JSON.stringify(activity) })
-    .execute();
+  await insertOne(sql, { ...shared, customerId: customerId ?? null, stamp: clock, doc: JSON.stringify(activity) });
   return activity;
 }
 

@@ -1,25 +1,32 @@
 import type { Business } from '../../domain/records';
+import { compiledOnce } from '../database/compiledOnce';
 import type { Sql, Tables } from '../database/tables';
 import type { Writing } from './scope';
 
-/**
- * Moves the clock to now, or on by a millisecond. The row stays locked until the commit, so a business's writes
- * commit in the order of their stamps, and a sync that has seen one stamp has missed no earlier one.
- */
-export const advanceClock = (sql: Sql, id: string, now: number): Promise<Pick<Tables['businesses'], 'clock' | 'accountStamp'>> =>
+const updateClock = compiledOnce((sql, { id, now }: { id: string; now: number }) =>
   sql
     .updateTable('businesses')
     .set(eb => ({
       clock: eb
         .case()
         .when('clock', '<', now)
-        .then(now)
+        .then(eb.val(now))
         .else(eb('clock', '+', 1))
         .end(),
     }))
     .where('id', '=', id)
     .returning(['clock', 'accountStamp'])
-    .executeTakeFirstOrThrow();
+);
+
+/**
+ * Moves the clock to now, or on by a millisecond. The row stays locked until the commit, so a business's writes
+ * commit in the order of their stamps, and a sync that has seen one stamp has missed no earlier one.
+ */
+export async function advanceClock(sql: Sql, id: string, now: number): Promise<Pick<Tables['businesses'], 'clock' | 'accountStamp'>> {
+  const [row] = (await updateClock(sql, { id, now })).rows;
+  if (!row) throw new Error(`There is no business ${id}`);
+  return row;
+}
 
 /** False if the id is taken. */
 export async function insertBusiness(sql: Sql, business: Business, clock: number): Promise<boolean> {

@@ -1,5 +1,6 @@
 import { sql as raw } from 'kysely';
 import type { Customer, FollowUp } from '../../domain/records';
+import { compiledOnce } from '../database/compiledOnce';
 import type { Flag, Tables } from '../database/tables';
 import type { ChildKind, Viewing, Writing } from './scope';
 
@@ -45,10 +46,12 @@ export async function setHasNextStep({ sql }: Writing, customerId: string, hasNe
 export const contactsOf = ({ sql }: Viewing, customerId: string): Promise<Tables['contacts'][]> =>
   sql.selectFrom('contacts').selectAll().where('customerId', '=', customerId).orderBy('completedAt').orderBy('stamp').execute();
 
+const insertContactRow = compiledOnce((sql, contact: Tables['contacts']) => sql.insertInto('contacts').values(contact));
+
 export async function insertContact({ sql, clock, at }: Writing, done: FollowUp, notePreview: string | null): Promise<void> {
   const { id: followUpId, customerId, result } = done;
   const contact = { customerId, followUpId, result, outcome: notePreview, completedAt: done.completedAt ?? at, stamp: clock };
-  await sql.insertInto('contacts').values(contact).execute();
+  await insertContactRow(sql, contact);
 }
 
 export async function deleteContacts({ sql }: Writing, { id, customerId }: FollowUp): Promise<void> {

@@ -1,4 +1,5 @@
 // The answers of writes that carried an Idempotency-Key.
+import { compiledOnce } from '../database/compiledOnce';
 import type { Sql, Tables } from '../database/tables';
 
 export interface Receipt {
@@ -8,14 +9,14 @@ export interface Receipt {
   assignedUserId: string | null;
 }
 
-export const findReceipt = (sql: Sql, keyHash: string): Promise<Receipt | undefined> =>
+const selectOne = compiledOnce((sql, { keyHash }: { keyHash: string }) =>
   sql
     .selectFrom('receipts')
     .leftJoin('customers', 'customers.id', 'receipts.customerId')
     .select(['request', 'answer', 'holderId as assignedUserId'])
     .where('keyHash', '=', keyHash)
-    .executeTakeFirst();
+);
 
-export async function insertReceipt(sql: Sql, receipt: Tables['receipts']): Promise<void> {
-  await sql.insertInto('receipts').values(receipt).execute();
-}
+export const findReceipt = async (sql: Sql, keyHash: string): Promise<Receipt | undefined> => (await selectOne(sql, { keyHash })).rows[0];
+
+export const insertReceipt = compiledOnce((sql, receipt: Tables['receipts']) => sql.insertInto('receipts').values(receipt));

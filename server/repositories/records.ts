@@ -1,12 +1,37 @@
 // Reads and writes that are the same for all five kinds of synced record.
 import { expressionBuilder, type Insertable } from 'kysely';
 import type { RecordKind, RecordTypes } from '../../domain/records';
+import { compiledOnce } from '../database/compiledOnce';
 import type { Tables } from '../database/tables';
 import { columnsOf, type Columns } from './recordColumns';
 import { noteRemovals } from './removals';
-import { CHILD_KINDS, inScope, type Viewing, type Writing } from './scope';
+import { CHILD_KINDS, inScope, scopeOf, type Scope, type Viewing, type Writing } from './scope';
 
 const eb = expressionBuilder<Tables, RecordKind>();
+
+const selectOne = compiledOnce((sql, wanted: Scope & { id: string }, kind: RecordKind) =>
+  sql.selectFrom(kind).select('doc').where(eb.and(wanted))
+);
+
+const insertOne = compiledOnce((sql, row: Insertable<Tables[RecordKind]>, kind: RecordKind) =>
+  sql
+    .insertInto(kind)
+    .values(row)
+    .onConflict(conflict => conflict.column('id').doNothing())
+);
+
+const updateOne = compiledOnce((sql, { id, ...columns }: Columns<RecordKind> & { id: string }, kind: RecordKind) =>
+  sql.updateTable(kind).set(columns).where('id', '=', id)
+);
+
+export async function findRecord<Kind extends RecordKind>(
+  viewing: Viewing,
+  kind: Kind,
+  id: string
+): Promise<RecordTypes[Kind] | undefined> {
+  const [row] = (await selectOne(viewing.sql, { id, ...scopeOf(viewing, kind) }, kind)).rows;
+  return row && JSON.parse(row.doc);
+}
 
 export async function findRecords<Kind extends RecordKind>(viewing: Viewing, kind: Kind, ids: string[]): Promise<RecordTypes[Kind][]> {
   if (!ids.length) return [];
@@ -23,12 +48,8 @@ export async function insertRecord<Kind extends RecordKind>(
 ): Promise<boolean> {
   const { id, businessId } = record;
   const row = { id, businessId, stamp: clock, doc: JSON.stringify(record), ...columnsOf[kind](record), ...extra };
-  const { numInsertedOrUpdatedRows } = await sql
-    .insertInto<RecordKind>(kind)
-    .values(row as Insertable<Tables[RecordKind]>)
-    .onConflict(conflict => conflict.column('id').doNothing())
-    .executeTakeFirstOrThrow();
-  return Boolean(numInsertedOrUpdatedRows);
+  const { numAffectedRows } = await insertOne(sql, row as Insertable<Tables[RecordKind]>, kind);
+  return Boolean(numAffectedRows);
 }
 
 /** Sets only the columns that changed, since SQLite rewrites the index entries of every column that is set. */
@@ -42,7 +63,7 @@ export async function replaceRecord<Kind extends RecordKind>(
   const earlier: Record<string, unknown> = columnsOf[kind](before);
   const changed = Object.entries(columnsOf[kind](after)).filter(([column, value]) => value !== earlier[column]);
   const columns: Columns<RecordKind> = { stamp: clock, doc: JSON.stringify(after), ...Object.fromEntries(changed), ...extra };
-  await sql.updateTable<RecordKind>(kind).set(columns).where('id', '=', after.id).execute();
+  await updateOne(sql, { ...columns, id: after.id }, kind);
 }
 
 async function noteCustomerRemoval(writing: Writing, customerId: string): Promise<void> {

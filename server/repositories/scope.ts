@@ -27,10 +27,16 @@ export const CHILD_KINDS: readonly ChildKind[] = ['projects', 'quotations', 'fol
 
 const eb = expressionBuilder<Tables, RecordKind | 'activities'>();
 
-export function inScope({ user, business }: Viewing, kind: RecordKind): Condition {
-  const inBusiness = eb('businessId', '=', business.id);
-  return isOwner(user) || kind === 'products' ? inBusiness : eb.and([inBusiness, eb('holderId', '=', user.id)]);
+/** The values that a record's columns must have for the caller to see it. */
+export interface Scope {
+  businessId: string;
+  holderId?: string;
 }
+
+export const scopeOf = ({ user, business }: Viewing, kind: RecordKind): Scope =>
+  isOwner(user) || kind === 'products' ? { businessId: business.id } : { businessId: business.id, holderId: user.id };
+
+export const inScope = (viewing: Viewing, kind: RecordKind): Condition => eb.and(scopeOf(viewing, kind));
 
 /** As `inScope`, for one customer's records. It leaves the planner only the customer's index to choose. */
 export const ofVisibleCustomer = (viewing: Viewing, customerId: string): Condition =>

@@ -1,4 +1,5 @@
 import type { Business, User } from '../../domain/records';
+import { compiledOnce } from '../database/compiledOnce';
 import type { Sql, Tables } from '../database/tables';
 import { USER_COLUMNS, userOf } from './users';
 
@@ -13,14 +14,17 @@ export interface Caller {
   roleChanges: number;
 }
 
-export async function findCaller(sql: Sql, signInId: string): Promise<Caller | undefined> {
-  const row = await sql
+const selectCaller = compiledOnce((sql, { signInId }: { signInId: string }) =>
+  sql
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'signIns.userId')
     .leftJoin('businesses', 'businesses.id', 'users.businessId')
     .select([...USER_COLUMNS, 'roleChanges', 'clock', 'accountStamp', 'doc'])
     .where('signIns.id', '=', signInId)
-    .executeTakeFirst();
+);
+
+export async function findCaller(sql: Sql, signInId: string): Promise<Caller | undefined> {
+  const [row] = (await selectCaller(sql, { signInId })).rows;
   if (!row) return undefined;
   const business = row.doc ? JSON.parse(row.doc) : null;
   return {

@@ -8,7 +8,7 @@ import { fieldNames } from '../../locales/en/validation';
 import { clash, notFound } from '../ApiError';
 import { logActivity, type Happening } from '../repositories/activities';
 import type { Columns } from '../repositories/recordColumns';
-import { findRecords, insertRecord, replaceRecord } from '../repositories/records';
+import { findRecord, insertRecord, replaceRecord } from '../repositories/records';
 import type { Viewing, Writing } from '../repositories/scope';
 
 const ENTITIES: Record<RecordKind, Happening['entity']> = {
@@ -33,7 +33,7 @@ const ACTIONS: Partial<Record<ActivityEvent, Happening['action']>> = {
 export const actionOf = (event: ActivityEvent): Happening['action'] => ACTIONS[event] ?? 'status';
 
 export async function requireRecord<Kind extends RecordKind>(viewing: Viewing, kind: Kind, id: string): Promise<RecordTypes[Kind]> {
-  const [record] = await findRecords(viewing, kind, [id]);
+  const record = await findRecord(viewing, kind, id);
   if (!record) throw notFound(kind);
   return record;
 }
