@@ -1,5 +1,6 @@
 // Toasts and questions, raised from anywhere and drawn once at the root by OverlayHost.
 import { create } from 'zustand';
+import { failureMessage } from '../utils/failures';
 
 export interface ToastRequest {
   message: string;
@@ -32,6 +33,9 @@ export function showToast(toast: ToastRequest): void {
     return { toasts: [...others, { ...toast, id: ++lastToastId }].slice(-MAX_TOASTS) };
   });
 }
+
+/** For a failure that has no form to show in. */
+export const toastFailure = (error: unknown): void => showToast({ message: failureMessage(error) });
 
 export function dismissToast(id: number): void {
   useFeedback.setState(({ toasts }) => ({ toasts: toasts.filter(toast => toast.id !== id) }));

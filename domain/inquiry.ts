@@ -3,7 +3,7 @@ import type { ContactResult, ProjectStatus } from './vocabulary';
 
 const NOTE_PREVIEW_LENGTH = 120;
 
-export const FINISHED_PROJECT_STATUSES: readonly ProjectStatus[] = ['won', 'lost'];
+const FINISHED_PROJECT_STATUSES: readonly ProjectStatus[] = ['won', 'lost'];
 
 export const isActiveProject = ({ status }: { status: ProjectStatus }): boolean => !FINISHED_PROJECT_STATUSES.includes(status);
 

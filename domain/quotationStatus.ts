@@ -4,7 +4,7 @@ import type { ProjectStatus, QuotationStatus } from './vocabulary';
 
 type Dated = Pick<Quotation, 'status' | 'validUntil'>;
 
-export const DEFAULT_VALID_DAYS = 15;
+const DEFAULT_VALID_DAYS = 15;
 export const OPEN_QUOTATION_STATUSES: readonly QuotationStatus[] = ['draft', 'sent', 'expired'];
 
 /** Expiry is never stored: it is worked out on every read. */

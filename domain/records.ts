@@ -87,7 +87,7 @@ export const customerSchema = z.object({
   ...customerDigestSchema.shape,
 });
 
-export const projectAreaSchema = z.object({
+const projectAreaSchema = z.object({
   id,
   label: text,
   surface: z.enum(SURFACES),
@@ -120,7 +120,7 @@ const productFacts = {
 
 export const productSchema = z.object({ ...synced, ...productFacts, active: z.boolean() });
 
-export const quotationLineSchema = z.object({
+const quotationLineSchema = z.object({
   id,
   productId: id,
   ...productFacts,
@@ -133,7 +133,7 @@ export const quotationLineSchema = z.object({
   sortOrder: z.int(),
 });
 
-export const quotationPartiesSchema = z.object({
+const quotationPartiesSchema = z.object({
   business: businessSchema.pick({ name: true, phone: true, address: true, logoUrl: true, terms: true, currency: true }),
   customer: customerSchema.pick({ name: true, phone: true, email: true, address: true }),
   project: projectSchema.pick({ name: true, siteAddress: true }).nullable(),

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { AreaUnit } from './vocabulary';
 
-export const SQFT_PER_SQM = '10.7639';
+const SQFT_PER_SQM = '10.7639';
 export const DEFAULT_WASTAGE_PERCENT = '10';
 const METRES_PER_FOOT = '0.3048';
 

@@ -1,7 +1,6 @@
+import type { ListName } from '../domain/followUps/lists';
 import type { AreaUnit, QuotationStatus } from '../domain/vocabulary';
 import type { Packing } from '../domain/tiles';
-
-export type FollowUpListName = 'today' | 'overdue' | 'upcoming';
 
 /** What the calculator hands to a quotation line. */
 export interface CalculatedLine extends Packing {
@@ -28,7 +27,7 @@ export type ScreenParams = {
   Quotations: { status?: QuotationStatus; thisMonth?: boolean; staffId?: string } | undefined;
   QuotationEditor: { id?: string; customerId?: string; projectId?: string; calculated?: CalculatedLine } | undefined;
   QuotationPreview: { id: string };
-  FollowUps: { list?: FollowUpListName; staffId?: string } | undefined;
+  FollowUps: { list?: ListName; staffId?: string } | undefined;
   NoNextStep: { staffId?: string } | undefined;
   More: undefined;
   Team: undefined;

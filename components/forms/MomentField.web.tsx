@@ -1,7 +1,9 @@
-import { format, isValid, parse } from 'date-fns';
+import { isValid, parse } from 'date-fns';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { usePalette } from '../../contexts/appearance';
+import { asDay } from '../../domain/days';
 import { DARK, RADIUS, SPACE, TYPE } from '../../utils/designTokens';
+import { showTime } from '../../utils/displayFormats';
 import { AppText } from '../AppText';
 import { Column } from '../Stack';
 import type { MomentFieldProps } from './momentFieldProps';
@@ -10,7 +12,7 @@ export function MomentField({ label, mode, value, onChange, earliest }: MomentFi
   const palette = usePalette();
   // The browser reports a half-typed value as empty; it stays on show until the field is left.
   const [typing, setTyping] = useState<string | null>(null);
-  const [day, time] = [format(value, 'yyyy-MM-dd'), format(value, 'HH:mm')];
+  const [day, time] = [asDay(value), showTime(value)];
   const change = (typed: string): void => {
     const picked = parse(mode === 'date' ? `${typed} ${time}` : `${day} ${typed}`, 'yyyy-MM-dd HH:mm', value);
     setTyping(isValid(picked) ? null : typed);
@@ -35,7 +37,7 @@ export function MomentField({ label, mode, value, onChange, earliest }: MomentFi
         type={mode}
         aria-label={label}
         value={typing ?? (mode === 'date' ? day : time)}
-        min={mode === 'date' && earliest ? format(earliest, 'yyyy-MM-dd') : undefined}
+        min={mode === 'date' && earliest ? asDay(earliest) : undefined}
         onChange={event => change(event.target.value)}
         onBlur={() => setTyping(null)}
         style={style}

@@ -16,7 +16,7 @@ export function withNoNextStep({ customers, followUps }: Pick<RecordMaps, 'custo
   return [...customers.values()].filter(({ id, openInquiry }) => openInquiry && !attended.has(id));
 }
 
-export const silentSince = (customer: Customer): string => customer.lastContactAt ?? customer.createdAt;
+const silentSince = (customer: Customer): string => customer.lastContactAt ?? customer.createdAt;
 
 /** Those whose quotation is nearest its end, then the longest silent. */
 export function byUrgency(customers: readonly Customer[], quotations: RecordMaps['quotations'], today: string): Unattended[] {

@@ -1,5 +1,5 @@
 // An occasion names one reason to remind one person. Each is reminded of at most once.
-import { format } from 'date-fns';
+import { asDay } from '../days';
 import { dayBounds, listOf, pendingFollowUps } from '../followUps/lists';
 import type { FollowUp } from '../records';
 import type { Showroom } from '../Showroom';
@@ -11,7 +11,7 @@ export type RemindedShowroom = Pick<Showroom, 'me' | 'followUps' | 'customers'>;
 
 export const followUpOccasion = ({ assignedUserId, id, dueAt }: FollowUp): string => `${assignedUserId}/${id}/${dueAt}`;
 
-export const morningId = (day: Date | number): string => `morning-${format(day, 'yyyy-MM-dd')}`;
+export const morningId = (day: Date | number): string => `morning-${asDay(day)}`;
 
 /** By its date, so flying west does not bring the same morning twice. */
 export const morningOccasion = (userId: string, day: Date | number): string => `${userId}/${morningId(day)}`;

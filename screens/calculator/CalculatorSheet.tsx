@@ -12,14 +12,14 @@ import { MeasurementFields } from './MeasurementFields';
 import { TileResult } from './TileResult';
 
 interface CalculatorSheetProps {
-  visible: boolean;
   packing: Packing;
   initial?: { areaSqm: string | null; areaLabel: string | null; wastagePercent: string | null };
   onUse: (line: CalculatedLine) => void;
   onClose: () => void;
 }
 
-function OpenSheet({ packing, initial, onUse, onClose }: CalculatorSheetProps): ReactElement {
+/** The calculator for a tile that is already chosen. */
+export function CalculatorSheet({ packing, initial, onUse, onClose }: CalculatorSheetProps): ReactElement {
   const { t } = useTranslation('calculator');
   const form = useCalculationForm({ ...initial, packing });
   const areaLabel = initial?.areaLabel ?? null;
@@ -42,9 +42,4 @@ function OpenSheet({ packing, initial, onUse, onClose }: CalculatorSheetProps): 
       <FormText control={form.control} name="wastagePercent" label={t('wastage')} inputMode="decimal" />
     </BottomSheet>
   );
-}
-
-/** The calculator for a tile that is already chosen. Each opening starts from `initial`. */
-export function CalculatorSheet(props: CalculatorSheetProps): ReactElement | null {
-  return props.visible ? <OpenSheet {...props} /> : null;
 }

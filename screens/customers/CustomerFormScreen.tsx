@@ -2,10 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
+import { FormPage } from '../../components/FormPage';
 import { FormText } from '../../components/forms/FormFields';
-import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
 import { ask } from '../../contexts/feedback';
 import { changedFields } from '../../domain/recordChanges';
 import type { Customer } from '../../domain/records';
@@ -69,15 +67,7 @@ export function CustomerFormScreen(): ReactElement {
   );
 
   return (
-    <Page
-      title={t(customer ? 'edit' : 'new')}
-      footer={
-        <>
-          <Notice tone="danger" message={failure} />
-          <ActionButton label={t('common:save')} onPress={submit} />
-        </>
-      }
-    >
+    <FormPage title={t(customer ? 'edit' : 'new')} submit={submit} failure={failure}>
       <FormText
         control={control}
         name="name"
@@ -91,6 +81,6 @@ export function CustomerFormScreen(): ReactElement {
       <FormText control={control} name="phone" label={fieldNames.phone} inputMode="tel" />
       {!customer && <FirstFollowUpField {...firstFollowUp.field} />}
       <CustomerDetailsFields control={control} customer={customer} />
-    </Page>
+    </FormPage>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../../components/MenuRow';
 import { Panel } from '../../components/Panel';
 import { isOwner } from '../../domain/access';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useShowroom } from '../../hooks/useShowroom';
-import { MenuRow } from '../settings/MenuRow';
 
 /** Each prompt stays until its first record exists. */
 export function FirstSteps(): ReactElement | null {

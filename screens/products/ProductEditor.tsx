@@ -4,9 +4,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { ActionButton } from '../../components/ActionButton';
+import { FormPage } from '../../components/FormPage';
 import { FormChoice, FormSwitch, FormText } from '../../components/forms/FormFields';
-import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
 import { Row } from '../../components/Stack';
 import { ask, showToast } from '../../contexts/feedback';
 import { changedFields } from '../../domain/recordChanges';
@@ -71,15 +70,7 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
   };
 
   return (
-    <Page
-      title={t(product ? 'edit' : 'new')}
-      footer={
-        <>
-          <Notice tone="danger" message={failure ?? removal.failure} />
-          <ActionButton label={t('common:save')} disabled={uploading} onPress={submit} />
-        </>
-      }
-    >
+    <FormPage title={t(product ? 'edit' : 'new')} submit={submit} disabled={uploading} failure={failure ?? removal.failure}>
       <FormText control={control} name="name" label={fieldNames.name} autoCapitalize="words" autoFocus={!product} />
       <Row top>
         <FormText fill control={control} name="code" label={fieldNames.code} autoCapitalize="characters" autoCorrect={false} />
@@ -106,6 +97,6 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
           <ActionButton variant="danger" label={t('remove.action')} onPress={() => removal.run(() => remove(product))} />
         </>
       )}
-    </Page>
+    </FormPage>
   );
 }

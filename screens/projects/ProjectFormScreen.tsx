@@ -3,11 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { FormPage } from '../../components/FormPage';
 import { FormChoice, FormText } from '../../components/forms/FormFields';
-import { Notice } from '../../components/Notice';
-import { Page } from '../../components/Page';
 import { changedFields } from '../../domain/recordChanges';
 import { projectSchema } from '../../domain/records';
 import { projectCreate } from '../../domain/requests/projectRequests';
@@ -64,15 +62,7 @@ export function ProjectFormScreen(): ReactElement {
   });
 
   return (
-    <Page
-      title={t(project ? 'edit' : 'new')}
-      footer={
-        <>
-          <Notice tone="danger" message={failure} />
-          <ActionButton label={t('common:save')} onPress={submit} />
-        </>
-      }
-    >
+    <FormPage title={t(project ? 'edit' : 'new')} submit={submit} failure={failure}>
       {!!customerName && <AppText color="muted">{t('forCustomer', { name: customerName })}</AppText>}
       <FormText control={control} name="name" label={fieldNames.name} autoCapitalize="sentences" autoFocus={!project} />
       <FormText control={control} name="siteAddress" label={fieldNames.siteAddress} multiline />
@@ -88,6 +78,6 @@ export function ProjectFormScreen(): ReactElement {
         name="productIds"
         render={({ field }) => <ProductsField value={field.value} onChange={field.onChange} />}
       />
-    </Page>
+    </FormPage>
   );
 }

@@ -5,13 +5,10 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
-import { showToast } from '../../contexts/feedback';
+import { toastFailure } from '../../contexts/feedback';
 import { LEAD_MINUTES } from '../../domain/reminders/timings';
 import { useReminderControls } from '../../hooks/useReminders';
-import { failureMessage } from '../../utils/failures';
 import { TopStrip } from './TopStrip';
-
-const report = (error: unknown): void => showToast({ message: failureMessage(error) });
 
 /** The system's prompt comes only after a tap here, so it never lands in the middle of other work. */
 export function PermissionQuestion(): ReactElement {
@@ -26,13 +23,13 @@ export function PermissionQuestion(): ReactElement {
         <ActionButton
           label={t('question.allow')}
           spokenLabel={t('question.allowSpoken')}
-          onPress={() => void controls.requestPermission().catch(report)}
+          onPress={() => void controls.requestPermission().catch(toastFailure)}
         />
         <IconButton
           icon="close"
           color="muted"
           label={t('question.decline')}
-          onPress={() => void controls.prefer({ wasAsked: true }).catch(report)}
+          onPress={() => void controls.prefer({ wasAsked: true }).catch(toastFailure)}
         />
       </Row>
     </TopStrip>

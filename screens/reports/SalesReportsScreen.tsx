@@ -8,13 +8,14 @@ import { Page } from '../../components/Page';
 import { RemoteStatus } from '../../components/RemoteStatus';
 import { Row } from '../../components/Stack';
 import type { ReportAnswer } from '../../domain/answers';
+import { asDay } from '../../domain/days';
 import { useRemote } from '../../hooks/useRemote';
 import { useToday } from '../../hooks/useClock';
 import { phoneTimeZone } from '../../utils/phoneTimeZone';
 import { StaffFilter } from '../shared/StaffFilter';
 import { FollowUpReport } from './FollowUpReport';
 import { QuotationReport } from './QuotationReport';
-import { asDay, namedRange, RANGE_NAMES, type DayRange, type RangeName } from './reportRanges';
+import { namedRange, RANGE_NAMES, type DayRange, type RangeName } from './reportRanges';
 
 export function SalesReportsScreen(): ReactElement {
   const { t } = useTranslation('dashboard', { keyPrefix: 'reports' });

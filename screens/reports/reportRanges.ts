@@ -1,4 +1,5 @@
-import { endOfMonth, format, parseISO, startOfMonth, startOfWeek, subMonths } from 'date-fns';
+import { endOfMonth, parseISO, startOfMonth, startOfWeek, subMonths } from 'date-fns';
+import { asDay } from '../../domain/days';
 
 export const RANGE_NAMES = ['week', 'month', 'lastMonth'] as const;
 export type RangeName = (typeof RANGE_NAMES)[number];
@@ -8,8 +9,6 @@ export interface DayRange {
   from: string;
   to: string;
 }
-
-export const asDay = (moment: Date): string => format(moment, 'yyyy-MM-dd');
 
 /** The current week and month end today, so follow-ups that are not yet due do not count against anyone. */
 export function namedRange(name: RangeName, today: string): DayRange {

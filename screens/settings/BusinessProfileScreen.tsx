@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FormPage } from '../../components/FormPage';
 import { FormText } from '../../components/forms/FormFields';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBusinessEdit } from '../../hooks/useBusinessEdit';
@@ -11,7 +12,6 @@ import { fieldNames } from '../../locales/en/validation';
 import { BusinessFields } from '../account/BusinessFields';
 import { businessForm, valuesOf } from '../account/businessForm';
 import { PhotoField } from '../products/PhotoField';
-import { SettingsFormPage } from './SettingsFormPage';
 
 export function BusinessProfileScreen(): ReactElement {
   const { t } = useTranslation('account');
@@ -24,7 +24,7 @@ export function BusinessProfileScreen(): ReactElement {
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const saving = useFormSubmit(form, values => saveChanges(values).then(allowLeaving).then(back));
   return (
-    <SettingsFormPage title={t('profile.title')} {...saving} busy={saving.busy || uploading}>
+    <FormPage title={t('profile.title')} {...saving} busy={saving.busy || uploading}>
       <BusinessFields
         control={control}
         logo={<PhotoField label={fieldNames.logo} value={logo.value ?? null} onChange={logo.onChange} onBusyChange={setUploading} />}
@@ -38,6 +38,6 @@ export function BusinessProfileScreen(): ReactElement {
           />
         }
       />
-    </SettingsFormPage>
+    </FormPage>
   );
 }

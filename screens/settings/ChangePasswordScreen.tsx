@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { FormPage } from '../../components/FormPage';
 import { Panel } from '../../components/Panel';
 import { showToast } from '../../contexts/feedback';
 import { changePasswordRequest } from '../../domain/requests/accountRequests';
@@ -11,7 +12,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { fieldNames } from '../../locales/en/validation';
 import { PasswordField } from '../account/CredentialFields';
-import { SettingsFormPage } from './SettingsFormPage';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation('account');
@@ -24,12 +24,12 @@ export function ChangePasswordScreen(): ReactElement {
     back();
   });
   return (
-    <SettingsFormPage title={t('password.title')} {...saving}>
+    <FormPage title={t('password.title')} {...saving}>
       <AppText color="muted">{t('password.message')}</AppText>
       <Panel>
         <PasswordField control={form.control} name="currentPassword" label={fieldNames.currentPassword} />
         <PasswordField isNew control={form.control} name="password" label={t('password.new')} onSubmit={saving.submit} />
       </Panel>
-    </SettingsFormPage>
+    </FormPage>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../../components/MenuRow';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { StatusPill } from '../../components/StatusPill';
@@ -8,7 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useShowroom } from '../../hooks/useShowroom';
 import { useSyncState } from '../../hooks/useSyncState';
 import { AccountCard } from './AccountCard';
-import { MenuRow, SignOutRow } from './MenuRow';
+import { SignOutRow } from './SignOutRow';
 
 function UnsentWorkRow(): ReactElement {
   const { t } = useTranslation('account');

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { FormPage } from '../../components/FormPage';
 import { MomentField } from '../../components/forms/MomentField';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Stack';
@@ -12,7 +13,6 @@ import { useBusinessEdit } from '../../hooks/useBusinessEdit';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { fieldNames } from '../../locales/en/validation';
 import { showTime } from '../../utils/displayFormats';
-import { SettingsFormPage } from './SettingsFormPage';
 import { WEEK } from './week';
 
 /** A day on which no zone changed its clocks, so that every time exists. */
@@ -31,7 +31,7 @@ export function OpeningHoursScreen(): ReactElement {
     setHours({ ...hours, closedDays: hours.closedDays.includes(day) ? others : [...others, day].sort() });
   };
   return (
-    <SettingsFormPage title={t('hours.title')} {...saving} submit={() => run(() => saveChanges(hours).then(allowLeaving).then(back))}>
+    <FormPage title={t('hours.title')} {...saving} submit={() => run(() => saveChanges(hours).then(allowLeaving).then(back))}>
       <AppText color="muted">{t('hours.message')}</AppText>
       <Panel>
         <Row top gap="ms">
@@ -52,6 +52,6 @@ export function OpeningHoursScreen(): ReactElement {
           ))}
         </Row>
       </Panel>
-    </SettingsFormPage>
+    </FormPage>
   );
 }

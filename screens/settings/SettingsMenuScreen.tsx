@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../../components/MenuRow';
 import { Page } from '../../components/Page';
 import { Panel, Section } from '../../components/Panel';
 import { isOwner } from '../../domain/access';
@@ -7,7 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useShowroom } from '../../hooks/useShowroom';
 import { dotted } from '../../utils/displayFormats';
 import { ReminderSettingsPanel } from '../reminders/ReminderSettingsPanel';
-import { MenuRow, SignOutRow } from './MenuRow';
+import { SignOutRow } from './SignOutRow';
 import { WEEK } from './week';
 
 export function SettingsMenuScreen(): ReactElement {

@@ -56,6 +56,6 @@ export function StaffFilter({ value, onChange }: StaffFilterProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', alignSelf: 'auto', maxWidth: 132, paddingLeft: SPACE.xs },
+  button: { flexDirection: 'row', alignItems: 'center', maxWidth: 132, paddingLeft: SPACE.xs },
   name: { flexShrink: 1 },
 });

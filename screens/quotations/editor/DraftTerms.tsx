@@ -1,4 +1,4 @@
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { MomentField } from '../../../components/forms/MomentField';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
 import { Column, Row } from '../../../components/Stack';
+import { asDay } from '../../../domain/days';
 import type { QuotationLine } from '../../../domain/records';
 import { useToday } from '../../../hooks/useClock';
 import { fieldNames } from '../../../locales/en/validation';
@@ -36,7 +37,7 @@ export function DraftTerms({ control, lines }: { control: DraftControl; lines: Q
             label={fieldNames.validUntil}
             value={parseISO(validUntil.value)}
             earliest={parseISO(today)}
-            onChange={day => validUntil.onChange(format(day, 'yyyy-MM-dd'))}
+            onChange={day => validUntil.onChange(asDay(day))}
           />
         </Row>
         <Notice tone="warning" message={fieldState.error?.message ?? (validUntil.value < today ? t('preview.obstacle.past_date') : null)} />

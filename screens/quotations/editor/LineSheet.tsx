@@ -115,7 +115,6 @@ export function LineSheet({ line, projectId, onSave, onRemove, onClose }: LineSh
       </BottomSheet>
       {calculating && (
         <CalculatorSheet
-          visible
           packing={line}
           initial={areaSqm ? { areaSqm, areaLabel, wastagePercent } : undefined}
           onUse={calculated => fill(calculated.areaLabel, calculated.areaSqm, calculated.wastagePercent)}

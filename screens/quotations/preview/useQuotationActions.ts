@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ask, showToast } from '../../../contexts/feedback';
+import { ask, showToast, toastFailure } from '../../../contexts/feedback';
 import type { ItemAnswer } from '../../../domain/answers';
 import { isDecidable, isEditable } from '../../../domain/quotationStatus';
 import type { Quotation } from '../../../domain/records';
@@ -12,7 +12,6 @@ import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
 import { useQuotationDecision, type Decision } from '../../../hooks/useQuotationDecision';
 import { useQuotationShare } from '../../../hooks/useQuotationShare';
 import { useSave } from '../../../hooks/useSave';
-import { failureMessage } from '../../../utils/failures';
 import type { DocumentSources, Visibility } from '../../../utils/quotationDocument';
 
 export interface QuotationActions {
@@ -54,11 +53,7 @@ export function useQuotationActions(quotation: Quotation, sources: DocumentSourc
       const switched = { ...unsaved, ...change };
       setUnsaved(switched);
       if (!isEditable(quotation.status)) return;
-      try {
-        await save([{ kind: 'quotations', action: 'patch', id, body: change }]);
-      } catch (error) {
-        showToast({ message: failureMessage(error) });
-      }
+      await save([{ kind: 'quotations', action: 'patch', id, body: change }]).catch(toastFailure);
       setUnsaved(latest => (latest === switched ? {} : latest));
     },
     share: () =>
