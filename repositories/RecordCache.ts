@@ -89,11 +89,11 @@ export class RecordCache {
     const isNewDay = changes.syncedAt.slice(0, 10) !== this.position?.syncedAt.slice(0, 10);
     if (isNewDay && !changes.afresh) pruneHistory(draft, changes.syncedAt, this.openedCustomerIds);
     this.position = position;
-    this.shards.update(draft.maps, draft.changedIds, position);
+    this.shards.update(draft.maps, draft.edits, position);
     if (changes.afresh) this.shards.restamp(position);
     const account = replaceEqualDeep(before.account, changes.account ?? before.account);
-    if (account === before.account && !draft.changedIds.size && !settledKeys.length) return;
-    this.state.setState({ account, records: draft.changedIds.size ? draft.maps : before.records, settledKeys: new Set(settledKeys) });
+    if (account === before.account && !draft.edits.size && !settledKeys.length) return;
+    this.state.setState({ account, records: draft.edits.size ? draft.maps : before.records, settledKeys: new Set(settledKeys) });
   }
 
   /** Adds finished records that were fetched apart from a sync. Those already here are fresher, or soon will be. */
@@ -104,8 +104,8 @@ export class RecordCache {
     for (const kind of RECORD_KINDS) {
       for (const record of found[kind] ?? []) if (isHistory(record) && !draft.get(kind, record.id)) draft.put(kind, record);
     }
-    this.shards.update(draft.maps, draft.changedIds, this.position);
-    if (draft.changedIds.size) this.state.setState({ records: draft.maps });
+    this.shards.update(draft.maps, draft.edits, this.position);
+    if (draft.edits.size) this.state.setState({ records: draft.maps });
     await this.store();
   }
 

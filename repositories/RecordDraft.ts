@@ -14,9 +14,10 @@ export const NO_RECORDS = recordMapsOf(() => new Map());
 // One save asks about one customer, which a scan answers far sooner than an index can be built.
 const SCANS_BEFORE_INDEXING = 20;
 
-/** Edits a set of records without touching it. A map is copied on its first change, so the rest keep their identity. */
+/** Edits a set of records without touching it. A map is copied only when it is read whole after a change, so the rest keep their identity. */
 export class RecordDraft {
-  readonly changedIds = new Map<RecordKind, Set<string>>();
+  /** By kind and id; undefined marks a removal. */
+  readonly edits = new Map<RecordKind, Map<string, AnyRecord | undefined>>();
   private readonly copies = new Map<RecordKind, Map<string, AnyRecord>>();
   private readonly idsByCustomer = new Map<RecordKind, Map<string, Set<string>>>();
   private scansLeft = SCANS_BEFORE_INDEXING;
@@ -28,43 +29,63 @@ export class RecordDraft {
   }
 
   all<Kind extends RecordKind>(kind: Kind): ReadonlyMap<string, RecordTypes[Kind]> {
+    const edits = this.edits.get(kind);
+    if (edits && !this.copies.has(kind)) {
+      const copy = new Map<string, AnyRecord>(this.original[kind]);
+      edits.forEach((record, id) => setOrDelete(copy, id, record));
+      this.copies.set(kind, copy);
+    }
     return (this.copies.get(kind) ?? this.original[kind]) as ReadonlyMap<string, RecordTypes[Kind]>;
   }
 
   get<Kind extends RecordKind>(kind: Kind, id: string | null): RecordTypes[Kind] | undefined {
-    return id === null ? undefined : this.all(kind).get(id);
+    if (id === null) return undefined;
+    const edits = this.edits.get(kind);
+    return (edits?.has(id) ? edits : this.original[kind]).get(id) as RecordTypes[Kind] | undefined;
   }
 
   put<Kind extends RecordKind>(kind: Kind, record: RecordTypes[Kind]): void {
-    if (this.get(kind, record.id) === record) return;
-    this.editable(kind, record.id).set(record.id, record);
+    this.edit(kind, record.id, record);
     const index = this.idsByCustomer.get(kind);
     if (index) addTo(index, record);
   }
 
   /** A customer takes their projects, quotations and follow-ups along. */
   remove(kind: RecordKind, id: string): void {
-    if (this.get(kind, id)) this.editable(kind, id).delete(id);
+    this.edit(kind, id, undefined);
     if (kind !== 'customers') return;
     for (const owned of CUSTOMER_OWNED_KINDS) for (const record of this.ofCustomer(owned, id)) this.remove(owned, record.id);
   }
 
   ofCustomer<Kind extends OwnedKind>(kind: Kind, customerId: string): RecordTypes[Kind][] {
-    let index = this.idsByCustomer.get(kind);
-    if (!index && this.scansLeft-- > 0) return Array.from(this.all(kind).values()).filter(record => record.customerId === customerId);
-    if (!index) {
-      this.idsByCustomer.set(kind, (index = new Map()));
-      for (const record of this.all(kind).values()) addTo(index, record);
-    }
-    return [...(index.get(customerId) ?? [])].flatMap(id => this.get(kind, id) ?? []);
+    return [...this.idsOfCustomer(kind, customerId)].flatMap(id => this.get(kind, id) ?? []);
   }
 
-  private editable(kind: RecordKind, id: string): Map<string, AnyRecord> {
-    const copy = this.copies.get(kind) ?? new Map<string, AnyRecord>(this.original[kind]);
-    this.copies.set(kind, copy);
-    this.changedIds.set(kind, (this.changedIds.get(kind) ?? new Set<string>()).add(id));
-    return copy;
+  private idsOfCustomer(kind: OwnedKind, customerId: string): Iterable<string> {
+    const known = this.idsByCustomer.get(kind);
+    if (known) return known.get(customerId) ?? [];
+    const index = new Map<string, Set<string>>();
+    const isScan = this.scansLeft-- > 0;
+    const note = (record?: AnyRecord): void => {
+      if (record && (!isScan || (record as RecordTypes[OwnedKind]).customerId === customerId)) addTo(index, record);
+    };
+    this.original[kind].forEach(note);
+    this.edits.get(kind)?.forEach(note);
+    if (!isScan) this.idsByCustomer.set(kind, index);
+    return index.get(customerId) ?? [];
   }
+
+  private edit(kind: RecordKind, id: string, record: AnyRecord | undefined): void {
+    if (this.get(kind, id) === record) return;
+    this.edits.set(kind, (this.edits.get(kind) ?? new Map<string, AnyRecord | undefined>()).set(id, record));
+    const copy = this.copies.get(kind);
+    if (copy) setOrDelete(copy, id, record);
+  }
+}
+
+function setOrDelete(records: Map<string, AnyRecord>, id: string, record: AnyRecord | undefined): void {
+  if (record) records.set(id, record);
+  else records.delete(id);
 }
 
 function addTo(index: Map<string, Set<string>>, record: AnyRecord): void {

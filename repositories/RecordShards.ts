@@ -51,10 +51,10 @@ export class RecordShards {
     return this.persister.restoreQueries(this.queries);
   }
 
-  update(maps: RecordMaps, changedIds: ReadonlyMap<RecordKind, ReadonlySet<string>>, position: SyncPosition): void {
-    for (const [kind, ids] of changedIds) {
+  update(maps: RecordMaps, edits: ReadonlyMap<RecordKind, ReadonlyMap<string, unknown>>, position: SyncPosition): void {
+    for (const [kind, byId] of edits) {
       const idsByShard = new Map<string, Set<string>>();
-      for (const id of ids) {
+      for (const id of byId.keys()) {
         const name = shardName(kind, id);
         idsByShard.set(name, (idsByShard.get(name) ?? new Set<string>()).add(id));
       }

@@ -26,7 +26,7 @@ function reusing(earlier: ReadonlyMap<string, AnyRecord>, ledger: Ledger, kind: 
   if (ledger.all(kind) === earlier) return earlier;
   let isSame = ledger.all(kind).size === earlier.size;
   // A ledger begun on the earlier map differs from it only where it was written to.
-  const suspects = ledger.original[kind] === earlier ? (ledger.changedIds.get(kind) ?? []) : ledger.all(kind).keys();
+  const suspects = ledger.original[kind] === earlier ? (ledger.edits.get(kind)?.keys() ?? []) : ledger.all(kind).keys();
   for (const id of suspects) {
     const [before, record] = [earlier.get(id), ledger.get(kind, id)];
     if (record === before) continue;
