@@ -1,18 +1,25 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { pendingFollowUps } from '../domain/followUps/lists';
 import { appointmentFor, type Appointment, type Step } from '../domain/followUps/proposals';
 import { clashesAt, diaryOf, isOpenOn, type Calendar } from '../domain/followUps/slots';
 import { statusOn } from '../domain/quotationStatus';
+import type { FollowUp } from '../domain/records';
 import { RuleError } from '../domain/RuleError';
 import { i18next } from '../locales/i18n';
 import { showDay, showTime, showWeekday } from '../utils/displayFormats';
 import { useNow, useToday } from './useClock';
-import { usePending } from './useFollowUpCounts';
 import { useShowroom } from './useShowroom';
 import { useShowroomReader } from './useShowroomReader';
 
+/** The pending follow-ups when a sheet or form opened. Its proposed time then holds still, and its own save does not redraw it. */
+export function usePendingAtOpening(): readonly FollowUp[] {
+  const read = useShowroomReader();
+  return useState(() => pendingFollowUps(read().followUps))[0];
+}
+
 /** `exceptId` is the follow-up being moved or completed, which no longer takes up its slot. */
 export function useCalendar(assigneeId: string, exceptId?: string): Calendar {
-  const pending = usePending();
+  const pending = usePendingAtOpening();
   const hours = useShowroom(({ business }) => business);
   const diary = useMemo(() => diaryOf(pending, assigneeId, new Set(exceptId ? [exceptId] : [])), [pending, assigneeId, exceptId]);
   return { now: useNow(), hours, diary };

@@ -9,16 +9,30 @@ export interface Attempt {
   failure: string | null;
 }
 
-export function useAttempt(): Attempt {
+/** For a save on the device, which is too quick for a spinner and so redraws nothing unless it fails. */
+export function useLocalAttempt(): Omit<Attempt, 'busy'> {
   const running = useRef(false);
-  const [state, setState] = useState<Omit<Attempt, 'run'>>({ busy: false, failure: null });
+  const [failure, setFailure] = useState<string | null>(null);
   const run = useCallback(async (work: () => Promise<unknown>) => {
     if (running.current) return;
     running.current = true;
-    setState({ busy: true, failure: null });
-    const failure = await work().then(() => null, failureMessage);
+    setFailure(null);
+    setFailure(await work().then(() => null, failureMessage));
     running.current = false;
-    setState({ busy: false, failure });
   }, []);
-  return { run, ...state };
+  return { run, failure };
+}
+
+export function useAttempt(): Attempt {
+  const { run: runOnce, failure } = useLocalAttempt();
+  const [busy, setBusy] = useState(false);
+  const run = useCallback(
+    (work: () => Promise<unknown>) =>
+      runOnce(() => {
+        setBusy(true);
+        return work().finally(() => setBusy(false));
+      }),
+    [runOnce]
+  );
+  return { run, busy, failure };
 }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -19,50 +19,66 @@ const ICONS: Record<TabRoot, IconName> = {
 };
 const LARGEST_BADGE = 99;
 
+interface TabProps {
+  name: TabRoot;
+  routeKey: string;
+  inView: boolean;
+  navigation: BottomTabBarProps['navigation'];
+  count?: number;
+}
+
+const Tab = memo(function Tab({ name, routeKey, inView, navigation, count = 0 }: TabProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = inView ? 'primary' : 'muted';
+  const tab = t(`tabs.${name}`);
+  const press = (): void => {
+    // On the tab in view, this event takes its stack back to the first screen.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!inView) navigation.navigate(`${name}Tab`);
+  };
+  return (
+    <Tappable
+      role="tab"
+      aria-selected={inView}
+      aria-label={count ? t('tabWithCount', { tab, count }) : tab}
+      onPress={press}
+      style={styles.tab}
+    >
+      <View style={[styles.icon, inView && styles.chosenIcon]}>
+        <Icon name={ICONS[name]} color={color} />
+      </View>
+      <AppText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.label}>
+        {tab}
+      </AppText>
+      {count > 0 && (
+        <View style={styles.badge}>
+          <AppText variant="caption" color="onPrimary" maxFontSizeMultiplier={1.15}>
+            {count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count}
+          </AppText>
+        </View>
+      )}
+    </Tappable>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { today, overdue } = useDueLists();
-  const due = today.length + overdue.length;
-  const press = (index: number): void => {
-    const route = state.routes[index];
-    if (!route) return;
-    // On the tab in view, this event takes its stack back to the first screen.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(route.name);
-  };
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" aria-label={t('tabs.label')} style={styles.tabs}>
-        {TAB_ROOTS.map((name, index) => {
-          const color = index === state.index ? 'primary' : 'muted';
-          const count = name === 'FollowUps' ? due : 0;
-          const tab = t(`tabs.${name}`);
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-selected={index === state.index}
-              aria-label={count ? t('tabWithCount', { tab, count }) : tab}
-              onPress={() => press(index)}
-              style={styles.tab}
-            >
-              <View style={[styles.icon, index === state.index && styles.chosenIcon]}>
-                <Icon name={ICONS[name]} color={color} />
-              </View>
-              <AppText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.label}>
-                {tab}
-              </AppText>
-              {count > 0 && (
-                <View style={styles.badge}>
-                  <AppText variant="caption" color="onPrimary" maxFontSizeMultiplier={1.15}>
-                    {count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count}
-                  </AppText>
-                </View>
-              )}
-            </Tappable>
-          );
-        })}
+        {TAB_ROOTS.map((name, index) => (
+          <Tab
+            key={name}
+            name={name}
+            routeKey={state.routes[index]?.key ?? ''}
+            inView={index === state.index}
+            navigation={navigation}
+            count={name === 'FollowUps' ? today.length + overdue.length : 0}
+          />
+        ))}
       </View>
     </View>
   );

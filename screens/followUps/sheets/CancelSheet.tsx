@@ -7,7 +7,7 @@ import { Row } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
 import type { Subject } from '../../../contexts/followUpSheets';
 import { cancellationRequest } from '../../../domain/requests/followUpRequests';
-import { useAttempt } from '../../../hooks/useAttempt';
+import { useLocalAttempt } from '../../../hooks/useAttempt';
 import { useFollowUpSaves } from '../../../hooks/useFollowUpSaves';
 import { useKeptState } from '../../../hooks/useKeptState';
 import { dotted } from '../../../utils/displayFormats';
@@ -17,7 +17,7 @@ import { checkedText } from './checkedText';
 export function CancelSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { cancel } = useFollowUpSaves();
-  const { run, failure } = useAttempt();
+  const { run, failure } = useLocalAttempt();
   const [typed, type, forget] = useKeptState(`cancellation:${followUp.id}`, { reason: '' });
   const reason = checkedText(cancellationRequest.shape.reason, typed.reason);
   const confirm = (): Promise<void> => run(() => cancel([followUp], reason.value).then(forget).then(onClose));

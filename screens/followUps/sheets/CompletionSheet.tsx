@@ -13,7 +13,7 @@ import { completionRequest, followUpCreate } from '../../../domain/requests/foll
 import { CONTACT_RESULTS, type Channel, type ContactResult } from '../../../domain/vocabulary';
 import { useAfterCompletion } from '../../../hooks/useAfterCompletion';
 import { futureDueAt, useAppointment, useCalendar } from '../../../hooks/useAppointment';
-import { useAttempt } from '../../../hooks/useAttempt';
+import { useLocalAttempt } from '../../../hooks/useAttempt';
 import { useKeptState } from '../../../hooks/useKeptState';
 import { useSave } from '../../../hooks/useSave';
 import { dotted } from '../../../utils/displayFormats';
@@ -45,7 +45,7 @@ export function CompletionSheet({ customer, followUp, onClose }: CompletionSheet
   const { t } = useTranslation(['followUps', 'common']);
   const save = useSave();
   const afterCompletion = useAfterCompletion();
-  const { run, failure } = useAttempt();
+  const { run, failure } = useLocalAttempt();
   const blank: CompletionDraft = { result: null, note: '', channel: 'call', purpose: followUp?.purpose ?? '', wantsNext: null, step: null };
   const [draft, change, forget] = useKeptState(`completion:${(followUp ?? customer).id}`, blank);
   const proposed = stepAfter(draft.result, customer.noAnswerRun);

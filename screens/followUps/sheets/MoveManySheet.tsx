@@ -11,10 +11,9 @@ import { movesTo, type Move } from '../../../domain/followUps/moves';
 import { DAY_CHIPS } from '../../../domain/followUps/proposals';
 import { firstOpenDay, isOpenOn } from '../../../domain/followUps/slots';
 import type { FollowUp } from '../../../domain/records';
-import { closedDayRemark } from '../../../hooks/useAppointment';
-import { useAttempt } from '../../../hooks/useAttempt';
+import { closedDayRemark, usePendingAtOpening } from '../../../hooks/useAppointment';
+import { useLocalAttempt } from '../../../hooks/useAttempt';
 import { useNow } from '../../../hooks/useClock';
-import { usePending } from '../../../hooks/useFollowUpCounts';
 import { useFollowUpSaves } from '../../../hooks/useFollowUpSaves';
 import { useShowroom } from '../../../hooks/useShowroom';
 import { dotted, showDay, showDayAndTime, showTime, showWeekday } from '../../../utils/displayFormats';
@@ -29,10 +28,10 @@ interface MoveManySheetProps {
 export function MoveManySheet({ followUps, onMoved, onClose }: MoveManySheetProps): ReactElement {
   const { t } = useTranslation('followUps');
   const { move } = useFollowUpSaves();
-  const { run, failure } = useAttempt();
+  const { run, failure } = useLocalAttempt();
   const now = useNow();
   const hours = useShowroom(({ business }) => business);
-  const pending = usePending();
+  const pending = usePendingAtOpening();
   const [pickedDay, setPickedDay] = useState<Date | null>(null);
   const movesOn = (day: Date): Move[] => movesTo(day, followUps, pending, { now, hours });
 

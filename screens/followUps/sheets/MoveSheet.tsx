@@ -6,7 +6,7 @@ import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import type { Subject } from '../../../contexts/followUpSheets';
 import { appointmentFor, type Appointment, type When } from '../../../domain/followUps/proposals';
 import { closedDayRemark, futureDueAt, useAppointment, useCalendar } from '../../../hooks/useAppointment';
-import { useAttempt } from '../../../hooks/useAttempt';
+import { useLocalAttempt } from '../../../hooks/useAttempt';
 import { useFollowUpSaves } from '../../../hooks/useFollowUpSaves';
 import { dotted, showDayAndTime } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
@@ -17,7 +17,7 @@ import { MoveChoices, type MoveChoice } from './MoveChoices';
 export function MoveSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { move } = useFollowUpSaves();
-  const { run, failure } = useAttempt();
+  const { run, failure } = useLocalAttempt();
   const calendar = useCalendar(followUp.assignedUserId, followUp.id);
   const [picked, setPicked] = useState<When | null>(null);
   const step = { channel: followUp.channel, when: picked ?? whenOf('tomorrow') };

@@ -12,9 +12,8 @@ import { DEFAULT_STEP, STEP_AFTER_SHARING, type Step } from '../../../domain/fol
 import { changedFields } from '../../../domain/recordChanges';
 import type { Customer, FollowUp } from '../../../domain/records';
 import { followUpCreate } from '../../../domain/requests/followUpRequests';
-import { futureDueAt, useAppointment, useCalendar } from '../../../hooks/useAppointment';
-import { useAttempt } from '../../../hooks/useAttempt';
-import { usePending } from '../../../hooks/useFollowUpCounts';
+import { futureDueAt, useAppointment, useCalendar, usePendingAtOpening } from '../../../hooks/useAppointment';
+import { useLocalAttempt } from '../../../hooks/useAttempt';
 import { useFollowUpSaves } from '../../../hooks/useFollowUpSaves';
 import { useKeptState } from '../../../hooks/useKeptState';
 import { useSave } from '../../../hooks/useSave';
@@ -62,7 +61,7 @@ export function ScheduleSheet({ customer, links, editing, afterSharing, onClose 
   const { t } = useTranslation(['followUps', 'common']);
   const save = useSave();
   const { move } = useFollowUpSaves();
-  const { run, failure } = useAttempt();
+  const { run, failure } = useLocalAttempt();
   const proposed = afterSharing ? STEP_AFTER_SHARING : DEFAULT_STEP;
   const [step, setStep] = useState<Step>(editing ? { channel: editing.channel, when: { kind: 'picked', at: editing.dueAt } } : proposed);
   const [assignedUserId, setAssignee] = useState((editing ?? customer).assignedUserId);
@@ -72,9 +71,7 @@ export function ScheduleSheet({ customer, links, editing, afterSharing, onClose 
   // An overdue follow-up can be edited without moving it.
   const keepsTime = planned.at.toISOString() === editing?.dueAt;
   const appointment = { ...planned, isPast: planned.isPast && !keepsTime };
-  const pending = usePending();
-  // Looked up once, or the follow-up being saved would flash up as "already planned".
-  const [existing] = useState(() => (editing ? undefined : pending.find(({ customerId }) => customerId === customer.id)));
+  const existing = usePendingAtOpening().find(({ customerId }) => !editing && customerId === customer.id);
   const refused = appointment.isPast || !!purpose.error;
 
   const finish = (work: () => Promise<void>): void => {
