@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { themedStyles } from '../contexts/appearance';
 import { RADIUS, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
+import { cardStyle } from './cardStyle';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -43,10 +44,7 @@ const useStyles = themedStyles(palette => ({
     gap: SPACE.xs,
     maxWidth: '100%',
     paddingHorizontal: SPACE.ms,
-    borderRadius: RADIUS.round,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.surface,
+    ...cardStyle(palette, 'round'),
   },
   chosen: { borderColor: palette.primary, backgroundColor: palette.primary },
   grow: { flexGrow: 1 },

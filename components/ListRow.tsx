@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../contexts/appearance';
-import { RADIUS, SPACE } from '../utils/designTokens';
+import { SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
+import { cardStyle } from './cardStyle';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Tappable } from './Tappable';
@@ -56,7 +57,7 @@ export function ListRow({ title, subtitle, leading, trailing, pills, onPress, fl
 
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.ms, padding: SPACE.ms },
-  card: { borderRadius: RADIUS.row, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  card: cardStyle(palette),
   pills: { marginTop: SPACE.xs },
   trailing: { alignItems: 'flex-end', gap: SPACE.xs, maxWidth: '50%' },
 }));

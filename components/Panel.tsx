@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { themedStyles } from '../contexts/appearance';
-import { RADIUS, SPACE } from '../utils/designTokens';
+import { SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
+import { cardStyle } from './cardStyle';
 import { Column, Row } from './Stack';
 
 /** A white card. `flush` is for a group of `flat` ListRows, which bring their own padding. */
@@ -30,7 +31,7 @@ export function Section({ title, action, children }: { title: string; action?: R
 }
 
 const useStyles = themedStyles(palette => ({
-  panel: { borderRadius: RADIUS.panel, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.surface, overflow: 'hidden' },
+  panel: { ...cardStyle(palette, 'panel'), overflow: 'hidden' },
   padded: { padding: SPACE.md },
   title: { flex: 1 },
 }));

@@ -3,7 +3,8 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { themedStyles, usePalette } from '../contexts/appearance';
-import { RADIUS, SPACE, TOUCH_SIZE, TYPE } from '../utils/designTokens';
+import { SPACE, TOUCH_SIZE, TYPE } from '../utils/designTokens';
+import { cardStyle } from './cardStyle';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -49,7 +50,7 @@ export function SearchField({ label, onSearch, autoFocus }: SearchFieldProps): R
 }
 
 const useStyles = themedStyles(palette => ({
-  field: { paddingLeft: SPACE.ms, borderWidth: 1, borderColor: palette.line, borderRadius: RADIUS.row, backgroundColor: palette.surface },
+  field: { paddingLeft: SPACE.ms, ...cardStyle(palette) },
   input: {
     flex: 1,
     minWidth: 0,

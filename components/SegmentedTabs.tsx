@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { themedStyles } from '../contexts/appearance';
 import { RADIUS, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
+import { cardStyle } from './cardStyle';
 import { Row } from './Stack';
 import { Tappable } from './Tappable';
 
@@ -42,7 +43,7 @@ export function SegmentedTabs<Value extends string>({ label, tabs, value, onChan
 }
 
 const useStyles = themedStyles(palette => ({
-  bar: { alignItems: 'stretch', borderRadius: RADIUS.row, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  bar: { alignItems: 'stretch', ...cardStyle(palette) },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,4 +1,7 @@
-import { format } from 'date-fns';
+// Calendar days in the local time zone, as YYYY-MM-DD.
+import { format, parseISO, startOfMonth } from 'date-fns';
 
-/** The calendar day in the local time zone, as YYYY-MM-DD. */
 export const asDay = (moment: Date | number | string): string => format(moment, 'yyyy-MM-dd');
+
+/** The timestamp at which the day's month began. */
+export const monthStart = (day: string): string => startOfMonth(parseISO(day)).toISOString();

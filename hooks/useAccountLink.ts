@@ -2,9 +2,8 @@ import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { showToast } from '../contexts/feedback';
+import { toastFailure } from '../contexts/feedback';
 import { readAccountLink, type AccountLink } from '../domain/accountLinks';
-import { failureMessage } from '../utils/failures';
 import { useSession } from './useSession';
 import { useSignOut } from './useSignOut';
 
@@ -50,7 +49,7 @@ export function useAccountLink(): LinkState {
     try {
       if (phase === 'signedOut' || phase === 'accessRemoved' || (await signOutFor(opened))) setLink(opened);
     } catch (error) {
-      showToast({ message: failureMessage(error) });
+      toastFailure(error);
     }
   });
 

@@ -1,4 +1,4 @@
-import { ask, showToast } from '../contexts/feedback';
+import { ask, showToast, toastFailure } from '../contexts/feedback';
 import { setJustSaved } from '../contexts/followUpSheets';
 import { dayBounds, nextInPass } from '../domain/followUps/lists';
 import { closesInquiry, isActiveProject } from '../domain/inquiry';
@@ -8,7 +8,7 @@ import type { NextStep } from '../domain/requests/followUpRequests';
 import { i18next } from '../locales/i18n';
 import { planText } from '../utils/followUpText';
 import { useToday } from './useClock';
-import { toastFailure, useFollowUpSaves } from './useFollowUpSaves';
+import { useFollowUpSaves } from './useFollowUpSaves';
 import { useFollowUpSheets } from './useFollowUpSheets';
 import { useQuotationDecision } from './useQuotationDecision';
 import { useSave } from './useSave';

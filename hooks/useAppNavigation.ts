@@ -1,5 +1,6 @@
 import { CommonActions, StackActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import type { ScreenName, ScreenParams, TabRoot } from '../utils/screenParams';
 
 type Destination<Name extends ScreenName> = undefined extends ScreenParams[Name]
@@ -20,7 +21,11 @@ export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation();
   return useMemo(
     () => ({
-      open: (...[name, params]) => navigation.dispatch(StackActions.push(name, params)),
+      open: (...[name, params]) => {
+        // The new page would never hear of a keyboard that is already up, which would cover its footer.
+        Keyboard.dismiss();
+        navigation.dispatch(StackActions.push(name, params));
+      },
       replace: (...[name, params]) => navigation.dispatch(StackActions.replace(name, params)),
       openTab: (name, params) => navigation.dispatch(CommonActions.navigate(`${name}Tab`, { screen: name, params, pop: true })),
       back: () => navigation.goBack(),

@@ -1,8 +1,8 @@
-import { format } from 'date-fns';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { asDay } from '../domain/days';
 import { dayBounds, type DayBounds } from '../domain/followUps/lists';
 
 const MINUTE_MS = 60_000;
@@ -12,10 +12,10 @@ interface Tick extends DayBounds {
   today: string;
 }
 
-const tickAt = (now: Date): Tick => ({ now, today: format(now, 'yyyy-MM-dd'), ...dayBounds(now) });
+const tickAt = (now: Date): Tick => ({ now, today: asDay(now), ...dayBounds(now) });
 const useTick = create(() => tickAt(new Date()));
 
-/** Mounted once. Ticks on each minute and on coming to the foreground, which also notices a change of zone. */
+/** Mounted once. Ticks on each minute and on coming to the foreground. */
 export function useRunningClock(): void {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;

@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { canOpenURL, openURL } from 'expo-linking';
+import { openURL } from 'expo-linking';
 import { useCallback, useEffect } from 'react';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { showToast } from '../contexts/feedback';
-import type { FollowUp } from '../domain/records';
 import { i18next } from '../locales/i18n';
 import { useDrafts } from './useDrafts';
 import { useFollowUpSheets } from './useFollowUpSheets';
@@ -15,7 +13,7 @@ const LINKS = {
   whatsapp: (phoneE164: string) => `whatsapp://send?phone=${phoneE164.slice(1)}`,
 };
 
-export type ContactWay = keyof typeof LINKS;
+type ContactWay = keyof typeof LINKS;
 
 /** Kept as a draft, because the system may end the app during the call. */
 interface Errand {
@@ -43,24 +41,6 @@ export function useContact(): (target: { customerId: string; followUpId?: string
       });
     },
     [read, drafts]
-  );
-}
-
-// A browser says yes to every link.
-const findWhatsApp = async (): Promise<boolean> => Platform.OS !== 'web' && canOpenURL('whatsapp://send');
-
-export const useHasWhatsApp = (): boolean => !!useQuery({ queryKey: ['whatsApp'], queryFn: findWhatsApp, networkMode: 'always' }).data;
-
-/** A row's one contact button: dials, or messages, letting the user choose the app where there are two. */
-export function useReachOut(): (followUp: FollowUp) => void {
-  const contact = useContact();
-  const { show } = useFollowUpSheets();
-  return useCallback(
-    async ({ id, customerId, channel }) => {
-      if (channel === 'message' && (await findWhatsApp().catch(() => false))) show(id);
-      else contact({ customerId, followUpId: id }, channel === 'message' ? 'sms' : 'call');
-    },
-    [contact, show]
   );
 }
 

@@ -1,5 +1,5 @@
-import { parseISO, startOfMonth } from 'date-fns';
 import { useMemo } from 'react';
+import { monthStart } from '../domain/days';
 import { activeProjectsOf, isInCustomerView } from '../domain/listFilters';
 import { listQuotations, quotationsSince } from '../domain/quotationFilter';
 import { useShowroom } from './useShowroom';
@@ -24,7 +24,7 @@ export function useMonthCount(status: 'draft' | 'sent', userId: string | undefin
   const today = useToday();
   const onDevice = useShowroom(showroom => showroom.quotations);
   return useMemo(() => {
-    const filter = { status, userId, ...quotationsSince(startOfMonth(parseISO(today)).toISOString(), status) };
+    const filter = { status, userId, ...quotationsSince(monthStart(today), status) };
     return listQuotations({ onDevice, fromServer: [], hasMore: false }, filter, today).length;
   }, [onDevice, status, userId, today]);
 }

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { showToast } from '../contexts/feedback';
+import { showToast, toastFailure } from '../contexts/feedback';
 import type { Move } from '../domain/followUps/moves';
 import { isUndoable } from '../domain/followUps/transitions';
 import type { FollowUp } from '../domain/records';
@@ -8,14 +8,10 @@ import type { Showroom } from '../domain/Showroom';
 import type { Write } from '../domain/writes';
 import { i18next } from '../locales/i18n';
 import { showDay, showDayAndTime } from '../utils/displayFormats';
-import { failureMessage } from '../utils/failures';
 import { useSave } from './useSave';
 import { useShowroomReader } from './useShowroomReader';
 
-/** For a save that has no form to show its failure in. */
-export const toastFailure = (error: unknown): void => showToast({ message: failureMessage(error) });
-
-export function canUndo({ followUps }: Pick<Showroom, 'followUps'>, id: string): boolean {
+function canUndo({ followUps }: Pick<Showroom, 'followUps'>, id: string): boolean {
   const followUp = followUps.get(id);
   const successors = [...followUps.values()].filter(({ previousId }) => previousId === id);
   return !!followUp && isUndoable(followUp, successors);

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { ask, showToast } from '../contexts/feedback';
+import { ask, showToast, toastFailure } from '../contexts/feedback';
 import { openSheet, type Links } from '../contexts/followUpSheets';
 import { pendingFollowUps } from '../domain/followUps/lists';
 import type { FollowUp } from '../domain/records';
 import { i18next } from '../locales/i18n';
 import { dotted } from '../utils/displayFormats';
 import { planText } from '../utils/followUpText';
-import { toastFailure, useFollowUpSaves } from './useFollowUpSaves';
+import { useFollowUpSaves } from './useFollowUpSaves';
 import { useShowroomReader } from './useShowroomReader';
 
 const LISTED_IN_OFFER = 10;

@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ask, showToast } from '../contexts/feedback';
+import { ask, showToast, toastFailure } from '../contexts/feedback';
 import type { Quotation } from '../domain/records';
-import { failureMessage } from '../utils/failures';
 import { quotationReference } from '../utils/quotationLabels';
 import { useSave } from './useSave';
 
@@ -27,7 +26,7 @@ export function useQuotationDecision(): (quotation: Quotation, decision: Decisio
         showToast({ message: t(`decide.${decision}.done`, { reference }) });
         return true;
       } catch (error) {
-        showToast({ message: failureMessage(error) });
+        toastFailure(error);
         return false;
       }
     },

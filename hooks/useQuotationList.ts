@@ -1,5 +1,5 @@
-import { parseISO, startOfMonth } from 'date-fns';
 import { useMemo } from 'react';
+import { monthStart } from '../domain/days';
 import { listQuotations, quotationsSince } from '../domain/quotationFilter';
 import { OPEN_QUOTATION_STATUSES } from '../domain/quotationStatus';
 import type { Quotation } from '../domain/records';
@@ -19,7 +19,7 @@ export function useQuotationList({ status, thisMonth, staffId }: NonNullable<Scr
   const today = useToday();
   const onDevice = useShowroom(showroom => showroom.quotations);
   const filter = useMemo(
-    () => ({ status, userId: staffId, ...(thisMonth && quotationsSince(startOfMonth(parseISO(today)).toISOString(), status)) }),
+    () => ({ status, userId: staffId, ...(thisMonth && quotationsSince(monthStart(today), status)) }),
     [status, staffId, thisMonth, today]
   );
   const needsServer = !status || !OPEN_QUOTATION_STATUSES.includes(status);

@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
-import { showToast } from '../contexts/feedback';
+import { showToast, toastFailure } from '../contexts/feedback';
 import { inOneHour } from '../domain/followUps/slots';
 import { i18next } from '../locales/i18n';
 import type { ReminderResponse } from '../services/reminders/ReminderChannel';
 import { useAppNavigation } from './useAppNavigation';
 import { useContact } from './useContact';
-import { toastFailure, useFollowUpSaves } from './useFollowUpSaves';
+import { useFollowUpSaves } from './useFollowUpSaves';
 import { useFollowUpSheets } from './useFollowUpSheets';
 import { useShowroomReader } from './useShowroomReader';
 

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ask, showToast, type Question } from '../contexts/feedback';
-import { failureMessage } from '../utils/failures';
+import { ask, toastFailure, type Question } from '../contexts/feedback';
 import { useSession } from './useSession';
 import { useSyncState } from './useSyncState';
 
@@ -18,7 +17,7 @@ export function useSignOut(): SignOut {
     ask(count ? { ...question, message: `${question.message}\n\n${t('signOut.unsent', { count })}` } : question);
   const askAndSignOut = async (): Promise<void> => {
     if (!(await askFirst({ title: t('signOut.question'), message: t('signOut.message'), confirmLabel: t('signOut.action') }))) return;
-    await signOut().catch((error: unknown) => showToast({ message: failureMessage(error) }));
+    await signOut().catch(toastFailure);
   };
   return { askFirst, askAndSignOut };
 }

@@ -12,8 +12,9 @@ function Layers(): ReactElement[] {
     if (!topId) return undefined;
     return holdInput(() => useLayers.getState().layers.get(topId)?.onClose());
   }, [topId]);
+  // Not collapsable, or a phone would move a sheet to another native parent when a second one covers it.
   return layers.map(([id, { content }]) => (
-    <View key={id} style={StyleSheet.absoluteFill} aria-hidden={id !== topId}>
+    <View key={id} collapsable={false} style={StyleSheet.absoluteFill} aria-hidden={id !== topId}>
       {content}
     </View>
   ));

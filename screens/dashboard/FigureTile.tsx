@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
+import { cardStyle } from '../../components/cardStyle';
 import { Tappable } from '../../components/Tappable';
 import { useTints } from '../../components/tints';
 import { themedStyles } from '../../contexts/appearance';
-import { RADIUS, SPACE, type Tone } from '../../utils/designTokens';
+import { SPACE, type Tone } from '../../utils/designTokens';
 
 interface FigureTileProps {
   label: string;
@@ -37,9 +38,6 @@ const useStyles = themedStyles(palette => ({
     flex: 1,
     alignSelf: 'stretch',
     padding: SPACE.ms,
-    borderRadius: RADIUS.panel,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.surface,
+    ...cardStyle(palette, 'panel'),
   },
 }));

@@ -1,62 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
-import { Panel, Section } from '../../components/Panel';
-import { Spinner } from '../../components/RemoteStatus';
-import { Column, Row } from '../../components/Stack';
-import type { Activity } from '../../domain/activity';
-import { isUndoable } from '../../domain/followUps/transitions';
-import { useCustomerHistory } from '../../hooks/useCustomerHistory';
+import { Section } from '../../components/Panel';
+import { Row } from '../../components/Stack';
 import { usePending } from '../../hooks/useFollowUpCounts';
-import { useFollowUpSaves } from '../../hooks/useFollowUpSaves';
 import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
-import { useShowroom } from '../../hooks/useShowroom';
 import { FollowUpRow } from './list/FollowUpRow';
-import { TimelineEntry } from './TimelineEntry';
-
-const ENTRIES_AT_ONCE = 12;
-
-const isCompletion = ({ detail }: Activity): boolean => detail.event === 'completed' || detail.event === 'logged';
-
-export function CustomerTimeline({ customerId }: { customerId: string }): ReactElement {
-  const { t } = useTranslation('followUps');
-  const { entries, isFetching, isPartial } = useCustomerHistory(customerId);
-  const { undoCompletion } = useFollowUpSaves();
-  const [shown, setShown] = useState(ENTRIES_AT_ONCE);
-  const followUps = useShowroom(showroom => showroom.followUps);
-  const theirs = useMemo(() => [...followUps.values()].filter(followUp => followUp.customerId === customerId), [followUps, customerId]);
-
-  // Only a follow-up's newest completion can be undone.
-  const offersUndo = (entry: Activity): boolean => {
-    const followUp = followUps.get(entry.entityId);
-    const successors = theirs.filter(({ previousId }) => previousId === entry.entityId);
-    return (
-      !!followUp &&
-      isUndoable(followUp, successors) &&
-      entry === entries.find(other => other.entityId === followUp.id && isCompletion(other))
-    );
-  };
-
-  return (
-    <Section title={t('timeline.title')} action={isFetching && <Spinner />}>
-      {isPartial && <Notice tone="muted" icon="cloud-off" message={t('timeline.partial')} />}
-      <Panel>
-        {entries.length ? (
-          <Column gap="md" role="list" aria-label={t('timeline.title')}>
-            {entries.slice(0, shown).map(entry => (
-              <TimelineEntry key={entry.id} entry={entry} onUndo={offersUndo(entry) ? () => undoCompletion(entry.entityId) : undefined} />
-            ))}
-          </Column>
-        ) : (
-          <AppText color="muted">{t('timeline.empty')}</AppText>
-        )}
-        {entries.length > shown && <ActionButton small variant="quiet" label={t('timeline.earlier')} onPress={() => setShown(shown * 3)} />}
-      </Panel>
-    </Section>
-  );
-}
 
 /** What is planned with one customer, and the ways to plan more. */
 export function CustomerFollowUps({ customerId }: { customerId: string }): ReactElement {

@@ -12,7 +12,7 @@ import { setJustSaved, useOpenSheets } from '../../contexts/followUpSheets';
 import { nextInPass } from '../../domain/followUps/lists';
 import type { FollowUp } from '../../domain/records';
 import { useDayBounds } from '../../hooks/useClock';
-import { useReachOut } from '../../hooks/useContact';
+import { useReachOut } from '../../hooks/useReachOut';
 import { useFollowUpSaves } from '../../hooks/useFollowUpSaves';
 import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
 import { useShowroom } from '../../hooks/useShowroom';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { cardStyle } from '../../components/cardStyle';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
@@ -15,7 +16,7 @@ import { useToday } from '../../hooks/useClock';
 import { useNoNextStep } from '../../hooks/useFollowUpCounts';
 import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
 import { useShowroom } from '../../hooks/useShowroom';
-import { RADIUS, SPACE } from '../../utils/designTokens';
+import { SPACE } from '../../utils/designTokens';
 import { agoText, lastContactText, quotationText } from '../../utils/followUpText';
 
 const InquiryRow = memo(function InquiryRow({ id, customer, quotation }: Unattended): ReactElement {
@@ -73,10 +74,7 @@ const useStyles = themedStyles(palette => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: SPACE.ms,
-    borderRadius: RADIUS.row,
-    borderWidth: 1,
-    borderColor: palette.line,
-    backgroundColor: palette.surface,
+    ...cardStyle(palette),
   },
   summary: { flex: 1, padding: SPACE.ms },
 }));

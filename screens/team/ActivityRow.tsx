@@ -2,10 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { cardStyle } from '../../components/cardStyle';
 import { Column, Row } from '../../components/Stack';
 import { themedStyles } from '../../contexts/appearance';
 import type { Activity } from '../../domain/activity';
-import { RADIUS, SPACE } from '../../utils/designTokens';
+import { SPACE } from '../../utils/designTokens';
 import { dotted, showDate, showDayAndTime, showTime } from '../../utils/displayFormats';
 
 export const ActivityRow = memo(function ActivityRow({ activity }: { activity: Activity }): ReactElement {
@@ -41,5 +42,5 @@ export const ActivityRow = memo(function ActivityRow({ activity }: { activity: A
 });
 
 const useStyles = themedStyles(palette => ({
-  card: { padding: SPACE.ms, borderRadius: RADIUS.row, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  card: { padding: SPACE.ms, ...cardStyle(palette) },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
+import { cardStyle } from '../../../components/cardStyle';
 import { Column, Row } from '../../../components/Stack';
 import { UnsentPill } from '../../../components/StatusPill';
 import { SwipeActions, type SwipeSide } from '../../../components/SwipeActions';
@@ -13,10 +14,10 @@ import { daysSince } from '../../../domain/followUps/lists';
 import type { FollowUp } from '../../../domain/records';
 import { useAmountFormat } from '../../../hooks/useAmountFormat';
 import { useHasPassed, useToday } from '../../../hooks/useClock';
-import { useReachOut } from '../../../hooks/useContact';
+import { useReachOut } from '../../../hooks/useReachOut';
 import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
 import { useShowroom } from '../../../hooks/useShowroom';
-import { RADIUS, SPACE } from '../../../utils/designTokens';
+import { SPACE } from '../../../utils/designTokens';
 import { dotted, showDayAndTime, showTime } from '../../../utils/displayFormats';
 import { channelName, lastContactText, quotationText } from '../../../utils/followUpText';
 import { CHANNEL_ICONS } from '../channelIcons';
@@ -143,7 +144,7 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
 });
 
 const useStyles = themedStyles(palette => ({
-  card: { borderRadius: RADIUS.row, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  card: cardStyle(palette),
   selected: { borderColor: palette.primary, backgroundColor: palette.primaryTint },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.ms, padding: SPACE.ms },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },

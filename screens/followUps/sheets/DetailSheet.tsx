@@ -10,8 +10,9 @@ import type { Subject } from '../../../contexts/followUpSheets';
 import { useAmountFormat } from '../../../hooks/useAmountFormat';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useToday } from '../../../hooks/useClock';
-import { useContact, useHasWhatsApp } from '../../../hooks/useContact';
+import { useContact } from '../../../hooks/useContact';
 import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
+import { useHasWhatsApp } from '../../../hooks/useReachOut';
 import { useShowroomReader } from '../../../hooks/useShowroomReader';
 import { lastContactText, planText, quotationText } from '../../../utils/followUpText';
 

@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+import { canOpenURL } from 'expo-linking';
+import { useCallback } from 'react';
+import { Platform } from 'react-native';
+import type { FollowUp } from '../domain/records';
+import { useContact } from './useContact';
+import { useFollowUpSheets } from './useFollowUpSheets';
+
+// A browser says yes to every link.
+const findWhatsApp = async (): Promise<boolean> => Platform.OS !== 'web' && canOpenURL('whatsapp://send');
+
+export const useHasWhatsApp = (): boolean => !!useQuery({ queryKey: ['whatsApp'], queryFn: findWhatsApp }).data;
+
+/** A row's one contact button: dials, or messages, letting the user choose the app where there are two. */
+export function useReachOut(): (followUp: FollowUp) => void {
+  const contact = useContact();
+  const { show } = useFollowUpSheets();
+  return useCallback(
+    async ({ id, customerId, channel }) => {
+      if (channel === 'message' && (await findWhatsApp().catch(() => false))) show(id);
+      else contact({ customerId, followUpId: id }, channel === 'message' ? 'sms' : 'call');
+    },
+    [contact, show]
+  );
+}
