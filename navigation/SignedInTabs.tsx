@@ -16,6 +16,7 @@ import { followUpRoutes } from './routes/followUpRoutes';
 import { quotationRoutes } from './routes/quotationRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { TabBar } from './TabBar';
+import { useBrowserBack } from './useBrowserBack';
 
 const Tabs = createBottomTabNavigator();
 const Screens = createNativeStackNavigator();
@@ -56,6 +57,7 @@ const renderFoot = (props: BottomTabBarProps): ReactElement => (
 
 export function SignedInTabs(): ReactElement {
   useEffect(() => clearFeedback, []);
+  useBrowserBack();
   return (
     <>
       <Tabs.Navigator screenOptions={NO_HEADER} screenLayout={inScene} tabBar={renderFoot}>
