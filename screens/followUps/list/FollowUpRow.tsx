@@ -59,6 +59,8 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
   const quotation = useShowroom(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
   const colleague = useShowroom(({ me, staff }) => (assignedUserId === me.id ? undefined : staff.get(assignedUserId)?.name));
   const unsent = useShowroom(({ unsentIds }) => unsentIds.has(id));
+  // The list drops a finished row a frame after the save.
+  const leaving = useShowroom(({ followUps }) => followUps.get(id)?.status !== 'pending');
   const onSwipe = useCallback((side: SwipeSide) => (side === 'right' ? complete(id) : move(id)), [complete, move, id]);
 
   const selecting = selected !== undefined;
@@ -79,7 +81,7 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
       right={{ label: t('done'), icon: 'check', tone: 'success' }}
       left={{ label: t('move'), icon: 'update', tone: 'warning' }}
     >
-      <View testID="follow-up-row" style={[styles.card, selected && styles.selected]}>
+      <View testID="follow-up-row" aria-hidden={leaving} style={[styles.card, selected && styles.selected, leaving && styles.leaving]}>
         <Tappable
           role={selecting ? 'checkbox' : 'button'}
           aria-checked={selected}
@@ -148,6 +150,7 @@ const useStyles = themedStyles(palette => ({
   selected: { borderColor: palette.primary, backgroundColor: palette.primaryTint },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.ms, padding: SPACE.ms },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  leaving: { opacity: 0.4, pointerEvents: 'none' },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   buttons: { paddingHorizontal: SPACE.ms, paddingBottom: SPACE.ms },
 }));
