@@ -7,7 +7,14 @@ import { migrate } from './migrate';
 import type { Store, Tables } from './tables';
 
 const CACHED_STATEMENTS = 500;
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'temp_store = MEMORY'];
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'temp_store = MEMORY',
+  // 16 MB of log, four times the default, so that a page which many commits change is copied to the database less often.
+  'wal_autocheckpoint = 4000',
+];
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'tile-sales.sqlite');
 
