@@ -6,9 +6,9 @@ import { ActionButton } from '../../components/ActionButton';
 import { FormText } from '../../components/forms/FormFields';
 import { Notice } from '../../components/Notice';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
-import { ask } from '../../contexts/feedback';
 import { useAttention } from '../../hooks/useAttention';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { askToDiscard } from '../../hooks/useLeaveGuard';
 import type { StuckWrite } from '../../hooks/useUnsentWork';
 import { dotted } from '../../utils/displayFormats';
 import { refusalReason, TEXT_FIELDS, typedText, writeTitle, type TextFieldName } from './describeWrite';
@@ -39,8 +39,7 @@ export function FixSheet({ stuck, onClose }: { stuck: StuckWrite; onClose: () =>
   const { submit, failure } = useFormSubmit(form, values => attention.fix(stuck, values).then(onClose));
 
   const leave = async (): Promise<void> => {
-    const { title, message, stay } = t('common:leave', { returnObjects: true });
-    if (!isDirty || (await ask({ title, message, cancelLabel: stay, confirmLabel: t('common:discard'), destructive: true }))) onClose();
+    if (!isDirty || (await askToDiscard())) onClose();
   };
 
   return (

@@ -9,10 +9,7 @@ import { ownerNoteText } from './describeWrite';
 
 type WayOut = (stuck: StuckWrite) => Promise<void>;
 
-export interface WaysOut extends Record<'openExisting' | 'sendToOwner' | 'retry' | 'discard', WayOut> {
-  /** The refused write to a record, if there is one. */
-  about: (recordId: string) => StuckWrite | undefined;
-}
+export type WaysOut = Record<'openExisting' | 'sendToOwner' | 'retry' | 'discard', WayOut>;
 
 /** The customer whom a refused new customer turned out to be, if this user may see them. */
 export const existingCustomerId = ({ refused: { write, refusal } }: StuckWrite): string | undefined =>
@@ -26,7 +23,6 @@ export function useWaysOut(): WaysOut {
   const { open } = useAppNavigation();
   return useMemo(
     () => ({
-      about: recordId => attention.about(recordId),
       retry: stuck => attention.retry(stuck),
       async openExisting(stuck) {
         const id = existingCustomerId(stuck);

@@ -1,4 +1,3 @@
-import 'react-native-get-random-values';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain';
 import type { DevicePorts, Tokens } from '../DevicePorts';

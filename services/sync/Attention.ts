@@ -1,6 +1,6 @@
 import { LIMITS } from '../../domain/limits';
 import type { Write } from '../../domain/writes';
-import { linksOf, sortQueue, type StuckWrite } from './dependencies';
+import { linksOf, type StuckWrite } from './dependencies';
 import type { QueuedWrite } from './QueuedWrite';
 import type { Workspace } from './Workspace';
 
@@ -10,10 +10,6 @@ const withBody = (write: Write, fields: object): Write =>
 /** The ways out for a write that the server refused. */
 export class Attention {
   constructor(private readonly workspace: Workspace) {}
-
-  about(recordId: string): StuckWrite | undefined {
-    return sortQueue(this.workspace.queue.entries).stuck.find(({ refused }) => refused.write.id === recordId);
-  }
 
   /** Keeps its key, so a write that did get through is not applied again. */
   retry({ refused }: StuckWrite): Promise<void> {

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { asDay } from '../../../domain/days';
 import { newDraft, patchedDraft, type QuotingContext } from '../../../domain/quotationChanges';
 import { isDecidable, isEditable } from '../../../domain/quotationStatus';
 import type { Quotation } from '../../../domain/records';
@@ -6,7 +6,7 @@ import { reconsiderOutcome } from './digests';
 import type { WriteOf } from './layRecords';
 import type { Step } from './Ledger';
 
-const quoting = (step: Step): QuotingContext => ({ ...step, products: step.ledger.all('products'), today: format(step.at, 'yyyy-MM-dd') });
+const quoting = (step: Step): QuotingContext => ({ ...step, products: step.ledger.all('products'), today: asDay(step.at) });
 
 function decide({ ledger, at }: Step, quotation: Quotation, status: 'accepted' | 'rejected'): void {
   const { customerId, createdAt } = quotation;
