@@ -19,12 +19,16 @@ export interface Question {
 interface Feedback {
   toasts: (ToastRequest & { id: number })[];
   questions: (Question & { answer: (confirmed: boolean) => void })[];
+  /** The height of whatever sits on the tab bar, by which it lifts the screen's main action. */
+  toastLift: number;
 }
 
 const MAX_TOASTS = 2;
 let lastToastId = 0;
 
-export const useFeedback = create<Feedback>(() => ({ toasts: [], questions: [] }));
+export const useFeedback = create<Feedback>(() => ({ toasts: [], questions: [], toastLift: 0 }));
+
+export const liftToasts = (toastLift: number): void => useFeedback.setState({ toastLift });
 
 /** A new toast replaces any earlier one with the same action, so that there is never a doubt what Undo undoes. */
 export function showToast(toast: ToastRequest): void {

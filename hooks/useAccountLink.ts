@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { toastFailure } from '../contexts/feedback';
-import { readAccountLink, type AccountLink } from '../domain/accountLinks';
+import { appLinkFor, readAccountLink, type AccountLink } from '../domain/accountLinks';
 import { useSession } from './useSession';
 import { useSignOut } from './useSignOut';
 
@@ -27,13 +27,24 @@ function useArrivingLink(): LinkState {
   return [link, setLink];
 }
 
+const OPEN_LINK_KEY = 'openLink';
+
+/** The address no longer holds the link, so the browser's tab keeps it over a reload until its form is closed. */
+function useOpenLink(): LinkState {
+  const [link, setLink] = useState(() => (Platform.OS === 'web' ? readAccountLink(sessionStorage.getItem(OPEN_LINK_KEY) ?? '') : null));
+  useEffect(() => {
+    if (Platform.OS === 'web') sessionStorage.setItem(OPEN_LINK_KEY, link ? appLinkFor(link) : '');
+  }, [link]);
+  return [link, setLink];
+}
+
 /** The invite or reset link to act on. A signed-in user is asked first. */
 export function useAccountLink(): LinkState {
   const { t } = useTranslation('account');
   const { phase, inspectLink, signOut } = useSession();
   const { askFirst } = useSignOut();
   const [arrived, setArrived] = useArrivingLink();
-  const [link, setLink] = useState<AccountLink | null>(null);
+  const [link, setLink] = useOpenLink();
 
   const signOutFor = async ({ serverUrl, token }: AccountLink): Promise<boolean> => {
     const message = t('link.signedIn.message', { server: serverUrl });

@@ -2,9 +2,10 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { Offstage } from '../components/Offstage';
-import { clearFeedback } from '../contexts/feedback';
+import { clearFeedback, liftToasts } from '../contexts/feedback';
 import { NextUpBar } from '../screens/followUps/NextUpBar';
 import { FollowUpSheetHost } from '../screens/followUps/sheets/FollowUpSheetHost';
 import { SyncNotices } from '../screens/sync/SyncNotices';
@@ -49,8 +50,10 @@ const STACKS = TAB_ROOTS.map(root => ({ name: `${root}Tab`, component: stackFrom
 
 const renderFoot = (props: BottomTabBarProps): ReactElement => (
   <>
-    <NextUpBar />
-    <SyncStrip />
+    <View onLayout={({ nativeEvent }) => liftToasts(nativeEvent.layout.height)}>
+      <NextUpBar />
+      <SyncStrip />
+    </View>
     <TabBar {...props} />
   </>
 );

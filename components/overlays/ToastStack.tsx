@@ -45,7 +45,8 @@ export function ToastStack({ atTop }: { atTop: boolean }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toasts = useFeedback(state => state.toasts);
-  const place = atTop ? { top: insets.top + SPACE.sm } : { bottom: insets.bottom + TAB_BAR_HEIGHT + ACTION_CLEARANCE };
+  const lift = useFeedback(state => state.toastLift);
+  const place = atTop ? { top: insets.top + SPACE.sm } : { bottom: insets.bottom + TAB_BAR_HEIGHT + lift + ACTION_CLEARANCE };
   return (
     <View role="status" aria-live="polite" style={[styles.stack, place]}>
       {toasts.map(toast => (
