@@ -3,12 +3,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { MomentField } from './MomentField';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 function minimumFor(value) {
   render(<MomentField label="Date" mode="date" value={value} earliest={new Date(2027, 0, 6, 15, 30)} onChange={() => undefined} />);
   if (Platform.OS === 'ios') return screen.UNSAFE_getByType(DateTimePicker).props.minimumDate;

@@ -92,7 +92,7 @@ test('S2: Pick uses the phone’s own picker', async () => {
     await press('button', /^Date, /);
     await act(async () => open.mock.calls[0][0].onValueChange({}, picked));
   } else {
-    await fireEventAsync(screen.getAllByLabelText('Date')[0], 'change', { nativeEvent: { timestamp: +picked } });
+    await fireEventAsync(screen.getAllByLabelText('Date')[0], 'valueChange', { nativeEvent: { timestamp: +picked } }, picked);
   }
   await press('button', 'Move');
   await screen.findByRole('tab', { name: 'Upcoming 1' });

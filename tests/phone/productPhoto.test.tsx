@@ -22,6 +22,10 @@ class MockFile {
   bytes = async () => readFileSync('assets/favicon.png');
 }
 jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: class {
+    exists = false;
+  },
   get File() {
     return MockFile;
   },
