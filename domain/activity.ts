@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CHANNELS, CONTACT_RESULTS } from './vocabulary';
 
-export const ACTIVITY_EVENTS = [
+const ACTIVITY_EVENTS = [
   'created',
   'edited',
   'deleted',
@@ -22,7 +22,7 @@ export const ACTIVITY_EVENTS = [
   'sent_to_owner',
 ] as const;
 
-export const activityDetailSchema = z.object({
+const activityDetailSchema = z.object({
   event: z.enum(ACTIVITY_EVENTS),
   label: z.string().optional().describe('Names the record: a customer, project, product or user’s name, or a quotation’s number'),
   version: z.int().optional(),

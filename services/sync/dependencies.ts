@@ -14,7 +14,7 @@ interface Links {
 
 export const linksOf = (write: Write): Links => ('body' in write ? (write.body as Links) : {});
 
-export const makesRecord = (write: Write): boolean => write.action === 'create' || write.action === 'log';
+const makesRecord = (write: Write): boolean => write.action === 'create' || write.action === 'log';
 
 const UNDO = 'undo:';
 
