@@ -131,7 +131,7 @@ export const followUps = {
     title: 'Timeline',
     nonePending: 'Nothing is planned with this customer.',
     empty: 'Calls, visits and shared quotations will show up here.',
-    partial: 'No connection. This is what is on this phone; there may be more.',
+    partial: 'The server did not answer. This is what is on this phone; there may be more.',
     earlier: 'Show earlier',
     scheduled: '{{channel}} scheduled for {{due}}',
     moved: '{{channel}} moved to {{due}}',
