@@ -11,8 +11,11 @@ export interface TransactionControl {
   isOpen: () => boolean;
 }
 
+/** A steady stream of writes must not keep the first one waiting. */
+const ENOUGH_WRITES = 32;
+
 /**
- * The writes that arrive in one turn of the event loop share a transaction, and so one disk sync.
+ * Writes that arrive close together share a transaction, and so one disk sync.
  * Each has its own savepoint, and none is answered before the commit.
  */
 export function groupCommit(root: Sql, { execute, isOpen }: TransactionControl): Store['write'] {
@@ -51,12 +54,18 @@ export function groupCommit(root: Sql, { execute, isOpen }: TransactionControl):
       .catch((error: unknown) => jobs.forEach(job => job.reject(error)));
   }
 
+  /** Waits for a turn of the event loop that brings no new write, which costs a lone write only microseconds. */
+  function flushAtLull(counted: number): void {
+    if (waiting.length > counted && waiting.length < ENOUGH_WRITES) setImmediate(flushAtLull, waiting.length);
+    else flush();
+  }
+
   return work =>
     new Promise((resolve, reject) => {
       const run: Job['run'] = async sql => {
         const result = await work(sql);
         return () => resolve(result);
       };
-      if (waiting.push({ run, reject }) === 1) setImmediate(flush);
+      if (waiting.push({ run, reject }) === 1) setImmediate(flushAtLull, 0);
     });
 }
