@@ -26,8 +26,8 @@ async function fillShop({ owner, priya, rahul }) {
 }
 
 const ROWS = {
-  'Due today': /^Done\b/,
-  Overdue: /^Done\b/,
+  'Due today': /^Done, /,
+  Overdue: /^Done, /,
   'No next step': /^Schedule.*Buyer/,
   'Open inquiries': /^Buyer/,
   'Active projects': /^Site/,

@@ -1,6 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
 import { openShop, type Shop } from '../../support/openShop';
 import { startServerProcess, type ServerProcess } from '../../support/serverProcess';
+import { shopTime } from './device';
+
+const LONGEST_TEST_MS = 180_000;
 
 interface TestFixtures {
   /** Shared by the tests of one worker, one at a time, so a test may stop or restart it. */
@@ -11,6 +15,8 @@ interface TestFixtures {
   newDevice: (options?: BrowserContextOptions) => Promise<Page>;
   /** Uncaught errors and content security policy violations, on any device. One left here fails the test. */
   pageErrors: string[];
+  /** Holds back a test that could run into the showroom's midnight, so that "today" is one day throughout. */
+  withinOneDay: void;
 }
 
 function collectErrors(context: BrowserContext, errors: string[]): BrowserContext {
@@ -30,6 +36,14 @@ export const test = base.extend<TestFixtures, { workerServer: ServerProcess }>({
       await server.dispose();
     },
     { scope: 'worker' },
+  ],
+  withinOneDay: [
+    async ({ browserName: _ }, use) => {
+      const untilMidnight = +shopTime(1, '00:00') - Date.now();
+      if (untilMidnight < LONGEST_TEST_MS) await sleep(untilMidnight + 1_000);
+      await use();
+    },
+    { auto: true, timeout: 2 * LONGEST_TEST_MS },
   ],
   server: async ({ workerServer }, use) => use(await workerServer.start()),
   baseURL: ({ server }, use) => use(server.url),
