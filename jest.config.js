@@ -13,7 +13,8 @@ const phone = platform => ({
 
 // `.test.ts` runs in plain Node; `.test.tsx` runs once as each phone.
 module.exports = {
-  testTimeout: 60_000,
+  // React Native loads its parts on first use, so with a cold cache the first test of a file also pays for transforming them.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'node',

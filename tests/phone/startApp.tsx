@@ -6,10 +6,16 @@ import type { Services } from '../../services/createServices';
 import { leaseServices } from '../../services/deviceServices';
 import type { Colleague } from '../support/Colleague';
 import { openShop, type Shop } from '../support/openShop';
+import { setPhoneZoneToNoon } from '../support/phoneZone';
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';
 import { phone } from './fakePhone';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 60_000 });
+beforeEach(() => {
+  setPhoneZoneToNoon();
+  // A real server and real timers update the app at moments that no act() can enclose. Tests wait with findBy and waitFor.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 /** Call at the top of a test file: one server for the file, and `openShop()` for a business of each test's own. */
 export function withServer(): { readonly server: ServerProcess; openShop(): Promise<Shop> } {

@@ -3,7 +3,6 @@ import { Linking, Platform } from 'react-native';
 import { showDayAndTime, showTime } from '../../utils/displayFormats';
 import { phoneSystem, runBackgroundTasks } from '../phone/fakeNotifications';
 import { closeApp, restartApp, setAppState, startApp, syncNow, withServer } from '../phone/startApp';
-import { setPhoneZone } from '../support/phoneZone';
 
 const mockOpened: string[] = [];
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: async link => void mockOpened.push(link) }));
@@ -49,9 +48,6 @@ async function openSettings() {
 }
 
 beforeEach(async () => {
-  // A zone where it is about noon, so that no test meets midnight or 09:00.
-  const hoursBehind = new Date().getUTCHours() - 12;
-  setPhoneZone(`Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`);
   system = phoneSystem.notifications;
   mockOpened.length = 0;
   shop = await backend.openShop();

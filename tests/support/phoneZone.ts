@@ -9,6 +9,12 @@ export function setPhoneZone(zone: string): void {
   env.TZ = zone;
 }
 
+/** Moves the phone to a zone where it is about noon, so that the test meets neither midnight nor the morning reminder. */
+export function setPhoneZoneToNoon(): void {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  setPhoneZone(`Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`);
+}
+
 afterEach(() => {
   if (machineZone === undefined) delete env.TZ;
   else env.TZ = machineZone;
