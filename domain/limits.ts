@@ -15,5 +15,6 @@ export const LIMITS = {
   jsonBytes: 1024 * 1024,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 100_000_000,
+  writesInRun: 50,
   pageSize: 1_000,
 } as const;

@@ -64,6 +64,10 @@ export const fieldNames = {
   closesAt: 'Closing time',
   closedDays: 'Closed days',
   pushToken: 'Push token',
+  writes: 'Writes',
+  method: 'Method',
+  path: 'Path',
+  idempotencyKey: 'Idempotency key',
 } as const;
 
 const count = (value: number | string): string => Number(value).toLocaleString('en-US');

@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 
 import { z } from 'zod';
 import { errorAnswerSchema } from '../../domain/answers';
 import { idField } from '../../domain/requests/fields';
+import type { WriteRunRequest } from '../../domain/requests/writeRun';
 import { fieldNames } from '../../locales/en/validation';
 import { unauthenticated } from '../ApiError';
 import type { Viewing, Writing } from '../repositories/scope';
@@ -9,6 +10,7 @@ import type { Caller } from '../repositories/signIns';
 import type { Backend } from '../services/backend';
 import { identify, requireBusiness, requireOwner, viewAs } from '../services/callers';
 import { writeAs, type Repeatable } from '../services/writes';
+import { validate } from './validation';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -46,14 +48,26 @@ type Answer = Promise<object | string>;
 const HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 const idParams = z.object({ id: idField(fieldNames.id) });
 
+const repeatable = ({ user }: Caller, key: string, route: string, id: string): Repeatable => ({
+  key: `${user.id} ${key}`,
+  request: `${route} ${id}`,
+});
+
 export function repeatableOf({ headers, caller, method, routeOptions, params, body }: FastifyRequest): Repeatable | null {
   const key = headers['idempotency-key'];
   const { id = '' } = { ...(body as { id?: string }), ...(params as { id?: string }) };
-  return key ? { key: `${caller.user.id} ${key}`, request: `${method} ${routeOptions.url} ${id}` } : null;
+  return key ? repeatable(caller, String(key), `${method} ${routeOptions.url}`, id) : null;
+}
+
+interface Writer {
+  endpoint: Endpoint<never, unknown>;
+  handle(writing: Writing, call: Call<never, unknown>): Promise<object>;
 }
 
 /** Every route is declared through one of these four methods, which settle who may call it before its body is read. */
 export class Endpoints {
+  private readonly writers = new Map<string, Writer>();
+
   constructor(
     private readonly app: FastifyInstance,
     readonly backend: Backend
@@ -75,9 +89,28 @@ export class Endpoints {
 
   /** Runs in one transaction, and once for each Idempotency-Key. */
   write<Body>(endpoint: Endpoint<never, Body>, handle: (writing: Writing, call: Call<never, Body>) => Promise<object>): void {
+    this.writers.set(endpoint.route, { endpoint, handle });
     this.declare(endpoint, { needsBusiness: true }, call =>
       writeAs(this.backend, call.request.caller, repeatableOf(call.request), writing => handle(writing, call))
     );
+  }
+
+  /** Makes a write that came inside another request, under its own route's rules. Null if that route would refuse its form. */
+  async writeWithin(
+    outer: Call<unknown, unknown>,
+    { method, path, idempotencyKey, body: sent }: WriteRunRequest['writes'][number]
+  ): Promise<string | null> {
+    const { caller } = outer.request;
+    const pathId = idParams.safeParse({ id: path.split('/')[2] }).data?.id;
+    const route = `${method} ${pathId ? path.toLowerCase().replace(pathId, ':id') : path}`;
+    const writer = this.writers.get(route);
+    if (!writer || path.includes(':')) return null;
+    if (writer.endpoint.ownerOnly) requireOwner(caller.user);
+    const checked = writer.endpoint.body ? validate(writer.endpoint.body, sent) : { value: {} };
+    if ('error' in checked) return null;
+    const id = pathId ?? (checked.value as { id?: string }).id ?? '';
+    const call = { ...outer, id, query: undefined as never, body: checked.value };
+    return writeAs(this.backend, caller, repeatable(caller, idempotencyKey, route, id), writing => writer.handle(writing, call));
   }
 
   private signInIdOf({ headers }: FastifyRequest): string {

@@ -1,4 +1,5 @@
 import type { CompletionAnswer, WriteAnswer } from '../../domain/answers';
+import { LIMITS } from '../../domain/limits';
 import type { Write } from '../../domain/writes';
 import type { AskServer } from '../../repositories/callServer';
 import type { AnyRecord } from '../../repositories/RecordDraft';
@@ -22,6 +23,21 @@ function ripples(write: Write): boolean {
   return write.kind === 'quotations' ? 'status' in write.body : write.kind === 'customers' && 'assignedUserId' in write.body;
 }
 
+const SHORTEST_RUN = 4;
+/** Small enough to get through on a weak signal before the time-out. */
+const RUN_CHARACTERS = 32_000;
+
+/** The first writes, if enough of them can travel together. A patch whose version comes from an earlier answer cannot. */
+function runAtStart(waiting: readonly QueuedWrite[]): QueuedWrite[] {
+  const first = waiting.slice(0, LIMITS.writesInRun);
+  let room = RUN_CHARACTERS;
+  const end = first.findIndex(
+    ({ write, seenVersion }) => (write.action === 'patch' && !seenVersion) || (room -= JSON.stringify(write).length) < 0
+  );
+  const run = end < 0 ? first : first.slice(0, end);
+  return run.length < SHORTEST_RUN ? [] : run;
+}
+
 /** Sends queued writes, in order. */
 export class Courier {
   /** Each record's `updatedAt` after this user's last write to it, so that their next one raises no conflict. */
@@ -39,13 +55,35 @@ export class Courier {
     const delivered = new Set<string>();
     const waiting = (): QueuedWrite[] => sortQueue(this.queue.entries).moving.filter(each => !each.delivered && !delivered.has(each.key));
     try {
-      for (let rest = waiting(), entry = rest.shift(); entry; entry = rest.shift()) {
+      for (let rest = waiting(); rest.length;) {
+        const run = runAtStart(rest);
+        const done = run.length ? await this.sendRun(run) : 0;
+        for (const { key } of rest.splice(0, done)) delivered.add(key);
+        // What stopped a run is sent by itself, to learn why.
+        const entry = run.length && done === run.length ? undefined : rest.shift();
+        if (!entry) continue;
         if (await this.send(entry)) delivered.add(entry.key);
         else rest = waiting();
       }
     } finally {
       if (delivered.size) await this.queue.mark(entry => (delivered.has(entry.key) ? { ...entry, delivered: true } : entry));
     }
+  }
+
+  /** Resolves to how many succeeded. */
+  private async sendRun(run: QueuedWrite[]): Promise<number> {
+    const writes = run.map(({ write, seenVersion, key }) => ({ ...callFor(write, seenVersion), idempotencyKey: key }));
+    const answer = await this.ask<{ answers?: Answer[] } | null>({ method: 'POST', path: '/sync/writes', body: { writes } }).catch(
+      (error: unknown) => {
+        if (error instanceof Refusal && !dismissalFor(error)) return { answers: [] };
+        throw error;
+      }
+    );
+    const answers = answer?.answers;
+    if (!answers) throw new Unreachable();
+    const done = run.slice(0, answers.length);
+    done.forEach((entry, index) => this.hear(entry, answers[index] ?? null));
+    return done.length;
   }
 
   private async send(entry: QueuedWrite): Promise<boolean> {

@@ -98,6 +98,14 @@ export const ROUTES = {
   'POST /follow-ups/{id}/reopen': { who: 'holders', of: 'done' },
   'POST /follow-ups/log': { who: 'holders', body: ofCustomer(() => ({ channel: 'visit', result: 'ordered', next: nextStep() })) },
   'GET /sync': { who: 'staff' },
+  'POST /sync/writes': {
+    who: 'staff',
+    body: () => ({
+      writes: [
+        { method: 'POST', path: '/customers', idempotencyKey: randomUUID(), body: { id: randomUUID(), name: 'Dev', phone: newPhone() } },
+      ],
+    }),
+  },
   'GET /dashboard': { who: 'staff' },
   'GET /reports': { who: 'staff' },
   'GET /activities': { who: 'staff' },

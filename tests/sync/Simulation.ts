@@ -161,7 +161,10 @@ export class Simulation {
         const key = call.headers['idempotency-key'];
         // Deleting what is already gone has nothing left to do.
         if (key && (response.ok || (call.method === 'DELETE' && response.status === 404))) this.noteAccepted(call, key);
-        return new Response(await response.text(), response);
+        const text = await response.text();
+        const inRun = response.ok && call.path === '/sync/writes' ? call.body.writes.slice(0, JSON.parse(text).answers.length) : [];
+        for (const write of inRun) this.noteAccepted(write, write.idempotencyKey);
+        return new Response(text, response);
       };
       const roll = this.isCalm ? 100 : dice.below(100);
       if (roll < 6) return lost();
@@ -172,7 +175,7 @@ export class Simulation {
       if (roll < 26) return new Response('<html>Sign in to the hotel’s network</html>');
       if (roll < 31 && call.headers.authorization) return send({ authorization: `${call.headers.authorization}expired` });
       const response = await send();
-      if (response.ok && call.headers['idempotency-key']) this.echoes.push(send);
+      if (response.ok && (call.headers['idempotency-key'] || call.path === '/sync/writes')) this.echoes.push(send);
       return response;
     };
   }
