@@ -137,3 +137,27 @@ test('waiting for a delivery gives the server’s record, or says why not', asyn
   await device.save(edit('quotations', { id }, { discountPercent: '5' }));
   await expect(device.workspace.delivery(id)).rejects.toMatchObject({ status: 404 });
 });
+
+test('a long queue travels in runs; a refusal in the middle holds back only itself, and a lost answer repeats nothing', async () => {
+  const { device, customer, owner, rahul } = await priyaWithCustomer();
+  const taken = await rahul.addCustomer();
+  device.online = false;
+  const ids = [];
+  for (let index = 0; index < 60; index++) {
+    if (index === 30) await device.create('customers', { name: 'Duplicate', phone: taken.phone });
+    ids.push(await device.create('followUps', { customerId: customer.id, dueAt: new Date().toISOString(), channel: 'call' }));
+  }
+  device.interfere = (_call, send) => send().then(lost);
+  await device.reconnect();
+  device.interfere = (_call, send) => send();
+  device.calls = [];
+  await device.sync();
+  expect(device.calls.filter(({ method }) => method === 'POST').map(({ path }) => path)).toEqual([
+    '/sync/writes',
+    '/customers',
+    '/sync/writes',
+  ]);
+  expect(device.stuck.map(({ refused }) => refused.refusal.answer.code)).toEqual(['duplicate_phone']);
+  const scheduled = (await owner.list('/activities')).map(({ entityId }) => entityId).filter(id => ids.includes(id));
+  expect(scheduled.reverse()).toEqual(ids);
+});
