@@ -13,9 +13,7 @@ export function isInCustomerView(customer: Customer, view: CustomerView, staffId
 }
 
 export const activeProjectsOf = ({ projects, customers }: Pick<Showroom, 'projects' | 'customers'>, staffId?: string): Project[] =>
-  [...projects.values()].filter(
-    project => isActiveProject(project) && (!staffId || customers.get(project.customerId)?.assignedUserId === staffId)
-  );
+  projects.all.filter(project => isActiveProject(project) && (!staffId || customers.get(project.customerId)?.assignedUserId === staffId));
 
 export const newestFirst = (one: { createdAt: string }, other: { createdAt: string }): number =>
   compareText(other.createdAt, one.createdAt);

@@ -10,7 +10,7 @@ import { RuleError } from './RuleError';
 import { countTiles, DEFAULT_WASTAGE_PERCENT } from './tiles';
 
 export interface QuotingContext extends WriteContext {
-  products: ReadonlyMap<string, Product>;
+  products: { get(id: string): Product | undefined };
   today: string;
 }
 

@@ -1,10 +1,11 @@
 import { sampleDraft, today } from '../tests/support/sampleQuotation';
 import { listQuotations, quotationsSince } from './quotationFilter';
+import { RecordTable } from './RecordTable';
 
 const made = (id, day, status, fields = {}) => ({ ...sampleDraft(), id, createdAt: `${day}T06:00:00.000Z`, status, ...fields });
 
 function listed(onDevice, filter = {}, server = {}) {
-  const lists = { onDevice: new Map(onDevice.map(item => [item.id, item])), fromServer: [], hasMore: false, ...server };
+  const lists = { onDevice: RecordTable.of(onDevice), fromServer: [], hasMore: false, ...server };
   return listQuotations(lists, filter, today).map(({ id, status }) => `${id} ${status}`);
 }
 

@@ -1,5 +1,6 @@
 import { OPEN_QUOTATION_STATUSES, statusOn } from './quotationStatus';
 import type { Quotation } from './records';
+import type { RecordTable } from './RecordTable';
 import { boundary, keptSorted } from './sortedRecords';
 import type { QuotationStatus } from './vocabulary';
 
@@ -18,7 +19,7 @@ export const quotationsSince = (instant: string, status: QuotationStatus | undef
 
 interface ListSources {
   /** Every open quotation, and some closed ones. */
-  onDevice: ReadonlyMap<string, Quotation>;
+  onDevice: RecordTable<Quotation>;
   /** Newest first; of two copies the first is the fresher. */
   fromServer: readonly Quotation[];
   /** The server has older ones, which would have to be slipped in above whatever the device showed past this point. */

@@ -1,3 +1,5 @@
+import type { RecordTable } from './RecordTable';
+
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 /** The index of the first item for which `isBefore` is false, in a list where all the others come first. */
@@ -14,54 +16,42 @@ export function boundary<Item>(sorted: readonly Item[], isBefore: (item: Item) =
 // Past this many changes, sorting afresh is quicker than moving each.
 const FEW_CHANGES = 64;
 
-type Records<Item> = ReadonlyMap<string, Item>;
-
-/** The records that came, went or were replaced. A copied map keeps its order, so most are passed over without a look-up. */
-function changesBetween<Item extends { id: string }>(before: Records<Item>, after: Records<Item>): { gone: Item[]; come: Item[] } {
-  const olds = Array.from(before.values());
-  const [gone, come]: [Item[], Item[]] = [[], []];
-  let next = 0;
-  after.forEach(item => {
-    for (let old = olds[next]; old && old !== item && after.get(old.id) !== old; old = olds[++next]) gone.push(old);
-    if (olds[next] === item) next++;
-    else come.push(item);
-  });
-  return { gone: gone.concat(olds.slice(next)), come };
-}
-
 /**
- * Makes a function that lists a map's chosen records in order. Each answer is mended from the last one, because
- * sorting thousands again after every save would take longer than a tap may. Ties go by id.
+ * Makes a function that lists a table's chosen records in order. Each answer is mended from the last one for that
+ * family of tables, because sorting thousands again after every save would take longer than a tap may. Ties go by id.
  */
 export function keptSorted<Item extends { id: string }>(
   keyOf: (item: Item) => string,
   isChosen: (item: Item) => boolean = () => true
-): (records: Records<Item>) => readonly Item[] {
-  const answers = new WeakMap<Records<Item>, Item[]>();
-  let last: Records<Item> = new Map();
+): (records: RecordTable<Item>) => readonly Item[] {
+  const answers = new WeakMap<RecordTable<Item>, readonly Item[]>();
+  const lastOfFamily = new WeakMap<object, RecordTable<Item>>();
   const compare = (a: Item, b: Item): number => compareText(keyOf(a), keyOf(b)) || compareText(a.id, b.id);
 
-  function sortedAfresh(records: Records<Item>): Item[] {
-    const keyed = [...records.values()].filter(isChosen).map(item => ({ item, key: keyOf(item) }));
+  function sortedAfresh(records: RecordTable<Item>): Item[] {
+    const keyed = records.all.filter(isChosen).map(item => ({ item, key: keyOf(item) }));
     return keyed.sort((a, b) => compareText(a.key, b.key) || compareText(a.item.id, b.item.id)).map(({ item }) => item);
   }
 
-  function mended(records: Records<Item>): Item[] {
-    const { gone, come } = changesBetween(last, records);
-    if (gone.length + come.length > FEW_CHANGES) return sortedAfresh(records);
+  function mended(records: RecordTable<Item>, last: RecordTable<Item>): Item[] {
+    const changes = records.changesSince(last);
+    if (changes.length > FEW_CHANGES) return sortedAfresh(records);
     const sorted = answers.get(last)?.slice() ?? [];
     const placeOf = (item: Item): number => boundary(sorted, other => compare(other, item) < 0);
-    for (const item of gone.filter(isChosen)) sorted.splice(placeOf(item), 1);
-    for (const item of come.filter(isChosen)) sorted.splice(placeOf(item), 0, item);
+    for (const { before, after } of changes) {
+      if (before && isChosen(before)) sorted.splice(placeOf(before), 1);
+      if (after && isChosen(after)) sorted.splice(placeOf(after), 0, after);
+    }
     return sorted;
   }
 
   return records => {
     const known = answers.get(records);
     if (known) return known;
-    const sorted = mended(records);
+    const last = lastOfFamily.get(records.family);
+    const sorted = last ? mended(records, last) : sortedAfresh(records);
     answers.set(records, sorted);
-    last = records;
+    lastOfFamily.set(records.family, records);
     return sorted;
   };
 }

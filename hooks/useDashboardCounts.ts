@@ -12,7 +12,7 @@ export function usePipelineCounts(staffId: string | undefined): { openInquiries:
   const projects = useShowroom(showroom => showroom.projects);
   return useMemo(
     () => ({
-      openInquiries: [...customers.values()].filter(customer => isInCustomerView(customer, 'open', staffId)).length,
+      openInquiries: customers.all.filter(customer => isInCustomerView(customer, 'open', staffId)).length,
       activeProjects: activeProjectsOf({ projects, customers }, staffId).length,
     }),
     [customers, projects, staffId]

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { dueLists, pendingFollowUps, type DueLists, type ListName } from '../domain/followUps/lists';
 import { withNoNextStep } from '../domain/followUps/noNextStep';
 import type { Customer, FollowUp } from '../domain/records';
-import type { RecordMaps } from '../domain/Showroom';
+import type { RecordTables } from '../domain/Showroom';
 import { useDayBounds } from './useClock';
 import { useShowroom } from './useShowroom';
 
@@ -17,7 +17,7 @@ export function useDueLists(staffId?: string): DueLists {
   );
 }
 
-let lastLooked: (Pick<RecordMaps, 'customers' | 'followUps'> & { found: Customer[] }) | undefined;
+let lastLooked: (Pick<RecordTables, 'customers' | 'followUps'> & { found: Customer[] }) | undefined;
 
 /** It looks at every customer, so it follows a save a moment later, and once for all who ask. */
 export function useNoNextStep(staffId?: string): Customer[] {

@@ -13,7 +13,7 @@ import { useShowroomReader } from './useShowroomReader';
 
 function canUndo({ followUps }: Pick<Showroom, 'followUps'>, id: string): boolean {
   const followUp = followUps.get(id);
-  const successors = [...followUps.values()].filter(({ previousId }) => previousId === id);
+  const successors = followUps.all.filter(({ previousId }) => previousId === id);
   return !!followUp && isUndoable(followUp, successors);
 }
 

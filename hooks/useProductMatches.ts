@@ -10,7 +10,7 @@ export function useProductMatches(typed: string): Product[] {
   const products = useShowroom(showroom => showroom.products);
   const sorted = useMemo(
     () =>
-      [...products.values()]
+      products.all
         .map(product => {
           const { name, code, finish, widthMm, heightMm } = product;
           return { product, text: [name, code, finish ?? '', `${widthMm}x${heightMm}`].map(foldSize).join(' ') };

@@ -9,8 +9,8 @@ export function useWorkload(userId: string): string | null {
   const followUps = useShowroom(showroom => showroom.followUps);
   return useMemo(() => {
     const isTheirs = (record: { assignedUserId: string }): boolean => record.assignedUserId === userId;
-    const assigned = [...customers.values()].filter(isTheirs).length;
-    const pending = [...followUps.values()].filter(followUp => isTheirs(followUp) && followUp.status === 'pending').length;
+    const assigned = customers.all.filter(isTheirs).length;
+    const pending = followUps.all.filter(followUp => isTheirs(followUp) && followUp.status === 'pending').length;
     if (!assigned && !pending) return null;
     return t('both', { customers: t('customers', { count: assigned }), followUps: t('followUps', { count: pending }) });
   }, [customers, followUps, userId, t]);

@@ -2,10 +2,11 @@ import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { SyncAnswer } from '../domain/answers';
 import { RECORD_KINDS, type RecordKind } from '../domain/records';
-import type { RecordMaps } from '../domain/Showroom';
+import { RecordTable } from '../domain/RecordTable';
+import type { RecordTables } from '../domain/Showroom';
 import { takingTurns } from '../utils/inTurn';
 import { isHistory, pruneHistory } from './history';
-import { NO_RECORDS, RecordDraft, recordMapsOf, type AnyRecord, type RecordLists } from './RecordDraft';
+import { noRecords, RecordDraft, recordTablesOf, type AnyRecord, type RecordLists } from './RecordDraft';
 import { RecordShards, type Shard, type SyncPosition } from './RecordShards';
 import type { Shelf } from './Shelf';
 
@@ -19,7 +20,7 @@ export interface Changes extends SyncPosition, RecordLists, Pick<SyncAnswer, 'ac
 
 export interface Cached {
   account: Account | null;
-  records: RecordMaps;
+  records: RecordTables;
   /** Queued writes whose effect the records already hold. */
   settledKeys: ReadonlySet<string>;
 }
@@ -44,7 +45,7 @@ function resumePosition({ epoch, syncedAt, shards: expected }: Manifest, shards:
 
 /** The server's records as this device last heard them. */
 export class RecordCache {
-  readonly state = createStore<Cached>(() => ({ account: null, records: NO_RECORDS, settledKeys: new Set() }));
+  readonly state = createStore<Cached>(() => ({ account: null, records: noRecords(), settledKeys: new Set() }));
   /** Null when the next sync must start afresh. */
   position: SyncPosition | null = null;
   private openedCustomerIds = new Set<string>();
@@ -62,11 +63,7 @@ export class RecordCache {
   async restore(): Promise<void> {
     [this.storedManifest] = await Promise.all([this.shelf.get(MANIFEST), this.shards.restore()]);
     const shards = this.shards.all;
-    const records = recordMapsOf(kind => {
-      const map = new Map<string, AnyRecord>();
-      for (const shard of shards) if (shard.kind === kind) for (const record of shard.records) map.set(record.id, record);
-      return map;
-    });
+    const records = recordTablesOf(kind => RecordTable.of(shards.flatMap(shard => (shard.kind === kind ? shard.records : []))));
     this.state.setState({ records });
     if (!this.storedManifest) return;
     const manifest = JSON.parse(this.storedManifest) as Manifest;
@@ -89,11 +86,11 @@ export class RecordCache {
     const isNewDay = changes.syncedAt.slice(0, 10) !== this.position?.syncedAt.slice(0, 10);
     if (isNewDay && !changes.afresh) pruneHistory(draft, changes.syncedAt, this.openedCustomerIds);
     this.position = position;
-    this.shards.update(draft.maps, draft.edits, position);
+    this.shards.update(draft.tables, draft.edits, position);
     if (changes.afresh) this.shards.restamp(position);
     const account = replaceEqualDeep(before.account, changes.account ?? before.account);
     if (account === before.account && !draft.edits.size && !settledKeys.length) return;
-    this.state.setState({ account, records: draft.edits.size ? draft.maps : before.records, settledKeys: new Set(settledKeys) });
+    this.state.setState({ account, records: draft.edits.size ? draft.tables : before.records, settledKeys: new Set(settledKeys) });
   }
 
   /** Adds finished records that were fetched apart from a sync. Those already here are fresher, or soon will be. */
@@ -104,8 +101,8 @@ export class RecordCache {
     for (const kind of RECORD_KINDS) {
       for (const record of found[kind] ?? []) if (isHistory(record) && !draft.get(kind, record.id)) draft.put(kind, record);
     }
-    this.shards.update(draft.maps, draft.edits, this.position);
-    if (draft.edits.size) this.state.setState({ records: draft.maps });
+    this.shards.update(draft.tables, draft.edits, this.position);
+    if (draft.edits.size) this.state.setState({ records: draft.tables });
     await this.store();
   }
 
@@ -130,5 +127,5 @@ export class RecordCache {
 
 function keepOnly(draft: RecordDraft, kind: RecordKind, records: AnyRecord[]): void {
   const ids = new Set(records.map(({ id }) => id));
-  for (const id of [...draft.all(kind).keys()]) if (!ids.has(id)) draft.remove(kind, id);
+  for (const { id } of draft.table(kind).all) if (!ids.has(id)) draft.remove(kind, id);
 }

@@ -1,41 +1,39 @@
 import { RECORD_KINDS, type RecordKind, type RecordTypes } from '../domain/records';
-import type { RecordMaps } from '../domain/Showroom';
+import { RecordTable } from '../domain/RecordTable';
+import type { RecordTables } from '../domain/Showroom';
 
 export const CUSTOMER_OWNED_KINDS = ['projects', 'quotations', 'followUps'] as const;
 export type OwnedKind = (typeof CUSTOMER_OWNED_KINDS)[number];
 export type AnyRecord = RecordTypes[RecordKind];
 export type RecordLists = { [Kind in RecordKind]: RecordTypes[Kind][] };
 
-export const recordMapsOf = (mapOf: (kind: RecordKind) => ReadonlyMap<string, AnyRecord>): RecordMaps =>
-  Object.fromEntries(RECORD_KINDS.map(kind => [kind, mapOf(kind)])) as unknown as RecordMaps;
+export const recordTablesOf = (tableOf: (kind: RecordKind) => RecordTable<AnyRecord>): RecordTables =>
+  Object.fromEntries(RECORD_KINDS.map(kind => [kind, tableOf(kind)])) as unknown as RecordTables;
 
-export const NO_RECORDS = recordMapsOf(() => new Map());
+export const noRecords = (): RecordTables => recordTablesOf(() => RecordTable.of([]));
 
 // One save asks about one customer, which a scan answers far sooner than an index can be built.
 const SCANS_BEFORE_INDEXING = 20;
 
-/** Edits a set of records without touching it. A map is copied only when it is read whole after a change, so the rest keep their identity. */
+/** Edits a set of records without touching it. A table is copied only when it is read whole after a change, so the rest keep their identity. */
 export class RecordDraft {
   /** By kind and id; undefined marks a removal. */
   readonly edits = new Map<RecordKind, Map<string, AnyRecord | undefined>>();
-  private readonly copies = new Map<RecordKind, Map<string, AnyRecord>>();
+  private readonly copies = new Map<RecordKind, RecordTable<AnyRecord>>();
   private readonly idsByCustomer = new Map<RecordKind, Map<string, Set<string>>>();
   private scansLeft = SCANS_BEFORE_INDEXING;
 
-  constructor(readonly original: RecordMaps) {}
+  constructor(readonly original: RecordTables) {}
 
-  get maps(): RecordMaps {
-    return recordMapsOf(kind => this.all(kind));
+  get tables(): RecordTables {
+    return recordTablesOf(kind => this.table(kind));
   }
 
-  all<Kind extends RecordKind>(kind: Kind): ReadonlyMap<string, RecordTypes[Kind]> {
-    const edits = this.edits.get(kind);
-    if (edits && !this.copies.has(kind)) {
-      const copy = new Map<string, AnyRecord>(this.original[kind]);
-      edits.forEach((record, id) => setOrDelete(copy, id, record));
-      this.copies.set(kind, copy);
-    }
-    return (this.copies.get(kind) ?? this.original[kind]) as ReadonlyMap<string, RecordTypes[Kind]>;
+  table<Kind extends RecordKind>(kind: Kind): RecordTables[Kind] {
+    const original: RecordTable<AnyRecord> = this.original[kind];
+    const copy = this.copies.get(kind) ?? original.with([...(this.edits.get(kind) ?? [])].map(([id, after]) => ({ id, after })));
+    this.copies.set(kind, copy);
+    return copy as RecordTables[Kind];
   }
 
   get<Kind extends RecordKind>(kind: Kind, id: string | null): RecordTypes[Kind] | undefined {
@@ -69,7 +67,7 @@ export class RecordDraft {
     const note = (record?: AnyRecord): void => {
       if (record && (!isScan || (record as RecordTypes[OwnedKind]).customerId === customerId)) addTo(index, record);
     };
-    this.original[kind].forEach(note);
+    this.original[kind].all.forEach(note);
     this.edits.get(kind)?.forEach(note);
     if (!isScan) this.idsByCustomer.set(kind, index);
     return index.get(customerId) ?? [];
@@ -78,14 +76,8 @@ export class RecordDraft {
   private edit(kind: RecordKind, id: string, record: AnyRecord | undefined): void {
     if (this.get(kind, id) === record) return;
     this.edits.set(kind, (this.edits.get(kind) ?? new Map<string, AnyRecord | undefined>()).set(id, record));
-    const copy = this.copies.get(kind);
-    if (copy) setOrDelete(copy, id, record);
+    this.copies.delete(kind);
   }
-}
-
-function setOrDelete(records: Map<string, AnyRecord>, id: string, record: AnyRecord | undefined): void {
-  if (record) records.set(id, record);
-  else records.delete(id);
 }
 
 function addTo(index: Map<string, Set<string>>, record: AnyRecord): void {

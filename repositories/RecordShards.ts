@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/react-query-persist-client';
 import type { RecordKind } from '../domain/records';
-import type { RecordMaps } from '../domain/Showroom';
+import type { RecordTables } from '../domain/Showroom';
 import type { AnyRecord } from './RecordDraft';
 import { STORAGE_FORMAT, type Shelf } from './Shelf';
 
@@ -51,7 +51,7 @@ export class RecordShards {
     return this.persister.restoreQueries(this.queries);
   }
 
-  update(maps: RecordMaps, edits: ReadonlyMap<RecordKind, ReadonlyMap<string, unknown>>, position: SyncPosition): void {
+  update(tables: RecordTables, edits: ReadonlyMap<RecordKind, ReadonlyMap<string, unknown>>, position: SyncPosition): void {
     for (const [kind, byId] of edits) {
       const idsByShard = new Map<string, Set<string>>();
       for (const id of byId.keys()) {
@@ -60,7 +60,7 @@ export class RecordShards {
       }
       for (const [name, changed] of idsByShard) {
         const kept = this.queries.getQueryData<Shard>([KEY_ROOT, name])?.records.filter(({ id }) => !changed.has(id)) ?? [];
-        this.put({ ...position, name, kind, records: [...kept, ...[...changed].flatMap<AnyRecord>(id => maps[kind].get(id) ?? [])] });
+        this.put({ ...position, name, kind, records: [...kept, ...[...changed].flatMap<AnyRecord>(id => tables[kind].get(id) ?? [])] });
       }
     }
   }

@@ -1,6 +1,7 @@
 // Days are the phone's own: everything here uses the local time zone.
 import { addDays, differenceInCalendarDays, startOfDay } from 'date-fns';
 import type { FollowUp } from '../records';
+import type { RecordTable } from '../RecordTable';
 import { boundary, keptSorted } from '../sortedRecords';
 
 export const LIST_NAMES = ['today', 'overdue', 'upcoming'] as const;
@@ -48,7 +49,7 @@ const doneFollowUps = keptSorted<FollowUp>(
 );
 
 /** Newest first. */
-export const doneOn = (followUps: ReadonlyMap<string, FollowUp>, day: DayBounds): FollowUp[] =>
+export const doneOn = (followUps: RecordTable<FollowUp>, day: DayBounds): FollowUp[] =>
   doneFollowUps(followUps)
     .filter(({ completedAt }) => listOf(completedAt ?? '', day) === 'today')
     .reverse();
@@ -60,7 +61,7 @@ export interface NextInPass {
 }
 
 /** The same person's next follow-up that is due, from the list that they are working through before the other one. */
-export function nextInPass(followUps: ReadonlyMap<string, FollowUp>, finished: FollowUp, day: DayBounds): NextInPass | null {
+export function nextInPass(followUps: RecordTable<FollowUp>, finished: FollowUp, day: DayBounds): NextInPass | null {
   const isTheirs = (followUp: FollowUp): boolean => followUp.assignedUserId === finished.assignedUserId && !followUp.logged;
   const { today, overdue } = dueLists(pendingFollowUps(followUps), day);
   const left = (listOf(finished.dueAt, day) === 'overdue' ? overdue.concat(today) : today.concat(overdue)).filter(isTheirs);

@@ -1,6 +1,6 @@
 import { statusOn } from '../quotationStatus';
 import type { Customer, Quotation } from '../records';
-import type { RecordMaps } from '../Showroom';
+import type { RecordTables } from '../Showroom';
 import { compareText } from '../sortedRecords';
 import { pendingFollowUps } from './lists';
 
@@ -11,17 +11,17 @@ export interface Unattended {
   quotation: Quotation | undefined;
 }
 
-export function withNoNextStep({ customers, followUps }: Pick<RecordMaps, 'customers' | 'followUps'>): Customer[] {
+export function withNoNextStep({ customers, followUps }: Pick<RecordTables, 'customers' | 'followUps'>): Customer[] {
   const attended = new Set(pendingFollowUps(followUps).map(({ customerId }) => customerId));
-  return [...customers.values()].filter(({ id, openInquiry }) => openInquiry && !attended.has(id));
+  return customers.all.filter(({ id, openInquiry }) => openInquiry && !attended.has(id));
 }
 
 const silentSince = (customer: Customer): string => customer.lastContactAt ?? customer.createdAt;
 
 /** Those whose quotation is nearest its end, then the longest silent. */
-export function byUrgency(customers: readonly Customer[], quotations: RecordMaps['quotations'], today: string): Unattended[] {
+export function byUrgency(customers: readonly Customer[], quotations: RecordTables['quotations'], today: string): Unattended[] {
   const ending = new Map<string, Quotation>();
-  for (const quotation of quotations.values()) {
+  for (const quotation of quotations.all) {
     const sooner = quotation.validUntil < (ending.get(quotation.customerId)?.validUntil ?? '9999');
     if (sooner && statusOn(quotation, today) === 'sent') ending.set(quotation.customerId, quotation);
   }

@@ -12,10 +12,7 @@ export function CustomerProjects({ customerId }: { customerId: string }): ReactE
   const { t } = useTranslation('customers');
   const { open } = useAppNavigation();
   const all = useShowroom(showroom => showroom.projects);
-  const projects = useMemo(
-    () => [...all.values()].filter(project => project.customerId === customerId).sort(newestFirst),
-    [all, customerId]
-  );
+  const projects = useMemo(() => all.all.filter(project => project.customerId === customerId).sort(newestFirst), [all, customerId]);
   return (
     <Section
       title={t('projects.title')}

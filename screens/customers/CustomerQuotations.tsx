@@ -18,8 +18,7 @@ export function CustomerQuotations({ customerId, projectId }: { customerId: stri
   const hasAny = useShowroom(showroom => showroom.customers.get(customerId)?.hasQuotations);
   const all = useShowroom(showroom => showroom.quotations);
   const quotations = useMemo(
-    () =>
-      [...all.values()].filter(each => each.customerId === customerId && (!projectId || each.projectId === projectId)).sort(newestFirst),
+    () => all.all.filter(each => each.customerId === customerId && (!projectId || each.projectId === projectId)).sort(newestFirst),
     [all, customerId, projectId]
   );
   const note = isPartial && hasAny ? t('quotations.partial') : !quotations.length && t('quotations.none');

@@ -30,8 +30,8 @@ export function CustomerRemoval({ customer }: { customer: Customer }): ReactElem
 
   const whatGoesAlong = (): string => {
     const { projects, followUps } = readShowroom();
-    const names = [...projects.values()].filter(project => project.customerId === id).map(project => `“${project.name}”`);
-    const times = [...followUps.values()].filter(each => each.customerId === id && each.status === 'pending').map(each => each.dueAt);
+    const names = projects.all.filter(project => project.customerId === id).map(project => `“${project.name}”`);
+    const times = followUps.all.filter(each => each.customerId === id && each.status === 'pending').map(each => each.dueAt);
     const lines = [
       names.length && t('remove.projects', { count: names.length, names: names.join(', ') }),
       times.length && t('remove.followUps', { count: times.length, times: times.sort().map(showDayAndTime).join('; ') }),

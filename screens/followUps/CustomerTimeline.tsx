@@ -23,7 +23,7 @@ export function CustomerTimeline({ customerId }: { customerId: string }): ReactE
   const { undoCompletion } = useFollowUpSaves();
   const [shown, setShown] = useState(ENTRIES_AT_ONCE);
   const followUps = useShowroom(showroom => showroom.followUps);
-  const theirs = useMemo(() => [...followUps.values()].filter(followUp => followUp.customerId === customerId), [followUps, customerId]);
+  const theirs = useMemo(() => followUps.all.filter(followUp => followUp.customerId === customerId), [followUps, customerId]);
 
   // Only a follow-up's newest completion can be undone.
   const offersUndo = (entry: Activity): boolean => {

@@ -87,7 +87,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     'R5 %j withdraws the reminder, waiting or shown, and leaves it out of tomorrow’s count',
     async change => {
       const work = fields => priyaHas(call('shown', local('14:10'), fields), call('waiting', local('15:00'), fields));
-      await openAt(platform, local('14:00'), ...work({}).followUps.values());
+      await openAt(platform, local('14:00'), ...work({}).followUps.all);
       expect([phone.takeAlerts().length, phone.system.tray.size]).toEqual([1, 1]);
       await phone.learn(work(change));
       expect([cards(), phone.system.tray.size]).toEqual([[], 0]);

@@ -36,7 +36,7 @@ export class DigestMemory {
   }
 
   /** A digest holds the start of a note, which must leave the device with its customer. */
-  keepOnly(customers: ReadonlyMap<string, unknown>): Promise<void> {
+  keepOnly(customers: { has(id: string): boolean }): Promise<void> {
     const kept = this.newestFirst.filter(({ customerId }) => customers.has(customerId));
     if (kept.length < this.newestFirst.length) this.newestFirst = kept;
     return this.store();

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Customer } from '../../domain/records';
+import type { RecordTable } from '../../domain/RecordTable';
 import { customerCreate, customerPatch } from '../../domain/requests/customerRequests';
 import * as followUp from '../../domain/requests/followUpRequests';
 import { productCreate, productPatch } from '../../domain/requests/productRequests';
@@ -38,9 +39,9 @@ export function checkedWrite(write: Write): Write {
   return { ...write, body } as Write;
 }
 
-export function refuseDuplicatePhone(customers: ReadonlyMap<string, Customer>, customerId: string): void {
+export function refuseDuplicatePhone(customers: RecordTable<Customer>, customerId: string): void {
   const phone = customers.get(customerId)?.phoneE164;
-  for (const other of customers.values()) {
+  for (const other of customers.all) {
     if (other.phoneE164 !== phone || other.id === customerId) continue;
     throw new Refusal(409, { code: 'duplicate_phone', message: failureText.duplicatePhone(other.name), existingId: other.id });
   }

@@ -47,10 +47,7 @@ export function customerTimeline(overlay: Overlay, customerId: string, fromServe
 
   const known = new Set(fromServer.map(eventKey));
   const { followUps, quotations } = overlay.records;
-  const stories = [
-    ...[...followUps.values()].filter(isTheirs).flatMap(followUpStory),
-    ...[...quotations.values()].filter(isTheirs).flatMap(quotationStory),
-  ];
+  const stories = [...followUps.all.filter(isTheirs).flatMap(followUpStory), ...quotations.all.filter(isTheirs).flatMap(quotationStory)];
   const gaps = stories.filter(told => !known.has(eventKey(told))).map(told => activityOf(told, -1));
   return [...unsent.reverse(), ...[...gaps, ...fromServer].sort((a, b) => Date.parse(b.at) - Date.parse(a.at))];
 }

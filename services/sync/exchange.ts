@@ -36,7 +36,8 @@ async function pull(parts: ExchangeParts): Promise<void> {
   const after = records.state.getState().records;
   const notice = shown && !changes.afresh && assignmentNotice(shown, changes);
   if (notice) parts.notify(notice);
-  if (after.customers !== before.customers) await answers.forget([...before.customers.keys()].filter(id => !after.customers.has(id)));
+  const lostIds = after.customers.changesSince(before.customers).flatMap(change => (change.after ? [] : change.id));
+  await answers.forget(lostIds);
   if (delivered.size || (shown && changes.afresh)) void answers.refreshRemote();
   if (delivered.size || after !== before) void answers.refreshTimelines();
   void answers.retryUnreachable();

@@ -30,7 +30,7 @@ export function prepareEntries(writes: Write[], { showroom, digests, batch, save
     const earlierSubject = subjectOf(ledger, write);
     layWrite(ledger, entry, showroom);
     if (write.kind === 'customers' && write.action !== 'delete' && write.body.phone)
-      refuseDuplicatePhone(ledger.all('customers'), write.id);
+      refuseDuplicatePhone(ledger.table('customers'), write.id);
     return { ...entry, subject: subjectOf(ledger, write) ?? earlierSubject ?? '' };
   });
 }

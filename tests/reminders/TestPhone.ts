@@ -1,4 +1,5 @@
 // The app's reminder service on a fake phone, which can be opened, left, killed and given new records.
+import { RecordTable } from '../../domain/RecordTable';
 import { PhoneReminderChannel } from '../../services/reminders/PhoneReminderChannel';
 import { Reminders } from '../../services/reminders/Reminders';
 import { FakeNotificationSystem } from './FakeNotificationSystem';
@@ -14,8 +15,8 @@ export interface Alert {
 
 export const showroomOf = (userId: string, followUps, customers) => ({
   me: { id: userId },
-  followUps: new Map(followUps.map(followUp => [followUp.id, followUp])),
-  customers: new Map(customers.map(customer => [customer.id, customer])),
+  followUps: RecordTable.of(followUps),
+  customers: RecordTable.of(customers),
 });
 
 export class TestPhone {

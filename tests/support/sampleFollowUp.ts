@@ -1,3 +1,5 @@
+import { RecordTable } from '../../domain/RecordTable';
+
 let made = 0;
 
 /** A pending call. `dueAt` without a zone is read in the phone's. */
@@ -14,7 +16,7 @@ export const sampleFollowUp = (dueAt: string | Date, fields = {}) => ({
   ...fields,
 });
 
-export const byId = records => new Map(records.map(record => [record.id, record]));
+export const byId = records => RecordTable.of(records);
 
 export const ZONES = [
   'Asia/Kolkata',

@@ -40,6 +40,8 @@ function traceOf({ kind, action, id, body }: Write): ((activity: Activity) => bo
   return body?.dueAt ? about(({ detail }) => detail.event === 'moved' && detail.dueAt === body.dueAt) : null;
 }
 
+const keyed = records => Object.fromEntries(records.map(record => [record.id, record]));
+
 export class Simulation {
   readonly dice: Dice;
   readonly players: Player[] = [];
@@ -145,8 +147,8 @@ export class Simulation {
         const onServer = await person.list<never>(RECORD_PATHS[kind]);
         const held = before[kind];
         const due = onServer.filter(record => !isHistory(record) || held.has(record.id));
-        expect(Object.fromEntries(held)).toEqual(Object.fromEntries(due.map(record => [record.id, record])));
-        expect(Object.fromEntries(device.showroom[kind])).toEqual(Object.fromEntries(held));
+        expect(keyed(held.all)).toEqual(keyed(due));
+        expect(keyed(device.showroom[kind].all)).toEqual(keyed(held.all));
       }
       const cached = Object.entries(device.hardware.storage.dump()).filter(([key]) => key.includes('/cache/'));
       const others = everyone.filter(({ id }) => !before.customers.has(id));

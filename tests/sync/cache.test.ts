@@ -8,7 +8,7 @@ import { complete, edit, walkIn } from './writes';
 
 const DAY = 86_400_000;
 const backend = withShopServer();
-const names = (device: TestDevice): string[] => [...device.showroom.customers.values()].map(({ name }) => name).sort();
+const names = (device: TestDevice): string[] => device.showroom.customers.all.map(({ name }) => name).sort();
 
 async function priyaWithCustomer() {
   const shop = await backend.openShop();
@@ -172,7 +172,7 @@ test('finished work leaves the device after two days, unless its history was ope
   backend.aheadMs = 3 * DAY;
   await priya.call('POST', '/activities/owner-note', { id: randomUUID(), text: 'Moves the business’s clock' });
   await device.sync();
-  expect([...device.showroom.followUps.keys()].sort()).toEqual([followUp.id, pending.id].sort());
+  expect(device.showroom.followUps.all.map(({ id }) => id).sort()).toEqual([followUp.id, pending.id].sort());
 });
 
 test('a dashboard and a timeline that were opened can be read after a restart offline', async () => {

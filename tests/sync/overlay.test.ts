@@ -17,7 +17,7 @@ function comparable(showroom: Showroom) {
     ...record,
     isDecided: Boolean(acceptedAt ?? lastDecidedAt),
   });
-  return RECORD_KINDS.map(kind => Object.fromEntries([...showroom[kind]].map(([id, record]) => [id, plain(record)])));
+  return RECORD_KINDS.map(kind => Object.fromEntries(showroom[kind].all.map(record => [record.id, plain(record)])));
 }
 
 test.each(seeds(8))('seed %i: what a device shows offline is what the server then makes of the same saves', async seed => {
@@ -80,7 +80,7 @@ test('a completion whose answer was lost is not counted twice once a sync has br
   expect(device.facts.unsentCount).toBe(1);
   expect(device.workspace.records.state.getState().records.followUps.get(followUp.id).status).toBe('done');
   expect(device.showroom.customers.get(customer.id).noAnswerRun).toBe(1);
-  expect([...device.showroom.followUps.values()].map(({ status }) => status).sort()).toEqual(['done', 'pending']);
+  expect(device.showroom.followUps.all.map(({ status }) => status).sort()).toEqual(['done', 'pending']);
 });
 
 test('C5: undoing a synced completion offline, after a restart, brings back an outcome that the device holds no record of', async () => {

@@ -17,8 +17,8 @@ export interface Scene {
 /** Gives nothing when the device shows nothing to do it to. */
 type Save = (scene: Scene) => Write[] | undefined;
 
-const oneOf = <Item>(dice: Dice, map: ReadonlyMap<string, Item>, fits = (_item: Item) => true): Item | undefined =>
-  dice.pick([...map.values()].filter(fits).sort((a, b) => (a.id < b.id ? -1 : 1)));
+const oneOf = <Item>(dice: Dice, table: { all: readonly Item[] }, fits = (_item: Item) => true): Item | undefined =>
+  dice.pick(table.all.filter(fits).sort((a, b) => (a.id < b.id ? -1 : 1)));
 
 const on =
   (kind: Write['kind'], fits: (record, showroom: Showroom) => boolean, write: (record, scene: Scene) => object | undefined): Save =>
@@ -67,7 +67,7 @@ export const FOLLOW_UP_SAVES: Save[] = [
     (followUp, { followUps }) =>
       isUndoable(
         followUp,
-        [...followUps.values()].filter(each => each.previousId === followUp.id)
+        followUps.all.filter(each => each.previousId === followUp.id)
       ),
     () => ({ action: 'reopen' })
   ),
@@ -105,7 +105,10 @@ export const OTHER_SAVES: Save[] = [
     create('projects', scene, {
       customerId: id,
       name: scene.text(),
-      productIds: [...scene.showroom.products.keys()].sort().slice(0, 2),
+      productIds: scene.showroom.products.all
+        .map(({ id }) => id)
+        .sort()
+        .slice(0, 2),
       areas: [{ label: 'Hall', surface: 'floor', lengthM: '4', widthM: '5' }],
     })
   ),

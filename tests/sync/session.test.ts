@@ -34,7 +34,7 @@ async function expectWorkAwaitsPriya({ device, priya, rahul }) {
   await device.services.session.signOut();
   await device.signIn(priya);
   expect(device.workspace.drafts.read('note')).toBe('Half a thought');
-  expect([...device.showroom.customers.values()].map(({ name }) => name).sort()).toEqual(['Cached Customer', 'Farah Khan']);
+  expect(device.showroom.customers.all.map(({ name }) => name).sort()).toEqual(['Cached Customer', 'Farah Khan']);
   expect(device.facts.unsentCount).toBe(0);
 }
 

@@ -19,7 +19,7 @@ test('a cache, queue and drafts stored by release 0.1 open offline, and the queu
   await device.launch();
 
   const expectItsWork = ({ customers, followUps, quotations }) => {
-    expect([...customers.values()]).toMatchObject([{ name: 'Anita Rao', source: 'Referral', lastNote: 'Likes the grey' }]);
+    expect(customers.all).toMatchObject([{ name: 'Anita Rao', source: 'Referral', lastNote: 'Likes the grey' }]);
     expect([3, 7].map(number => followUps.get(id(number)).status)).toEqual(['done', 'pending']);
     expect(quotations.get(id(8))).toMatchObject({ projectId: id(4), total: '16992.00' });
     expect(device.stuck).toMatchObject([

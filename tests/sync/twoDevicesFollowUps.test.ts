@@ -1,5 +1,6 @@
 import { dayBounds, dueLists, pendingFollowUps } from '../../domain/followUps/lists';
 import type { FollowUp } from '../../domain/records';
+import { RecordTable } from '../../domain/RecordTable';
 import { FOLLOW_UP_SAVES } from './randomSaves';
 import { withShopServer } from './shopServer';
 import { seeds, Simulation } from './Simulation';
@@ -7,8 +8,8 @@ import { seeds, Simulation } from './Simulation';
 const STEPS = 60;
 const backend = withShopServer();
 
-function expectSoundLists(followUps: ReadonlyMap<string, FollowUp>, now: number): void {
-  const pending = [...followUps.values()].filter(({ status }) => status === 'pending');
+function expectSoundLists(followUps: RecordTable<FollowUp>, now: number): void {
+  const pending = followUps.all.filter(({ status }) => status === 'pending');
   const listed = Object.values(dueLists(pendingFollowUps(followUps), dayBounds(new Date(now)))).flat();
   expect(listed.map(({ id }) => id).sort()).toEqual(pending.map(({ id }) => id).sort());
   const predecessors = pending.flatMap(({ previousId }) => previousId ?? []);
@@ -41,7 +42,7 @@ test.each(seeds(8))(
 
     await simulation.calmDown();
     const onServer = await owner.list<FollowUp>('/follow-ups');
-    expectSoundLists(new Map(onServer.map(followUp => [followUp.id, followUp])), Date.now());
+    expectSoundLists(RecordTable.of(onServer), Date.now());
     await simulation.expectEverySaveOnceOrInAttention();
     await simulation.expectDevicesEqualServer();
   }

@@ -27,7 +27,7 @@ export function DraftRecipient({ form, isFixed, lineCount }: DraftRecipientProps
   const customerId = useWatch({ control: form.control, name: 'customerId' });
   const customer = useShowroom(showroom => showroom.customers.get(customerId));
   const allProjects = useShowroom(showroom => showroom.projects);
-  const projects = useMemo(() => [...allProjects.values()].filter(project => project.customerId === customerId), [allProjects, customerId]);
+  const projects = useMemo(() => allProjects.all.filter(project => project.customerId === customerId), [allProjects, customerId]);
 
   const choose = ({ id }: Customer): void => {
     if (id !== customerId) form.setValue('projectId', null);

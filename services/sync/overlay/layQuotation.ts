@@ -6,7 +6,7 @@ import { reconsiderOutcome } from './digests';
 import type { WriteOf } from './layRecords';
 import type { Step } from './Ledger';
 
-const quoting = (step: Step): QuotingContext => ({ ...step, products: step.ledger.all('products'), today: asDay(step.at) });
+const quoting = (step: Step): QuotingContext => ({ ...step, products: step.ledger.table('products'), today: asDay(step.at) });
 
 function decide({ ledger, at }: Step, quotation: Quotation, status: 'accepted' | 'rejected'): void {
   const { customerId, createdAt } = quotation;

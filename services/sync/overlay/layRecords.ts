@@ -51,10 +51,10 @@ export function layProduct(write: WriteOf<'products'>, step: Step): void {
   if (!product) return;
   if (write.action === 'patch') return ledger.write('products', withFields(product, write.body));
 
-  const isQuoted = [...ledger.all('quotations').values()].some(({ lines }) => lines.some(line => line.productId === product.id));
+  const isQuoted = ledger.table('quotations').all.some(({ lines }) => lines.some(line => line.productId === product.id));
   if (isQuoted) return ledger.write('products', { ...product, active: false });
   ledger.remove('products', product.id);
-  for (const project of [...ledger.all('projects').values()].filter(({ productIds }) => productIds.includes(product.id))) {
+  for (const project of ledger.table('projects').all.filter(({ productIds }) => productIds.includes(product.id))) {
     ledger.write('projects', { ...project, productIds: project.productIds.filter(id => id !== product.id) });
   }
 }

@@ -1,9 +1,9 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import type { RecordKind } from '../../../domain/records';
+import type { RecordTable } from '../../../domain/RecordTable';
 import { RuleError } from '../../../domain/RuleError';
-import type { RecordMaps, Showroom } from '../../../domain/Showroom';
+import type { RecordTables, Showroom } from '../../../domain/Showroom';
 import type { Account } from '../../../repositories/RecordCache';
-import { recordMapsOf, type AnyRecord } from '../../../repositories/RecordDraft';
+import { recordTablesOf, type AnyRecord } from '../../../repositories/RecordDraft';
 import type { QueuedWrite } from '../QueuedWrite';
 import { settleInquiry } from './digests';
 import { layWrite, type Writer } from './layWrite';
@@ -11,7 +11,7 @@ import { Ledger, type UnsentEvent } from './Ledger';
 
 export interface OverlayInputs {
   account: Account;
-  records: RecordMaps;
+  records: RecordTables;
   writes: readonly QueuedWrite[];
 }
 
@@ -21,28 +21,17 @@ export interface Overlay extends OverlayInputs {
   events: UnsentEvent[];
 }
 
-/** Gives back the earlier records, and the earlier map, wherever nothing differs, so that nothing redraws for them. */
-function reusing(earlier: ReadonlyMap<string, AnyRecord>, ledger: Ledger, kind: RecordKind): ReadonlyMap<string, AnyRecord> {
-  if (ledger.all(kind) === earlier) return earlier;
-  let isSame = ledger.all(kind).size === earlier.size;
-  // A ledger begun on the earlier map differs from it only where it was written to.
-  const suspects = ledger.original[kind] === earlier ? (ledger.edits.get(kind)?.keys() ?? []) : ledger.all(kind).keys();
-  for (const id of suspects) {
-    const [before, record] = [earlier.get(id), ledger.get(kind, id)];
-    if (record === before) continue;
-    if (before && replaceEqualDeep(before, record) === before) ledger.put(kind, before);
-    else isSame = false;
-  }
-  return isSame ? earlier : ledger.all(kind);
-}
+/** Keeps the earlier records, and the earlier table, wherever nothing differs, so that nothing redraws for them. */
+const reusing = (earlier: RecordTable<AnyRecord>, table: RecordTable<AnyRecord>): RecordTable<AnyRecord> =>
+  earlier.with(table.changesSince(earlier).filter(({ before, after }) => replaceEqualDeep(before, after) !== before));
 
 const isSameSet = (a: ReadonlySet<string>, b: ReadonlySet<string>): boolean => a.size === b.size && [...a].every(id => b.has(id));
 
 function showroomOf(writer: Writer, ledger: Ledger, earlier: Overlay | null): Showroom {
-  if (!earlier) return { ...writer, unsentIds: ledger.unsentIds, ...ledger.maps };
+  if (!earlier) return { ...writer, unsentIds: ledger.unsentIds, ...ledger.tables };
   const before = earlier.showroom;
   const unsentIds = isSameSet(before.unsentIds, ledger.unsentIds) ? before.unsentIds : ledger.unsentIds;
-  const showroom = { ...writer, unsentIds, ...recordMapsOf(kind => reusing(before[kind], ledger, kind)) };
+  const showroom = { ...writer, unsentIds, ...recordTablesOf(kind => reusing(before[kind], ledger.table(kind))) };
   return Object.entries(showroom).every(([name, value]) => before[name as keyof Showroom] === value) ? before : showroom;
 }
 
