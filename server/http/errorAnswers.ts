@@ -23,8 +23,11 @@ function failureFor(error: FastifyError, request: FastifyRequest): ApiError {
     : new ApiError(500, { code: 'unexpected', message: refusals.unexpected });
 }
 
+/** Logs any error that is the server's own fault. */
+export const judgeError = (error: FastifyError, request: FastifyRequest): ApiError => refusalFor(error) ?? failureFor(error, request);
+
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, headers, answer } = refusalFor(error) ?? failureFor(error, request);
+  const { status, headers, answer } = judgeError(error, request);
   reply.code(status).headers(headers).type('application/json; charset=utf-8').send(JSON.stringify(answer));
 }
 

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { findProgram } from '../../scripts/lib/findProgram';
 import { runningShop } from './runningShop';
 
@@ -20,5 +21,16 @@ onLinux('a disk with no room', () => {
     limitFiles('unlimited');
     await priya.addCustomer({ name: 'After' });
     expect((await priya.list('/customers')).map(({ name }) => name).sort()).toEqual(['After', 'Before']);
+  });
+
+  test('is logged when it stops a run of writes, whose answer gives no reason', async () => {
+    const { priya, server } = run;
+    const { id } = await priya.addCustomer();
+    const writes = [{ method: 'PATCH', path: `/customers/${id}`, body: { name: 'Refused' }, idempotencyKey: randomUUID() }];
+    limitFiles(1);
+    expect(await priya.call('POST', '/sync/writes', { writes })).toEqual({ answers: [] });
+    limitFiles('unlimited');
+    await server.stop();
+    expect(server.output).toMatch(/"route":"POST \/sync\/writes".*request failed/);
   });
 });
