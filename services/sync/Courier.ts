@@ -55,14 +55,18 @@ export class Courier {
     const delivered = new Set<string>();
     const waiting = (): QueuedWrite[] => sortQueue(this.queue.entries).moving.filter(each => !each.delivered && !delivered.has(each.key));
     try {
-      for (let rest = waiting(); rest.length;) {
+      let rest = waiting();
+      const settle = (count: number): void => rest.splice(0, count).forEach(({ key }) => delivered.add(key));
+      for (let [first] = rest; first; [first] = rest) {
         const run = runAtStart(rest);
-        const done = run.length ? await this.sendRun(run) : 0;
-        for (const { key } of rest.splice(0, done)) delivered.add(key);
-        // What stopped a run is sent by itself, to learn why.
-        const entry = run.length && done === run.length ? undefined : rest.shift();
-        if (!entry) continue;
-        if (await this.send(entry)) delivered.add(entry.key);
+        if (run.length) {
+          const done = await this.sendRun(run);
+          settle(done);
+          // What stopped a run is sent by itself, to learn why.
+          first = run[done];
+        }
+        if (!first) continue;
+        if (await this.send(first)) settle(1);
         else rest = waiting();
       }
     } finally {
