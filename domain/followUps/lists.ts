@@ -49,10 +49,11 @@ const doneFollowUps = keptSorted<FollowUp>(
 );
 
 /** Newest first. */
-export const doneOn = (followUps: RecordTable<FollowUp>, day: DayBounds): FollowUp[] =>
-  doneFollowUps(followUps)
-    .filter(({ completedAt }) => listOf(completedAt ?? '', day) === 'today')
-    .reverse();
+export function doneOn(followUps: RecordTable<FollowUp>, day: DayBounds): FollowUp[] {
+  const done = doneFollowUps(followUps);
+  const doneBefore = (time: string): number => boundary(done, ({ completedAt }) => (completedAt ?? '') < time);
+  return done.slice(doneBefore(day.start), doneBefore(day.end)).reverse();
+}
 
 export interface NextInPass {
   followUp: FollowUp;
@@ -63,8 +64,9 @@ export interface NextInPass {
 /** The same person's next follow-up that is due, from the list that they are working through before the other one. */
 export function nextInPass(followUps: RecordTable<FollowUp>, finished: FollowUp, day: DayBounds): NextInPass | null {
   const isTheirs = (followUp: FollowUp): boolean => followUp.assignedUserId === finished.assignedUserId && !followUp.logged;
-  const { today, overdue } = dueLists(pendingFollowUps(followUps), day);
-  const left = (listOf(finished.dueAt, day) === 'overdue' ? overdue.concat(today) : today.concat(overdue)).filter(isTheirs);
+  const pending = pendingFollowUps(followUps);
+  const { today, overdue } = dueLists(pending.slice(0, countBefore(pending, day.end)).filter(isTheirs), day);
+  const left = listOf(finished.dueAt, day) === 'overdue' ? overdue.concat(today) : today.concat(overdue);
   const followUp = left.find(({ previousId }) => previousId !== finished.id);
   const done = doneOn(followUps, day).filter(isTheirs).length;
   return followUp ? { followUp, position: done + 1, total: done + left.length } : null;

@@ -2,7 +2,7 @@ import { eachDayOfInterval, endOfDay, isSameDay, parseISO } from 'date-fns';
 import { closesInquiry } from '../inquiry';
 import type { Channel, ContactResult } from '../vocabulary';
 import { dayAfter } from './lists';
-import { atClockTime, firstOpenDay, inOneHour, isOpenOn, spreadOver, type Calendar } from './slots';
+import { atClockTime, firstOpenDay, inOneHour, isOpenOn, spreadOver, type Calendar, type OpeningHours } from './slots';
 
 /** A proposed day gives way to a quotation's end; one that the user chose does not. */
 export type When = { kind: 'hour' } | { kind: 'days'; days: number; proposed?: boolean } | { kind: 'picked'; at: string };
@@ -38,6 +38,12 @@ export interface Appointment {
   broughtForward?: boolean;
 }
 
+/** The day that was asked for, or the next open one. */
+export function openDayFor(wanted: Date, hours: OpeningHours): Appointment {
+  const at = firstOpenDay(wanted, hours);
+  return { at, closedDay: isSameDay(at, wanted) ? undefined : wanted };
+}
+
 function freeSlotOn(day: Date, calendar: Calendar): Date {
   // Tomorrow has no slot only when the shop opens for a few minutes around midnight or between two quarter-hours.
   return spreadOver(day, 1, calendar)[0] ?? atClockTime(day, calendar.hours.opensAt);
@@ -52,8 +58,7 @@ function lastValidDay(validUntil: string, { now, hours }: Calendar): Date | unde
 export function appointmentFor({ when, channel }: Step, calendar: Calendar, validUntil?: string): Appointment {
   if (when.kind === 'picked') return { at: new Date(when.at) };
   const wanted = when.kind === 'hour' ? inOneHour(calendar.now) : dayAfter(calendar.now, when.days);
-  const day = firstOpenDay(wanted, calendar.hours);
-  const closedDay = isSameDay(day, wanted) ? undefined : wanted;
+  const { at: day, closedDay } = openDayFor(wanted, calendar.hours);
   if (when.kind === 'hour') return { at: closedDay ? freeSlotOn(day, calendar) : wanted, closedDay };
   const tooLate = when.proposed && channel !== 'visit' && validUntil && day > endOfDay(parseISO(validUntil));
   const earlier = tooLate && lastValidDay(validUntil, calendar);

@@ -9,8 +9,8 @@ const LEAD_MINUTES = 20;
 
 export type OpeningHours = Pick<Business, 'opensAt' | 'closesAt' | 'closedDays'>;
 
-/** One person's pending follow-ups in a quarter-hour. */
-export type Diary = (slot: number) => readonly FollowUp[];
+/** One person's pending follow-ups from one quarter-hour up to, but not in, another. */
+export type Diary = (first: number, end: number) => readonly FollowUp[];
 
 export interface Calendar {
   now: Date;
@@ -24,11 +24,14 @@ const slotNumber = (time: number): number => Math.floor(time / SLOT_MS);
 /** `pending` is in due order. */
 export function diaryOf(pending: readonly FollowUp[], assigneeId: string, leftOut: ReadonlySet<string>): Diary {
   const startOf = (slot: number): number => countBefore(pending, new Date(slot * SLOT_MS).toISOString());
-  return slot =>
-    pending.slice(startOf(slot), startOf(slot + 1)).filter(({ id, assignedUserId }) => assignedUserId === assigneeId && !leftOut.has(id));
+  return (first, end) =>
+    pending.slice(startOf(first), startOf(end)).filter(({ id, assignedUserId }) => assignedUserId === assigneeId && !leftOut.has(id));
 }
 
-export const clashesAt = (time: Date, diary: Diary): readonly FollowUp[] => diary(slotNumber(time.getTime()));
+export function clashesAt(time: Date, diary: Diary): readonly FollowUp[] {
+  const slot = slotNumber(time.getTime());
+  return diary(slot, slot + 1);
+}
 
 export const inOneHour = (now: Date): Date => new Date((Math.floor(now.getTime() / MINUTE_MS) + 60) * MINUTE_MS);
 
@@ -44,16 +47,22 @@ export function atClockTime(day: Date, clockTime: string): Date {
   return set(day, { hours, minutes, seconds: 0, milliseconds: 0 });
 }
 
-function slotsOn(day: Date, { now, hours }: Calendar): number[] {
+/** The day's slots that are left, each with how many follow-ups it holds. */
+function loadsOn(day: Date, { now, hours, diary }: Calendar): { slot: number; load: number }[] {
   const from = Math.max(atClockTime(day, hours.opensAt).getTime(), addMinutes(now, LEAD_MINUTES).getTime());
   const first = Math.ceil(from / SLOT_MS);
   const end = Math.ceil(atClockTime(day, hours.closesAt).getTime() / SLOT_MS);
-  return Array.from({ length: Math.max(0, end - first) }, (_, index) => first + index);
+  const loads = Array.from({ length: Math.max(0, end - first) }, (_, index) => ({ slot: first + index, load: 0 }));
+  for (const { dueAt } of diary(first, end)) {
+    const held = loads[slotNumber(Date.parse(dueAt)) - first];
+    if (held) held.load += 1;
+  }
+  return loads;
 }
 
 /** `count` times on a day, in order: free slots first, then the least crowded. None if the day has no slot left. */
 export function spreadOver(day: Date, count: number, calendar: Calendar): Date[] {
-  const loads = slotsOn(day, calendar).map(slot => ({ slot, load: calendar.diary(slot).length }));
+  const loads = loadsOn(day, calendar);
   if (!loads.length) return [];
   const chosen = Array.from({ length: count }, () => {
     const lightest = loads.reduce((best, other) => (other.load < best.load ? other : best));

@@ -8,7 +8,7 @@ import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
 import { dayAfter } from '../../../domain/followUps/lists';
 import { movesTo, type Move } from '../../../domain/followUps/moves';
-import { DAY_CHIPS } from '../../../domain/followUps/proposals';
+import { DAY_CHIPS, openDayFor } from '../../../domain/followUps/proposals';
 import { firstOpenDay, isOpenOn } from '../../../domain/followUps/slots';
 import type { FollowUp } from '../../../domain/records';
 import { closedDayRemark, usePendingAtOpening } from '../../../hooks/useAppointment';
@@ -49,9 +49,8 @@ export function MoveManySheet({ followUps, onMoved, onClose }: MoveManySheetProp
   const choices = (): MoveChoice[] => [
     ...(isOpenOn(now, hours) ? choice('restOfToday', now) : []),
     ...(['tomorrow', 'threeDays', 'week'] as const).flatMap(name => {
-      const wanted = dayAfter(now, DAY_CHIPS[name]);
-      const at = firstOpenDay(wanted, hours);
-      return choice(name, at, closedDayRemark({ at, closedDay: isOpenOn(wanted, hours) ? undefined : wanted }));
+      const day = openDayFor(dayAfter(now, DAY_CHIPS[name]), hours);
+      return choice(name, day.at, closedDayRemark(day));
     }),
     { name: 'pick', onPress: () => setPickedDay(firstOpenDay(dayAfter(now, 1), hours)) },
   ];
