@@ -1,11 +1,9 @@
 import type { Showroom } from '../../domain/Showroom';
 import { Shelf } from '../../repositories/Shelf';
+import { AFTER_PAINT_MS } from '../../utils/Clock';
 import type { Services } from '../createServices';
 import { Reminders } from './Reminders';
 import { createSystemChannel } from './systemChannel';
-
-/** Lets the screen show the user’s own save first. Leaving the app does not wait for this. */
-const AFTER_PAINT_MS = 150;
 
 /** Reconciles after every sync, save, sign-in and sign-out. */
 export function attachReminders({ ports, session, showroom }: Services): Reminders {
@@ -22,6 +20,7 @@ export function attachReminders({ ports, session, showroom }: Services): Reminde
   session.state.subscribe(reconcile);
   showroom.subscribe(current => {
     callOff?.();
+    // Leaving the app does not wait for this.
     if (current?.unsentIds.size) callOff = clock.after(AFTER_PAINT_MS, reconcile);
     else reconcile();
   });

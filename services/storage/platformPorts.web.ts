@@ -1,4 +1,4 @@
-import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { createStore, del, delMany, get, getMany, keys, promisifyRequest, set } from 'idb-keyval';
 import type { DevicePorts, TabNews, Tokens } from '../DevicePorts';
 
 const TOKENS = 'tokens';
@@ -10,7 +10,13 @@ export function platformPorts(): Pick<DevicePorts, 'storage' | 'vault' | 'tabs' 
     storage: {
       keys: () => keys<string>(database),
       getMany: wanted => getMany<string | undefined>(wanted, database),
-      set: (key, value) => set(key, value, database),
+      // Committing at once spares a save the wait for the put's own answer.
+      set: (key, value) =>
+        database('readwrite', store => {
+          store.put(value, key);
+          store.transaction.commit();
+          return promisifyRequest(store.transaction);
+        }),
       removeMany: unwanted => delMany(unwanted, database),
     },
     vault: {

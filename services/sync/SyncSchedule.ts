@@ -1,4 +1,4 @@
-import type { Clock } from '../../utils/Clock';
+import { AFTER_PAINT_MS, type Clock } from '../../utils/Clock';
 import { Unreachable } from '../../utils/failures';
 import type { ReportFacts } from './SyncFacts';
 
@@ -32,6 +32,10 @@ export class SyncSchedule {
 
   request(): void {
     void this.run();
+  }
+
+  requestAfterPaint(): void {
+    this.clock.after(AFTER_PAINT_MS, () => this.request());
   }
 
   /** Resolves, with its failure or null, after a run that began after this call. */

@@ -97,7 +97,7 @@ export class Workspace {
     if (!writes.length) return;
     await this.queue.add(batch => this.prepare(writes, batch));
     this.digests.store().catch((error: unknown) => appLog.warn('A digest could not be stored', error));
-    this.sync.request();
+    this.sync.requestAfterPaint();
   };
 
   /** Throws what the device can already tell is wrong with the writes. */

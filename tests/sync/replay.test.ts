@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { RuleError } from '../../domain/RuleError';
+import { AFTER_PAINT_MS } from '../../utils/Clock';
 import { Unreachable } from '../../utils/failures';
 import { withShopServer } from './shopServer';
 import { answered, lost, TestDevice } from './TestDevice';
@@ -96,7 +97,7 @@ test('a slow line shows as syncing, and a request that never answers is given up
   const fire = delayMs => [...device.timers].find(timer => timer.delayMs === delayMs).call();
   await new Promise(resolve => {
     device.interfere = () => new Promise(() => resolve(undefined));
-    void device.save(edit('customers', customer, { notes: 'Slow' }));
+    void device.save(edit('customers', customer, { notes: 'Slow' })).then(() => fire(AFTER_PAINT_MS));
   });
   expect(device.facts.syncing).toBe(false);
   fire(1_000);

@@ -21,12 +21,18 @@ export class Ledger extends RecordDraft {
     this.unsentIds.add(record.id);
   }
 
-  /** Changes a customer's digest, which is no write of the customer's own. */
-  stir(customerId: string, digest: Partial<Customer> = {}): void {
+  /** Changes a customer's digest, which is no write of the customer's own. For a follow-up, whose outcome alone can open or close an inquiry. */
+  redigest(customerId: string, digest: Partial<Customer>): void {
     const customer = this.get('customers', customerId);
     if (!customer) return;
     const differs = Object.entries(digest).some(([name, value]) => customer[name as keyof Customer] !== value);
     if (differs) this.put('customers', { ...customer, ...digest });
+    if (customer.closedByOutcome !== (digest.closedByOutcome ?? customer.closedByOutcome)) this.stirredCustomerIds.add(customerId);
+  }
+
+  /** The same, for a write that may open or close the inquiry in other ways. */
+  stir(customerId: string, digest: Partial<Customer> = {}): void {
+    this.redigest(customerId, digest);
     this.stirredCustomerIds.add(customerId);
   }
 

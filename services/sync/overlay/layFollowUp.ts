@@ -16,7 +16,7 @@ function record({ ledger, at }: Step, followUp: FollowUp, detail: ActivityDetail
 
 function schedule(step: Step, followUp: FollowUp): void {
   record(step, followUp, { event: 'scheduled' });
-  step.ledger.stir(followUp.customerId, { closedByOutcome: false });
+  step.ledger.redigest(followUp.customerId, { closedByOutcome: false });
 }
 
 const successorsOf = ({ ledger }: Step, { id, customerId }: FollowUp): FollowUp[] =>
@@ -25,7 +25,7 @@ const successorsOf = ({ ledger }: Step, { id, customerId }: FollowUp): FollowUp[
 function finish(step: Step, done: FollowUp, { next }: CompletionRequest, earlier: FollowUp[]): void {
   const customer = step.ledger.get('customers', done.customerId);
   record(step, done, { event: done.logged ? 'logged' : 'completed', result: done.result, note: done.outcome });
-  if (customer) step.ledger.stir(customer.id, digestAfterContact(customer, done));
+  if (customer) step.ledger.redigest(customer.id, digestAfterContact(customer, done));
   const isUntouched = (successor: FollowUp): boolean => successor.status === 'pending' && successor.updatedAt === successor.createdAt;
   if (!next || step.ledger.get('followUps', next.id) || !earlier.every(isUntouched)) return;
   for (const successor of earlier) step.ledger.write('followUps', cancelled(successor));
@@ -47,7 +47,7 @@ function undo(step: Step, followUp: FollowUp): void {
   const assignee = step.staff.get(followUp.assignedUserId);
   const { assignedUserId } = assignee && mayTakeFollowUp(assignee, customer) ? followUp : customer;
   record(step, { ...reopened(followUp), assignedUserId }, { event: 'reopened' });
-  ledger.stir(customer.id, digestAfterUndo(ledger, customer, followUp, step.digestBefore));
+  ledger.redigest(customer.id, digestAfterUndo(ledger, customer, followUp, step.digestBefore));
 }
 
 function edit(step: Step, followUp: FollowUp, patch: FollowUpPatch): void {
