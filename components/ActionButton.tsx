@@ -4,6 +4,7 @@ import { themedStyles, usePalette } from '../contexts/appearance';
 import { RADIUS, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 
 const CONTENT_COLORS = { primary: 'onPrimary', tonal: 'primary', outlined: 'primary', quiet: 'primary', danger: 'danger' } as const;
@@ -23,7 +24,7 @@ export interface ActionButtonProps {
   spokenLabel?: string;
 }
 
-export function ActionButton(props: ActionButtonProps): ReactElement {
+export const ActionButton = steady('onPress', function ActionButton(props: ActionButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, busy, disabled, grow, small, spokenLabel } = props;
   const styles = useStyles();
   const palette = usePalette();
@@ -42,7 +43,7 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
       </AppText>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   button: {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { themedStyles } from '../contexts/appearance';
 import { TYPE, type Tone } from '../utils/designTokens';
+import { SHARED_LAYER } from './paintLayers';
 
 export type TextColor = Tone | 'text' | 'onPrimary' | 'onInverse' | 'inverseAccent';
 
@@ -16,10 +17,10 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', color = 'text', heading, centered, style, ...rest }: AppTextProps): ReactElement {
   const colors = useColors();
   const semantics = heading && ({ role: 'heading', 'aria-level': heading } as const);
-  return <Text {...semantics} {...rest} style={[styles[variant], colors[color], centered && styles.centered, style]} />;
+  return <Text {...semantics} {...rest} style={[styles.text, styles[variant], colors[color], centered && styles.centered, style]} />;
 }
 
-const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({ ...TYPE, text: SHARED_LAYER, centered: { textAlign: 'center' } });
 
 const useColors = themedStyles(palette => ({
   text: { color: palette.text },

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, type Tone } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { SHARED_LAYER } from './paintLayers';
 import { useTints } from './tints';
 
 const initialsOf = (name: string): string =>
@@ -13,7 +14,15 @@ const initialsOf = (name: string): string =>
     .toUpperCase();
 
 /** A tinted disc with a name's initials, or with an icon. */
-export function Avatar({ name = '', icon, tone = 'primary' }: { name?: string; icon?: IconName; tone?: Tone }): ReactElement {
+export const Avatar = memo(function Avatar({
+  name = '',
+  icon,
+  tone = 'primary',
+}: {
+  name?: string;
+  icon?: IconName;
+  tone?: Tone;
+}): ReactElement {
   return (
     <View aria-hidden style={[styles.disc, useTints()[tone]]}>
       {icon ? (
@@ -25,8 +34,8 @@ export function Avatar({ name = '', icon, tone = 'primary' }: { name?: string; i
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  disc: { width: 40, height: 40, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
+  disc: { ...SHARED_LAYER, width: 40, height: 40, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
 });

@@ -4,9 +4,10 @@ import { RADIUS, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { cardStyle } from './cardStyle';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   chosen: boolean;
   onPress: () => void;
@@ -17,24 +18,27 @@ export interface ChipProps {
   square?: boolean;
 }
 
-export function Chip({ label, chosen, onPress, role = 'checkbox', icon, grow, square }: ChipProps): ReactElement {
-  const styles = useStyles();
-  const color = chosen ? 'onPrimary' : 'text';
-  return (
-    <Tappable
-      role={role}
-      aria-label={label}
-      aria-checked={role === 'button' ? undefined : chosen}
-      onPress={() => onPress()}
-      style={[styles.chip, chosen && styles.chosen, grow && styles.grow, square && styles.square]}
-    >
-      {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
-    </Tappable>
-  );
-}
+export const Chip = steady(
+  'onPress',
+  function Chip({ label, chosen, onPress, role = 'checkbox', icon, grow, square }: ChipProps): ReactElement {
+    const styles = useStyles();
+    const color = chosen ? 'onPrimary' : 'text';
+    return (
+      <Tappable
+        role={role}
+        aria-label={label}
+        aria-checked={role === 'button' ? undefined : chosen}
+        onPress={() => onPress()}
+        style={[styles.chip, chosen && styles.chosen, grow && styles.grow, square && styles.square]}
+      >
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+      </Tappable>
+    );
+  }
+);
 
 const useStyles = themedStyles(palette => ({
   chip: {

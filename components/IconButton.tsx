@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TextColor } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { steady } from './steady';
 import { Tappable } from './Tappable';
 
 interface IconButtonProps {
@@ -11,12 +12,12 @@ interface IconButtonProps {
   color?: TextColor;
 }
 
-export function IconButton({ icon, label, onPress, color = 'text' }: IconButtonProps): ReactElement {
+export const IconButton = steady('onPress', function IconButton({ icon, label, onPress, color = 'text' }: IconButtonProps): ReactElement {
   return (
     <Tappable aria-label={label} onPress={() => onPress()} style={styles.button}>
       <Icon name={icon} size={24} color={color} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { alignItems: 'center', justifyContent: 'center' } });

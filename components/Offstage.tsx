@@ -1,11 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+interface OffstageProps {
+  hidden: boolean;
+  /** Seen, but behind something that has the screen reader's attention. */
+  covered?: boolean;
+  /** A deeper one is drawn over its siblings. */
+  depth?: number;
+  children: ReactNode;
+}
+
 /** Fills its parent. While hidden it keeps its layout and scroll position, but cannot be seen, touched, focused or read out. */
-export function Offstage({ hidden, children }: { hidden: boolean; children: ReactNode }): ReactElement {
+export function Offstage({ hidden, covered, depth, children }: OffstageProps): ReactElement {
   // Not collapsable, or a phone would move the content to another native parent at each change.
   return (
-    <View collapsable={false} aria-hidden={hidden} style={[StyleSheet.absoluteFill, hidden && styles.hidden]}>
+    <View collapsable={false} aria-hidden={hidden || !!covered} style={[styles.stage, hidden ? styles.hidden : { zIndex: depth }]}>
       {children}
     </View>
   );
@@ -14,4 +23,7 @@ export function Offstage({ hidden, children }: { hidden: boolean; children: Reac
 // The browser also skips all style and paint work inside hidden content.
 const UNSEEN: object = Platform.OS === 'web' ? { contentVisibility: 'hidden', zIndex: -1 } : { opacity: 0, pointerEvents: 'none' };
 
-const styles = StyleSheet.create({ hidden: UNSEEN });
+// A change inside then lays out nothing outside.
+const SELF_CONTAINED: object = Platform.OS === 'web' ? { contain: 'strict' } : {};
+
+const styles = StyleSheet.create({ stage: { position: 'absolute', inset: 0, ...SELF_CONTAINED }, hidden: UNSEEN });

@@ -23,6 +23,8 @@ const lostItem = (before: readonly { id: string }[], now: readonly { id: string 
   before !== now && now.length <= before.length && before.some(({ id }, index) => id !== now[index]?.id);
 // A row that arrives at the top should be seen, not scrolled past.
 const STAY_AT_OFFSET = { disabled: true };
+// FlashList's own figure for phones. It would draw twice as far in a browser.
+const DRAW_DISTANCE = 250;
 
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
   const { items: all, onEndReached, renderRow, header, footer, empty, onRefresh, listKey, ...rest } = props;
@@ -44,6 +46,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       {...rest}
       ref={list}
       CellRendererComponent={ShiftingCell}
+      drawDistance={DRAW_DISTANCE}
       data={items}
       keyExtractor={idOf}
       renderItem={renderItem}

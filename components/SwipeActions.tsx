@@ -1,16 +1,12 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { RADIUS, SPACE, type Tone } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Sliding } from './Sliding';
+import type { SlidingProps, SwipeSide } from './slidingProps';
 import { Row } from './Stack';
 import { useTints } from './tints';
-
-const ACTS_AT = 88;
-const STOPS_AT = 120;
 
 export interface Swipe {
   label: string;
@@ -18,14 +14,7 @@ export interface Swipe {
   tone: Tone;
 }
 
-export type SwipeSide = 'right' | 'left';
-
-interface SwipeActionsProps extends Record<SwipeSide, Swipe> {
-  onSwipe: (side: SwipeSide) => void;
-  enabled: boolean;
-  children: ReactNode;
-  testID: string;
-}
+type SwipeActionsProps = Record<SwipeSide, Swipe> & Omit<SlidingProps, 'onPull'>;
 
 function Underlay({ label, icon, tone, side }: Swipe & { side: SwipeSide }): ReactElement {
   return (
@@ -39,38 +28,17 @@ function Underlay({ label, icon, tone, side }: Swipe & { side: SwipeSide }): Rea
 }
 
 /** Shortcuts for buttons that the row also has. It springs back, so a recycled row holds no state. */
-export function SwipeActions({ onSwipe, enabled, children, testID, ...swipes }: SwipeActionsProps): ReactElement {
-  const offset = useSharedValue(0);
+export function SwipeActions({ right, left, children, ...sliding }: SwipeActionsProps): ReactElement {
   const [side, setSide] = useState<SwipeSide | null>(null);
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId(testID)
-        .enabled(enabled)
-        .activeOffsetX([-16, 16])
-        .failOffsetY([-12, 12])
-        .onUpdate(({ translationX }) => {
-          if (translationX * offset.get() <= 0) scheduleOnRN(setSide, translationX > 0 ? 'right' : 'left');
-          offset.set(Math.max(-STOPS_AT, Math.min(STOPS_AT, translationX)));
-        })
-        .onEnd(({ translationX }, finished) => {
-          if (finished && Math.abs(translationX) >= ACTS_AT) scheduleOnRN(onSwipe, translationX > 0 ? 'right' : 'left');
-          offset.set(withTiming(0, { duration: 160 }, () => scheduleOnRN(setSide, null)));
-        }),
-    [offset, onSwipe, enabled, testID]
-  );
-  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  // Letting go of a swipe must not also press what is under the finger. A flattened view would re-parent the row mid-swipe.
   return (
-    <View style={styles.frame}>
-      {side && <Underlay {...swipes[side]} side={side} />}
-      <GestureDetector gesture={pan} touchAction="pan-y">
-        {/* Letting go of a swipe must not also press what is under the finger. A flattened view would re-parent the row mid-swipe. */}
-        <Animated.View style={sliding}>
-          <View collapsable={false} style={side && styles.untouchable}>
-            {children}
-          </View>
-        </Animated.View>
-      </GestureDetector>
+    <View collapsable={false} style={side && styles.frame}>
+      {side && <Underlay {...{ right, left }[side]} side={side} />}
+      <Sliding {...sliding} onPull={setSide}>
+        <View collapsable={false} style={side && styles.untouchable}>
+          {children}
+        </View>
+      </Sliding>
     </View>
   );
 }

@@ -1,25 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TOUCH_SIZE } from '../utils/designTokens';
-
-// A caret left behind by a closed form makes Chromium search the whole page for its place on every frame.
-const dropCaret = Platform.OS === 'web' ? (): void => getSelection()?.removeAllRanges() : undefined;
+import { Pressable, StyleSheet } from 'react-native';
+import { tappableStyle, type TappableProps } from './tappableProps';
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Tappable({ style, disabled, ...rest }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
-  return (
-    <Pressable
-      role="button"
-      onPointerDown={dropCaret}
-      disabled={disabled}
-      {...rest}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
-    />
-  );
+export function Tappable(props: TappableProps): ReactElement {
+  return <Pressable role="button" {...props} style={({ pressed }) => [tappableStyle(props), pressed && styles.pressed]} />;
 }
 
-const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, userSelect: 'none' },
-  pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.45 },
-});
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

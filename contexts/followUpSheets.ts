@@ -19,9 +19,16 @@ export type FollowUpSheet =
   | { kind: 'moveMany'; followUps: readonly FollowUp[]; onMoved: () => void }
   | ({ kind: 'detail' | 'edit' | 'move' | 'complete' | 'cancel' } & Subject);
 
+export interface PlacedSheet {
+  key: string;
+  sheet: FollowUpSheet;
+  /** No other of its kind was open when it opened. */
+  isFirstOfKind: boolean;
+}
+
 interface OpenSheets {
   /** A reminder can open one over another. */
-  sheets: readonly (FollowUpSheet & { key: string })[];
+  sheets: readonly PlacedSheet[];
   /** The completion just saved, while the next one due is on offer. */
   justSaved: { followUp: FollowUp; message: string } | null;
 }
@@ -32,7 +39,10 @@ export const useOpenSheets = create<OpenSheets>(() => NOTHING_OPEN);
 
 export function openSheet(sheet: FollowUpSheet): void {
   const key = [sheet.kind, 'followUp' in sheet && sheet.followUp.id, 'customer' in sheet && sheet.customer.id].join();
-  useOpenSheets.setState(({ sheets }) => (sheets.some(open => open.key === key) ? {} : { sheets: [...sheets, { ...sheet, key }] }));
+  const { sheets } = useOpenSheets.getState();
+  if (sheets.some(open => open.key === key)) return;
+  const isFirstOfKind = sheets.every(open => open.sheet.kind !== sheet.kind);
+  useOpenSheets.setState({ sheets: [...sheets, { key, sheet, isFirstOfKind }] });
 }
 
 export const closeSheet = (key: string): void =>

@@ -13,11 +13,14 @@ export interface Attempt {
 export function useLocalAttempt(): Omit<Attempt, 'busy'> {
   const running = useRef(false);
   const [failure, setFailure] = useState<string | null>(null);
+  const hasFailed = useRef(false);
   const run = useCallback(async (work: () => Promise<unknown>) => {
     if (running.current) return;
     running.current = true;
-    setFailure(null);
-    setFailure(await work().then(() => null, failureMessage));
+    if (hasFailed.current) setFailure(null);
+    const message = await work().then(() => null, failureMessage);
+    hasFailed.current = message !== null;
+    if (hasFailed.current) setFailure(message);
     running.current = false;
   }, []);
   return { run, failure };

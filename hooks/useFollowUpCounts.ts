@@ -1,12 +1,11 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { dueLists, pendingFollowUps, type DueLists, type ListName } from '../domain/followUps/lists';
 import { withNoNextStep } from '../domain/followUps/noNextStep';
 import type { Customer, FollowUp } from '../domain/records';
-import type { RecordTables } from '../domain/Showroom';
 import { useDayBounds } from './useClock';
-import { useShowroom } from './useShowroom';
+import { useShowroomAfterPaint } from './useShowroom';
 
-export const usePending = (): readonly FollowUp[] => useShowroom(({ followUps }) => pendingFollowUps(followUps));
+export const usePending = (): readonly FollowUp[] => useShowroomAfterPaint(({ followUps }) => pendingFollowUps(followUps));
 
 export function useDueLists(staffId?: string): DueLists {
   const pending = usePending();
@@ -17,18 +16,9 @@ export function useDueLists(staffId?: string): DueLists {
   );
 }
 
-let lastLooked: (Pick<RecordTables, 'customers' | 'followUps'> & { found: Customer[] }) | undefined;
-
-/** It looks at every customer, so it follows a save a moment later, and once for all who ask. */
-export function useNoNextStep(staffId?: string): Customer[] {
-  const customers = useDeferredValue(useShowroom(showroom => showroom.customers));
-  const followUps = useDeferredValue(useShowroom(showroom => showroom.followUps));
-  return useMemo(() => {
-    if (lastLooked?.customers !== customers || lastLooked.followUps !== followUps) {
-      lastLooked = { customers, followUps, found: withNoNextStep({ customers, followUps }) };
-    }
-    return lastLooked.found.filter(({ assignedUserId }) => !staffId || assignedUserId === staffId);
-  }, [customers, followUps, staffId]);
+export function useNoNextStep(staffId?: string): readonly Customer[] {
+  const found = useShowroomAfterPaint(withNoNextStep);
+  return useMemo(() => (staffId ? found.filter(({ assignedUserId }) => assignedUserId === staffId) : found), [found, staffId]);
 }
 
 export function useFollowUpCounts(staffId?: string): Record<ListName | 'noNextStep', number> {

@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 import { customerMatcher } from '../domain/customerSearch';
-import { doneOn, dueLists, type DueLists } from '../domain/followUps/lists';
+import { doneOn, dueLists, pendingFollowUps, type DueLists } from '../domain/followUps/lists';
 import type { FollowUp } from '../domain/records';
 import type { Channel } from '../domain/vocabulary';
 import { useDayBounds } from './useClock';
-import { usePending } from './useFollowUpCounts';
-import { useShowroom } from './useShowroom';
+import { useShowroomAfterPaint } from './useShowroom';
 
 interface ListFilter {
   search: string;
@@ -19,9 +18,8 @@ export interface FilteredLists extends DueLists {
 }
 
 export function useFollowUpLists({ search, channel, staffId }: ListFilter): FilteredLists {
-  const followUps = useShowroom(showroom => showroom.followUps);
-  const customers = useShowroom(showroom => (search ? showroom.customers : null));
-  const pending = usePending();
+  const followUps = useShowroomAfterPaint(showroom => showroom.followUps);
+  const customers = useShowroomAfterPaint(showroom => (search ? showroom.customers : null));
   const day = useDayBounds();
   return useMemo(() => {
     const matches = customerMatcher(search);
@@ -30,7 +28,8 @@ export function useFollowUpLists({ search, channel, staffId }: ListFilter): Filt
       const customer = customers?.get(followUp.customerId);
       return !customer || matches(customer);
     };
+    const pending = pendingFollowUps(followUps);
     const lists = dueLists(search || channel || staffId ? pending.filter(passes) : pending, day);
     return { ...lists, done: doneOn(followUps, day).filter(passes), filter: { search, channel, staffId } };
-  }, [followUps, pending, customers, search, channel, staffId, day]);
+  }, [followUps, customers, search, channel, staffId, day]);
 }

@@ -5,7 +5,7 @@ import { useLayers } from '../components/overlays/Layer';
 /** Each open sheet, each stacked screen and any tab but the first is one step back from the Dashboard. */
 function stepsOpen(tabs: NavigationState | undefined): number {
   const screens = tabs ? Math.min(tabs.index, 1) + (tabs.routes[tabs.index]?.state?.index ?? 0) : 0;
-  return screens + useLayers.getState().layers.size;
+  return screens + useLayers.getState().open.size;
 }
 
 const stepInHistory = (): number => (window.history.state as { step?: number } | null)?.step ?? 0;
@@ -24,10 +24,10 @@ export function useBrowserBack(): void {
       const wentForward = stepInHistory() > step;
       step = stepInHistory();
       if (wentForward) return;
-      const topLayer = [...useLayers.getState().layers.values()].at(-1);
+      const closeTopLayer = [...useLayers.getState().open.values()].at(-1);
       // What was closed from inside the app left its entry behind, so that one is passed over.
       if (step >= stepsOpen(navigation.getRootState())) window.history.back();
-      else if (topLayer) topLayer.onClose();
+      else if (closeTopLayer) closeTopLayer();
       else navigation.goBack();
     };
     window.addEventListener('popstate', follow);

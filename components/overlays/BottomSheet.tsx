@@ -1,17 +1,15 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../contexts/appearance';
 import { RADIUS, READABLE, SPACE } from '../../utils/designTokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
-import { Layer } from './Layer';
+import { Layer, LayerIsOpen } from './Layer';
+import { Rising } from './Rising';
 import { Scrim } from './Scrim';
-
-const RISE = 96;
 
 interface BottomSheetProps {
   visible?: boolean;
@@ -29,18 +27,25 @@ function SheetPanel({ title, subtitle, onClose, children, footer, fixed }: Botto
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(RISE);
-  useEffect(() => offset.set(withTiming(0, { duration: 180, easing: Easing.out(Easing.cubic) })), [offset]);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const isOpen = useContext(LayerIsOpen);
+  const scroller = useRef<ScrollView>(null);
+  const wasScrolled = useRef(false);
+  // A kept sheet does not unmount, so it must give up the keyboard and its place by itself.
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    if (wasScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
+    wasScrolled.current = false;
+    const panel = scroller;
+    return () => void (panel.current && Keyboard.dismiss());
+  }, [isOpen]);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.lg }]}>
       <Scrim onPress={onClose} />
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
+      <Rising
+        shown={isOpen}
+        {...(isOpen && { role: 'dialog', 'aria-modal': true, 'aria-label': title })}
         onAccessibilityEscape={onClose}
-        style={[styles.sheet, fixed && styles.fill, { paddingBottom: insets.bottom }, rising]}
+        style={[styles.sheet, fixed && styles.fill, { paddingBottom: insets.bottom }]}
       >
         <Row top style={styles.head}>
           <Column fill gap="none" style={styles.titles}>
@@ -58,12 +63,18 @@ function SheetPanel({ title, subtitle, onClose, children, footer, fixed }: Botto
         {fixed ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scroller}
+            onScroll={() => (wasScrolled.current = true)}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         )}
         {!!footer && <Column style={styles.footer}>{footer}</Column>}
-      </Animated.View>
+      </Rising>
     </KeyboardAvoidingView>
   );
 }

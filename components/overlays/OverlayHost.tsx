@@ -1,30 +1,39 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Offstage } from '../Offstage';
 import { holdInput } from './holdInput';
-import { useLayers } from './Layer';
+import { LayerIsOpen, useLayers } from './Layer';
 import { QuestionDialog } from './QuestionDialog';
 import { ToastStack } from './ToastStack';
 
+/** `depth` counts from 1 in the order opened, and is 0 for a layer that is only kept. */
+const DrawnLayer = memo(function DrawnLayer(props: { depth: number; isTop: boolean; content: ReactNode }): ReactElement {
+  const { depth, isTop, content } = props;
+  return (
+    <Offstage hidden={!depth} covered={!isTop} depth={depth}>
+      <LayerIsOpen value={depth > 0}>{content}</LayerIsOpen>
+    </Offstage>
+  );
+});
+
 function Layers(): ReactElement[] {
-  const layers = [...useLayers(state => state.layers)];
-  const [topId] = layers.at(-1) ?? [];
+  const { contents, open } = useLayers();
+  const openIds = [...open.keys()];
+  const topId = openIds.at(-1);
   useEffect(() => {
     if (!topId) return undefined;
-    return holdInput(() => useLayers.getState().layers.get(topId)?.onClose());
+    return holdInput(() => useLayers.getState().open.get(topId)?.());
   }, [topId]);
-  // Not collapsable, or a phone would move a sheet to another native parent when a second one covers it.
-  return layers.map(([id, { content }]) => (
-    <View key={id} collapsable={false} style={StyleSheet.absoluteFill} aria-hidden={id !== topId}>
-      {content}
-    </View>
+  return [...contents].map(([id, content]) => (
+    <DrawnLayer key={id} depth={openIds.indexOf(id) + 1} isTop={id === topId} content={content} />
   ));
 }
 
 /** Draws sheets, dialogs and toasts over its children. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const covered = useLayers(state => state.layers.size > 0);
+  const covered = useLayers(state => state.open.size > 0);
   // KeyboardAvoidingView only hears of a keyboard that opens after it mounts.
-  useEffect(() => useLayers.subscribe((now, before) => now.layers.size > before.layers.size && Keyboard.dismiss()), []);
+  useEffect(() => useLayers.subscribe((now, before) => now.open.size > before.open.size && Keyboard.dismiss()), []);
   return (
     <View style={styles.fill}>
       <View role="main" style={styles.fill} aria-hidden={covered}>

@@ -6,6 +6,7 @@ import { useFeedback } from '../../contexts/feedback';
 import { RADIUS, SPACE } from '../../utils/designTokens';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
+import { OWN_LAYER } from '../paintLayers';
 import { Column, Row } from '../Stack';
 import { Layer } from './Layer';
 import { Scrim } from './Scrim';
@@ -45,6 +46,14 @@ export function QuestionDialog(): ReactElement | null {
 
 const useStyles = themedStyles(palette => ({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
-  dialog: { width: '100%', maxWidth: 420, maxHeight: '85%', padding: 20, borderRadius: RADIUS.panel, backgroundColor: palette.surface },
+  dialog: {
+    ...OWN_LAYER,
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '85%',
+    padding: 20,
+    borderRadius: RADIUS.panel,
+    backgroundColor: palette.surface,
+  },
   text: { gap: SPACE.sm },
 }));

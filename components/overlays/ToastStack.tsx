@@ -11,6 +11,7 @@ import { Tappable } from '../Tappable';
 const SHORTEST_MS = 4_000;
 const WITH_ACTION_MS = 8_000;
 const MS_PER_CHARACTER = 70;
+const OVER_ANY_LAYER = 1_000;
 
 function ToastBar({ id, message, action }: ToastRequest & { id: number }): ReactElement {
   const styles = useStyles();
@@ -57,7 +58,7 @@ export function ToastStack({ atTop }: { atTop: boolean }): ReactElement {
 }
 
 const useStyles = themedStyles(palette => ({
-  stack: { position: 'absolute', left: SPACE.md, right: SPACE.md, gap: SPACE.sm, pointerEvents: 'box-none' },
+  stack: { position: 'absolute', zIndex: OVER_ANY_LAYER, left: SPACE.md, right: SPACE.md, gap: SPACE.sm, pointerEvents: 'box-none' },
   toast: {
     ...READABLE,
     paddingLeft: SPACE.md,

@@ -1,5 +1,4 @@
-const focusTopLayer = (): void =>
-  [...document.querySelectorAll('[aria-modal]')].at(-1)?.querySelector<HTMLElement>('[tabindex="0"]')?.focus();
+const focusTopLayer = (): void => document.querySelector<HTMLElement>('[aria-modal]:not([aria-hidden=true] *) [tabindex="0"]')?.focus();
 
 /** Keeps the keyboard in the top layer, where Escape closes it. `inert` would too, but it restyles the whole app. */
 export function holdInput(close: () => void): () => void {

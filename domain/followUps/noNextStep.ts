@@ -1,8 +1,7 @@
 import { statusOn } from '../quotationStatus';
-import type { Customer, Quotation } from '../records';
+import type { Customer, FollowUp, Quotation } from '../records';
 import type { RecordTables } from '../Showroom';
-import { compareText } from '../sortedRecords';
-import { pendingFollowUps } from './lists';
+import { compareText, keptSorted } from '../sortedRecords';
 
 export interface Unattended {
   id: string;
@@ -11,9 +10,29 @@ export interface Unattended {
   quotation: Quotation | undefined;
 }
 
-export function withNoNextStep({ customers, followUps }: Pick<RecordTables, 'customers' | 'followUps'>): Customer[] {
-  const attended = new Set(pendingFollowUps(followUps).map(({ customerId }) => customerId));
-  return customers.all.filter(({ id, openInquiry }) => openInquiry && !attended.has(id));
+const openInquiries = keptSorted<Customer>(
+  ({ id }) => id,
+  ({ openInquiry }) => openInquiry
+);
+const pendingByCustomer = keptSorted<FollowUp>(
+  ({ customerId }) => customerId,
+  ({ status }) => status === 'pending'
+);
+
+const answers = new WeakMap<readonly FollowUp[], { open: readonly Customer[]; found: readonly Customer[] }>();
+
+/** Walks two lists that are both in order of customer, once for all who ask. */
+export function withNoNextStep({ customers, followUps }: Pick<RecordTables, 'customers' | 'followUps'>): readonly Customer[] {
+  const [open, pending] = [openInquiries(customers), pendingByCustomer(followUps)];
+  const known = answers.get(pending);
+  if (known?.open === open) return known.found;
+  let next = 0;
+  const found = open.filter(({ id }) => {
+    while ((pending[next]?.customerId ?? id) < id) next++;
+    return pending[next]?.customerId !== id;
+  });
+  answers.set(pending, { open, found });
+  return found;
 }
 
 const silentSince = (customer: Customer): string => customer.lastContactAt ?? customer.createdAt;

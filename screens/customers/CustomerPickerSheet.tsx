@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { RecordList } from '../../components/RecordList';
 import { SearchField } from '../../components/SearchField';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import type { Customer } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCustomerMatches } from '../../hooks/useCustomerMatches';
@@ -17,10 +18,9 @@ interface PickerProps {
   onClose: () => void;
 }
 
-function Matches({ onPick, onClose }: PickerProps): ReactElement {
+function Matches({ search, onPick, onClose }: PickerProps & { search: string }): ReactElement {
   const { t } = useTranslation();
   const { open } = useAppNavigation();
-  const [search, setSearch] = useState('');
   const matches = useCustomerMatches(search);
   const customers = useMemo(() => matches.filter(({ archived }) => !archived), [matches]);
   const renderRow = useCallback(
@@ -34,18 +34,26 @@ function Matches({ onPick, onClose }: PickerProps): ReactElement {
     open('CustomerForm');
   };
   return (
+    <RecordList
+      items={customers}
+      listKey={search}
+      renderRow={renderRow}
+      empty={<EmptyState icon="person-search" title={t('customerPicker.none')} action={{ label: t('customerPicker.add'), onPress: add }} />}
+    />
+  );
+}
+
+/** The rows come a frame after the sheet, while it is still rising. */
+function Picker(props: PickerProps): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const isPainted = useAfterPaint<boolean>(true, false);
+  return (
     <>
       <View style={styles.search}>
         <SearchField label={t('customerPicker.search')} onSearch={setSearch} />
       </View>
-      <RecordList
-        items={customers}
-        listKey={search}
-        renderRow={renderRow}
-        empty={
-          <EmptyState icon="person-search" title={t('customerPicker.none')} action={{ label: t('customerPicker.add'), onPress: add }} />
-        }
-      />
+      {isPainted && <Matches {...props} search={search} />}
     </>
   );
 }
@@ -54,7 +62,7 @@ export function CustomerPickerSheet({ visible, ...picker }: PickerProps & { visi
   const { t } = useTranslation();
   return (
     <BottomSheet fixed visible={visible} title={t('customerPicker.title')} onClose={picker.onClose}>
-      <Matches {...picker} />
+      <Picker {...picker} />
     </BottomSheet>
   );
 }

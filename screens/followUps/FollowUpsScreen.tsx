@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { FloatingAction } from '../../components/FloatingAction';
@@ -6,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Row } from '../../components/Stack';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { openSheet, useOpenSheets } from '../../contexts/followUpSheets';
 import { LIST_NAMES, type ListName } from '../../domain/followUps/lists';
 import type { FollowUp } from '../../domain/records';
@@ -18,11 +19,11 @@ import { FollowUpList } from './list/FollowUpList';
 import { ListFilters } from './list/ListFilters';
 
 /** Gives way to the bar that offers the next one due. */
-function ScheduleAction(): ReactElement | null {
+const ScheduleAction = memo(function ScheduleAction(): ReactElement | null {
   const { t } = useTranslation('followUps');
   const { schedule } = useFollowUpSheets();
-  return useOpenSheets(state => state.justSaved) ? null : <FloatingAction label={t('schedule')} onPress={schedule} />;
-}
+  return useOpenSheets(state => !!state.justSaved) ? null : <FloatingAction label={t('schedule')} onPress={schedule} />;
+});
 
 export function FollowUpsScreen(): ReactElement {
   const { t } = useTranslation('followUps');
@@ -33,7 +34,7 @@ export function FollowUpsScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const [channel, setChannel] = useState<Channel>();
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
-  const lists = useFollowUpLists({ search, channel, staffId });
+  const lists = useFollowUpLists({ search, channel: useAfterPaint(channel), staffId: useAfterPaint(staffId) });
   const selected = selection ? lists[list].filter(({ id }) => selection.has(id)) : [];
 
   const openList = useCallback((name: ListName) => {
@@ -62,26 +63,31 @@ export function FollowUpsScreen(): ReactElement {
     (followUps: readonly FollowUp[]) => openSheet({ kind: 'moveMany', followUps, onMoved: () => setSelection(null) }),
     []
   );
+  const selecting = !!selection;
+  const actions = useMemo(
+    () => (
+      <Row gap="none">
+        <StaffFilter value={staffId} onChange={setStaffId} />
+        <IconButton
+          icon={filtering ? 'search-off' : 'search'}
+          label={t(filtering ? 'filter.close' : 'filter.open')}
+          onPress={() => showFilters(!filtering)}
+        />
+        <IconButton
+          icon={selecting ? 'close' : 'checklist'}
+          label={t(selecting ? 'selection.stop' : 'selection.start')}
+          onPress={() => setSelection(selecting ? null : new Set())}
+        />
+      </Row>
+    ),
+    [t, staffId, filtering, selecting, showFilters]
+  );
 
   return (
     <Page
       fixed
       title={t('title')}
-      actions={
-        <Row gap="none">
-          <StaffFilter value={staffId} onChange={setStaffId} />
-          <IconButton
-            icon={filtering ? 'search-off' : 'search'}
-            label={t(filtering ? 'filter.close' : 'filter.open')}
-            onPress={() => showFilters(!filtering)}
-          />
-          <IconButton
-            icon={selection ? 'close' : 'checklist'}
-            label={t(selection ? 'selection.stop' : 'selection.start')}
-            onPress={() => setSelection(selection ? null : new Set())}
-          />
-        </Row>
-      }
+      actions={actions}
       top={
         <>
           <SegmentedTabs

@@ -15,7 +15,7 @@ import { useDayBounds } from '../../hooks/useClock';
 import { useReachOut } from '../../hooks/useReachOut';
 import { useFollowUpSaves } from '../../hooks/useFollowUpSaves';
 import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useShowroom, useShowroomAfterPaint } from '../../hooks/useShowroom';
 import { READABLE, SPACE } from '../../utils/designTokens';
 import { dotted } from '../../utils/displayFormats';
 import { channelName } from '../../utils/followUpText';
@@ -31,7 +31,7 @@ function Offer({ followUp: finished, message }: { followUp: FollowUp; message: s
   const { show } = useFollowUpSheets();
   const reachOut = useReachOut();
   const day = useDayBounds();
-  const followUps = useShowroom(showroom => showroom.followUps);
+  const followUps = useShowroomAfterPaint(showroom => showroom.followUps);
   const next = useMemo(() => nextInPass(followUps, finished, day), [followUps, finished, day]);
   const name = useShowroom(({ customers }) => customers.get(next?.followUp.customerId ?? '')?.name);
   // Going to another screen ends the pass.

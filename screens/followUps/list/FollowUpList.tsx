@@ -5,7 +5,6 @@ import { Notice } from '../../../components/Notice';
 import { Offstage } from '../../../components/Offstage';
 import { RecordList } from '../../../components/RecordList';
 import { Column } from '../../../components/Stack';
-import { useAfterPaint } from '../../../components/useAfterPaint';
 import type { ListName } from '../../../domain/followUps/lists';
 import type { FollowUp } from '../../../domain/records';
 import type { FilteredLists } from '../../../hooks/useFollowUpLists';
@@ -69,13 +68,11 @@ const Rows = memo(function Rows({ list, lists, selection, onSelect, onOpen, onMo
 });
 
 /**
- * All three lists stay drawn, so switching is instant and keeps each one's place. After a save the sheet closes first,
- * then the rows slide, and a hidden list is drawn when there is time.
+ * All three lists stay drawn, so switching is instant and keeps each one's place. A hidden list is drawn when there is time.
  */
 export function FollowUpList({ inView, lists, selection, ...rest }: FollowUpListProps & { inView: boolean }): ReactElement {
-  const painted = useAfterPaint(lists);
-  const whenThereIsTime = useDeferredValue<FilteredLists | null>(painted, null);
-  const shown = inView ? painted : whenThereIsTime;
+  const whenThereIsTime = useDeferredValue<FilteredLists | null>(lists, null);
+  const shown = inView ? lists : whenThereIsTime;
   return <Offstage hidden={!inView}>{shown && <Rows {...rest} lists={shown} selection={inView ? selection : null} />}</Offstage>;
 }
 

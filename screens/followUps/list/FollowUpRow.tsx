@@ -1,26 +1,26 @@
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { cardStyle } from '../../../components/cardStyle';
 import { Column, Row } from '../../../components/Stack';
 import { UnsentPill } from '../../../components/StatusPill';
-import { SwipeActions, type SwipeSide } from '../../../components/SwipeActions';
+import type { SwipeSide } from '../../../components/slidingProps';
+import { SwipeActions } from '../../../components/SwipeActions';
 import { Tappable } from '../../../components/Tappable';
 import { themedStyles } from '../../../contexts/appearance';
 import { daysSince } from '../../../domain/followUps/lists';
 import type { FollowUp } from '../../../domain/records';
 import { useAmountFormat } from '../../../hooks/useAmountFormat';
-import { useHasPassed, useToday } from '../../../hooks/useClock';
-import { useReachOut } from '../../../hooks/useReachOut';
+import { useDayBounds, useHasPassed, useToday } from '../../../hooks/useClock';
 import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
-import { useShowroom } from '../../../hooks/useShowroom';
+import { useShowroom, useShowroomAfterPaint } from '../../../hooks/useShowroom';
 import { SPACE } from '../../../utils/designTokens';
 import { dotted, showDayAndTime, showTime } from '../../../utils/displayFormats';
 import { channelName, lastContactText, quotationText } from '../../../utils/followUpText';
 import { CHANNEL_ICONS } from '../channelIcons';
+import { RowButtons } from './RowButtons';
 
 interface FollowUpRowProps {
   followUp: FollowUp;
@@ -34,7 +34,6 @@ interface FollowUpRowProps {
 function DueLabel({ dueAt, dated }: { dueAt: string; dated?: boolean }): ReactElement | null {
   const { t } = useTranslation('followUps');
   const passed = useHasPassed(dueAt);
-  useToday();
   const count = daysSince(dueAt, new Date());
   const time = showTime(dueAt);
   if (dated && !passed) return null;
@@ -47,30 +46,35 @@ function DueLabel({ dueAt, dated }: { dueAt: string; dated?: boolean }): ReactEl
   );
 }
 
+/** Fades as soon as its follow-up is finished or moved. The list takes it away a frame later. */
+function Card({ followUp: { id, dueAt }, selected, children }: FollowUpRowProps & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const leaving = useShowroom(({ followUps }) => followUps.get(id)?.status !== 'pending' || followUps.get(id)?.dueAt !== dueAt);
+  return (
+    <View testID="follow-up-row" aria-hidden={leaving} style={[styles.card, selected && styles.selected, leaving && styles.leaving]}>
+      {children}
+    </View>
+  );
+}
+
 export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSelect, dated }: FollowUpRowProps): ReactElement {
   const { t } = useTranslation('followUps');
   const styles = useStyles();
   const { id, channel, assignedUserId } = followUp;
   const { show, move, complete } = useFollowUpSheets();
-  const reachOut = useReachOut();
   const today = useToday();
+  // A new time zone changes the bounds, and with them the times shown.
+  useDayBounds();
   const showMoney = useAmountFormat();
-  const customer = useShowroom(({ customers }) => customers.get(followUp.customerId));
-  const quotation = useShowroom(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
-  const colleague = useShowroom(({ me, staff }) => (assignedUserId === me.id ? undefined : staff.get(assignedUserId)?.name));
-  const unsent = useShowroom(({ unsentIds }) => unsentIds.has(id));
-  // The list drops a finished row a frame after the save.
-  const leaving = useShowroom(({ followUps }) => followUps.get(id)?.status !== 'pending');
+  const customer = useShowroomAfterPaint(({ customers }) => customers.get(followUp.customerId));
+  const quotation = useShowroomAfterPaint(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
+  const colleague = useShowroomAfterPaint(({ me, staff }) => (assignedUserId === me.id ? undefined : staff.get(assignedUserId)?.name));
+  const unsent = useShowroomAfterPaint(({ unsentIds }) => unsentIds.has(id));
   const onSwipe = useCallback((side: SwipeSide) => (side === 'right' ? complete(id) : move(id)), [complete, move, id]);
 
   const selecting = selected !== undefined;
   const name = customer?.name ?? '';
   const lastContact = customer && lastContactText(customer, new Date());
-  const reach = channel === 'message' ? 'message' : 'call';
-  const action = (label: string): { label: string; spokenLabel: string } => ({
-    label,
-    spokenLabel: t('actionOn', { action: label, name }),
-  });
   const ownAvatar = dated ? <Avatar icon={CHANNEL_ICONS[channel]} /> : <Avatar name={name} />;
 
   return (
@@ -81,7 +85,7 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
       right={{ label: t('done'), icon: 'check', tone: 'success' }}
       left={{ label: t('move'), icon: 'update', tone: 'warning' }}
     >
-      <View testID="follow-up-row" aria-hidden={leaving} style={[styles.card, selected && styles.selected, leaving && styles.leaving]}>
+      <Card followUp={followUp} selected={selected}>
         <Tappable
           role={selecting ? 'checkbox' : 'button'}
           aria-checked={selected}
@@ -126,21 +130,8 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
             )}
           </Column>
         </Tappable>
-        {!selecting && (
-          <Row wrap style={styles.buttons}>
-            <ActionButton
-              small
-              grow
-              variant="outlined"
-              icon={CHANNEL_ICONS[reach]}
-              {...action(t(`contact.${reach}`))}
-              onPress={() => reachOut(followUp)}
-            />
-            <ActionButton small grow variant="outlined" icon="update" {...action(t('move'))} onPress={() => move(id)} />
-            <ActionButton small grow variant="tonal" icon="check" {...action(t('done'))} onPress={() => complete(id)} />
-          </Row>
-        )}
-      </View>
+        {!selecting && <RowButtons followUp={followUp} name={name} />}
+      </Card>
     </SwipeActions>
   );
 });
@@ -152,5 +143,4 @@ const useStyles = themedStyles(palette => ({
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
   leaving: { opacity: 0.4, pointerEvents: 'none' },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  buttons: { paddingHorizontal: SPACE.ms, paddingBottom: SPACE.ms },
 }));

@@ -1,8 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { closeAllSheets, closeSheet, useOpenSheets, type FollowUpSheet } from '../../../contexts/followUpSheets';
+import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { KeptLayer } from '../../../components/overlays/Layer';
+import { useAfterPaint } from '../../../components/useAfterPaint';
+import { closeAllSheets, closeSheet, useOpenSheets, type FollowUpSheet, type PlacedSheet } from '../../../contexts/followUpSheets';
 import { useReturnFromContact } from '../../../hooks/useContact';
 import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
 import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
+import { BLANK_SUBJECT } from './blankSubject';
 import { CancelSheet } from './CancelSheet';
 import { CompletionSheet } from './CompletionSheet';
 import { DetailSheet } from './DetailSheet';
@@ -42,11 +46,38 @@ function OpenSheet({ sheet, onClose }: { sheet: FollowUpSheet; onClose: () => vo
   }
 }
 
+const Placed = memo(function Placed({ placed: { key, sheet } }: { placed: PlacedSheet }): ReactElement {
+  return <OpenSheet key={key} sheet={sheet} onClose={() => closeSheet(key)} />;
+});
+
+/** The sheets of a day's calls, as they are drawn while they wait. */
+const KEPT: readonly FollowUpSheet[] = [
+  { kind: 'complete', ...BLANK_SUBJECT },
+  { kind: 'move', ...BLANK_SUBJECT },
+  { kind: 'detail', ...BLANK_SUBJECT },
+  { kind: 'schedule', customer: BLANK_SUBJECT.customer, links: {} },
+];
+
+const ignore = (): void => undefined;
+
+/** Drawn out of sight when there is time, and wiped again after each use, so that a tap only has to fill it in. */
+const KeptSheet = memo(function KeptSheet({ blank }: { blank: FollowUpSheet }): ReactElement {
+  const placed = useOpenSheets(({ sheets }) => sheets.find(({ sheet, isFirstOfKind }) => isFirstOfKind && sheet.kind === blank.kind));
+  const hasTime = useDeferredValue(useAfterPaint(!placed), false);
+  return (
+    <KeptLayer isOpen={!!placed}>{placed ? <Placed placed={placed} /> : hasTime && <OpenSheet sheet={blank} onClose={ignore} />}</KeptLayer>
+  );
+});
+
+const isKept = ({ sheet, isFirstOfKind }: PlacedSheet): boolean => isFirstOfKind && KEPT.some(({ kind }) => kind === sheet.kind);
+
 /** Mounted once while someone is signed in. */
 export function FollowUpSheetHost(): ReactElement[] {
   useReturnFromContact();
   useEffect(() => closeAllSheets, []);
-  return useOpenSheets(state => state.sheets).map(({ key, ...sheet }) => (
-    <OpenSheet key={key} sheet={sheet} onClose={() => closeSheet(key)} />
-  ));
+  const others = useOpenSheets(useShallow(({ sheets }) => sheets.filter(placed => !isKept(placed))));
+  return [
+    ...KEPT.map(blank => <KeptSheet key={blank.kind} blank={blank} />),
+    ...others.map(placed => <Placed key={placed.key} placed={placed} />),
+  ];
 }

@@ -4,6 +4,7 @@ import { Avatar } from '../../../components/Avatar';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Panel } from '../../../components/Panel';
+import { steady } from '../../../components/steady';
 
 const ICONS = {
   hour: 'schedule',
@@ -21,20 +22,25 @@ export interface MoveChoice {
   onPress: () => void;
 }
 
-export function MoveChoices({ choices }: { choices: readonly MoveChoice[] }): ReactElement {
+const Choice = steady('onPress', function Choice({ name, spelledOut, onPress }: MoveChoice): ReactElement {
   const { t } = useTranslation('followUps');
   return (
+    <ListRow
+      flat
+      title={t(`when.${name}`)}
+      subtitle={spelledOut}
+      leading={<Avatar icon={ICONS[name]} />}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
+});
+
+export function MoveChoices({ choices }: { choices: readonly MoveChoice[] }): ReactElement {
+  return (
     <Panel flush>
-      {choices.map(({ name, spelledOut, onPress }) => (
-        <ListRow
-          flat
-          key={name}
-          title={t(`when.${name}`)}
-          subtitle={spelledOut}
-          leading={<Avatar icon={ICONS[name]} />}
-          trailing={null}
-          onPress={onPress}
-        />
+      {choices.map(choice => (
+        <Choice key={choice.name} {...choice} />
       ))}
     </Panel>
   );

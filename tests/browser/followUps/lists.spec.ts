@@ -53,6 +53,10 @@ test('L2: a change of time zone regroups the lists, and the dashboard counts uns
   await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Kolkata' });
   await page.clock.fastForward('01:00');
   await expectCounts(page, 1, 0, 0);
+  await expect(row(page, 'Anita Rao')).toContainText('23:00');
+  await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Dubai' });
+  await page.clock.fastForward('01:00');
+  await expect(row(page, 'Anita Rao')).toContainText('21:30');
 
   await goOffline(page);
   await button(page, 'Move, Anita Rao').click();
@@ -135,7 +139,7 @@ test('L7: Today ends with what was done, and empty lists say what comes next', a
   await button(page, 'Done, Anita Rao').click();
   await chip(page, 'Interested').click();
   await button(sheet(page), 'Save').click();
-  await expect(page.getByText(`Next: Anita Rao, ${day(2)}, 10:00.`)).toBeVisible();
+  await expect(page.getByText(`Next: Anita Rao, ${day(2)}, 10:00.`).filter({ visible: true })).toBeVisible();
   await expect(button(page, /Call · Interested/)).toHaveCount(0);
   await button(page, 'Done today (1)').click();
   await expect(button(page, /Anita Rao.*Call · Interested/)).toBeVisible();

@@ -35,7 +35,7 @@ test('S1, N4: an owner schedules from the tab, for the customer’s assignee or 
   await expectAccessible(page);
   await chip(page, 'Visit').click();
   await chip(page, 'Meera Shah').click();
-  await page.getByLabel('Purpose').fill('  Measure the <kitchen> {{name}} ');
+  await sheet(page).getByLabel('Purpose').fill('  Measure the <kitchen> {{name}} ');
   await button(sheet(page), 'Save').click();
   await expectOnServer(shop.owner, {}, [{ channel: 'visit', assignedUserId: shop.owner.id, purpose: 'Measure the <kitchen> {{name}}' }]);
 });
@@ -80,17 +80,17 @@ test('S4: a past time or an overlong purpose is refused by name, and the text is
   await shop.priya.addCustomer();
   await startMorning(page, shop.priya);
   await scheduleFromTab(page, 'Anita Rao');
-  await page.getByLabel('Purpose').fill('x'.repeat(201));
+  await sheet(page).getByLabel('Purpose').fill('x'.repeat(201));
   await expect(sheet(page)).toContainText('Purpose can have at most 200 characters');
   await expect(button(sheet(page), 'Save')).toBeDisabled();
-  await page.getByLabel('Purpose').fill('Grout colour');
+  await sheet(page).getByLabel('Purpose').fill('Grout colour');
   await chip(page, 'Pick').click();
   await page.getByLabel('Date', { exact: true }).fill(isoDay(0));
   await expect(sheet(page)).toContainText('That time has passed');
   await expect(button(sheet(page), 'Save')).toBeDisabled();
   await button(sheet(page), 'Close').click();
   await scheduleFromTab(page, 'Anita Rao');
-  await expect(page.getByLabel('Purpose')).toHaveValue('Grout colour');
+  await expect(sheet(page).getByLabel('Purpose')).toHaveValue('Grout colour');
 });
 
 test('S5: a pending follow-up is shown, and can be moved instead', async ({ page, shop }) => {
@@ -125,7 +125,7 @@ test('S7: a late follow-up is edited in place, moved to a picked time, and cance
   await expectAccessible(page);
   await button(sheet(page), 'Edit').click();
   await chip(page, 'Message').click();
-  await page.getByLabel('Purpose').fill('Send photos');
+  await sheet(page).getByLabel('Purpose').fill('Send photos');
   await button(sheet(page), 'Save').click();
   await expectOnServer(shop.priya, {}, [{ dueAt: at(0, '10:30').toISOString(), channel: 'message', purpose: 'Send photos' }]);
 
@@ -155,7 +155,7 @@ test('S8, C5: a contact is logged with its next step; undoing it cancels both', 
   await button(page, 'Log a contact').click();
   await sheet(page).getByRole('radiogroup', { name: 'Contact' }).getByRole('radio', { name: 'Visit' }).click();
   await chip(page, 'Needs time').click();
-  await page.getByLabel('Note').fill('Came with her architect');
+  await sheet(page).getByLabel('Note').fill('Came with her architect');
   await expectAccessible(page);
   await button(sheet(page), 'Save').click();
   await expectOnServer(shop.priya, {}, [
