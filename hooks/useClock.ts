@@ -33,6 +33,9 @@ export function useRunningClock(): void {
   }, []);
 }
 
+/** Returns a function that stops listening. */
+export const onTick = (listener: () => void): (() => void) => useTick.subscribe(listener);
+
 /** Good to the minute. */
 export const useNow = (): Date => useTick(tick => tick.now);
 

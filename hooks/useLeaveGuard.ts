@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { ask } from '../contexts/feedback';
 import { i18next } from '../locales/i18n';
-import { useUnloadWarning } from './useUnloadWarning';
+import { useUnsavedText } from './useUnsavedText';
 
 export const askToDiscard = (): Promise<boolean> =>
   ask({
@@ -17,7 +17,7 @@ export const askToDiscard = (): Promise<boolean> =>
 export function useLeaveGuard(hasUnsavedText: boolean): () => void {
   const navigation = useNavigation();
   const saved = useRef(false);
-  useUnloadWarning(hasUnsavedText);
+  useUnsavedText(hasUnsavedText);
   usePreventRemove(hasUnsavedText, async ({ data }) => {
     if (saved.current || (await askToDiscard())) navigation.dispatch(data.action);
   });

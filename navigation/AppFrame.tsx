@@ -3,7 +3,6 @@ import { useMemo, type ReactElement } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { usePalette } from '../contexts/appearance';
 import { useRunningClock } from '../hooks/useClock';
-import { useZoneChange } from '../hooks/useZoneChange';
 import { ReminderHost } from '../screens/reminders/ReminderHost';
 import { DARK } from '../utils/designTokens';
 import { SessionGate } from './SessionGate';
@@ -13,7 +12,6 @@ const KEEP_TITLE = { enabled: false };
 
 export function AppFrame(): ReactElement {
   useRunningClock();
-  useZoneChange();
   const palette = usePalette();
   const theme = useMemo(() => {
     const base = palette === DARK ? DarkTheme : DefaultTheme;

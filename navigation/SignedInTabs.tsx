@@ -18,6 +18,7 @@ import { quotationRoutes } from './routes/quotationRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { TabBar } from './TabBar';
 import { useBrowserBack } from './useBrowserBack';
+import { useZoneRestart } from './useZoneRestart';
 
 const Tabs = createBottomTabNavigator();
 const Screens = createNativeStackNavigator();
@@ -61,6 +62,7 @@ const renderFoot = (props: BottomTabBarProps): ReactElement => (
 export function SignedInTabs(): ReactElement {
   useEffect(() => clearFeedback, []);
   useBrowserBack();
+  useZoneRestart();
   return (
     <>
       <Tabs.Navigator screenOptions={NO_HEADER} screenLayout={inScene} tabBar={renderFoot}>

@@ -28,12 +28,6 @@ export const common = {
   leave: { title: 'Discard your changes?', message: 'What you typed here has not been saved.', stay: 'Keep editing' },
   staff: { all: 'All staff', choose: 'Show work of', filter: 'Staff: {{name}}', inactive: 'Deactivated' },
   customerPicker: { title: 'Choose a customer', search: 'Search by name or phone', none: 'No customer found', add: 'Add customer' },
-  zoneChange: {
-    title: 'Your time zone has changed',
-    message: 'Restart Tile Sales to see days and times in the new zone. Save any open form first.',
-    confirm: 'Restart',
-    later: 'Later',
-  },
   crash: { title: 'This screen ran into a problem', message: 'Your saved work is safe.' },
   unit: { sqft: 'sq ft', sqm: 'sq m', box: 'box' },
   role: { owner: 'Owner', sales: 'Sales' },

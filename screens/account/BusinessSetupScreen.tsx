@@ -11,7 +11,7 @@ import { useBusinessSetup } from '../../hooks/useBusinessSetup';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { PickedPhoto } from '../../hooks/usePhotoChoice';
 import { useSignOut } from '../../hooks/useSignOut';
-import { useUnloadWarning } from '../../hooks/useUnloadWarning';
+import { useUnsavedText } from '../../hooks/useUnsavedText';
 import { fieldNames } from '../../locales/en/validation';
 import { PhotoChooser, PREVIEW_SIZE } from '../products/PhotoChooser';
 import { BusinessFields } from './BusinessFields';
@@ -23,7 +23,7 @@ export function BusinessSetupScreen(): ReactElement {
   const [logo, setLogo] = useState<PickedPhoto>();
   const { askAndSignOut } = useSignOut();
   const form = useForm({ resolver: zodResolver(businessForm), defaultValues: defaultsFromPhone() });
-  useUnloadWarning(form.formState.isDirty);
+  useUnsavedText(form.formState.isDirty);
   const { submit, busy, failure } = useFormSubmit(form, business => setUp(business, logo));
   return (
     <Page

@@ -11,7 +11,7 @@ import type { ProjectArea } from '../../domain/records';
 import { areaRequest } from '../../domain/requests/projectRequests';
 import { SURFACES } from '../../domain/vocabulary';
 import { askToDiscard } from '../../hooks/useLeaveGuard';
-import { useUnloadWarning } from '../../hooks/useUnloadWarning';
+import { useUnsavedText } from '../../hooks/useUnsavedText';
 import { useShowroom } from '../../hooks/useShowroom';
 import { fieldNames } from '../../locales/en/validation';
 import { asTypedMeasurement, blankMeasurement, typedMeasurement } from '../../utils/measurement';
@@ -40,7 +40,7 @@ export function AreaSheet({ area, onDone, onRemove, onClose }: AreaSheetProps): 
   });
   const { control } = form;
   const { isDirty } = form.formState;
-  useUnloadWarning(isDirty);
+  useUnsavedText(isDirty);
   const submit = form.handleSubmit(({ label, surface, measurement: { lengthM, widthM, areaSqm } }) =>
     onDone({ label, surface, lengthM, widthM, areaSqm })
   );

@@ -9,6 +9,7 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useAttention } from '../../hooks/useAttention';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { askToDiscard } from '../../hooks/useLeaveGuard';
+import { useUnsavedText } from '../../hooks/useUnsavedText';
 import type { StuckWrite } from '../../hooks/useUnsentWork';
 import { dotted } from '../../utils/displayFormats';
 import { refusalReason, TEXT_FIELDS, typedText, writeTitle, type TextFieldName } from './describeWrite';
@@ -36,6 +37,7 @@ export function FixSheet({ stuck, onClose }: { stuck: StuckWrite; onClose: () =>
   const fields = typedText(write);
   const form = useForm<Record<string, string>>({ defaultValues: Object.fromEntries(fields) });
   const { isDirty } = form.formState;
+  useUnsavedText(isDirty);
   const { submit, failure } = useFormSubmit(form, values => attention.fix(stuck, values).then(onClose));
 
   const leave = async (): Promise<void> => {

@@ -12,6 +12,7 @@ import { ROLES } from '../../domain/vocabulary';
 import { useApi } from '../../hooks/useApi';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { askToDiscard } from '../../hooks/useLeaveGuard';
+import { useUnsavedText } from '../../hooks/useUnsavedText';
 import { fieldNames } from '../../locales/en/validation';
 import { newId } from '../../utils/newId';
 import { EMAIL_INPUT } from '../account/CredentialFields';
@@ -29,6 +30,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
     const { link } = await api<{ link: string }>('POST', '/invites', { id: newId(), ...invite });
     setMade({ link, recipient: invite.email });
   });
+  useUnsavedText(form.formState.isDirty && !made);
   if (made) return <LinkSheet purpose="invite" {...made} onClose={onClose} />;
   const close = async (): Promise<void> => {
     if (!form.getValues('email') || (await askToDiscard())) onClose();

@@ -14,7 +14,7 @@ import { countTiles, DEFAULT_WASTAGE_PERCENT, type TileCount } from '../../../do
 import { RATE_BASES } from '../../../domain/vocabulary';
 import { useAmountFormat } from '../../../hooks/useAmountFormat';
 import { askToDiscard } from '../../../hooks/useLeaveGuard';
-import { useUnloadWarning } from '../../../hooks/useUnloadWarning';
+import { useUnsavedText } from '../../../hooks/useUnsavedText';
 import { useShowroom } from '../../../hooks/useShowroom';
 import { fieldNames } from '../../../locales/en/validation';
 import { dotted, showTileSize } from '../../../utils/displayFormats';
@@ -40,7 +40,7 @@ export function LineSheet({ line, projectId, onSave, onRemove, onClose }: LineSh
   const [calculating, setCalculating] = useState(false);
   const { control, formState, handleSubmit, setValue } = useForm({ resolver: zodResolver(lineForm), defaultValues: typedLine(line) });
   const { isDirty } = formState;
-  useUnloadWarning(isDirty);
+  useUnsavedText(isDirty);
   const typed = useWatch({ control });
   const { data: fields } = lineForm.safeParse(typed);
   const { areaLabel = null, areaSqm } = typed;

@@ -1,0 +1,50 @@
+// Hermes keeps the time zone that it started in, and React Native has no way to reset it, so only a restart brings a new one.
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { reloadAppAsync } from 'expo';
+import { useContext, useEffect } from 'react';
+import { AppState, Keyboard } from 'react-native';
+import { useLayers } from '../components/overlays/Layer';
+import { useFeedback } from '../contexts/feedback';
+import { useServices } from '../contexts/ServicesContext';
+import { onTick } from '../hooks/useClock';
+import { isAnyTextUnsaved } from '../hooks/useUnsavedText';
+import { phoneTimeZone } from '../utils/phoneTimeZone';
+
+// Read as the bundle loads, which a background task can bring about long before any screen.
+const STARTED_IN = phoneTimeZone();
+const LOOK_EVERY_MS = 500;
+
+/** Nothing is being typed, asked, or told in a toast. */
+const isIdle = (): boolean =>
+  AppState.currentState === 'active' &&
+  !Keyboard.isVisible() &&
+  !isAnyTextUnsaved() &&
+  !useLayers.getState().open.size &&
+  !useFeedback.getState().toasts.length;
+
+/** Mounted once while someone is signed in. In a new zone, restarts the app at the first moment when that interrupts nothing. */
+export function useZoneRestart(): void {
+  const navigation = useContext(NavigationContainerRefContext);
+  const { reminders } = useServices();
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const isOnFirstScreen = (): boolean => {
+      const tabs = navigation?.getRootState();
+      return !tabs?.routes[tabs.index]?.state?.index;
+    };
+    // Calm twice running, since a tapped reminder or a second question arrives a moment after the app looks idle.
+    const look = (wasCalm = false): void => {
+      clearTimeout(timer);
+      if (phoneTimeZone() === STARTED_IN) return;
+      const isCalm = isIdle() && isOnFirstScreen() && !reminders.state.getState().response;
+      if (wasCalm && isCalm) void reloadAppAsync('The time zone changed');
+      else timer = setTimeout(look, LOOK_EVERY_MS, isCalm);
+    };
+    look();
+    const stopTicks = onTick(() => look());
+    return () => {
+      stopTicks();
+      clearTimeout(timer);
+    };
+  }, [navigation, reminders]);
+}

@@ -1,0 +1,59 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+import { setAppState, startApp, withServer } from './startApp';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('../../utils/phoneTimeZone', () => ({ phoneTimeZone: () => globalThis.travelledTo ?? 'Asia/Kolkata' }));
+
+const backend = withServer();
+const press = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
+
+beforeEach(() => {
+  globalThis.travelledTo = undefined;
+  reloadAppAsync.mockClear();
+});
+
+async function comeBackIn(zone) {
+  await setAppState('background');
+  globalThis.travelledTo = zone;
+  await setAppState('active');
+}
+
+async function expectNoRestart() {
+  await act(() => new Promise(resolve => setTimeout(resolve, 1_600)));
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+}
+
+const expectRestart = () => waitFor(() => expect(reloadAppAsync).toHaveBeenCalledTimes(1));
+
+test('L2: the app restarts by itself in a new time zone, and not in the same one or out of view', async () => {
+  await startApp((await backend.openShop()).priya);
+  await comeBackIn('Asia/Kolkata');
+  await expectNoRestart();
+  globalThis.travelledTo = 'Asia/Dubai';
+  await setAppState('background');
+  await expectNoRestart();
+  await setAppState('active');
+  await expectRestart();
+});
+
+test('L2: the restart waits for an open screen, for typed text in another tab, and for a sheet', async () => {
+  await startApp((await backend.openShop()).priya);
+  await press('tab', 'Customers');
+  await fireEventAsync.press((await screen.findAllByRole('button', { name: 'Add customer' }))[0]);
+  await comeBackIn('Asia/Dubai');
+  await expectNoRestart();
+
+  await fireEventAsync.changeText(await screen.findByLabelText('Name'), 'Anita Rao');
+  await press('tab', /^Follow-ups/);
+  await expectNoRestart();
+
+  await press('tab', 'Customers');
+  await fireEventAsync.changeText(await screen.findByLabelText('Name'), '');
+  await press('tab', /^Follow-ups/);
+  await press('button', 'Schedule');
+  await expectNoRestart();
+
+  await press('button', 'Close');
+  await expectRestart();
+});
