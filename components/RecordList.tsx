@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ACTION_CLEARANCE, SPACE } from '../utils/designTokens';
 import { usePullToRefresh } from './pullToRefresh';
 import { ShiftingCell, slideRows } from './rowShift';
+import { useSteady } from './steady';
 import { useStretch } from './useStretch';
 
 interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
@@ -41,6 +42,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
     shown.current = { listKey, items };
   }, [listKey, items]);
   const renderItem = useCallback(({ item }: { item: Item }) => <View style={styles.row}>{renderRow(item)}</View>, [renderRow]);
+  // FlashList measures all its rows again when any of these changes, so each is kept the same while it can be.
   return (
     <FlashList
       {...rest}
@@ -52,8 +54,8 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListFooterComponent={extend ? undefined : footer}
-      onEndReached={extend ?? onEndReached}
-      ListEmptyComponent={empty}
+      onEndReached={useSteady(extend ?? onEndReached)}
+      ListEmptyComponent={items.length ? undefined : empty}
       refreshControl={usePullToRefresh(onRefresh)}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useRef, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 const FIRST_ROWS = 100;
 
@@ -9,6 +10,9 @@ export function useStretch<Item>(
 ): [rows: readonly Item[], extend: (() => void) | undefined] {
   const [reached, setReached] = useState({ listKey, count: FIRST_ROWS });
   const count = reached.listKey === listKey ? reached.count : FIRST_ROWS;
-  const rows = useMemo(() => all.slice(0, count), [all, count]);
-  return [rows, count < all.length ? () => setReached({ listKey, count: count * 2 }) : undefined];
+  const rows = useRef<readonly Item[]>([]);
+  const start = all.slice(0, count);
+  // The same array while it lists the same, so that a change further down redraws nothing.
+  if (start.length !== rows.current.length || start.some((item, index) => !shallow(item, rows.current[index]))) rows.current = start;
+  return [rows.current, count < all.length ? () => setReached({ listKey, count: count * 2 }) : undefined];
 }

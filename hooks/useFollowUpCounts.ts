@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { dueLists, pendingFollowUps, type DueLists, type ListName } from '../domain/followUps/lists';
 import { withNoNextStep } from '../domain/followUps/noNextStep';
 import type { Customer, FollowUp } from '../domain/records';
@@ -16,9 +16,14 @@ export function useDueLists(staffId?: string): DueLists {
   );
 }
 
+/** It looks at every open inquiry, so it follows a save when there is time. */
 export function useNoNextStep(staffId?: string): readonly Customer[] {
-  const found = useShowroomAfterPaint(withNoNextStep);
-  return useMemo(() => (staffId ? found.filter(({ assignedUserId }) => assignedUserId === staffId) : found), [found, staffId]);
+  const customers = useDeferredValue(useShowroomAfterPaint(showroom => showroom.customers));
+  const followUps = useDeferredValue(useShowroomAfterPaint(showroom => showroom.followUps));
+  return useMemo(
+    () => withNoNextStep({ customers, followUps }).filter(({ assignedUserId }) => !staffId || assignedUserId === staffId),
+    [customers, followUps, staffId]
+  );
 }
 
 export function useFollowUpCounts(staffId?: string): Record<ListName | 'noNextStep', number> {

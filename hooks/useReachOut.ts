@@ -7,9 +7,10 @@ import { useContact } from './useContact';
 import { useFollowUpSheets } from './useFollowUpSheets';
 
 // A browser says yes to every link.
-const findWhatsApp = async (): Promise<boolean> => Platform.OS !== 'web' && canOpenURL('whatsapp://send');
+const IS_PHONE = Platform.OS !== 'web';
+const findWhatsApp = async (): Promise<boolean> => IS_PHONE && canOpenURL('whatsapp://send');
 
-export const useHasWhatsApp = (): boolean => !!useQuery({ queryKey: ['whatsApp'], queryFn: findWhatsApp }).data;
+export const useHasWhatsApp = (): boolean => !!useQuery({ queryKey: ['whatsApp'], queryFn: findWhatsApp, enabled: IS_PHONE }).data;
 
 /** A row's one contact button: dials, or messages, letting the user choose the app where there are two. */
 export function useReachOut(): (followUp: FollowUp) => void {

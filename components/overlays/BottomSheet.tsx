@@ -1,6 +1,6 @@
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../contexts/appearance';
 import { RADIUS, READABLE, SPACE } from '../../utils/designTokens';
@@ -30,13 +30,9 @@ function SheetPanel({ title, subtitle, onClose, children, footer, fixed }: Botto
   const isOpen = useContext(LayerIsOpen);
   const scroller = useRef<ScrollView>(null);
   const wasScrolled = useRef(false);
-  // A kept sheet does not unmount, so it must give up the keyboard and its place by itself.
-  useEffect(() => {
-    if (!isOpen) return undefined;
-    if (wasScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
-    wasScrolled.current = false;
-    const panel = scroller;
-    return () => void (panel.current && Keyboard.dismiss());
+  // A kept sheet opens at its top. Asking for that costs a layout, so only one that has ever been scrolled does.
+  useLayoutEffect(() => {
+    if (isOpen && wasScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [isOpen]);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.lg }]}>

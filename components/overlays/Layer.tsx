@@ -2,6 +2,7 @@
 // and they would hide toasts and reminders. A layer's content sees only the contexts above OverlayHost.
 import { createContext, useContext, useId, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { create } from 'zustand';
+import { afterPaint } from '../../utils/afterPaint';
 
 interface Layers {
   /** What is drawn, by layer. A kept layer stays here, out of sight, after it closes. */
@@ -33,7 +34,14 @@ export function Layer({ children, onClose }: { children: ReactNode; onClose: () 
       open: isOpen ? new Map(open).set(id, onClose) : open,
     }));
   });
-  useLayoutEffect(() => () => (id === ownId ? discard(id) : close(id)), [id, ownId]);
+  useLayoutEffect(
+    () => () => {
+      close(id);
+      // Taking its views apart can wait until it is seen to have gone.
+      if (id === ownId) afterPaint(() => useLayers.getState().open.has(id) || discard(id));
+    },
+    [id, ownId]
+  );
   return null;
 }
 

@@ -6,7 +6,7 @@ import { LayerIsOpen, useLayers } from './Layer';
 import { QuestionDialog } from './QuestionDialog';
 import { ToastStack } from './ToastStack';
 
-/** `depth` counts from 1 in the order opened, and is 0 for a layer that is only kept. */
+/** `depth` counts from 1 in the order opened, and is 0 for a layer that has closed. */
 const DrawnLayer = memo(function DrawnLayer(props: { depth: number; isTop: boolean; content: ReactNode }): ReactElement {
   const { depth, isTop, content } = props;
   return (
@@ -32,8 +32,8 @@ function Layers(): ReactElement[] {
 /** Draws sheets, dialogs and toasts over its children. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const covered = useLayers(state => state.open.size > 0);
-  // KeyboardAvoidingView only hears of a keyboard that opens after it mounts.
-  useEffect(() => useLayers.subscribe((now, before) => now.open.size > before.open.size && Keyboard.dismiss()), []);
+  // KeyboardAvoidingView only hears of a keyboard that opens after it mounts, and a kept sheet's field outlives its closing.
+  useEffect(() => useLayers.subscribe((now, before) => now.open.size !== before.open.size && Keyboard.dismiss()), []);
   return (
     <View style={styles.fill}>
       <View role="main" style={styles.fill} aria-hidden={covered}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { themedStyles } from '../../contexts/appearance';
@@ -12,7 +12,7 @@ import { Layer } from './Layer';
 import { Scrim } from './Scrim';
 
 /** Draws the question that `ask` is waiting on. */
-export function QuestionDialog(): ReactElement | null {
+export const QuestionDialog = memo(function QuestionDialog(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const question = useFeedback(state => state.questions[0]);
@@ -42,7 +42,7 @@ export function QuestionDialog(): ReactElement | null {
       </View>
     </Layer>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },

@@ -5,6 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { Offstage } from '../../../components/Offstage';
 import { RecordList } from '../../../components/RecordList';
 import { Column } from '../../../components/Stack';
+import { useSteady } from '../../../components/steady';
 import type { ListName } from '../../../domain/followUps/lists';
 import type { FollowUp } from '../../../domain/records';
 import type { FilteredLists } from '../../../hooks/useFollowUpLists';
@@ -43,6 +44,19 @@ const Rows = memo(function Rows({ list, lists, selection, onSelect, onOpen, onMo
     [selection, onSelect, showsDone, list, onOpen]
   );
   const count = list === 'overdue' && !selection ? lists.overdue.length : 0;
+  const moveAll = useSteady(() => onMoveAll(lists.overdue));
+  const header = useMemo(
+    () => (
+      <Column style={styles.header}>
+        <ReminderPermissionBanner />
+        <NoNextStepLink staffId={staffId} />
+        {count > 0 && (
+          <Notice icon="history" message={t('moveAll.message', { count })} action={{ label: t('moveAll.action'), onPress: moveAll }} />
+        )}
+      </Column>
+    ),
+    [staffId, count, moveAll, t]
+  );
   return (
     <RecordList
       items={items}
@@ -50,19 +64,7 @@ const Rows = memo(function Rows({ list, lists, selection, onSelect, onOpen, onMo
       renderRow={renderRow}
       getItemType={kindOf}
       onRefresh={useSyncNow()}
-      header={
-        <Column style={styles.header}>
-          <ReminderPermissionBanner />
-          <NoNextStepLink staffId={staffId} />
-          {count > 0 && (
-            <Notice
-              icon="history"
-              message={t('moveAll.message', { count })}
-              action={{ label: t('moveAll.action'), onPress: () => onMoveAll(lists.overdue) }}
-            />
-          )}
-        </Column>
-      }
+      header={header}
     />
   );
 });

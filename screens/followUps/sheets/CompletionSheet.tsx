@@ -16,6 +16,7 @@ import { futureDueAt, useAppointment, useCalendar } from '../../../hooks/useAppo
 import { useLocalAttempt } from '../../../hooks/useAttempt';
 import { useKeptState } from '../../../hooks/useKeptState';
 import { useSave } from '../../../hooks/useSave';
+import { afterPaint } from '../../../utils/afterPaint';
 import { dotted } from '../../../utils/displayFormats';
 import { channelName } from '../../../utils/followUpText';
 import { newId } from '../../../utils/newId';
@@ -64,7 +65,7 @@ export function CompletionSheet({ customer, followUp, onClose }: CompletionSheet
     else await save([{ kind: 'followUps', action: 'log', id, body: { ...body, customerId: customer.id, channel: draft.channel } }]);
     forget();
     onClose();
-    afterCompletion(id, next);
+    afterPaint(() => afterCompletion(id, next));
   };
 
   const switchesToMessage = !draft.step && proposed?.channel === 'message';
