@@ -4,7 +4,13 @@ import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { readFeet, readNumber, type DecimalMark, type Reading } from '../domain/typedNumbers';
 
-const decimalMark = (): DecimalMark => (getLocales()[0].decimalSeparator === ',' ? ',' : '.');
+let knownMark: DecimalMark | undefined;
+
+/** Asking the system is slow, so one answer serves a whole redraw. */
+function decimalMark(): DecimalMark {
+  if (!knownMark) void Promise.resolve().then(() => (knownMark = undefined));
+  return (knownMark ??= getLocales()[0].decimalSeparator === ',' ? ',' : '.');
+}
 
 const typedWith = (read: (typed: string) => Reading): z.ZodType<string | number, string> =>
   z.string().transform((typed, context) => {
