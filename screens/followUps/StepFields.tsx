@@ -5,6 +5,7 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { MomentField } from '../../components/forms/MomentField';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
+import { steady } from '../../components/steady';
 import { DAY_CHIPS, type Step, type When } from '../../domain/followUps/proposals';
 import { CHANNELS, type Channel } from '../../domain/vocabulary';
 import type { ExplainedAppointment } from '../../hooks/useAppointment';
@@ -36,18 +37,21 @@ export function MomentFields({ at, onChange }: { at: Date; onChange: (when: When
   );
 }
 
-export function ChannelChips({
-  label,
-  value,
-  onChange,
-}: {
+interface ChipsProps<Value> {
   label: string;
-  value: Channel;
-  onChange: (channel: Channel) => void;
-}): ReactElement {
-  const options = CHANNELS.map(channel => ({ value: channel, label: channelName(channel), icon: CHANNEL_ICONS[channel] }));
-  return <ChipGroup hideLabel grow square label={label} options={options} value={value} onChange={onChange} />;
+  value: Value | undefined;
+  onChange: (value: Value) => void;
 }
+
+export const ChannelChips = steady('onChange', function ChannelChips(props: ChipsProps<Channel>): ReactElement {
+  const options = CHANNELS.map(channel => ({ value: channel, label: channelName(channel), icon: CHANNEL_ICONS[channel] }));
+  return <ChipGroup hideLabel grow square options={options} {...props} />;
+});
+
+const WhenChips = steady('onChange', function WhenChips(props: ChipsProps<WhenChip>): ReactElement {
+  const { t } = useTranslation('followUps');
+  return <ChipGroup hideLabel grow options={WHEN_CHIPS.map(chip => ({ value: chip, label: t(`when.${chip}`) }))} {...props} />;
+});
 
 interface StepProps {
   step: Step;
@@ -60,11 +64,8 @@ export function StepFields({ step, appointment, onChange }: StepProps & { onChan
   const setWhen = (when: When): void => onChange({ ...step, when });
   return (
     <Column gap="ms">
-      <ChipGroup
-        hideLabel
-        grow
+      <WhenChips
         label={t('when.label')}
-        options={WHEN_CHIPS.map(chip => ({ value: chip, label: t(`when.${chip}`) }))}
         value={appointment.broughtForward ? undefined : chipOf(step.when)}
         onChange={chip => setWhen(chip === 'pick' ? pickedAt(appointment.at) : whenOf(chip))}
       />

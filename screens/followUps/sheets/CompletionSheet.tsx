@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { ChipGroup } from '../../../components/ChipGroup';
+import { ChipGroup, type ChipGroupProps } from '../../../components/ChipGroup';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
+import { steady } from '../../../components/steady';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
 import { DEFAULT_STEP, stepAfter, type Step } from '../../../domain/followUps/proposals';
@@ -34,6 +35,11 @@ interface CompletionDraft {
   wantsNext: boolean | null;
   step: Step | null;
 }
+
+const OutcomeChips = steady('onChange', function OutcomeChips(props: Omit<ChipGroupProps<ContactResult>, 'options'>): ReactElement {
+  const { t } = useTranslation();
+  return <ChipGroup grow options={CONTACT_RESULTS.map(value => ({ value, label: t(`result.${value}`) }))} {...props} />;
+});
 
 interface CompletionSheetProps {
   customer: Customer;
@@ -88,11 +94,9 @@ export function CompletionSheet({ customer, followUp, onClose }: CompletionSheet
       }
     >
       {!followUp && <ChannelChips label={t('completion.how')} value={draft.channel} onChange={channel => change({ channel })} />}
-      <ChipGroup
-        grow
+      <OutcomeChips
         hideLabel={!!followUp}
         label={t('completion.outcome')}
-        options={CONTACT_RESULTS.map(value => ({ value, label: t(`common:result.${value}`) }))}
         value={draft.result}
         onChange={result => change({ result: result === draft.result ? null : result })}
       />
