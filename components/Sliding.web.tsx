@@ -10,8 +10,8 @@ const STYLE: CSSProperties = { position: 'relative', touchAction: 'pan-y' };
 export function Sliding({ enabled, onPull, onSwipe, children }: SlidingProps): ReactElement {
   const drag = useRef<{ x: number; y: number; hasStarted: boolean } | null>(null);
 
-  function follow({ clientX, clientY, buttons, currentTarget: row, pointerId }: RowEvent): void {
-    if (!drag.current || !buttons) return;
+  function follow({ clientX, clientY, buttons, currentTarget: row, pointerId, isPrimary }: RowEvent): void {
+    if (!drag.current || !buttons || !isPrimary) return;
     const travel = clientX - drag.current.x;
     if (!drag.current.hasStarted) {
       if (Math.abs(clientY - drag.current.y) > SCROLLS_AT) drag.current = null;
@@ -23,7 +23,8 @@ export function Sliding({ enabled, onPull, onSwipe, children }: SlidingProps): R
     row.style.translate = `${offsetAfter(travel)}px`;
   }
 
-  function letGo({ type, clientX, currentTarget: row }: RowEvent): void {
+  function letGo({ type, clientX, currentTarget: row, isPrimary }: RowEvent): void {
+    if (!isPrimary) return;
     const ended = drag.current;
     drag.current = null;
     if (!ended?.hasStarted) return;
@@ -32,7 +33,10 @@ export function Sliding({ enabled, onPull, onSwipe, children }: SlidingProps): R
     row.style.translate = '';
   }
 
-  const grab = ({ clientX: x, clientY: y }: RowEvent): void => void (drag.current = enabled ? { x, y, hasStarted: false } : null);
+  function grab({ clientX: x, clientY: y, isPrimary }: RowEvent): void {
+    if (isPrimary) drag.current = enabled ? { x, y, hasStarted: false } : null;
+  }
+
   return (
     <div style={STYLE} onPointerDown={grab} onPointerMove={follow} onPointerUp={letGo} onPointerCancel={letGo}>
       {children}

@@ -12,6 +12,11 @@ async function fingerOn(page, target) {
     async move(x, y) {
       for (let step = 1; step <= 10; step++) await send('touchMove', [{ x: start.x + (x * step) / 10, y: start.y + (y * step) / 10 }]);
     },
+    addSecond: x =>
+      send('touchStart', [
+        { x: start.x + x, y: start.y, id: 0 },
+        { x: start.x - 150, y: start.y - 60, id: 1 },
+      ]),
     lift: () => send('touchEnd', []),
   };
 }
@@ -39,7 +44,10 @@ test('a tap acts once and ends typing; one that may be stopping a scroll is left
   expect(await clicksHeard(page)).toEqual(['lift', 'browser']);
 });
 
-test('scrolling or a short pull from a button presses nothing, and a long press selects', async ({ page, shop }) => {
+test('scrolling or a short pull from a button, even with a second finger, presses nothing, and a long press selects', async ({
+  page,
+  shop,
+}) => {
   for (let n = 0; n < 8; n++) await withFollowUp(shop.priya, `Customer ${n}`, at(0, `15:0${n}`));
   await startMorning(page, shop.priya);
   await listenForClicks(page);
@@ -52,6 +60,7 @@ test('scrolling or a short pull from a button presses nothing, and a long press 
     const finger = await fingerOn(page, button(page, 'Done, Customer 2'));
     await finger.move(x, y);
     if (x) await expect.poll(async () => (await card.boundingBox()).x).toBe(before.x + x);
+    if (x) await finger.addSecond(x);
     await finger.lift();
     await expect.poll(async () => (await card.boundingBox()).x).toBe(before.x);
     await expect(card).toHaveCSS('pointer-events', 'auto');
