@@ -7,14 +7,20 @@ interface OffstageProps {
   covered?: boolean;
   /** A deeper one is drawn over its siblings. */
   depth?: number;
+  /** On a phone, only what has no layout is out of a hardware keyboard's reach. */
+  dropsLayout?: boolean;
   children: ReactNode;
 }
 
 /** Fills its parent. While hidden it keeps its layout and scroll position, but cannot be seen, touched, focused or read out. */
-export function Offstage({ hidden, covered, depth, children }: OffstageProps): ReactElement {
+export function Offstage({ hidden, covered, depth, dropsLayout, children }: OffstageProps): ReactElement {
   // Not collapsable, or a phone would move the content to another native parent at each change.
   return (
-    <View collapsable={false} aria-hidden={hidden || !!covered} style={[styles.stage, hidden ? styles.hidden : { zIndex: depth }]}>
+    <View
+      collapsable={false}
+      aria-hidden={hidden || !!covered}
+      style={[styles.stage, hidden ? styles.hidden : { zIndex: depth }, hidden && dropsLayout && styles.dropped]}
+    >
       {children}
     </View>
   );
@@ -26,4 +32,8 @@ const UNSEEN: object = Platform.OS === 'web' ? { contentVisibility: 'hidden', zI
 // A change inside then lays out nothing outside.
 const SELF_CONTAINED: object = Platform.OS === 'web' ? { contain: 'strict' } : {};
 
-const styles = StyleSheet.create({ stage: { position: 'absolute', inset: 0, ...SELF_CONTAINED }, hidden: UNSEEN });
+const styles = StyleSheet.create({
+  stage: { position: 'absolute', inset: 0, ...SELF_CONTAINED },
+  hidden: UNSEEN,
+  dropped: Platform.OS === 'web' ? {} : { display: 'none' },
+});

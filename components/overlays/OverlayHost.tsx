@@ -10,7 +10,7 @@ import { ToastStack } from './ToastStack';
 const DrawnLayer = memo(function DrawnLayer(props: { depth: number; isTop: boolean; content: ReactNode }): ReactElement {
   const { depth, isTop, content } = props;
   return (
-    <Offstage hidden={!depth} covered={!isTop} depth={depth}>
+    <Offstage hidden={!depth} covered={!isTop} depth={depth} dropsLayout>
       <LayerIsOpen value={depth > 0}>{content}</LayerIsOpen>
     </Offstage>
   );

@@ -114,6 +114,18 @@ test('a closed sheet puts the keyboard away, though its field is kept', async ()
   expect(screen.queryByLabelText('Note')).toBeNull();
 });
 
+test('C4: an autocorrection that arrives after Save does not bring the note back as a draft', async () => {
+  await openOverdue();
+  await press('button', 'Done, Anita Rao');
+  await fireEventAsync.changeText(screen.getByLabelText('Note'), 'Asked about delivry');
+  const { onChangeText } = screen.getByLabelText('Note').props;
+  jest.spyOn(Keyboard, 'dismiss').mockImplementationOnce(() => onChangeText('Asked about delivery'));
+  await press('button', 'Save');
+  await press('button', 'Undo');
+  await press('button', 'Done, Anita Rao');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+});
+
 test('S2: Pick uses the phone’s own picker', async () => {
   const priya = await openOverdue();
   const picked = set(addDays(new Date(), 4), { hours: 16, minutes: 40, seconds: 0, milliseconds: 0 });
