@@ -5,6 +5,7 @@ import { useContext, useEffect } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { useLayers } from '../components/overlays/Layer';
 import { useFeedback } from '../contexts/feedback';
+import { useOpenSheets } from '../contexts/followUpSheets';
 import { useServices } from '../contexts/ServicesContext';
 import { onTick } from '../hooks/useClock';
 import { isAnyTextUnsaved } from '../hooks/useUnsavedText';
@@ -14,13 +15,14 @@ import { phoneTimeZone } from '../utils/phoneTimeZone';
 const STARTED_IN = phoneTimeZone();
 const LOOK_EVERY_MS = 500;
 
-/** Nothing is being typed, asked, or told in a toast. */
+/** Nothing is being typed, asked, or offered for undoing. */
 const isIdle = (): boolean =>
   AppState.currentState === 'active' &&
   !Keyboard.isVisible() &&
   !isAnyTextUnsaved() &&
   !useLayers.getState().open.size &&
-  !useFeedback.getState().toasts.length;
+  !useFeedback.getState().toasts.length &&
+  !useOpenSheets.getState().justSaved;
 
 /** Mounted once while someone is signed in. In a new zone, restarts the app at the first moment when that interrupts nothing. */
 export function useZoneRestart(): void {

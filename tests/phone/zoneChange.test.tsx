@@ -37,6 +37,19 @@ test('L2: the app restarts by itself in a new time zone, and not in the same one
   await expectRestart();
 });
 
+test('L2: the restart waits while Undo and the next call are on offer', async () => {
+  const { priya } = await backend.openShop();
+  for (const name of ['Anita Rao', 'Bela Shah']) await priya.addFollowUp(await priya.addCustomer({ name }), { dueAt: new Date() });
+  await startApp(priya);
+  await press('tab', /^Follow-ups/);
+  await press('button', 'Done, Anita Rao');
+  await comeBackIn('Asia/Dubai');
+  await press('button', 'Save');
+  await expectNoRestart();
+  await press('button', 'Dismiss');
+  await expectRestart();
+});
+
 test('L2: the restart waits for an open screen, for typed text in another tab, and for a sheet', async () => {
   await startApp((await backend.openShop()).priya);
   await press('tab', 'Customers');
