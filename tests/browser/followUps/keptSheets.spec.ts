@@ -27,3 +27,22 @@ test('a sheet carries nothing over to the next customer, and holds nothing once 
   await expect(chip(page, 'Needs time')).not.toBeChecked();
   expect(await typedAnywhere()).toBe('');
 });
+
+test('a saved row has already faded when its sheet closes', async ({ page, shop }) => {
+  for (const name of ['Anita Rao', 'Bela Shah']) await withFollowUp(shop.priya, name, at(0, '15:00'));
+  await startMorning(page, shop.priya);
+  for (const [opener, saver] of [
+    ['Done, Anita Rao', 'Save'],
+    ['Move, Bela Shah', /^Tomorrow/],
+  ]) {
+    await button(page, opener).click();
+    await sheet(page).evaluate((dialog, label) => {
+      const card = document.querySelector(`[aria-label="${label}"]`).closest('[data-testid=follow-up-row]');
+      window.opacityAtClosing = new Promise(resolve =>
+        new MutationObserver(() => resolve(getComputedStyle(card).opacity)).observe(dialog, { attributeFilter: ['role'] })
+      );
+    }, opener);
+    await button(sheet(page), saver).click();
+    expect(await page.evaluate(() => window.opacityAtClosing)).toBe('0.4');
+  }
+});
