@@ -16,7 +16,7 @@ export function useDueLists(staffId?: string): DueLists {
   );
 }
 
-/** It looks at every open inquiry, so it follows a save when there is time. */
+/** It looks at every customer, so it follows a save when there is time. */
 export function useNoNextStep(staffId?: string): readonly Customer[] {
   const customers = useDeferredValue(useShowroomAfterPaint(showroom => showroom.customers));
   const followUps = useDeferredValue(useShowroomAfterPaint(showroom => showroom.followUps));

@@ -1,7 +1,8 @@
 import { statusOn } from '../quotationStatus';
-import type { Customer, FollowUp, Quotation } from '../records';
+import type { Customer, Quotation } from '../records';
 import type { RecordTables } from '../Showroom';
-import { compareText, keptSorted } from '../sortedRecords';
+import { compareText } from '../sortedRecords';
+import { pendingFollowUps } from './lists';
 
 export interface Unattended {
   id: string;
@@ -10,28 +11,15 @@ export interface Unattended {
   quotation: Quotation | undefined;
 }
 
-const openInquiries = keptSorted<Customer>(
-  ({ id }) => id,
-  ({ openInquiry }) => openInquiry
-);
-const pendingByCustomer = keptSorted<FollowUp>(
-  ({ customerId }) => customerId,
-  ({ status }) => status === 'pending'
-);
+const answers = new WeakMap<RecordTables['followUps'], { customers: RecordTables['customers']; found: readonly Customer[] }>();
 
-const answers = new WeakMap<readonly FollowUp[], { open: readonly Customer[]; found: readonly Customer[] }>();
-
-/** Walks two lists that are both in order of customer, once for all who ask. */
+/** Worked out once for all who ask. */
 export function withNoNextStep({ customers, followUps }: Pick<RecordTables, 'customers' | 'followUps'>): readonly Customer[] {
-  const [open, pending] = [openInquiries(customers), pendingByCustomer(followUps)];
-  const known = answers.get(pending);
-  if (known?.open === open) return known.found;
-  let next = 0;
-  const found = open.filter(({ id }) => {
-    while ((pending[next]?.customerId ?? id) < id) next++;
-    return pending[next]?.customerId !== id;
-  });
-  answers.set(pending, { open, found });
+  const known = answers.get(followUps);
+  if (known?.customers === customers) return known.found;
+  const attended = new Set(pendingFollowUps(followUps).map(({ customerId }) => customerId));
+  const found = customers.all.filter(({ id, openInquiry }) => openInquiry && !attended.has(id));
+  answers.set(followUps, { customers, found });
   return found;
 }
 
