@@ -2,11 +2,13 @@
 import type { KeyboardEvent, PointerEvent, ReactElement } from 'react';
 import { View } from 'react-native';
 import { clickOnLift } from './browser/clickOnLift';
+import { ignoreHover } from './browser/ignoreHover';
 import { watchForHold } from './browser/watchForHold';
 import { tappableStyle, type TappableProps } from './tappableProps';
 
 const MARKED = { tappable: '' };
 clickOnLift('[data-tappable]');
+ignoreHover();
 
 /** Only the role "button" becomes a real button, which the keyboard presses by itself. */
 function pressByKey(event: KeyboardEvent<HTMLElement>): void {
