@@ -29,7 +29,7 @@ const DRAW_DISTANCE = 250;
 
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
   const { items: all, onEndReached, renderRow, header, footer, empty, onRefresh, listKey, ...rest } = props;
-  const [items, extend] = useStretch(all, listKey);
+  const [items, extend] = useStretch(all, listKey, !!onEndReached);
   const list = useRef<FlashListRef<Item>>(null);
   const shown = useRef({ listKey, items });
   // This has to come before the commit that moves the rows, so it cannot be an effect.
