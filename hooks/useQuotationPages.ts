@@ -1,3 +1,4 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import type { ListAnswer } from '../domain/answers';
 import type { QuotationFilter } from '../domain/quotationFilter';
@@ -13,7 +14,7 @@ export interface QuotationPages {
   loaded: Page | undefined;
   error: unknown;
   isFetching: boolean;
-  loadMore: () => Promise<void>;
+  loadMore: () => void;
   reload: () => Promise<unknown>;
 }
 
@@ -25,34 +26,30 @@ export function useQuotationPages(filter: QuotationFilter, enabled: boolean): Qu
   const query = { ...filter, order: 'newest', limit: PAGE_SIZE };
   const first = useRemote<Page>('/quotations', query, { enabled });
   // All that was loaded, so that a record which a newer one pushes off the first page is not lost.
-  const [further, setFurther] = useState<{ filter: QuotationFilter; page: Page; isFetching?: boolean; error?: unknown }>();
-  const current = further?.filter === filter ? further : undefined;
-  const [firstPage, allPages] = [enabled ? first.data : undefined, current?.page];
-  const loaded = useMemo(
-    () => (firstPage && allPages ? { ...allPages, items: [...firstPage.items, ...allPages.items] } : firstPage),
-    [firstPage, allPages]
-  );
+  const [reached, setReached] = useState<{ filter: QuotationFilter; pages: Page }>();
+  const earlier = enabled && reached?.filter === filter ? reached.pages : undefined;
+  const nextPath = earlier?.nextCursor && withQuery('/quotations', { ...query, cursor: earlier.nextCursor });
+  // As a query, a page that fails is asked for again after the next sync, and not at each redraw.
+  const next = useQuery({ queryKey: ['nextPage', nextPath], queryFn: nextPath ? () => api<Page>('GET', nextPath) : skipToken, gcTime: 0 });
+  const [firstPage, nextPage] = [enabled ? first.data : undefined, next.data];
+  const loaded = useMemo(() => {
+    if (!firstPage || !earlier) return firstPage;
+    return { items: [firstPage, earlier, nextPage].flatMap(page => page?.items ?? []), nextCursor: (nextPage ?? earlier).nextCursor };
+  }, [firstPage, earlier, nextPage]);
 
-  const loadMore = async (): Promise<void> => {
-    if (!loaded?.nextCursor || current?.isFetching) return;
-    const before = { filter, page: loaded };
-    setFurther({ ...before, isFetching: true });
-    const after = await api<Page>('GET', withQuery('/quotations', { ...query, cursor: loaded.nextCursor })).then(
-      ({ items, nextCursor }) => ({ filter, page: { items: [...loaded.items, ...items], nextCursor } }),
-      (error: unknown) => ({ ...before, error })
-    );
-    setFurther(latest => (latest?.page === loaded ? after : latest));
+  const loadMore = (): void => {
+    if (loaded?.nextCursor && (!earlier || nextPage)) setReached({ filter, pages: loaded });
   };
 
   const reload = async (): Promise<unknown> => {
-    setFurther(undefined);
+    setReached(undefined);
     return enabled && first.refetch();
   };
 
   return {
     loaded,
-    error: enabled ? (current?.error ?? first.error) : null,
-    isFetching: enabled && (first.isFetching || !!current?.isFetching),
+    error: enabled ? (next.error ?? first.error) : null,
+    isFetching: enabled && (first.isFetching || next.isFetching),
     loadMore,
     reload,
   };

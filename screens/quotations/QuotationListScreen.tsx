@@ -34,6 +34,7 @@ export function QuotationListScreen(): ReactElement {
   const { items, isComplete, isFetching, error, loadMore, reload } = useQuotationList({ status, thisMonth, staffId });
   const syncNow = useSyncNow();
   const statuses = QUOTATION_STATUSES.map(value => ({ value, label: t(`common:quotationStatus.${value}`) }));
+  const retry = { label: t('common:retry'), onPress: reload };
 
   const filters = (
     <>
@@ -54,9 +55,9 @@ export function QuotationListScreen(): ReactElement {
         )}
       </Row>
       {error instanceof Unreachable ? (
-        <Notice tone="muted" icon="cloud-off" message={t('list.partial')} />
+        <Notice tone="muted" icon="cloud-off" message={t('list.partial')} action={retry} />
       ) : (
-        !!error && <Notice tone="danger" message={failureMessage(error)} action={{ label: t('common:retry'), onPress: reload }} />
+        !!error && <Notice tone="danger" message={failureMessage(error)} action={retry} />
       )}
     </>
   );

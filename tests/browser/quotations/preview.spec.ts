@@ -125,25 +125,3 @@ test('the list pages through closed quotations, and filters by status, month and
   await page.getByRole('checkbox', { name: 'This month' }).click();
   await expect(shown(page, /^No connection\. Some accepted/)).toBeVisible();
 });
-
-test('a late first page that adds no row still leads on to the next page', async ({ page, shop: { owner } }) => {
-  const [customer, product] = await Promise.all([owner.addCustomer(), owner.addProduct()]);
-  const { id } = await owner.share(await owner.addQuotation(customer, product));
-  await owner.call('PATCH', `/quotations/${id}`, { status: 'accepted' });
-  for (let made = 0; made < 30; made += 1) await owner.addQuotation(customer, product);
-  const isListPage = url => url.pathname.endsWith('/quotations') && url.searchParams.has('order');
-  let letThrough;
-  const signal = new Promise(resolve => (letThrough = resolve));
-  await page.route(isListPage, route => signal.then(() => route.continue()));
-  await signIn(page, owner);
-  await openTab(page, 'Quotations');
-
-  await button(page, /^Q-0031 /).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(button(page, /^Q-0002 /)).toBeInViewport({ timeout: 500 });
-  }).toPass();
-  await expect(button(page, /^Q-0001 /)).toHaveCount(0);
-  letThrough();
-  await expect(shown(page, '31 quotations')).toBeVisible();
-});

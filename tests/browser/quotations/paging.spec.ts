@@ -1,0 +1,69 @@
+import { goOffline, goOnline, openTab, signIn } from '../support/device';
+import { expect, test } from '../support/fixtures';
+import { button, shown } from '../support/quotations';
+
+const pageWith = parameter => url => url.pathname.endsWith('/quotations') && url.searchParams.has(parameter);
+
+// A full first page of drafts, which the device has anyway, then one accepted quotation that only the server has.
+test.beforeEach(async ({ shop: { owner } }) => {
+  const [customer, product] = await Promise.all([owner.addCustomer(), owner.addProduct()]);
+  const { id } = await owner.share(await owner.addQuotation(customer, product));
+  await owner.call('PATCH', `/quotations/${id}`, { status: 'accepted' });
+  for (let made = 0; made < 30; made += 1) await owner.addQuotation(customer, product);
+});
+
+async function openListAtItsEnd(page, owner) {
+  await signIn(page, owner);
+  await openTab(page, 'Quotations');
+  await button(page, /^Q-0031 /).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(button(page, /^Q-0002 /)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+}
+
+test('a late first page that adds no row still leads on to the next page', async ({ page, shop: { owner } }) => {
+  let letThrough;
+  const signal = new Promise(resolve => (letThrough = resolve));
+  await page.route(pageWith('order'), route => signal.then(() => route.continue()));
+  await openListAtItsEnd(page, owner);
+  await expect(button(page, /^Q-0001 /)).toHaveCount(0);
+  letThrough();
+  await expect(shown(page, '31 quotations')).toBeVisible();
+});
+
+const RECOVERIES = {
+  'Try again': page => button(page, 'Try again').click(),
+  'a new connection': page => goOffline(page).then(() => goOnline(page)),
+};
+
+for (const [name, recover] of Object.entries(RECOVERIES)) {
+  test(`a page that fails is asked for once, and again after ${name}`, async ({ page, shop: { owner } }) => {
+    let asked = 0;
+    await page.route(pageWith('cursor'), route => (++asked === 1 ? route.abort() : route.continue()));
+    await openListAtItsEnd(page, owner);
+    await expect(shown(page, /^No connection\. Some accepted/)).toBeVisible();
+    await page.waitForTimeout(1000);
+    expect(asked).toBe(1);
+
+    await recover(page);
+    await expect(shown(page, '31 quotations')).toBeVisible();
+    expect(asked).toBe(2);
+  });
+}
+
+test('five pages arrive one after another, each asked for once', async ({ page, shop: { owner } }) => {
+  const [customer, product] = await Promise.all([owner.addCustomer(), owner.addProduct()]);
+  for (let made = 0; made < 100; made += 1) await owner.addQuotation(customer, product);
+  const asked = [];
+  await page.route(pageWith('cursor'), route => (asked.push(route.request().url()), route.continue()));
+  await signIn(page, owner);
+  await openTab(page, 'Quotations');
+  await button(page, /^Q-0131 /).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(button(page, /^Q-0001 /)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [100] });
+  await expect(shown(page, '131 quotations')).toBeVisible();
+  expect(asked).toHaveLength(4);
+});
