@@ -39,7 +39,7 @@ test('the follow-up loop: a walk-in, then its first follow-up done with the next
   await press('button', 'Done, Anita Rao');
   await press('radio', 'Will visit');
   await press('button', 'Save');
-  expect(await within(screen.getByTestId('follow-up-row')).findByText(/Last: Will visit, today/)).toBeOnTheScreen();
+  await waitFor(() => expect(within(screen.getByTestId('follow-up-row')).getByText(/Last: Will visit, today/)).toBeOnTheScreen());
   await syncNow();
   const [done] = await priya.list('/follow-ups', { status: 'done' });
   expect(await priya.list('/follow-ups', { status: 'pending' })).toMatchObject([{ previousId: done.id, channel: 'visit' }]);
