@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hire, signInByApi, uniqueEmail } from '../../support/openShop';
 import { expectAccessible } from '../support/accessibility';
-import { goOffline, goOnline, signIn } from '../support/device';
+import { goOffline, goOnline, scrollToEnd, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { button, chooseStaff, field, heading, openFromMore } from './accountSteps';
 
@@ -135,10 +135,7 @@ test('the activity log shows who did what, what was sent to the owner in full, a
 
   await button(page, 'Show older').click();
   await expect(button(page, 'Show older')).toHaveCount(0);
-  await expect(async () => {
-    await page.mouse.wheel(0, 3_000);
-    await expect(page.getByText('Buyer 1', { exact: true })).toBeVisible({ timeout: 500 });
-  }).toPass();
+  await scrollToEnd(page.getByText('Buyer 1', { exact: true }));
 
   await chooseStaff(page, 'Priya Nair');
   await expect(note).toBeVisible();

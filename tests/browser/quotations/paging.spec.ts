@@ -1,4 +1,4 @@
-import { goOffline, goOnline, openTab, signIn } from '../support/device';
+import { goOffline, goOnline, openTab, scrollToEnd, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { button, shown } from '../support/quotations';
 
@@ -16,10 +16,7 @@ async function openListAtItsEnd(page, owner) {
   await signIn(page, owner);
   await openTab(page, 'Quotations');
   await button(page, /^Q-0031 /).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(button(page, /^Q-0002 /)).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollToEnd(button(page, /^Q-0002 /));
 }
 
 test('a late first page that adds no row still leads on to the next page', async ({ page, shop: { owner } }) => {
@@ -60,10 +57,7 @@ test('five pages arrive one after another, each asked for once', async ({ page, 
   await signIn(page, owner);
   await openTab(page, 'Quotations');
   await button(page, /^Q-0131 /).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(button(page, /^Q-0001 /)).toBeInViewport({ timeout: 500 });
-  }).toPass({ intervals: [100] });
+  await scrollToEnd(button(page, /^Q-0001 /));
   await expect(shown(page, '131 quotations')).toBeVisible();
   expect(asked).toHaveLength(4);
 });

@@ -1,5 +1,5 @@
 import { expectAccessible } from '../support/accessibility';
-import { goOffline, goOnline, openTab, shopTime, signIn } from '../support/device';
+import { goOffline, goOnline, openTab, scrollToEnd, shopTime, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { addPicturedProduct, button, openQuotation, shareHtml, sharePdf, shown } from '../support/quotations';
 
@@ -104,10 +104,7 @@ test('the list pages through closed quotations, and filters by status, month and
 
   await page.getByRole('radio', { name: 'Accepted' }).click();
   await button(page, /^Q-0035 /).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(button(page, /^Q-0001 /)).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollToEnd(button(page, /^Q-0001 /));
   await expect(shown(page, '35 quotations')).toBeVisible();
   await button(page, /^Q-0001 /).click();
   await expect(shown(page, 'Statuario White')).toBeVisible();

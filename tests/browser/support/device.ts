@@ -1,6 +1,6 @@
 // What a person does with a phone, whatever the screen.
 import { TZDate } from '@date-fns/tz';
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { TIME_ZONE } from '../../support/phoneBrowser';
 
 export type TabName = 'Dashboard' | 'Customers' | 'Quotations' | 'Follow-ups' | 'More';
@@ -21,6 +21,13 @@ export async function signIn(page: Page, person: { email: string; password: stri
   await submitSignIn(page, person);
   await tab(page, 'More').waitFor({ timeout: 120_000 });
 }
+
+/** Scrolls the list under the pointer until a row at its end is in view. Rows may still be arriving. */
+export const scrollToEnd = (row: Locator): Promise<void> =>
+  expect(async () => {
+    await row.page().mouse.wheel(0, 3_000);
+    await expect(row).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [100] });
 
 const isApiCall = ({ pathname, protocol }: URL): boolean => protocol === 'http:' && !pathname.startsWith('/app/');
 
