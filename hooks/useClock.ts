@@ -43,5 +43,8 @@ export const useHasPassed = (moment: string): boolean => useTick(tick => tick.no
 
 export const useDayBounds = (): DayBounds => useTick(useShallow(({ start, end }) => ({ start, end })));
 
+/** For a memoised row that shows a clock time. A new zone moves the day's bounds. */
+export const useRedrawInNewZone = (): void => void useDayBounds();
+
 /** The phone's YYYY-MM-DD. */
 export const useToday = (): string => useTick(tick => tick.today);

@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { UnsentPill } from '../../../components/StatusPill';
 import type { FollowUp } from '../../../domain/records';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useDayBounds } from '../../../hooks/useClock';
+import { useRedrawInNewZone } from '../../../hooks/useClock';
 import { useShowroom } from '../../../hooks/useShowroom';
 import { dotted, showTime } from '../../../utils/displayFormats';
 import { channelName } from '../../../utils/followUpText';
@@ -13,7 +13,7 @@ import { channelName } from '../../../utils/followUpText';
 export function DoneRow({ followUp }: { followUp: FollowUp }): ReactElement {
   const { t } = useTranslation();
   const { open } = useAppNavigation();
-  useDayBounds();
+  useRedrawInNewZone();
   const { id, customerId, completedAt, result } = followUp;
   const name = useShowroom(({ customers }) => customers.get(customerId)?.name ?? '');
   const unsent = useShowroom(({ unsentIds }) => unsentIds.has(id));

@@ -13,7 +13,7 @@ import { themedStyles } from '../../../contexts/appearance';
 import { daysSince } from '../../../domain/followUps/lists';
 import type { FollowUp } from '../../../domain/records';
 import { useAmountFormat } from '../../../hooks/useAmountFormat';
-import { useDayBounds, useHasPassed, useToday } from '../../../hooks/useClock';
+import { useHasPassed, useRedrawInNewZone, useToday } from '../../../hooks/useClock';
 import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
 import { useShowroom, useShowroomAfterPaint } from '../../../hooks/useShowroom';
 import { SPACE } from '../../../utils/designTokens';
@@ -63,8 +63,7 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
   const { id, channel, assignedUserId } = followUp;
   const { show, move, complete } = useFollowUpSheets();
   const today = useToday();
-  // A new time zone changes the bounds, and with them the times shown.
-  useDayBounds();
+  useRedrawInNewZone();
   const showMoney = useAmountFormat();
   const customer = useShowroomAfterPaint(({ customers }) => customers.get(followUp.customerId));
   const quotation = useShowroomAfterPaint(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
