@@ -36,6 +36,12 @@ export const errorAnswerSchema = z.object({
   existingId: z.guid().optional(),
 });
 
+export const ERROR_SOURCE = 'tile-sales';
+
+export const serverErrorSchema = errorAnswerSchema.extend({
+  source: z.literal(ERROR_SOURCE).describe('Tells this server’s own refusal from a gateway’s'),
+});
+
 export const signInAnswerSchema = z.object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema });
 
 export const completionAnswerSchema = z.object({

@@ -1,3 +1,4 @@
+import { appLog } from '../utils/appLog';
 import { StorageFailure } from '../utils/failures';
 import { takingTurns } from '../utils/inTurn';
 import { newId } from '../utils/newId';
@@ -51,6 +52,18 @@ export class Shelf {
     return this.use(async () => {
       const keys = (await this.ownKeys(keyStart)).filter(key => !key.includes(PART_MARK));
       return this.read(keys.map(key => key.slice(this.prefix.length)).sort());
+    });
+  }
+
+  /** A damaged value is left where it is and passed over, so that it cannot lock its user out of the rest. */
+  async parsedEntries<Value>(): Promise<[string, Value][]> {
+    return (await this.entries()).flatMap(([key, text]): [string, Value][] => {
+      try {
+        return [[key, JSON.parse(text) as Value]];
+      } catch (error) {
+        appLog.warn('A stored value could not be read', error);
+        return [];
+      }
     });
   }
 

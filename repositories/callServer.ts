@@ -1,4 +1,4 @@
-import { errorAnswerSchema } from '../domain/answers';
+import { serverErrorSchema } from '../domain/answers';
 import { failureText } from '../locales/en/failures';
 import type { Clock } from '../utils/Clock';
 import { Refusal, Unreachable } from '../utils/failures';
@@ -38,10 +38,11 @@ async function answerOf(response: Response, call: ServerCall): Promise<unknown> 
   if (response.status === 413 && !response.headers.get('content-type')?.includes('json')) {
     throw new Refusal(413, { code: 'too_large', message: failureText.tooLarge });
   }
-  throw new Refusal(response.status, errorAnswerSchema.parse(await response.json()));
+  const { source: _source, ...answer } = serverErrorSchema.parse(await response.json());
+  throw new Refusal(response.status, answer);
 }
 
-/** Rejects with a Refusal only when our own server said no. Anything else, such as a hotel's sign-in page, is Unreachable. */
+/** Rejects with a Refusal only when our own server said no. Anything else, such as a gateway's error, is Unreachable. */
 export async function callServer<Answer>(line: Line, serverUrl: string, call: ServerCall, accessToken?: string): Promise<Answer> {
   const { method, body, idempotencyKey } = call;
   const isJson = body !== undefined && !(body instanceof FormData);

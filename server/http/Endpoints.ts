@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest, HTTPMethods } from 'fastify';
 import { z } from 'zod';
-import { errorAnswerSchema } from '../../domain/answers';
+import { serverErrorSchema } from '../../domain/answers';
 import { idField } from '../../domain/requests/fields';
 import type { WriteRunRequest } from '../../domain/requests/writeRun';
 import { fieldNames } from '../../locales/en/validation';
@@ -20,7 +20,7 @@ declare module 'fastify' {
 
 declare module '@fastify/jwt' {
   interface FastifyJWT {
-    payload: { sid: string };
+    payload: { sid: string; iat: number };
   }
 }
 
@@ -115,10 +115,12 @@ export class Endpoints {
 
   private signInIdOf({ headers }: FastifyRequest): string {
     try {
-      return this.app.jwt.verify<{ sid: string }>(/^Bearer (.+)/i.exec(headers.authorization ?? '')?.[1] ?? '').sid;
+      const { sid, exp } = this.app.jwt.verify<{ sid: string; exp: number }>(/^Bearer (.+)/i.exec(headers.authorization ?? '')?.[1] ?? '');
+      if (exp * 1_000 > this.backend.now()) return sid;
     } catch {
-      throw unauthenticated();
+      // An altered token is refused like an expired one.
     }
+    throw unauthenticated();
   }
 
   private declare<Query, Body>(
@@ -141,7 +143,7 @@ export class Endpoints {
         ...(url.includes(':id') && { params: idParams }),
         ...(query && { querystring: query }),
         ...(body && { body }),
-        response: { 200: answer, default: errorAnswerSchema },
+        response: { 200: answer, default: serverErrorSchema },
       },
       onRequest: access ? [admit] : [],
       handler: (request, reply) =>

@@ -52,7 +52,8 @@ export async function buildApp(backend: Backend, settings: ServerSettings): Prom
   await app.register(jwt, {
     secret: backend.secret,
     sign: { expiresIn: ACCESS_TOKEN_LIFE },
-    verify: { algorithms: ['HS256'], cache: true },
+    // Endpoints checks the expiry, by the same clock as every other date.
+    verify: { algorithms: ['HS256'], cache: true, ignoreExpiration: true },
   });
   await app.register(compress, { encodings: ['gzip'], threshold: COMPRESS_ABOVE_BYTES, globalDecompression: false });
   await app.register(swagger, {

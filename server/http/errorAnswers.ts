@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ERROR_SOURCE } from '../../domain/answers';
 import { LIMITS } from '../../domain/limits';
 import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
@@ -28,9 +29,13 @@ export const judgeError = (error: FastifyError, request: FastifyRequest): ApiErr
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, headers, answer } = judgeError(error, request);
-  reply.code(status).headers(headers).type('application/json; charset=utf-8').send(JSON.stringify(answer));
+  reply
+    .code(status)
+    .headers(headers)
+    .type('application/json; charset=utf-8')
+    .send(JSON.stringify({ ...answer, source: ERROR_SOURCE }));
 }
 
 export function answerNoSuchRoute(_request: FastifyRequest, reply: FastifyReply): void {
-  reply.code(404).send({ code: 'not_found', message: refusals.noSuchRoute });
+  reply.code(404).send({ code: 'not_found', message: refusals.noSuchRoute, source: ERROR_SOURCE });
 }

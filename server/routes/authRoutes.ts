@@ -13,15 +13,14 @@ import { acceptLink, inspectLink } from '../services/acceptingLinks';
 import { changePassword, endSignIn, renewSignIn, signInWithPassword, type SignIn } from '../services/signingIn';
 import { emptyAnswer } from './answerSchemas';
 
-const withAccessToken = (request: FastifyRequest, { signInId, refreshToken, user }: SignIn): SignInAnswer => ({
-  accessToken: request.server.jwt.sign({ sid: signInId }),
-  refreshToken,
-  user,
-});
-
 export function authRoutes(api: Endpoints): void {
   const { backend } = api;
   const answer = signInAnswerSchema;
+  const withAccessToken = (request: FastifyRequest, { signInId, refreshToken, user }: SignIn): SignInAnswer => ({
+    accessToken: request.server.jwt.sign({ sid: signInId, iat: Math.floor(backend.now() / 1_000) }),
+    refreshToken,
+    user,
+  });
 
   api.open({ route: 'POST /auth/login', summary: 'Sign in', body: signInRequest, answer }, async ({ request, body }) =>
     withAccessToken(request, await signInWithPassword(backend, { ...body, address: request.ip }))

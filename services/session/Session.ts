@@ -9,7 +9,7 @@ import { Refusal, StorageFailure } from '../../utils/failures';
 import { takingTurns } from '../../utils/inTurn';
 import type { DevicePorts } from '../DevicePorts';
 import { Workspace, type SharedStores } from '../sync/Workspace';
-import { dismissalFor, SignedInLine, type Dismissal } from './SignedInLine';
+import { isDeactivation, SignedInLine, type Dismissal } from './SignedInLine';
 
 export type SessionPhase = 'starting' | Dismissal | 'needsSetup' | 'firstSync' | 'ready';
 
@@ -90,7 +90,7 @@ export class Session {
 
   private async admit(serverUrl: string, path: string, body: object): Promise<void> {
     const { user, accessToken, refreshToken } = await this.post<SignInAnswer>(serverUrl, path, body).catch((error: unknown) => {
-      if (dismissalFor(error) === 'accessRemoved' && !this.current) this.state.setState({ phase: 'accessRemoved' });
+      if (isDeactivation(error) && !this.current) this.state.setState({ phase: 'accessRemoved' });
       throw error;
     });
     await this.inTurn(async () => {

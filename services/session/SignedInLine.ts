@@ -1,17 +1,19 @@
 import type { SignInAnswer } from '../../domain/answers';
 import { callServer, type AskServer, type ServerCall } from '../../repositories/callServer';
+import { appLog } from '../../utils/appLog';
 import { Refusal, StorageFailure, Unreachable } from '../../utils/failures';
 import type { DevicePorts, Tokens } from '../DevicePorts';
 
 export type Dismissal = 'signedOut' | 'accessRemoved';
 
-export function dismissalFor(error: unknown): Dismissal | null {
-  if (!(error instanceof Refusal)) return null;
-  if (error.answer.code === 'deactivated') return 'accessRemoved';
-  return error.status === 401 ? 'signedOut' : null;
-}
+export const isDeactivation = (error: unknown): boolean => error instanceof Refusal && error.answer.code === 'deactivated';
 
-/** One user's calls to the server that issued their tokens. A 401 gets one refresh. */
+const isUnauthenticated = (error: unknown): boolean => error instanceof Refusal && error.status === 401;
+
+/** A refusal of the caller, which says nothing about the request. */
+export const isAuthFailure = (error: unknown): boolean => isDeactivation(error) || isUnauthenticated(error);
+
+/** One user's calls to the server that issued their tokens. A 401 gets one refresh, and only its refusal signs the user out. */
 export class SignedInLine {
   private tokens: Tokens | null = null;
   private refreshing: Promise<Tokens> | null = null;
@@ -24,27 +26,29 @@ export class SignedInLine {
   ) {}
 
   readonly ask: AskServer = async <Answer>(call: ServerCall): Promise<Answer> => {
-    try {
-      const tokens = (this.tokens ??= await this.storedTokens());
-      return await this.send<Answer>(call, tokens).catch(async (error: unknown) => {
-        if (dismissalFor(error) !== 'signedOut') throw error;
-        return this.send<Answer>(call, await this.tokensAfter(tokens));
-      });
-    } catch (error) {
-      const dismissal = dismissalFor(error);
-      if (dismissal && !this.closed) this.onDismissed(dismissal);
-      throw error;
-    }
+    const tokens = this.tokens ?? (await this.storedTokens());
+    this.tokens ??= tokens;
+    return this.send<Answer>(call, tokens).catch(async (error: unknown) => {
+      if (!isUnauthenticated(error)) throw error;
+      return this.send<Answer>(call, await this.tokensAfter(tokens));
+    });
   };
 
   close(): void {
     this.closed = true;
   }
 
+  private dismiss(dismissal: Dismissal): void {
+    if (!this.closed) this.onDismissed(dismissal);
+  }
+
   /** An answer that arrives after sign-out is dropped, so that it cannot refill the cache. */
   private async send<Answer>(call: ServerCall, { serverUrl, accessToken }: Tokens): Promise<Answer> {
     if (this.closed) throw new Unreachable();
-    const answer = await callServer<Answer>(this.ports, serverUrl, call, accessToken);
+    const answer = await callServer<Answer>(this.ports, serverUrl, call, accessToken).catch((error: unknown) => {
+      if (isDeactivation(error)) this.dismiss('accessRemoved');
+      throw error;
+    });
     if (this.closed) throw new Unreachable();
     return answer;
   }
@@ -52,23 +56,28 @@ export class SignedInLine {
   private async storedTokens(): Promise<Tokens> {
     const tokens = await this.ports.vault.read().catch((cause: unknown) => Promise.reject(new StorageFailure(cause)));
     if (tokens?.userId === this.userId) return tokens;
-    if (!this.closed) this.onDismissed('signedOut');
+    this.dismiss('signedOut');
     throw new Unreachable();
   }
 
   /** Calls that meet a 401 together share one refresh. */
   private async tokensAfter(expired: Tokens): Promise<Tokens> {
-    if (this.tokens && this.tokens !== expired) return this.tokens;
+    if (this.tokens && this.tokens.accessToken !== expired.accessToken) return this.tokens;
     return (this.refreshing ??= this.refresh().finally(() => (this.refreshing = null)));
   }
 
   private async refresh(): Promise<Tokens> {
-    // Another browser tab may have refreshed since.
+    // Another browser tab may have signed in again since.
     const stored = await this.storedTokens();
     const call = { method: 'POST', path: '/auth/refresh', body: { refreshToken: stored.refreshToken } } as const;
-    const { accessToken, refreshToken } = await this.send<SignInAnswer>(call, stored);
-    this.tokens = { ...stored, accessToken, refreshToken };
-    await this.ports.vault.write(this.tokens).catch((cause: unknown) => Promise.reject(new StorageFailure(cause)));
-    return this.tokens;
+    const { accessToken, refreshToken } = await this.send<SignInAnswer>(call, stored).catch((error: unknown) => {
+      if (isUnauthenticated(error)) this.dismiss('signedOut');
+      throw error;
+    });
+    if (!accessToken || !refreshToken) throw new Unreachable();
+    const tokens = (this.tokens = { ...stored, accessToken, refreshToken });
+    // The stored refresh token still works, so a failure here costs only another refresh at the next start.
+    await this.ports.vault.write(tokens).catch((error: unknown) => appLog.warn('The new access token could not be stored', error));
+    return tokens;
   }
 }

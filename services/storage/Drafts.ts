@@ -12,7 +12,7 @@ export class Drafts {
   ) {}
 
   async restore(): Promise<void> {
-    for (const [key, text] of await this.shelf.entries()) this.values.set(key, JSON.parse(text));
+    for (const [key, value] of await this.shelf.parsedEntries()) this.values.set(key, value);
   }
 
   async reread(key: string): Promise<void> {

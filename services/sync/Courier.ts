@@ -5,7 +5,7 @@ import type { AskServer } from '../../repositories/callServer';
 import type { AnyRecord } from '../../repositories/RecordDraft';
 import { callFor } from '../../repositories/writeCalls';
 import { Refusal, Unreachable } from '../../utils/failures';
-import { dismissalFor } from '../session/SignedInLine';
+import { isAuthFailure } from '../session/SignedInLine';
 import { sortQueue } from './dependencies';
 import type { SyncNotice } from './notices';
 import type { QueuedWrite } from './QueuedWrite';
@@ -79,7 +79,7 @@ export class Courier {
     const writes = run.map(({ write, seenVersion, key }) => ({ ...callFor(write, seenVersion), idempotencyKey: key }));
     const answer = await this.ask<{ answers?: Answer[] } | null>({ method: 'POST', path: '/sync/writes', body: { writes } }).catch(
       (error: unknown) => {
-        if (error instanceof Refusal && !dismissalFor(error)) return { answers: [] };
+        if (error instanceof Refusal && !isAuthFailure(error)) return { answers: [] };
         throw error;
       }
     );
@@ -107,7 +107,7 @@ export class Courier {
   }
 
   private isVerdict(refusal: Refusal, key: string): boolean {
-    if (refusal.status !== 500) return refusal.status < 500 && !TRY_AGAIN_STATUSES.includes(refusal.status) && !dismissalFor(refusal);
+    if (refusal.status !== 500) return refusal.status < 500 && !TRY_AGAIN_STATUSES.includes(refusal.status) && !isAuthFailure(refusal);
     this.crashes = { key, count: this.crashes.key === key ? this.crashes.count + 1 : 1 };
     return this.crashes.count >= CRASHES_ALLOWED;
   }

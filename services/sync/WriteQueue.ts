@@ -29,7 +29,7 @@ export class WriteQueue {
   /** Reads the storage: at launch, and after another tab has changed it. */
   restore(): Promise<void> {
     return this.inTurn(async () => {
-      const stored = (await this.shelf.entries()).flatMap(([, text]) => JSON.parse(text) as QueuedWrite[]);
+      const stored = (await this.shelf.parsedEntries<QueuedWrite[]>()).flatMap(([, batch]) => batch);
       const batches = new Set(stored.map(entry => entry.batch));
       // The other tab delivered these. They stay in view here until this tab's cache has their effect too.
       const gone = sortQueue(this.entries).moving.filter(entry => !batches.has(entry.batch));

@@ -98,6 +98,7 @@ test.each([
   for (const edge of [start, end])
     for (const shift of [-1, 0]) await priya.addFollowUp(customer, { dueAt: new Date(Date.parse(edge) + shift) });
   api.setTime(now);
+  await priya.signInAgain();
   expect(await get(priya, '/dashboard', { timeZone })).toMatchObject({ followUpsOverdue: 1, followUpsToday: 2 });
 });
 

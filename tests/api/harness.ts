@@ -33,7 +33,9 @@ export function withApi(env = {}) {
 export async function refusal(request) {
   const outcome = await request.catch(error => error);
   if (!(outcome instanceof ApiRefusal)) throw new Error(`Not refused: ${outcome.stack ?? JSON.stringify(outcome)}`);
-  return { status: outcome.status, ...outcome.answer };
+  const { source, ...answer } = outcome.answer;
+  expect(source).toBe('tile-sales');
+  return { status: outcome.status, ...answer };
 }
 
 export async function expectRefused(request, status, code) {

@@ -34,6 +34,7 @@ test('repeats at the same moment, after later edits, a year on and after a resta
   expect([first.conflict, ...rest]).toEqual([false, ...Array(7).fill(first)]);
   await priya.call('POST', `/follow-ups/${followUp.id}/reopen`);
   api.pass(365 * DAY);
+  await priya.signInAgain();
   await api.server.restart();
   expect(await completion()).toEqual(first);
   expect((await priya.item('GET', `/follow-ups/${followUp.id}`)).status).toBe('pending');

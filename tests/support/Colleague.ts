@@ -39,19 +39,38 @@ export class Colleague {
   readonly id: string;
   readonly name: string;
   readonly email: string;
-  readonly accessToken: string;
+  accessToken: string;
+  private refreshToken: string | undefined;
 
   constructor(
     readonly serverUrl: string,
-    { user, accessToken }: Pick<SignInAnswer, 'user' | 'accessToken'>,
+    { user, accessToken, refreshToken }: Pick<SignInAnswer, 'user' | 'accessToken'> & Partial<SignInAnswer>,
     readonly password = PASSWORD
   ) {
     ({ id: this.id, name: this.name, email: this.email } = user);
     this.accessToken = accessToken;
+    this.refreshToken = refreshToken;
   }
 
-  call<Answer>(method: string, path: string, body?: object, headers?: Record<string, string>): Promise<Answer> {
-    return callApi(this.serverUrl + path, method, body, { authorization: `Bearer ${this.accessToken}`, ...headers });
+  /** An expired access token is refreshed once, as the app would. */
+  async call<Answer>(method: string, path: string, body?: object, headers?: Record<string, string>): Promise<Answer> {
+    const send = (): Promise<Answer> =>
+      callApi(this.serverUrl + path, method, body, { authorization: `Bearer ${this.accessToken}`, ...headers });
+    try {
+      return await send();
+    } catch (error) {
+      const { refreshToken } = this;
+      if (!(error instanceof ApiRefusal && error.status === 401 && refreshToken)) throw error;
+      this.accessToken = (await callApi<SignInAnswer>(`${this.serverUrl}/auth/refresh`, 'POST', { refreshToken })).accessToken;
+      return send();
+    }
+  }
+
+  /** For after a sign-in has lapsed or been ended. */
+  async signInAgain(): Promise<void> {
+    const credentials = { email: this.email, password: this.password };
+    const { accessToken, refreshToken } = await callApi<SignInAnswer>(`${this.serverUrl}/auth/login`, 'POST', credentials);
+    Object.assign(this, { accessToken, refreshToken });
   }
 
   /** Like `call`, for the routes that answer `{ item }`. */

@@ -21,7 +21,10 @@ export interface SeenCall {
 export type Interference = (call: SeenCall, send: (headers?: Record<string, string>) => Promise<Response>) => Promise<Response>;
 
 export const lost = (): Promise<never> => Promise.reject(new TypeError('Network request failed'));
-export const answered = async (status: number, code: string): Promise<Response> => Response.json({ code, message: code }, { status });
+export const answered = async (status: number, code: string): Promise<Response> =>
+  Response.json({ code, message: code, source: 'tile-sales' }, { status });
+export const answeredByGateway = async (status: number, code: string): Promise<Response> =>
+  Response.json({ code, message: code }, { status });
 
 /** What a restart keeps, and what the tabs of one browser share. */
 export class Hardware {
@@ -166,8 +169,9 @@ export class TestDevice {
       fetch: step((address, request) => this.request(address, request)),
       storage: Object.fromEntries(['keys', 'getMany', 'set', 'removeMany'].map(name => [name, step(storage[name].bind(storage))])),
       vault: {
-        read: step(() => hardware.tokens),
-        write: step(tokens => (hardware.tokens = tokens)),
+        // A keychain gives a new object from every read.
+        read: step(() => structuredClone(hardware.tokens)),
+        write: step(tokens => (hardware.tokens = structuredClone(tokens))),
         clear: step(() => (hardware.tokens = null)),
       },
       clock: {

@@ -73,7 +73,7 @@ test('a completion whose answer was lost is not counted twice once a sync has br
   const followUp = await priya.addFollowUp(customer);
   const device = await TestDevice.of(priya);
   device.interfere = (call, send) =>
-    call.method === 'GET' ? send() : send().then(() => Response.json({ code: 'x', message: 'x' }, { status: 503 }));
+    call.method === 'GET' ? send() : send().then(() => Response.json({ code: 'x', message: 'x', source: 'tile-sales' }, { status: 503 }));
   await device.save(complete(followUp, { result: 'no_answer', next: { id: randomUUID(), dueAt: inAnHour(), channel: 'call' } }));
   await device.sync();
 

@@ -1,6 +1,6 @@
 import { acceptLink, BUSINESS, uniqueEmail } from '../support/openShop';
 import { withShopServer } from './shopServer';
-import { answered, lost, TestDevice } from './TestDevice';
+import { answered, answeredByGateway, lost, TestDevice } from './TestDevice';
 import { walkIn } from './writes';
 
 const DAY = 86_400_000;
@@ -59,7 +59,7 @@ test('a deactivated user’s next request ends in Access removed, and their work
   await expectWorkAwaitsPriya(scene);
 });
 
-test('a 401 that one refresh does not cure returns to sign-in, with the queue kept', async () => {
+test('a refused refresh token returns to sign-in, with the queue kept', async () => {
   const scene = await priyaWithUnsentWork();
   scene.device.interfere = () => answered(401, 'unauthenticated');
   await scene.device.reconnect();
@@ -68,10 +68,62 @@ test('a 401 that one refresh does not cure returns to sign-in, with the queue ke
   await expectWorkAwaitsPriya(scene);
 });
 
+test('after a quarter of an hour away, calls that start together share one refresh and the user stays signed in', async () => {
+  const { device } = await priyaWithUnsentWork();
+  device.clockErrorMs = backend.aheadMs = 16 * 60_000;
+  device.online = true;
+  device.calls = [];
+  await device.launch();
+  await Promise.all([device.sync(), device.workspace.ask({ method: 'GET', path: '/dashboard' })]);
+  expect([device.phase, refreshes(device), device.facts.unsentCount]).toEqual(['ready', 1, 0]);
+});
+
+test.each([
+  ['a gateway’s 401', () => answeredByGateway(401, 'unauthenticated')],
+  ['a gateway’s 403', () => answeredByGateway(403, 'deactivated')],
+  ['a gateway that drops the bearer token', (_call, send) => send({ authorization: '' })],
+  [
+    'a gateway’s empty answer to the refresh',
+    async call => (call.path === '/auth/refresh' ? Response.json({}) : answered(401, 'unauthenticated')),
+  ],
+])('%s signs no one out, and refuses no write', async (_name, interfere) => {
+  const { device } = await priyaWithUnsentWork();
+  device.interfere = interfere;
+  await device.reconnect();
+  await device.launch();
+  await device.sync();
+  expect([device.phase, device.facts.unsentCount, device.stuck]).toEqual(['ready', 2, []]);
+
+  device.interfere = (_call, send) => send();
+  await device.sync();
+  expect(device.facts).toMatchObject({ unsentCount: 0, error: null });
+});
+
+test('a gateway’s 404 does not drop a queued delete', async () => {
+  const { priya } = await backend.openShop();
+  const { id } = await priya.addCustomer({ name: 'Typed Twice' });
+  const device = await TestDevice.of(priya);
+  device.interfere = (call, send) => (call.method === 'DELETE' ? answeredByGateway(404, 'not_found') : send());
+  await device.save({ kind: 'customers', action: 'delete', id });
+  await device.sync();
+  expect(device.facts.unsentCount).toBe(1);
+
+  device.interfere = (_call, send) => send();
+  await device.sync();
+  expect((await priya.call('GET', '/customers')).items).toEqual([]);
+});
+
+test('a damaged draft or queued save does not lock its user out of the rest', async () => {
+  const { device, priya } = await priyaWithUnsentWork();
+  await device.hardware.storage.set(`v1/${priya.id}/drafts/broken`, '{"outcome":"cut of');
+  await device.hardware.storage.set(`v1/${priya.id}/queue/0000000000-broken`, '[{"key');
+  await device.launch();
+  expect([device.phase, device.workspace.drafts.read('note'), device.facts.unsentCount]).toEqual(['ready', 'Half a thought', 2]);
+});
+
 test('days later, the app starts offline in its lists; an expired token is refreshed once, and a lost refresh signs no one out', async () => {
   const { device } = await priyaWithUnsentWork();
   device.clockErrorMs = backend.aheadMs = 20 * DAY;
-  device.hardware.tokens.accessToken += 'expired';
   await device.launch();
   expect(device.phase).toBe('ready');
   expect(device.showroom.customers.size).toBe(2);
