@@ -8,11 +8,12 @@ const ts = require('typescript-eslint');
 // Each layer, with the layers that it may import.
 const BASE = ['domain', 'locales', 'utils'];
 const LAYERS = {
-  navigation: ['screens', 'components', 'hooks', 'contexts', ...BASE],
-  screens: ['components', 'hooks', 'contexts', ...BASE],
-  components: ['contexts', ...BASE],
-  hooks: ['contexts', 'services', 'repositories', ...BASE],
+  navigation: ['screens', 'components', 'hooks', 'contexts', 'stores', ...BASE],
+  screens: ['components', 'hooks', 'contexts', 'stores', ...BASE],
+  components: ['contexts', 'stores', ...BASE],
+  hooks: ['contexts', 'stores', 'services', 'repositories', ...BASE],
   contexts: ['services', 'repositories', ...BASE],
+  stores: BASE,
   services: ['repositories', ...BASE],
   repositories: BASE,
   utils: ['domain', 'locales'],

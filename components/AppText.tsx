@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { themedStyles } from '../contexts/appearance';
 import { TYPE, type Tone } from '../utils/designTokens';
-import { SHARED_LAYER } from './paintLayers';
+import { SHARED_LAYER } from './internal/paintLayers';
 
 export type TextColor = Tone | 'text' | 'onPrimary' | 'onInverse' | 'inverseAccent';
 

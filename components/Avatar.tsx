@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, type Tone } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { SHARED_LAYER } from './paintLayers';
-import { useTints } from './tints';
+import { SHARED_LAYER } from './internal/paintLayers';
+import { useTints } from './styles/tints';
 
 const initialsOf = (name: string): string =>
   name

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { themedStyles } from '../contexts/appearance';
 import { RADIUS, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
-import { cardStyle } from './cardStyle';
 import { Icon, type IconName } from './Icon';
 import { steady } from './steady';
+import { cardStyle } from './styles/cardStyle';
 import { Tappable } from './Tappable';
 
 interface ChipProps {

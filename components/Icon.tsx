@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePalette } from '../contexts/appearance';
 import type { TextColor } from './AppText';
-import { SHARED_LAYER } from './paintLayers';
+import { SHARED_LAYER } from './internal/paintLayers';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 

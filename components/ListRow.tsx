@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { themedStyles } from '../contexts/appearance';
 import { SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
-import { cardStyle } from './cardStyle';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
+import { cardStyle } from './styles/cardStyle';
 import { Tappable } from './Tappable';
 
 interface ListRowProps {

@@ -5,7 +5,7 @@ import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
-import { useTints } from './tints';
+import { useTints } from './styles/tints';
 
 const ICONS: Record<Tone, IconName> = {
   primary: 'info-outline',

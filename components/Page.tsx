@@ -7,7 +7,7 @@ import { themedStyles } from '../contexts/appearance';
 import { READABLE, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { usePullToRefresh } from './pullToRefresh';
+import { usePullToRefresh } from './internal/usePullToRefresh';
 import { Spinner } from './RemoteStatus';
 import { Column, Row } from './Stack';
 

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { themedStyles } from '../contexts/appearance';
 import { SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
-import { cardStyle } from './cardStyle';
 import { Column, Row } from './Stack';
+import { cardStyle } from './styles/cardStyle';
 
 /** A white card. `flush` is for a group of `flat` ListRows, which bring their own padding. */
 export function Panel({ children, flush }: { children: ReactNode; flush?: boolean }): ReactElement {

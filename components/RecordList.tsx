@@ -2,10 +2,10 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ACTION_CLEARANCE, SPACE } from '../utils/designTokens';
-import { usePullToRefresh } from './pullToRefresh';
-import { ShiftingCell, slideRows } from './rowShift';
+import { ShiftingCell, slideRows } from './internal/rowShift';
+import { useIncrementalRows } from './internal/useIncrementalRows';
+import { usePullToRefresh } from './internal/usePullToRefresh';
 import { useSteady } from './steady';
-import { useStretch } from './useStretch';
 
 interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
   items: readonly Item[];
@@ -29,7 +29,7 @@ const DRAW_DISTANCE = 250;
 
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
   const { items: all, onEndReached, renderRow, header, footer, empty, onRefresh, listKey, ...rest } = props;
-  const [items, extend] = useStretch(all, listKey, !!onEndReached);
+  const [items, extend] = useIncrementalRows(all, listKey, !!onEndReached);
   const list = useRef<FlashListRef<Item>>(null);
   const shown = useRef({ listKey, items });
   // This has to come before the commit that moves the rows, so it cannot be an effect.

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { themedStyles, usePalette } from '../contexts/appearance';
 import { SPACE, TOUCH_SIZE, TYPE } from '../utils/designTokens';
-import { cardStyle } from './cardStyle';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
+import { cardStyle } from './styles/cardStyle';
 
 // Long enough for the typed letter to be painted first.
 const PAUSE_MS = 20;

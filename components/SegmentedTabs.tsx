@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { themedStyles } from '../contexts/appearance';
 import { RADIUS, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
-import { cardStyle } from './cardStyle';
 import { Row } from './Stack';
+import { cardStyle } from './styles/cardStyle';
 import { Tappable } from './Tappable';
 
 interface SegmentedTabsProps<Value> {

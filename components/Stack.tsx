@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../utils/designTokens';
-import { SHARED_LAYER } from './paintLayers';
+import { SHARED_LAYER } from './internal/paintLayers';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof SPACE | 'none';

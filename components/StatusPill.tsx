@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../contexts/appearance';
 import { RADIUS, SPACE, type Tone } from '../utils/designTokens';
 import { AppText } from './AppText';
-import { useTints } from './tints';
+import { useTints } from './styles/tints';
 
 export function StatusPill({ label, tone }: { label: string; tone: Tone }): ReactElement {
   const dotColor = { backgroundColor: usePalette()[tone] };

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Sliding } from './Sliding';
 import type { SlidingProps, SwipeSide } from './slidingProps';
 import { Row } from './Stack';
-import { useTints } from './tints';
+import { useTints } from './styles/tints';
 
 export interface Swipe {
   label: string;

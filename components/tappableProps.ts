@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_SIZE } from '../utils/designTokens';
-import { SHARED_LAYER } from './paintLayers';
+import { SHARED_LAYER } from './internal/paintLayers';
 
 export interface TappableProps extends AccessibilityProps {
   children: ReactNode;

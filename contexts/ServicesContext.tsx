@@ -1,15 +1,15 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useLayoutEffect, useState, type ReactNode } from 'react';
-import { leaseServices, type DeviceServices } from '../services/deviceServices';
+import { acquireServices, type DeviceServices } from '../services/deviceServices';
 
 const ServicesContext = createContext<DeviceServices | null>(null);
 
 export function ServicesProvider({ children }: { children: ReactNode }): ReactNode {
   const [services, setServices] = useState<DeviceServices | null>(null);
   useLayoutEffect(() => {
-    const lease = leaseServices();
-    setServices(lease.services);
-    return lease.release;
+    const acquired = acquireServices();
+    setServices(acquired.services);
+    return acquired.release;
   }, []);
   if (!services) return null;
   return (

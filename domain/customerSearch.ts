@@ -22,12 +22,12 @@ export function foldText(text: string): string {
 const haystacks = new WeakMap<Searchable, string>();
 
 /** A customer matches when this contains any of `searchNeedles`. */
-export function searchHaystack(customer: Searchable): string {
+export function customerSearchText(customer: Searchable): string {
   const known = haystacks.get(customer);
   if (known !== undefined) return known;
-  const haystack = `${foldText(customer.name)} ${customer.phoneE164}`;
-  haystacks.set(customer, haystack);
-  return haystack;
+  const searchText = `${foldText(customer.name)} ${customer.phoneE164}`;
+  haystacks.set(customer, searchText);
+  return searchText;
 }
 
 export function searchNeedles(typed: string): string[] {
@@ -41,7 +41,7 @@ export function customerMatcher(typed: string): (customer: Searchable) => boolea
   const needles = searchNeedles(typed);
   if (needles[0] === '') return () => true;
   return customer => {
-    const haystack = searchHaystack(customer);
-    return needles.some(needle => haystack.includes(needle));
+    const searchText = customerSearchText(customer);
+    return needles.some(needle => searchText.includes(needle));
   };
 }

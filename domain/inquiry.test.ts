@@ -1,8 +1,8 @@
-import { afterContact, closesInquiry, FRESH_DIGEST, isActiveProject, isOpenInquiry } from './inquiry';
+import { afterContact, closesInquiry, isActiveProject, isOpenInquiry, NEW_INQUIRY_SUMMARY } from './inquiry';
 import { CONTACT_RESULTS, PROJECT_STATUSES } from './vocabulary';
 
 const [MARCH, APRIL] = ['2027-03-01T10:00:00.000Z', '2027-04-01T10:00:00.000Z'];
-const WALK_IN = { ...FRESH_DIGEST, archived: false, hasProjects: false, hasActiveProject: false, newestOpenQuotationAt: null };
+const WALK_IN = { ...NEW_INQUIRY_SUMMARY, archived: false, hasProjects: false, hasActiveProject: false, newestOpenQuotationAt: null };
 const ACTIVE = { hasProjects: true, hasActiveProject: true };
 
 test.each([
@@ -25,12 +25,12 @@ test('Ordered and Not interested close an inquiry; won and lost end a project', 
 
 test('unanswered calls count only while they come in a row', () => {
   const run = results =>
-    results.reduce((digest, result) => afterContact(digest, { result, outcome: null, completedAt: MARCH }), FRESH_DIGEST);
+    results.reduce((digest, result) => afterContact(digest, { result, outcome: null, completedAt: MARCH }), NEW_INQUIRY_SUMMARY);
   expect(run(['no_answer', 'interested', 'no_answer', 'no_answer']).noAnswerRun).toBe(2);
   expect(run(['no_answer', null]).noAnswerRun).toBe(0);
 });
 
 test('a long note is cut between characters, not through one', () => {
-  const digest = afterContact(FRESH_DIGEST, { result: 'interested', outcome: `a${'👍'.repeat(500)}`, completedAt: APRIL });
+  const digest = afterContact(NEW_INQUIRY_SUMMARY, { result: 'interested', outcome: `a${'👍'.repeat(500)}`, completedAt: APRIL });
   expect(digest).toEqual({ lastResult: 'interested', lastNote: `a${'👍'.repeat(119)}`, lastContactAt: APRIL, noAnswerRun: 0 });
 });

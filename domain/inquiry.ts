@@ -1,4 +1,4 @@
-import type { CustomerDigest, FollowUp } from './records';
+import type { FollowUp, InquirySummary } from './records';
 import type { ContactResult, ProjectStatus } from './vocabulary';
 
 const NOTE_PREVIEW_LENGTH = 120;
@@ -9,7 +9,7 @@ export const isActiveProject = ({ status }: { status: ProjectStatus }): boolean 
 
 export const closesInquiry = (result: ContactResult | null): boolean => result === 'ordered' || result === 'not_interested';
 
-export const FRESH_DIGEST: CustomerDigest = {
+export const NEW_INQUIRY_SUMMARY: InquirySummary = {
   lastResult: null,
   lastNote: null,
   lastContactAt: null,
@@ -20,7 +20,7 @@ export const FRESH_DIGEST: CustomerDigest = {
   openInquiry: true,
 };
 
-export interface InquiryFacts extends Pick<CustomerDigest, 'closedByOutcome' | 'hasQuotations' | 'lastDecidedAt'> {
+export interface InquiryFacts extends Pick<InquirySummary, 'closedByOutcome' | 'hasQuotations' | 'lastDecidedAt'> {
   archived: boolean;
   hasProjects: boolean;
   hasActiveProject: boolean;
@@ -34,11 +34,11 @@ export function isOpenInquiry(facts: InquiryFacts): boolean {
   return !facts.hasProjects && !facts.hasQuotations;
 }
 
-export type ContactDigest = Pick<CustomerDigest, 'lastResult' | 'lastNote' | 'lastContactAt' | 'noAnswerRun'>;
+export type ContactSummary = Pick<InquirySummary, 'lastResult' | 'lastNote' | 'lastContactAt' | 'noAnswerRun'>;
 type Contact = Pick<FollowUp, 'result' | 'outcome' | 'completedAt'>;
 
-/** The digest after one more contact, newer than the rest. Fold a customer's done follow-ups through it, oldest first. */
-export function afterContact(before: Pick<ContactDigest, 'noAnswerRun'>, contact: Contact): ContactDigest {
+/** The summary after one more contact, newer than the rest. Fold a customer's done follow-ups through it, oldest first. */
+export function afterContact(before: Pick<ContactSummary, 'noAnswerRun'>, contact: Contact): ContactSummary {
   return {
     lastResult: contact.result,
     lastNote: contact.outcome && [...contact.outcome.slice(0, 2 * NOTE_PREVIEW_LENGTH)].slice(0, NOTE_PREVIEW_LENGTH).join(''),

@@ -1,7 +1,7 @@
 // Shared by the lists and the dashboard, so that a tile's figure is the length of the list that it opens.
 import { isActiveProject } from './inquiry';
+import type { LocalRecords } from './LocalRecords';
 import type { Customer, Project } from './records';
-import type { Showroom } from './Showroom';
 import { compareText } from './sortedRecords';
 
 export const CUSTOMER_VIEWS = ['all', 'open', 'archived'] as const;
@@ -12,7 +12,7 @@ export function isInCustomerView(customer: Customer, view: CustomerView, staffId
   return view === 'archived' ? customer.archived : !customer.archived && (view === 'all' || customer.openInquiry);
 }
 
-export const activeProjectsOf = ({ projects, customers }: Pick<Showroom, 'projects' | 'customers'>, staffId?: string): Project[] =>
+export const activeProjectsOf = ({ projects, customers }: Pick<LocalRecords, 'projects' | 'customers'>, staffId?: string): Project[] =>
   projects.all.filter(project => isActiveProject(project) && (!staffId || customers.get(project.customerId)?.assignedUserId === staffId));
 
 export const newestFirst = (one: { createdAt: string }, other: { createdAt: string }): number =>

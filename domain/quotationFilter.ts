@@ -1,7 +1,7 @@
 import { OPEN_QUOTATION_STATUSES, statusOn } from './quotationStatus';
 import type { Quotation } from './records';
 import type { RecordTable } from './RecordTable';
-import { boundary, keptSorted } from './sortedRecords';
+import { partitionPoint, sortedIndex } from './sortedRecords';
 import type { QuotationStatus } from './vocabulary';
 
 /** The same narrowing as the query of `GET /quotations`, for the records on a device. */
@@ -26,7 +26,7 @@ interface ListSources {
   hasMore: boolean;
 }
 
-const oldestFirst = keptSorted<Quotation>(({ createdAt }) => createdAt);
+const oldestFirst = sortedIndex<Quotation>(({ createdAt }) => createdAt);
 
 /** Newest first. The device's copy wins, since it carries the unsent writes. */
 export function listQuotations({ onDevice, fromServer, hasMore }: ListSources, filter: QuotationFilter, today: string): Quotation[] {
@@ -37,7 +37,7 @@ export function listQuotations({ onDevice, fromServer, hasMore }: ListSources, f
   const listed = oldestFirst(onDevice).filter(isListed).reverse();
   for (const quotation of [...closedOnce.values()].filter(isListed)) {
     listed.splice(
-      boundary(listed, other => other.createdAt >= quotation.createdAt),
+      partitionPoint(listed, other => other.createdAt >= quotation.createdAt),
       0,
       quotation
     );

@@ -1,6 +1,6 @@
 // What a create or a patch makes of a record. The server stores the result; a device shows it while the write is queued.
 import { fieldNames, problems } from '../locales/en/validation';
-import { FRESH_DIGEST } from './inquiry';
+import { NEW_INQUIRY_SUMMARY } from './inquiry';
 import { readPhone } from './phoneNumbers';
 import type { Business, Customer, Product, Project, ProjectArea } from './records';
 import type { CustomerCreate, CustomerPatch } from './requests/customerRequests';
@@ -55,7 +55,7 @@ export function newCustomer(request: CustomerCreate, context: WriteContext): Cus
     archived: false,
     assignedUserId: request.assignedUserId ?? context.userId,
     createdBy: context.userId,
-    ...FRESH_DIGEST,
+    ...NEW_INQUIRY_SUMMARY,
   };
 }
 

@@ -60,7 +60,7 @@ export const inviteSchema = z.object({
 });
 
 /** What the lists need from the history that a device does not keep. A change here leaves `updatedAt` alone. */
-export const customerDigestSchema = z.object({
+export const inquirySummarySchema = z.object({
   lastResult: z.enum(CONTACT_RESULTS).nullable(),
   lastNote: text.nullable().describe('The start of the last contact’s note'),
   lastContactAt: instant.nullable(),
@@ -84,7 +84,7 @@ export const customerSchema = z.object({
   archived: z.boolean(),
   assignedUserId: id,
   createdBy: id,
-  ...customerDigestSchema.shape,
+  ...inquirySummarySchema.shape,
 });
 
 const projectAreaSchema = z.object({
@@ -186,7 +186,7 @@ export type Business = z.infer<typeof businessSchema>;
 export type StaffMember = z.infer<typeof staffMemberSchema>;
 export type User = z.infer<typeof userSchema>;
 export type Invite = z.infer<typeof inviteSchema>;
-export type CustomerDigest = z.infer<typeof customerDigestSchema>;
+export type InquirySummary = z.infer<typeof inquirySummarySchema>;
 export type Customer = z.infer<typeof customerSchema>;
 export type ProjectArea = z.infer<typeof projectAreaSchema>;
 export type Project = z.infer<typeof projectSchema>;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { RecordTable } from './RecordTable';
-import { keptSorted } from './sortedRecords';
+import { sortedIndex } from './sortedRecords';
 
 test('a mended list equals a fresh sort, after any edits and removals, on any branch', () => {
   const record = fc.record({ id: fc.nat(120).map(String), key: fc.constantFrom('a', 'b', 'c', 'd'), chosen: fc.boolean() });
@@ -11,7 +11,7 @@ test('a mended list equals a fresh sort, after any edits and removals, on any br
     from: fc.nat(),
   });
   const property = fc.property(fc.array(step), steps => {
-    const sorted = keptSorted(
+    const sorted = sortedIndex(
       ({ key }) => key,
       ({ chosen }) => chosen
     );

@@ -3,7 +3,7 @@ import type { RecordTable } from './RecordTable';
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 /** The index of the first item for which `isBefore` is false, in a list where all the others come first. */
-export function boundary<Item>(sorted: readonly Item[], isBefore: (item: Item) => boolean): number {
+export function partitionPoint<Item>(sorted: readonly Item[], isBefore: (item: Item) => boolean): number {
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
@@ -20,7 +20,7 @@ const FEW_CHANGES = 64;
  * Makes a function that lists a table's chosen records in order. Each answer is mended from the last one for that
  * family of tables, because sorting thousands again after every save would take longer than a tap may. Ties go by id.
  */
-export function keptSorted<Item extends { id: string }>(
+export function sortedIndex<Item extends { id: string }>(
   keyOf: (item: Item) => string,
   isChosen: (item: Item) => boolean = () => true
 ): (records: RecordTable<Item>) => readonly Item[] {
@@ -37,7 +37,7 @@ export function keptSorted<Item extends { id: string }>(
     const changes = records.changesSince(last);
     if (changes.length > FEW_CHANGES) return sortedAfresh(records);
     const sorted = answers.get(last)?.slice() ?? [];
-    const placeOf = (item: Item): number => boundary(sorted, other => compare(other, item) < 0);
+    const placeOf = (item: Item): number => partitionPoint(sorted, other => compare(other, item) < 0);
     for (const { before, after } of changes) {
       if (before && isChosen(before)) sorted.splice(placeOf(before), 1);
       if (after && isChosen(after)) sorted.splice(placeOf(after), 0, after);

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, type ReactElement } from 'react';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { usePalette } from '../contexts/appearance';
-import { useRunningClock } from '../hooks/useClock';
+import { useRunningClock } from '../hooks/app/useClock';
 import { ReminderHost } from '../screens/reminders/ReminderHost';
 import { DARK } from '../utils/designTokens';
 import { SessionGate } from './SessionGate';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useAccountLink } from '../hooks/useAccountLink';
-import { useSession } from '../hooks/useSession';
+import { useAccountLink } from '../hooks/account/useAccountLink';
+import { useSession } from '../hooks/account/useSession';
 import { AcceptLinkScreen } from '../screens/account/AcceptLinkScreen';
 import { AccessRemovedScreen } from '../screens/account/AccessRemovedScreen';
 import { BusinessSetupScreen } from '../screens/account/BusinessSetupScreen';

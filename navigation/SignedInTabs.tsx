@@ -4,12 +4,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CrashBoundary } from '../components/CrashBoundary';
-import { Offstage } from '../components/Offstage';
-import { clearFeedback, liftToasts } from '../contexts/feedback';
+import { HiddenView } from '../components/internal/HiddenView';
 import { NextUpBar } from '../screens/followUps/NextUpBar';
 import { FollowUpSheetHost } from '../screens/followUps/sheets/FollowUpSheetHost';
 import { SyncNotices } from '../screens/sync/SyncNotices';
 import { SyncStrip } from '../screens/sync/SyncStrip';
+import { clearFeedback, liftToasts } from '../stores/feedback';
 import { TAB_ROOTS, type TabRoot } from '../utils/screenParams';
 import { accountRoutes } from './routes/accountRoutes';
 import { catalogueRoutes } from './routes/catalogueRoutes';
@@ -30,7 +30,7 @@ const guarded = ({ children }: { children: ReactElement }): ReactElement => <Cra
 
 // In the browser a tab that is out of view stays in the page, where the keyboard could still reach it.
 function TabScene({ children }: { children: ReactElement }): ReactElement {
-  return <Offstage hidden={!useIsFocused()}>{children}</Offstage>;
+  return <HiddenView hidden={!useIsFocused()}>{children}</HiddenView>;
 }
 
 const inScene = ({ children }: { children: ReactElement }): ReactElement => <TabScene>{children}</TabScene>;

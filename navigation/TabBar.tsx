@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
-import { OWN_LAYER } from '../components/paintLayers';
+import { OWN_LAYER } from '../components/internal/paintLayers';
 import { Tappable } from '../components/Tappable';
 import { themedStyles } from '../contexts/appearance';
-import { useDueLists } from '../hooks/useFollowUpCounts';
+import { useDueLists } from '../hooks/followUps/useFollowUpCounts';
 import { RADIUS, READABLE, SPACE, TAB_BAR_HEIGHT } from '../utils/designTokens';
 import { TAB_ROOTS, type TabRoot } from '../utils/screenParams';
 

@@ -4,11 +4,11 @@ import { reloadAppAsync } from 'expo';
 import { useContext, useEffect } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { useLayers } from '../components/overlays/Layer';
-import { useFeedback } from '../contexts/feedback';
-import { useOpenSheets } from '../contexts/followUpSheets';
 import { useServices } from '../contexts/ServicesContext';
-import { onTick } from '../hooks/useClock';
-import { isAnyTextUnsaved } from '../hooks/useUnsavedText';
+import { onTick } from '../hooks/app/useClock';
+import { isAnyTextUnsaved } from '../hooks/forms/useUnsavedText';
+import { useFeedback } from '../stores/feedback';
+import { useOpenSheets } from '../stores/followUpSheets';
 import { phoneTimeZone } from '../utils/phoneTimeZone';
 
 // Read as the bundle loads, which a background task can bring about long before any screen.

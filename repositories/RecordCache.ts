@@ -1,14 +1,14 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { SyncAnswer } from '../domain/answers';
+import type { RecordTables } from '../domain/LocalRecords';
+import { noRecords, RecordEditor, recordTablesOf, type AnyRecord, type RecordLists } from '../domain/RecordEditor';
 import { RECORD_KINDS, type RecordKind } from '../domain/records';
 import { RecordTable } from '../domain/RecordTable';
-import type { RecordTables } from '../domain/Showroom';
-import { takingTurns } from '../utils/inTurn';
-import { isHistory, pruneHistory } from './history';
-import { noRecords, RecordDraft, recordTablesOf, type AnyRecord, type RecordLists } from './RecordDraft';
-import { RecordShards, type Shard, type SyncPosition } from './RecordShards';
-import type { Shelf } from './Shelf';
+import { serialRunner } from '../utils/serialRunner';
+import { isHistory, pruneHistory } from './finishedRecords';
+import type { NamespacedStorage } from './storage/NamespacedStorage';
+import { RecordShards, type Shard, type SyncPosition } from './storage/RecordShards';
 
 export type Account = NonNullable<SyncAnswer['account']>;
 
@@ -51,17 +51,17 @@ export class RecordCache {
   private openedCustomerIds = new Set<string>();
   private storedManifest: string | undefined;
   private readonly shards: RecordShards;
-  private readonly inTurn = takingTurns();
+  private readonly runInOrder = serialRunner();
 
   constructor(
     queries: QueryClient,
-    private readonly shelf: Shelf
+    private readonly namespace: NamespacedStorage
   ) {
-    this.shards = new RecordShards(queries, shelf);
+    this.shards = new RecordShards(queries, namespace);
   }
 
   async restore(): Promise<void> {
-    [this.storedManifest] = await Promise.all([this.shelf.get(MANIFEST), this.shards.restore()]);
+    [this.storedManifest] = await Promise.all([this.namespace.get(MANIFEST), this.shards.restore()]);
     const shards = this.shards.all;
     const records = recordTablesOf(kind => RecordTable.of(shards.flatMap(shard => (shard.kind === kind ? shard.records : []))));
     this.state.setState({ records });
@@ -76,42 +76,42 @@ export class RecordCache {
   apply(changes: Changes, settledKeys: string[]): void {
     const before = this.state.getState();
     const position = { epoch: changes.epoch, syncedAt: changes.syncedAt };
-    const draft = new RecordDraft(before.records);
-    for (const { kind, id } of changes.removed) draft.remove(kind, id);
+    const editor = new RecordEditor(before.records);
+    for (const { kind, id } of changes.removed) editor.remove(kind, id);
     for (const kind of RECORD_KINDS) {
-      if (changes.afresh) keepOnly(draft, kind, changes[kind]);
-      for (const record of changes[kind]) draft.put(kind, replaceEqualDeep(draft.get(kind, record.id), record));
+      if (changes.afresh) keepOnly(editor, kind, changes[kind]);
+      for (const record of changes[kind]) editor.put(kind, replaceEqualDeep(editor.get(kind, record.id), record));
     }
-    for (const id of this.openedCustomerIds) if (changes.afresh || !draft.get('customers', id)) this.openedCustomerIds.delete(id);
+    for (const id of this.openedCustomerIds) if (changes.afresh || !editor.get('customers', id)) this.openedCustomerIds.delete(id);
     const isNewDay = changes.syncedAt.slice(0, 10) !== this.position?.syncedAt.slice(0, 10);
-    if (isNewDay && !changes.afresh) pruneHistory(draft, changes.syncedAt, this.openedCustomerIds);
+    if (isNewDay && !changes.afresh) pruneHistory(editor, changes.syncedAt, this.openedCustomerIds);
     this.position = position;
-    this.shards.update(draft.tables, draft.edits, position);
+    this.shards.update(editor.tables, editor.edits, position);
     if (changes.afresh) this.shards.restamp(position);
     const account = replaceEqualDeep(before.account, changes.account ?? before.account);
-    if (account === before.account && !draft.edits.size && !settledKeys.length) return;
-    this.state.setState({ account, records: draft.edits.size ? draft.tables : before.records, settledKeys: new Set(settledKeys) });
+    if (account === before.account && !editor.edits.size && !settledKeys.length) return;
+    this.state.setState({ account, records: editor.edits.size ? editor.tables : before.records, settledKeys: new Set(settledKeys) });
   }
 
   /** Adds finished records that were fetched apart from a sync. Those already here are fresher, or soon will be. */
   async keepHistory(customerId: string, found: Partial<RecordLists>): Promise<void> {
-    const draft = new RecordDraft(this.state.getState().records);
-    if (!this.position || !draft.get('customers', customerId)) return;
+    const editor = new RecordEditor(this.state.getState().records);
+    if (!this.position || !editor.get('customers', customerId)) return;
     this.openedCustomerIds.add(customerId);
     for (const kind of RECORD_KINDS) {
-      for (const record of found[kind] ?? []) if (isHistory(record) && !draft.get(kind, record.id)) draft.put(kind, record);
+      for (const record of found[kind] ?? []) if (isHistory(record) && !editor.get(kind, record.id)) editor.put(kind, record);
     }
-    this.shards.update(draft.tables, draft.edits, this.position);
-    if (draft.edits.size) this.state.setState({ records: draft.tables });
+    this.shards.update(editor.tables, editor.edits, this.position);
+    if (editor.edits.size) this.state.setState({ records: editor.tables });
     await this.store();
   }
 
   store(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.runInOrder(async () => {
       // Taken first, so that it claims nothing that arrives while the shards are being written.
       const manifest = this.manifestText();
       await this.shards.store();
-      if (manifest && manifest !== this.storedManifest) await this.shelf.set(MANIFEST, manifest);
+      if (manifest && manifest !== this.storedManifest) await this.namespace.set(MANIFEST, manifest);
       this.storedManifest = manifest;
     });
   }
@@ -125,7 +125,7 @@ export class RecordCache {
   }
 }
 
-function keepOnly(draft: RecordDraft, kind: RecordKind, records: AnyRecord[]): void {
+function keepOnly(editor: RecordEditor, kind: RecordKind, records: AnyRecord[]): void {
   const ids = new Set(records.map(({ id }) => id));
-  for (const { id } of draft.table(kind).all) if (!ids.has(id)) draft.remove(kind, id);
+  for (const { id } of editor.table(kind).all) if (!ids.has(id)) editor.remove(kind, id);
 }

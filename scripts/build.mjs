@@ -8,7 +8,19 @@ import { installPackages } from './lib/packages.mjs';
 import { buildIfStale } from './lib/staleness.mjs';
 
 const SHARED_INPUTS = ['domain', 'locales', 'package-lock.json', 'tsconfig.json', 'scripts/build.mjs'];
-const APP_FOLDERS = ['assets', 'components', 'contexts', 'hooks', 'navigation', 'public', 'repositories', 'screens', 'services', 'utils'];
+const APP_FOLDERS = [
+  'assets',
+  'components',
+  'contexts',
+  'hooks',
+  'navigation',
+  'public',
+  'repositories',
+  'screens',
+  'services',
+  'stores',
+  'utils',
+];
 const APP_FILES = ['App.tsx', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'];
 
 // Each build is moved into place whole, so that a running server or a parallel test never reads half of one.

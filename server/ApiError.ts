@@ -13,11 +13,11 @@ export class ApiError extends Error {
   }
 }
 
-type ClashCode = 'wrong_status' | 'has_quotations' | 'last_owner' | 'no_business' | 'duplicate_id' | 'email_taken' | 'key_reused';
+type ConflictCode = 'wrong_status' | 'has_quotations' | 'last_owner' | 'no_business' | 'duplicate_id' | 'email_taken' | 'key_reused';
 
 export const unauthenticated = (message = refusals.signInNeeded): ApiError => new ApiError(401, { code: 'unauthenticated', message });
 export const forbidden = (message: string): ApiError => new ApiError(403, { code: 'forbidden', message });
-export const clash = (code: ClashCode, message: string): ApiError => new ApiError(409, { code, message });
+export const conflictError = (code: ConflictCode, message: string): ApiError => new ApiError(409, { code, message });
 export const tooLarge = (message: string): ApiError => new ApiError(413, { code: 'too_large', message });
 
 export const notFound = (subject: keyof typeof subjects): ApiError =>

@@ -1,42 +1,42 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Showroom } from '../domain/Showroom';
-import type { DevicePorts } from './DevicePorts';
+import type { LocalRecords } from '../domain/LocalRecords';
+import type { DeviceAdapters } from './DeviceAdapters';
 import { Session } from './session/Session';
-import { IDLE, type SyncFacts } from './sync/SyncFacts';
+import { IDLE, type SyncProgressState } from './sync/SyncProgressState';
 
 export interface Services {
-  ports: DevicePorts;
+  adapters: DeviceAdapters;
   queries: QueryClient;
   session: Session;
   /** Null unless the session's phase is 'ready'. */
-  showroom: StoreApi<Showroom | null>;
-  syncFacts: StoreApi<SyncFacts>;
+  localRecords: StoreApi<LocalRecords | null>;
+  syncState: StoreApi<SyncProgressState>;
   start(): Promise<void>;
   /** Sends the queue and fetches changes. Never rejects: a failure shows in `syncFacts`. */
   syncNow(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export function createServices(ports: DevicePorts): Services {
+export function createServices(adapters: DeviceAdapters): Services {
   // Only our own requests can tell whether the shop's server is in reach, so React Query never waits for a network.
   const queries = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity, networkMode: 'always', retry: false } } });
-  const showroom = createStore<Showroom | null>(() => null);
-  const syncFacts = createStore<SyncFacts>(() => IDLE);
-  const session = new Session(ports, { queries, showroom, syncFacts });
+  const localRecords = createStore<LocalRecords | null>(() => null);
+  const syncState = createStore<SyncProgressState>(() => IDLE);
+  const session = new Session(adapters, { queries, localRecords, syncState });
   let listeners: (() => void)[] = [];
 
   return {
-    ports,
+    adapters,
     queries,
     session,
-    showroom,
-    syncFacts,
+    localRecords,
+    syncState,
     start() {
       listeners = [
-        ports.onConnectivity(connected => session.current?.sync.connectivityChanged(connected)),
-        ports.onForeground(inFront => inFront && session.current?.sync.request()),
-        ports.tabs.listen(news => void (news.about === 'session' ? session.restore() : session.current?.hear(news))),
+        adapters.onConnectivity(connected => session.current?.sync.connectivityChanged(connected)),
+        adapters.onForeground(inFront => inFront && session.current?.sync.request()),
+        adapters.tabs.listen(news => void (news.about === 'session' ? session.restore() : session.current?.hear(news))),
       ];
       return session.restore();
     },

@@ -2,14 +2,14 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { systemClock } from '../utils/Clock';
 import { createServices, type Services } from './createServices';
-import type { DevicePorts } from './DevicePorts';
+import type { DeviceAdapters } from './DeviceAdapters';
 import { discardPdfs } from './pdf/pdfOutput';
 import { attachReminders } from './reminders/attachReminders';
 import type { Reminders } from './reminders/Reminders';
-import { platformPorts } from './storage/platformPorts';
+import { platformStorage } from './storage/platformStorage';
 
-const devicePorts = (): DevicePorts => ({
-  ...platformPorts(),
+const deviceAdapters = (): DeviceAdapters => ({
+  ...platformStorage(),
   fetch: (address, request) => fetch(address, request),
   clock: systemClock,
   onConnectivity(listener) {
@@ -27,7 +27,7 @@ export interface DeviceServices extends Services {
   reminders: Reminders;
 }
 
-export interface ServicesLease {
+export interface AcquiredServices {
   services: DeviceServices;
   /** Resolves once the stored session has been read, and its cache opened. */
   started: Promise<void>;
@@ -37,9 +37,9 @@ export interface ServicesLease {
 let running: { services: DeviceServices; started: Promise<void>; holders: number } | null = null;
 
 /** The app and its background task can share a process, and must then share one queue. The last to let go stops it. */
-export function leaseServices(): ServicesLease {
+export function acquireServices(): AcquiredServices {
   if (!running) {
-    const core = createServices(devicePorts());
+    const core = createServices(deviceAdapters());
     const services = { ...core, reminders: attachReminders(core) };
     core.session.state.subscribe(({ phase }) => (phase === 'signedOut' || phase === 'accessRemoved') && discardPdfs());
     running = { services, started: services.start(), holders: 0 };

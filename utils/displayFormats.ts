@@ -21,7 +21,7 @@ export const showWeekday = (moment: Moment): string => format(toDate(moment), 'E
 export const showTileSize = ({ widthMm, heightMm }: Pick<Packing, 'widthMm' | 'heightMm'>): string => `${widthMm}×${heightMm}`;
 
 /** Joins the parts that are present with a dot. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+export const joinWithDots = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 // A new formatter is slow to make on Hermes.
 const amountFormats = new Map<string, Intl.NumberFormat>();

@@ -4,13 +4,13 @@ import { statusOn } from '../domain/quotationStatus';
 import type { Customer, FollowUp, Quotation } from '../domain/records';
 import type { Channel } from '../domain/vocabulary';
 import { i18next } from '../locales/i18n';
-import { dotted, showDay, showDayAndTime } from './displayFormats';
+import { joinWithDots, showDay, showDayAndTime } from './displayFormats';
 
 export const channelName = (channel: Channel): string => i18next.t(`channel.${channel}`);
 
 /** Call · Thu 7 Jan, 10:15 */
 export const planText = ({ channel, dueAt }: Pick<FollowUp, 'channel' | 'dueAt'>): string =>
-  dotted(channelName(channel), showDayAndTime(dueAt));
+  joinWithDots(channelName(channel), showDayAndTime(dueAt));
 
 export function agoText(moment: string, now: Date): string {
   const count = daysSince(moment, now);
@@ -35,4 +35,4 @@ function validityText(quotation: Quotation, today: string): string {
 
 /** Q-0042 · ₹16,992.00 · ends Fri 8 Jan */
 export const quotationText = (quotation: Quotation, today: string, showMoney: (amount: string) => string): string =>
-  dotted(quotation.number, showMoney(quotation.total), validityText(quotation, today));
+  joinWithDots(quotation.number, showMoney(quotation.total), validityText(quotation, today));

@@ -3,7 +3,7 @@ import { boxedArea } from '../domain/pricing';
 import { partiesOf } from '../domain/quotationChanges';
 import type { Business, Customer, Project, Quotation, QuotationLine } from '../domain/records';
 import { i18next } from '../locales/i18n';
-import { dotted, showAmount, showDate, showTileSize } from './displayFormats';
+import { joinWithDots, showAmount, showDate, showTileSize } from './displayFormats';
 import { showArea } from './measurement';
 import { quotationReference, showBoxes, sumRows, type LabelledValue } from './quotationLabels';
 
@@ -56,9 +56,9 @@ const present = (...texts: (string | false | null)[]): string[] => texts.filter(
 
 function lineWording(line: QuotationLine, position: number, hideNames: boolean): Pick<DocumentLine, 'title' | 'details'> {
   const size = showTileSize(line);
-  const place = dotted(line.areaLabel, line.areaSqm && `${showArea(line.areaSqm, 'sqft')} (${showArea(line.areaSqm, 'sqm')})`);
+  const place = joinWithDots(line.areaLabel, line.areaSqm && `${showArea(line.areaSqm, 'sqft')} (${showArea(line.areaSqm, 'sqm')})`);
   if (hideNames) return { title: t('hiddenName', { position, tile: present(size, line.finish).join(' ') }), details: present(place) };
-  return { title: line.name, details: present(dotted(line.code, t('size', { size }), line.finish), place) };
+  return { title: line.name, details: present(joinWithDots(line.code, t('size', { size }), line.finish), place) };
 }
 
 function documentLine(line: QuotationLine, position: number, visibility: Visibility, show: (amount: string) => string): DocumentLine {

@@ -6,10 +6,10 @@ import { themedStyles } from '../../contexts/appearance';
 import { RADIUS, READABLE, SPACE } from '../../utils/designTokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { Backdrop } from '../internal/Backdrop';
+import { SlideUp } from '../internal/SlideUp';
 import { Column, Row } from '../Stack';
 import { Layer, LayerIsOpen } from './Layer';
-import { Rising } from './Rising';
-import { Scrim } from './Scrim';
 
 interface BottomSheetProps {
   visible?: boolean;
@@ -36,8 +36,8 @@ function SheetPanel({ title, subtitle, onClose, children, footer, fixed }: Botto
   }, [isOpen]);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + SPACE.lg }]}>
-      <Scrim onPress={onClose} />
-      <Rising
+      <Backdrop onPress={onClose} />
+      <SlideUp
         shown={isOpen}
         {...(isOpen && { role: 'dialog', 'aria-modal': true, 'aria-label': title })}
         onAccessibilityEscape={onClose}
@@ -70,7 +70,7 @@ function SheetPanel({ title, subtitle, onClose, children, footer, fixed }: Botto
           </ScrollView>
         )}
         {!!footer && <Column style={styles.footer}>{footer}</Column>}
-      </Rising>
+      </SlideUp>
     </KeyboardAvoidingView>
   );
 }

@@ -1,18 +1,18 @@
 import { memo, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Offstage } from '../Offstage';
-import { holdInput } from './holdInput';
+import { captureBack } from '../internal/captureBack';
+import { HiddenView } from '../internal/HiddenView';
+import { ConfirmDialog } from './ConfirmDialog';
 import { LayerIsOpen, useLayers } from './Layer';
-import { QuestionDialog } from './QuestionDialog';
 import { ToastStack } from './ToastStack';
 
 /** `depth` counts from 1 in the order opened, and is 0 for a layer that has closed. */
 const DrawnLayer = memo(function DrawnLayer(props: { depth: number; isTop: boolean; content: ReactNode }): ReactElement {
   const { depth, isTop, content } = props;
   return (
-    <Offstage hidden={!depth} covered={!isTop} depth={depth} dropsLayout>
+    <HiddenView hidden={!depth} covered={!isTop} depth={depth} dropsLayout>
       <LayerIsOpen value={depth > 0}>{content}</LayerIsOpen>
-    </Offstage>
+    </HiddenView>
   );
 });
 
@@ -22,7 +22,7 @@ function Layers(): ReactElement[] {
   const topId = openIds.at(-1);
   useEffect(() => {
     if (!topId) return undefined;
-    return holdInput(() => useLayers.getState().open.get(topId)?.());
+    return captureBack(() => useLayers.getState().open.get(topId)?.());
   }, [topId]);
   return [...contents].map(([id, content]) => (
     <DrawnLayer key={id} depth={openIds.indexOf(id) + 1} isTop={id === topId} content={content} />
@@ -39,7 +39,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       <View role="main" style={styles.fill} aria-hidden={covered}>
         {children}
       </View>
-      <QuestionDialog />
+      <ConfirmDialog />
       <Layers />
       <ToastStack atTop={covered} />
     </View>

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../contexts/appearance';
-import { dismissToast, useFeedback, type ToastRequest } from '../../contexts/feedback';
+import { dismissToast, useFeedback, type ToastRequest } from '../../stores/feedback';
 import { ACTION_CLEARANCE, RADIUS, READABLE, SPACE, TAB_BAR_HEIGHT } from '../../utils/designTokens';
 import { AppText } from '../AppText';
 import { Row } from '../Stack';

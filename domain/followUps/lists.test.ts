@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { setPhoneZone } from '../../tests/support/phoneZone';
 import { byId, sampleFollowUp, ZONES } from '../../tests/support/sampleFollowUp';
-import { dayBounds, daysSince, doneOn, dueLists, listOf, nextInPass, pendingFollowUps } from './lists';
+import { dayBounds, daysSince, doneOn, dueLists, listOf, nextDueFollowUp, pendingFollowUps } from './lists';
 
 describe('L1: the list that a due time belongs to', () => {
   test.each([
@@ -70,14 +70,14 @@ describe('C6: the next one in the pass', () => {
   test('stays in the list being worked through, and counts only that person’s scheduled work', () => {
     const [fromToday, fromOverdue] = [done('2027-01-06T10:00', '2027-01-06T11:00'), done('2027-01-03T10:00', '2027-01-06T11:30')];
     const all = byId([overdue, today, fromToday, fromOverdue, done('2027-01-06T09:00', '2027-01-06T09:00', { logged: true }), ...others]);
-    expect(nextInPass(all, fromToday, day)).toEqual({ followUp: today, position: 3, total: 4 });
-    expect(nextInPass(all, fromOverdue, day).followUp).toBe(overdue);
+    expect(nextDueFollowUp(all, fromToday, day)).toEqual({ followUp: today, position: 3, total: 4 });
+    expect(nextDueFollowUp(all, fromOverdue, day).followUp).toBe(overdue);
   });
 
   test('does not offer the successor that was just scheduled', () => {
     const finished = done('2027-01-06T10:00', '2027-01-06T11:00');
     expect(
-      nextInPass(byId([finished, sampleFollowUp('2027-01-06T13:00', { previousId: finished.id }), ...others]), finished, day)
+      nextDueFollowUp(byId([finished, sampleFollowUp('2027-01-06T13:00', { previousId: finished.id }), ...others]), finished, day)
     ).toBeNull();
   });
 });

@@ -2,7 +2,7 @@
 import { addDays, differenceInCalendarDays, startOfDay } from 'date-fns';
 import type { FollowUp } from '../records';
 import type { RecordTable } from '../RecordTable';
-import { boundary, keptSorted } from '../sortedRecords';
+import { partitionPoint, sortedIndex } from '../sortedRecords';
 
 export const LIST_NAMES = ['today', 'overdue', 'upcoming'] as const;
 export type ListName = (typeof LIST_NAMES)[number];
@@ -30,20 +30,20 @@ export function listOf(dueAt: string, { start, end }: DayBounds): ListName {
 export const daysSince = (moment: string, now: Date): number => differenceInCalendarDays(now, new Date(moment));
 
 /** In due order. */
-export const pendingFollowUps = keptSorted<FollowUp>(
+export const pendingFollowUps = sortedIndex<FollowUp>(
   ({ dueAt }) => dueAt,
   ({ status }) => status === 'pending'
 );
 
 /** How many of these, in due order, are due before a time. */
-export const countBefore = (pending: readonly FollowUp[], time: string): number => boundary(pending, ({ dueAt }) => dueAt < time);
+export const countBefore = (pending: readonly FollowUp[], time: string): number => partitionPoint(pending, ({ dueAt }) => dueAt < time);
 
 export function dueLists(pending: readonly FollowUp[], day: DayBounds): DueLists {
   const [start, end] = [countBefore(pending, day.start), countBefore(pending, day.end)];
   return { overdue: pending.slice(0, start), today: pending.slice(start, end), upcoming: pending.slice(end) };
 }
 
-const doneFollowUps = keptSorted<FollowUp>(
+const doneFollowUps = sortedIndex<FollowUp>(
   ({ completedAt }) => completedAt ?? '',
   ({ status }) => status === 'done'
 );
@@ -51,18 +51,18 @@ const doneFollowUps = keptSorted<FollowUp>(
 /** Newest first. */
 export function doneOn(followUps: RecordTable<FollowUp>, day: DayBounds): FollowUp[] {
   const done = doneFollowUps(followUps);
-  const doneBefore = (time: string): number => boundary(done, ({ completedAt }) => (completedAt ?? '') < time);
+  const doneBefore = (time: string): number => partitionPoint(done, ({ completedAt }) => (completedAt ?? '') < time);
   return done.slice(doneBefore(day.start), doneBefore(day.end)).reverse();
 }
 
-export interface NextInPass {
+export interface NextDueFollowUp {
   followUp: FollowUp;
   position: number;
   total: number;
 }
 
 /** The same person's next follow-up that is due, from the list that they are working through before the other one. */
-export function nextInPass(followUps: RecordTable<FollowUp>, finished: FollowUp, day: DayBounds): NextInPass | null {
+export function nextDueFollowUp(followUps: RecordTable<FollowUp>, finished: FollowUp, day: DayBounds): NextDueFollowUp | null {
   const isTheirs = (followUp: FollowUp): boolean => followUp.assignedUserId === finished.assignedUserId && !followUp.logged;
   const pending = pendingFollowUps(followUps);
   const { today, overdue } = dueLists(pending.slice(0, countBefore(pending, day.end)).filter(isTheirs), day);

@@ -1,10 +1,10 @@
+import type { RecordTables } from '../LocalRecords';
 import { statusOn } from '../quotationStatus';
 import type { Customer, Quotation } from '../records';
-import type { RecordTables } from '../Showroom';
 import { compareText } from '../sortedRecords';
 import { pendingFollowUps } from './lists';
 
-export interface Unattended {
+export interface UnattendedInquiry {
   id: string;
   customer: Customer;
   /** Their sent quotation that ends soonest. */
@@ -26,13 +26,13 @@ export function withNoNextStep({ customers, followUps }: Pick<RecordTables, 'cus
 const silentSince = (customer: Customer): string => customer.lastContactAt ?? customer.createdAt;
 
 /** Those whose quotation is nearest its end, then the longest silent. */
-export function byUrgency(customers: readonly Customer[], quotations: RecordTables['quotations'], today: string): Unattended[] {
+export function byUrgency(customers: readonly Customer[], quotations: RecordTables['quotations'], today: string): UnattendedInquiry[] {
   const ending = new Map<string, Quotation>();
   for (const quotation of quotations.all) {
     const sooner = quotation.validUntil < (ending.get(quotation.customerId)?.validUntil ?? '9999');
     if (sooner && statusOn(quotation, today) === 'sent') ending.set(quotation.customerId, quotation);
   }
-  const end = ({ quotation }: Unattended): string => quotation?.validUntil ?? '9999';
+  const end = ({ quotation }: UnattendedInquiry): string => quotation?.validUntil ?? '9999';
   return customers
     .map(customer => ({ id: customer.id, customer, quotation: ending.get(customer.id) }))
     .sort((a, b) => compareText(end(a), end(b)) || compareText(silentSince(a.customer), silentSince(b.customer)));

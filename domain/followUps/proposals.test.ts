@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { setPhoneZone } from '../../tests/support/phoneZone';
 import { sampleFollowUp, ZONES } from '../../tests/support/sampleFollowUp';
 import { movesTo } from './moves';
-import { appointmentFor, DEFAULT_STEP, STEP_AFTER_SHARING, stepAfter } from './proposals';
-import { clashesAt, diaryOf } from './slots';
+import { appointmentFor, DEFAULT_PLAN, PLAN_AFTER_SHARING, planAfter } from './proposals';
+import { bookingsOf, clashesAt } from './slots';
 
 const HOURS = { opensAt: '10:00', closesAt: '19:00', closedDays: [] };
 const WEDNESDAY = '2027-01-06T11:07';
@@ -12,7 +12,7 @@ const shown = time => time && format(time, 'EEE d HH:mm');
 const calendarAt = (now, hours = {}, pending = []) => ({
   now: new Date(now),
   hours: { ...HOURS, ...hours },
-  diary: diaryOf(pending, 'priya', new Set()),
+  bookings: bookingsOf(pending, 'priya', new Set()),
 });
 const call = when => ({ channel: 'call', when });
 const inDays = days => call({ kind: 'days', days });
@@ -36,7 +36,7 @@ describe.each(ZONES)('in %s', zone => {
   });
 
   test('S3: Tomorrow on a Saturday, with Sunday closed, is Monday and says so', () => {
-    const { at, closedDay } = appointmentFor(DEFAULT_STEP, calendarAt('2027-01-09T15:00', { closedDays: [0] }));
+    const { at, closedDay } = appointmentFor(DEFAULT_PLAN, calendarAt('2027-01-09T15:00', { closedDays: [0] }));
     expect([shown(at), closedDay.getDay()]).toEqual(['Mon 11 10:00', 0]);
   });
 
@@ -44,7 +44,7 @@ describe.each(ZONES)('in %s', zone => {
     const taken = sampleFollowUp('2027-01-10T21:00');
     const calendar = calendarAt(WEDNESDAY, { closedDays: [0] }, [taken]);
     const { at } = appointmentFor(call({ kind: 'picked', at: new Date('2027-01-10T21:05').toISOString() }), calendar, '2027-01-08');
-    expect([shown(at), clashesAt(at, calendar.diary)]).toEqual(['Sun 10 21:05', [taken]]);
+    expect([shown(at), clashesAt(at, calendar.bookings)]).toEqual(['Sun 10 21:05', [taken]]);
   });
 
   test('S2: In 1 hour is to the minute, and leaves a closed day', () => {
@@ -61,21 +61,21 @@ describe.each(ZONES)('in %s', zone => {
     ['needs_time', 0, 'call', 'Wed 13 10:00'],
     [null, 5, 'call', 'Thu 7 10:00'],
   ])('C2: %s after %i unanswered proposes a %s on %s', (result, run, channel, time) => {
-    const step = stepAfter(result, run);
-    expect([step.channel, shown(appointmentFor(step, calendarAt(WEDNESDAY)).at)]).toEqual([channel, time]);
+    const plan = planAfter(result, run);
+    expect([plan.channel, shown(appointmentFor(plan, calendarAt(WEDNESDAY)).at)]).toEqual([channel, time]);
   });
 
   test.each([
-    ['a call past the end comes forward', stepAfter('needs_time', 0), '2027-01-11', [], 'Mon 11 10:00', true],
-    ['to the last open day', stepAfter('needs_time', 0), '2027-01-10', [0, 6], 'Fri 8 10:00', true],
-    ['the last valid day is not past it', stepAfter('needs_time', 0), '2027-01-13', [], 'Wed 13 10:00', undefined],
-    ['a closed day can push it past', STEP_AFTER_SHARING, '2027-01-08', [5], 'Thu 7 10:00', true],
-    ['never to today', stepAfter('needs_time', 0), '2027-01-06', [], 'Wed 13 10:00', undefined],
-    ['not when every valid day is closed', stepAfter('needs_time', 0), '2027-01-07', [4], 'Wed 13 10:00', undefined],
-    ['a visit stays', stepAfter('will_visit', 0), '2027-01-07', [], 'Fri 8 10:00', undefined],
+    ['a call past the end comes forward', planAfter('needs_time', 0), '2027-01-11', [], 'Mon 11 10:00', true],
+    ['to the last open day', planAfter('needs_time', 0), '2027-01-10', [0, 6], 'Fri 8 10:00', true],
+    ['the last valid day is not past it', planAfter('needs_time', 0), '2027-01-13', [], 'Wed 13 10:00', undefined],
+    ['a closed day can push it past', PLAN_AFTER_SHARING, '2027-01-08', [5], 'Thu 7 10:00', true],
+    ['never to today', planAfter('needs_time', 0), '2027-01-06', [], 'Wed 13 10:00', undefined],
+    ['not when every valid day is closed', planAfter('needs_time', 0), '2027-01-07', [4], 'Wed 13 10:00', undefined],
+    ['a visit stays', planAfter('will_visit', 0), '2027-01-07', [], 'Fri 8 10:00', undefined],
     ['a day that the user chose stays', inDays(7), '2027-01-08', [], 'Wed 13 10:00', undefined],
-  ])('C2, N2: %s', (_, step, validUntil, closedDays, time, broughtForward) => {
-    const appointment = appointmentFor(step, calendarAt(WEDNESDAY, { closedDays }), validUntil);
+  ])('C2, N2: %s', (_, plan, validUntil, closedDays, time, broughtForward) => {
+    const appointment = appointmentFor(plan, calendarAt(WEDNESDAY, { closedDays }), validUntil);
     expect([shown(appointment.at), appointment.broughtForward]).toEqual([time, broughtForward]);
   });
 
@@ -106,7 +106,7 @@ describe.each(ZONES)('in %s', zone => {
   });
 });
 
-test.each(['ordered', 'not_interested'])('C2: %s proposes nothing', result => expect(stepAfter(result, 0)).toBeNull());
+test.each(['ordered', 'not_interested'])('C2: %s proposes nothing', result => expect(planAfter(result, 0)).toBeNull());
 
 test.each([
   ['America/New_York', '2027-03-13T23:30', 'Sun 14 10:00'],

@@ -9,25 +9,25 @@ export type When = { kind: 'hour' } | { kind: 'days'; days: number; proposed?: b
 
 export const DAY_CHIPS = { tomorrow: 1, threeDays: 3, week: 7 } as const;
 
-export interface Step {
+export interface FollowUpPlan {
   when: When;
   channel: Channel;
 }
 
 const UNANSWERED_BEFORE_MESSAGE = 3;
 
-const proposal = (channel: Channel, days: number): Step => ({ channel, when: { kind: 'days', days, proposed: true } });
+const proposal = (channel: Channel, days: number): FollowUpPlan => ({ channel, when: { kind: 'days', days, proposed: true } });
 
-export const DEFAULT_STEP = proposal('call', 1);
-export const STEP_AFTER_SHARING = proposal('call', 2);
+export const DEFAULT_PLAN = proposal('call', 1);
+export const PLAN_AFTER_SHARING = proposal('call', 2);
 
 /** `noAnswerRun` counts the unanswered calls before this one. */
-export function stepAfter(result: ContactResult | null, noAnswerRun: number): Step | null {
+export function planAfter(result: ContactResult | null, noAnswerRun: number): FollowUpPlan | null {
   if (closesInquiry(result)) return null;
   if (result === 'interested') return proposal('call', 2);
   if (result === 'will_visit') return proposal('visit', 2);
   if (result === 'needs_time') return proposal('call', 7);
-  return result === 'no_answer' && noAnswerRun + 1 >= UNANSWERED_BEFORE_MESSAGE ? proposal('message', 1) : DEFAULT_STEP;
+  return result === 'no_answer' && noAnswerRun + 1 >= UNANSWERED_BEFORE_MESSAGE ? proposal('message', 1) : DEFAULT_PLAN;
 }
 
 export interface Appointment {
@@ -55,7 +55,7 @@ function lastValidDay(validUntil: string, { now, hours }: Calendar): Date | unde
 }
 
 /** The time that a step would be saved with. `validUntil` is the last day of a linked sent quotation. */
-export function appointmentFor({ when, channel }: Step, calendar: Calendar, validUntil?: string): Appointment {
+export function appointmentFor({ when, channel }: FollowUpPlan, calendar: Calendar, validUntil?: string): Appointment {
   if (when.kind === 'picked') return { at: new Date(when.at) };
   const wanted = when.kind === 'hour' ? inOneHour(calendar.now) : dayAfter(calendar.now, when.days);
   const { at: day, closedDay } = openDayFor(wanted, calendar.hours);

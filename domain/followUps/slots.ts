@@ -10,27 +10,27 @@ const LEAD_MINUTES = 20;
 export type OpeningHours = Pick<Business, 'opensAt' | 'closesAt' | 'closedDays'>;
 
 /** One person's pending follow-ups from one quarter-hour up to, but not in, another. */
-export type Diary = (first: number, end: number) => readonly FollowUp[];
+export type Bookings = (first: number, end: number) => readonly FollowUp[];
 
 export interface Calendar {
   now: Date;
   hours: OpeningHours;
-  diary: Diary;
+  bookings: Bookings;
 }
 
 // Every zone's offset is a whole number of quarter-hours, so these line up with local clocks.
 const slotNumber = (time: number): number => Math.floor(time / SLOT_MS);
 
 /** `pending` is in due order. */
-export function diaryOf(pending: readonly FollowUp[], assigneeId: string, leftOut: ReadonlySet<string>): Diary {
+export function bookingsOf(pending: readonly FollowUp[], assigneeId: string, leftOut: ReadonlySet<string>): Bookings {
   const startOf = (slot: number): number => countBefore(pending, new Date(slot * SLOT_MS).toISOString());
   return (first, end) =>
     pending.slice(startOf(first), startOf(end)).filter(({ id, assignedUserId }) => assignedUserId === assigneeId && !leftOut.has(id));
 }
 
-export function clashesAt(time: Date, diary: Diary): readonly FollowUp[] {
+export function clashesAt(time: Date, bookings: Bookings): readonly FollowUp[] {
   const slot = slotNumber(time.getTime());
-  return diary(slot, slot + 1);
+  return bookings(slot, slot + 1);
 }
 
 export const inOneHour = (now: Date): Date => new Date((Math.floor(now.getTime() / MINUTE_MS) + 60) * MINUTE_MS);
@@ -48,12 +48,12 @@ export function atClockTime(day: Date, clockTime: string): Date {
 }
 
 /** The day's slots that are left, each with how many follow-ups it holds. */
-function loadsOn(day: Date, { now, hours, diary }: Calendar): { slot: number; load: number }[] {
+function loadsOn(day: Date, { now, hours, bookings }: Calendar): { slot: number; load: number }[] {
   const from = Math.max(atClockTime(day, hours.opensAt).getTime(), addMinutes(now, LEAD_MINUTES).getTime());
   const first = Math.ceil(from / SLOT_MS);
   const end = Math.ceil(atClockTime(day, hours.closesAt).getTime() / SLOT_MS);
   const loads = Array.from({ length: Math.max(0, end - first) }, (_, index) => ({ slot: first + index, load: 0 }));
-  for (const { dueAt } of diary(first, end)) {
+  for (const { dueAt } of bookings(first, end)) {
     const held = loads[slotNumber(Date.parse(dueAt)) - first];
     if (held) held.load += 1;
   }

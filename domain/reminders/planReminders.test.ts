@@ -2,7 +2,7 @@ import { call, callsFrom, local, MINUTE, priyaHas } from '../../tests/reminders/
 import { setPhoneZone } from '../../tests/support/phoneZone';
 import { planReminders } from './planReminders';
 
-const plan = (showroom, now, facts = {}) => planReminders(showroom, { now, fired: new Set(), held: new Set(), ...facts });
+const plan = (localRecords, now, facts = {}) => planReminders(localRecords, { now, fired: new Set(), held: new Set(), ...facts });
 const ofKind = (kind, planned) => planned.filter(reminder => reminder.kind === kind);
 const followUpTimes = planned => ofKind('followUp', planned).map(({ id, at }) => [id, at]);
 
@@ -11,39 +11,39 @@ beforeEach(() => setPhoneZone('Asia/Kolkata'));
 test('R2 plans only the signed-in user’s own pending follow-ups', () => {
   const due = local('15:00');
   const others = [{ assignedUserId: 'rahul' }, { status: 'done' }, { status: 'cancelled' }, { customerId: 'removed' }];
-  const showroom = priyaHas(call('mine', due), ...others.map((fields, index) => call(`other-${index}`, due, fields)));
-  expect(followUpTimes(plan(showroom, local('10:00')))).toEqual([['mine', local('14:45')]]);
-  expect(ofKind('morning', plan(showroom, local('10:00')))[0].overdue).toBe(1);
+  const localRecords = priyaHas(call('mine', due), ...others.map((fields, index) => call(`other-${index}`, due, fields)));
+  expect(followUpTimes(plan(localRecords, local('10:00')))).toEqual([['mine', local('14:45')]]);
+  expect(ofKind('morning', plan(localRecords, local('10:00')))[0].overdue).toBe(1);
 });
 
 test('R3 keeps a reminder whose moment has passed until the follow-up is due, and not after', () => {
-  const showroom = priyaHas(call('a', local('10:00')));
-  expect(followUpTimes(plan(showroom, local('09:59:59')))).toEqual([['a', local('09:45')]]);
-  expect(followUpTimes(plan(showroom, local('10:00')))).toEqual([]);
+  const localRecords = priyaHas(call('a', local('10:00')));
+  expect(followUpTimes(plan(localRecords, local('09:59:59')))).toEqual([['a', local('09:45')]]);
+  expect(followUpTimes(plan(localRecords, local('10:00')))).toEqual([]);
 });
 
 test('R3 keeps one that the system is late with for an hour', () => {
-  const showroom = priyaHas(call('a', local('10:00')));
-  const held = new Set([plan(showroom, local('08:00'))[0].occasion]);
-  expect(followUpTimes(plan(showroom, local('10:44'), { held }))).toHaveLength(1);
-  expect(followUpTimes(plan(showroom, local('10:45'), { held }))).toEqual([]);
+  const localRecords = priyaHas(call('a', local('10:00')));
+  const held = new Set([plan(localRecords, local('08:00'))[0].occasion]);
+  expect(followUpTimes(plan(localRecords, local('10:44'), { held }))).toHaveLength(1);
+  expect(followUpTimes(plan(localRecords, local('10:45'), { held }))).toEqual([]);
 });
 
 test('R3 is on time in the hour that comes twice when the clocks go back', () => {
   setPhoneZone('America/New_York');
-  const showroom = priyaHas(call('a', Date.parse('2027-11-07T01:30:00.500-05:00')));
-  expect(followUpTimes(plan(showroom, Date.parse('2027-11-07T00:00:00Z')))).toEqual([['a', Date.parse('2027-11-07T01:15:00-05:00')]]);
+  const localRecords = priyaHas(call('a', Date.parse('2027-11-07T01:30:00.500-05:00')));
+  expect(followUpTimes(plan(localRecords, Date.parse('2027-11-07T00:00:00Z')))).toEqual([['a', Date.parse('2027-11-07T01:15:00-05:00')]]);
 });
 
 test('R4 plans seven mornings, each with what will be overdue by then', () => {
-  const showroom = priyaHas(
+  const localRecords = priyaHas(
     call('old', local('16:00', -2), { customerId: 'vikram' }),
     call('today', local('18:00')),
     call('today-again', local('23:59')),
     call('midnight', local('00:00', 1), { customerId: 'lata' }),
     call('friday', local('08:00', 2), { customerId: 'omar' })
   );
-  const mornings = ofKind('morning', plan(showroom, local('08:00')));
+  const mornings = ofKind('morning', plan(localRecords, local('08:00')));
   expect(mornings.map(({ at }) => at)).toEqual([0, 1, 2, 3, 4, 5, 6].map(days => local('09:00', days)));
   expect(mornings.slice(0, 4)).toMatchObject([
     { overdue: 1, dueToday: 2, names: ['Vikram Shah'], hasOtherNames: false },
@@ -52,7 +52,7 @@ test('R4 plans seven mornings, each with what will be overdue by then', () => {
     { overdue: 5, dueToday: 0, names: ['Vikram Shah', 'Anita Rao', 'Lata Iyer'], hasOtherNames: true },
   ]);
   expect(mornings.map(({ isLast }) => isLast)).toEqual([false, false, false, false, false, false, true]);
-  expect(ofKind('morning', plan(showroom, local('09:00'))).map(({ at }) => at)).toEqual(
+  expect(ofKind('morning', plan(localRecords, local('09:00'))).map(({ at }) => at)).toEqual(
     [1, 2, 3, 4, 5, 6, 7].map(days => local('09:00', days))
   );
 });

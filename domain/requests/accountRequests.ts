@@ -25,7 +25,7 @@ export const acceptInviteRequest = z.object({
 });
 
 export const inspectLinkRequest = z.object({ token });
-export const linkFactsSchema = z.object({
+export const linkDetailsSchema = z.object({
   purpose: z.enum(['invite', 'reset']),
   email: z.string().nullable(),
   businessName: z.string().nullable(),
@@ -52,7 +52,7 @@ export const ownerNoteRequest = z.object({ id: idField(fieldNames.id), text: req
 
 export type SignInRequest = z.output<typeof signInRequest>;
 export type AcceptInviteRequest = z.output<typeof acceptInviteRequest>;
-export type LinkFacts = z.output<typeof linkFactsSchema>;
+export type LinkDetails = z.output<typeof linkDetailsSchema>;
 export type ChangePasswordRequest = z.output<typeof changePasswordRequest>;
 export type ProfilePatch = z.output<typeof profilePatch>;
 export type InviteRequest = z.output<typeof inviteRequest>;

@@ -4,20 +4,20 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { Fact } from '../../components/Fact';
+import { DetailRow } from '../../components/DetailRow';
 import { FormText } from '../../components/forms/FormFields';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import type { AccountLink } from '../../domain/accountLinks';
-import { acceptInviteRequest, type LinkFacts } from '../../domain/requests/accountRequests';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSession } from '../../hooks/useSession';
+import { acceptInviteRequest, type LinkDetails } from '../../domain/requests/accountRequests';
+import { useSession } from '../../hooks/account/useSession';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { fieldNames } from '../../locales/en/validation';
 import { EMAIL_INPUT, PasswordField } from './CredentialFields';
 
 const linkForm = acceptInviteRequest.omit({ token: true });
 
-export function AcceptLinkForm({ link, facts, onDone }: { link: AccountLink; facts: LinkFacts; onDone: () => void }): ReactElement {
+export function AcceptLinkForm({ link, facts, onDone }: { link: AccountLink; facts: LinkDetails; onDone: () => void }): ReactElement {
   const { t } = useTranslation('account');
   const { acceptInvite } = useSession();
   const isInvite = facts.purpose === 'invite';
@@ -29,7 +29,7 @@ export function AcceptLinkForm({ link, facts, onDone }: { link: AccountLink; fac
   );
   return (
     <Panel>
-      {Platform.OS !== 'web' && <Fact label={t('link.server')} value={link.serverUrl} />}
+      {Platform.OS !== 'web' && <DetailRow label={t('link.server')} value={link.serverUrl} />}
       {isInvite && <FormText control={form.control} name="name" label={t('link.name')} autoComplete="name" autoCapitalize="words" />}
       {!facts.email && <FormText control={form.control} name="email" {...EMAIL_INPUT} autoComplete="username" />}
       <PasswordField isNew control={form.control} name="password" label={fieldNames.password} onSubmit={submit} />

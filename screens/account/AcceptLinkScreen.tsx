@@ -5,40 +5,40 @@ import { Platform } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { RemoteStatus } from '../../components/RemoteStatus';
 import { appLinkFor, type AccountLink } from '../../domain/accountLinks';
-import { useLinkFacts } from '../../hooks/useLinkFacts';
+import { useLinkDetails } from '../../hooks/account/useLinkDetails';
 import { failureMessage, Refusal } from '../../utils/failures';
 import { AcceptLinkForm } from './AcceptLinkForm';
-import { GatePage } from './GatePage';
+import { SignedOutPage } from './SignedOutPage';
 
 /** Where an invite or a reset link leads. */
 export function AcceptLinkScreen({ link, onClose }: { link: AccountLink; onClose: () => void }): ReactElement {
   const { t } = useTranslation('account');
-  const { facts, error, retry } = useLinkFacts(link);
+  const { facts, error, retry } = useLinkDetails(link);
   const isDead = error instanceof Refusal && error.status < 429;
   const back = <ActionButton variant={isDead ? 'primary' : 'quiet'} label={t('link.backToSignIn')} onPress={onClose} />;
   if (isDead) {
     return (
-      <GatePage title={t('link.dead')} message={failureMessage(error)}>
+      <SignedOutPage title={t('link.dead')} message={failureMessage(error)}>
         {back}
-      </GatePage>
+      </SignedOutPage>
     );
   }
   if (!facts) {
     return (
-      <GatePage title={t('link.checking')} message={link.serverUrl}>
+      <SignedOutPage title={t('link.checking')} message={link.serverUrl}>
         <RemoteStatus data={facts} error={error} refetch={retry} />
         {back}
-      </GatePage>
+      </SignedOutPage>
     );
   }
   const welcome = facts.businessName ? t('link.join', { business: facts.businessName }) : t('link.welcome');
   return (
-    <GatePage title={facts.purpose === 'reset' ? t('link.reset') : welcome} message={facts.email ?? undefined}>
+    <SignedOutPage title={facts.purpose === 'reset' ? t('link.reset') : welcome} message={facts.email ?? undefined}>
       <AcceptLinkForm link={link} facts={facts} onDone={onClose} />
       {Platform.OS === 'web' && (
         <ActionButton variant="outlined" icon="smartphone" label={t('link.openInApp')} onPress={() => Linking.openURL(appLinkFor(link))} />
       )}
       {back}
-    </GatePage>
+    </SignedOutPage>
   );
 }

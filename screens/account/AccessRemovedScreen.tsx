@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { Notice } from '../../components/Notice';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useSession } from '../../hooks/useSession';
-import { GatePage } from './GatePage';
+import { useSession } from '../../hooks/account/useSession';
+import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
+import { SignedOutPage } from './SignedOutPage';
 
 export function AccessRemovedScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { signOut } = useSession();
-  const { run, failure } = useAttempt();
+  const { run, failure } = useAsyncAction();
   return (
-    <GatePage title={t('removed.title')} message={t('removed.message')}>
+    <SignedOutPage title={t('removed.title')} message={t('removed.message')}>
       <Notice tone="danger" message={failure} />
       <ActionButton label={t('link.backToSignIn')} onPress={() => run(signOut)} />
-    </GatePage>
+    </SignedOutPage>
   );
 }

@@ -7,11 +7,11 @@ import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { Thumbnail } from '../../components/Thumbnail';
-import { useBusinessSetup } from '../../hooks/useBusinessSetup';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import type { PickedPhoto } from '../../hooks/usePhotoChoice';
-import { useSignOut } from '../../hooks/useSignOut';
-import { useUnsavedText } from '../../hooks/useUnsavedText';
+import { useBusinessSetup } from '../../hooks/account/useBusinessSetup';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
+import type { PickedPhoto } from '../../hooks/photos/usePhotoChoice';
 import { fieldNames } from '../../locales/en/validation';
 import { PhotoChooser, PREVIEW_SIZE } from '../products/PhotoChooser';
 import { BusinessFields } from './BusinessFields';
@@ -21,14 +21,14 @@ export function BusinessSetupScreen(): ReactElement {
   const { t } = useTranslation('account');
   const setUp = useBusinessSetup();
   const [logo, setLogo] = useState<PickedPhoto>();
-  const { askAndSignOut } = useSignOut();
+  const { confirmAndSignOut } = useSignOut();
   const form = useForm({ resolver: zodResolver(businessForm), defaultValues: defaultsFromPhone() });
   useUnsavedText(form.formState.isDirty);
   const { submit, busy, failure } = useFormSubmit(form, business => setUp(business, logo));
   return (
     <Page
       title={t('setup.title')}
-      actions={<ActionButton small variant="quiet" label={t('signOut.action')} onPress={askAndSignOut} />}
+      actions={<ActionButton small variant="quiet" label={t('signOut.action')} onPress={confirmAndSignOut} />}
       footer={
         <>
           <Notice tone="danger" message={failure} />

@@ -12,14 +12,14 @@ import { Panel } from '../../components/Panel';
 import { readServerAddress, type AccountLink } from '../../domain/accountLinks';
 import { signInRequest } from '../../domain/requests/accountRequests';
 import { RuleError } from '../../domain/RuleError';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { fieldNames } from '../../locales/en/validation';
 import { i18next } from '../../locales/i18n';
 import { Unreachable } from '../../utils/failures';
 import { EMAIL_INPUT, PasswordField, VERBATIM } from './CredentialFields';
-import { GatePage } from './GatePage';
 import { PasteLinkSheet } from './PasteLinkSheet';
+import { SignedOutPage } from './SignedOutPage';
 
 const signInForm = signInRequest.extend({
   server: z
@@ -41,7 +41,7 @@ export function SignInScreen({ onLink }: { onLink: (link: AccountLink) => void }
   );
   const { control } = form;
   return (
-    <GatePage title={t('common:appName')} message={t('signIn.tagline')}>
+    <SignedOutPage title={t('common:appName')} message={t('signIn.tagline')}>
       <Panel>
         {onPhone && (
           <FormText
@@ -70,6 +70,6 @@ export function SignInScreen({ onLink }: { onLink: (link: AccountLink) => void }
         {t('signIn.help')}
       </AppText>
       {pasting && <PasteLinkSheet onLink={onLink} onClose={() => setPasting(false)} />}
-    </GatePage>
+    </SignedOutPage>
   );
 }

@@ -8,8 +8,8 @@ import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Stack';
 import type { Product } from '../../domain/records';
 import { samePacking } from '../../domain/tiles';
-import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
-import { dotted } from '../../utils/displayFormats';
+import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
+import { joinWithDots } from '../../utils/displayFormats';
 import { asTypedPacking, typedPacking } from '../../utils/typedPacking';
 import { ProductPickerSheet } from '../products/ProductPickerSheet';
 import { ProductRow } from '../products/ProductRow';
@@ -45,7 +45,7 @@ export function CalculatorScreen(): ReactElement {
 
   return (
     <Page
-      title={dotted(t('title'), areaLabel)}
+      title={joinWithDots(t('title'), areaLabel)}
       footer={
         <>
           <TileResult control={control} />

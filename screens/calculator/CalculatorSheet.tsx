@@ -5,7 +5,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { FormText } from '../../components/forms/FormFields';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import type { Packing } from '../../domain/tiles';
-import { dotted, showTileSize } from '../../utils/displayFormats';
+import { joinWithDots, showTileSize } from '../../utils/displayFormats';
 import type { CalculatedLine } from '../../utils/screenParams';
 import { useCalculationForm } from './calculation';
 import { MeasurementFields } from './MeasurementFields';
@@ -27,7 +27,7 @@ export function CalculatorSheet({ packing, initial, onUse, onClose }: Calculator
   return (
     <BottomSheet
       title={t('title')}
-      subtitle={dotted(areaLabel, t('packing', { size: showTileSize(packing), perBox: packing.tilesPerBox }))}
+      subtitle={joinWithDots(areaLabel, t('packing', { size: showTileSize(packing), perBox: packing.tilesPerBox }))}
       onClose={onClose}
       footer={
         <>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Stack';
-import { useTints } from '../../components/tints';
+import { useTints } from '../../components/styles/tints';
 import { RADIUS, SPACE } from '../../utils/designTokens';
 import { asTyped } from '../../utils/typedFields';
 import { calculation, type CalculationForm } from './calculation';

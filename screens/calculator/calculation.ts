@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { wastageField } from '../../domain/requests/quotationRequests';
 import { countTiles, DEFAULT_WASTAGE_PERCENT, type Packing } from '../../domain/tiles';
 import type { AreaUnit } from '../../domain/vocabulary';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
 import { asTypedMeasurement, blankMeasurement, typedMeasurement } from '../../utils/measurement';
 import { asTyped, typedDecimal } from '../../utils/typedFields';
@@ -27,7 +27,7 @@ export interface CalculationStart {
 }
 
 export function useCalculationForm(start: CalculationStart): CalculationForm {
-  const defaultUnit = useShowroom(showroom => showroom.business.defaultUnit);
+  const defaultUnit = useLocalRecords(localRecords => localRecords.business.defaultUnit);
   const { areaSqm, wastagePercent, packing, unit = defaultUnit } = start;
   return useForm({
     resolver: zodResolver(calculation),

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
-import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
-import { useContact } from '../../hooks/useContact';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
+import { useCallOrMessage } from '../../hooks/followUps/useCallOrMessage';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { CustomerFollowUps } from '../followUps/CustomerFollowUps';
 import { CustomerTimeline } from '../followUps/CustomerTimeline';
 import { CustomerProjects } from './CustomerProjects';
@@ -18,8 +18,8 @@ export function CustomerDetailScreen(): ReactElement {
   const { t } = useTranslation('customers');
   const { id } = useScreenParams('CustomerDetail');
   const { open } = useAppNavigation();
-  const contact = useContact();
-  const customer = useShowroom(showroom => showroom.customers.get(id));
+  const contact = useCallOrMessage();
+  const customer = useLocalRecords(localRecords => localRecords.customers.get(id));
   // What lies below the fold waits for the first frame.
   const isPainted = useDeferredValue(true, false);
   if (!customer) return <MissingCustomer id={id} />;

@@ -7,15 +7,15 @@ import { isOwner } from '../../domain/access';
 import type { Customer } from '../../domain/records';
 import { compareText } from '../../domain/sortedRecords';
 import { CUSTOMER_TYPES } from '../../domain/vocabulary';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
 import type { CustomerControl } from './customerForm';
 
 /** Everything in the customer form that a walk-in can do without. */
 export function CustomerDetailsFields({ control, customer }: { control: CustomerControl; customer?: Customer }): ReactElement {
   const { t } = useTranslation('customers');
-  const owner = useShowroom(showroom => isOwner(showroom.me));
-  const staff = useShowroom(showroom => showroom.staff);
+  const owner = useLocalRecords(localRecords => isOwner(localRecords.me));
+  const staff = useLocalRecords(localRecords => localRecords.staff);
   const assignees = [...staff.values()]
     .filter(({ id, active }) => active || id === customer?.assignedUserId)
     .sort((one, other) => compareText(one.name, other.name));

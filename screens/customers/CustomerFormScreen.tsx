@@ -4,18 +4,17 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '../../components/FormPage';
 import { FormText } from '../../components/forms/FormFields';
-import { ask } from '../../contexts/feedback';
 import { changedFields } from '../../domain/recordChanges';
 import type { Customer } from '../../domain/records';
 import type { CustomerCreate } from '../../domain/requests/customerRequests';
-import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
-import { useFirstFollowUp } from '../../hooks/useFirstFollowUp';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useSave } from '../../hooks/useSave';
-import { useShowroom } from '../../hooks/useShowroom';
-import { useShowroomReader } from '../../hooks/useShowroomReader';
+import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
+import { useFirstFollowUp } from '../../hooks/followUps/useFirstFollowUp';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useLocalRecords, useLocalRecordsReader } from '../../hooks/records/useLocalRecords';
+import { useSave } from '../../hooks/records/useUserData';
 import { fieldNames } from '../../locales/en/validation';
+import { confirm } from '../../stores/feedback';
 import { Refusal } from '../../utils/failures';
 import { newId } from '../../utils/newId';
 import { FirstFollowUpField } from '../followUps/FirstFollowUpField';
@@ -29,10 +28,10 @@ export function CustomerFormScreen(): ReactElement {
   const id = useScreenParams('CustomerForm')?.id;
   const { back, replace } = useAppNavigation();
   const save = useSave();
-  const readShowroom = useShowroomReader();
-  const myId = useShowroom(showroom => showroom.me.id);
-  const country = useShowroom(showroom => showroom.business.country);
-  const [customer] = useState(() => (id ? readShowroom().customers.get(id) : undefined));
+  const readLocalRecords = useLocalRecordsReader();
+  const myId = useLocalRecords(localRecords => localRecords.me.id);
+  const country = useLocalRecords(localRecords => localRecords.business.country);
+  const [customer] = useState(() => (id ? readLocalRecords().customers.get(id) : undefined));
   const resolver = useMemo(() => zodResolver(customerForm(country)), [country]);
   const form = useForm({ resolver, defaultValues: asTypedCustomer(customer, myId) });
   const { control } = form;
@@ -56,12 +55,12 @@ export function CustomerFormScreen(): ReactElement {
   };
   const offerExisting = async ({ id: existingId, name }: Customer): Promise<void> => {
     const question = { title: t('duplicate.title'), message: t('duplicate.message', { name }), confirmLabel: t('duplicate.open') };
-    if (await ask({ ...question, cancelLabel: t('common:leave.stay') })) showCustomer(existingId);
+    if (await confirm({ ...question, cancelLabel: t('common:leave.stay') })) showCustomer(existingId);
     else form.setError('phone', { message: t('duplicate.field', { name }) }, { shouldFocus: true });
   };
   const { submit, failure } = useFormSubmit(form, values =>
     (customer ? update(customer, values) : create(values)).catch((error: unknown) => {
-      const existing = error instanceof Refusal && readShowroom().customers.get(error.answer.existingId ?? '');
+      const existing = error instanceof Refusal && readLocalRecords().customers.get(error.answer.existingId ?? '');
       return existing ? offerExisting(existing) : Promise.reject(error);
     })
   );

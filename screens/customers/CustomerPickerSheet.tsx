@@ -9,8 +9,8 @@ import { RecordList } from '../../components/RecordList';
 import { SearchField } from '../../components/SearchField';
 import { useAfterPaint } from '../../components/useAfterPaint';
 import type { Customer } from '../../domain/records';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCustomerMatches } from '../../hooks/useCustomerMatches';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useCustomerMatches } from '../../hooks/search/useCustomerMatches';
 import { SPACE } from '../../utils/designTokens';
 
 interface PickerProps {

@@ -4,14 +4,14 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Panel';
 import { newestFirst } from '../../domain/listFilters';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { ProjectRow } from '../projects/ProjectRow';
 
 export function CustomerProjects({ customerId }: { customerId: string }): ReactElement {
   const { t } = useTranslation('customers');
   const { open } = useAppNavigation();
-  const all = useShowroom(showroom => showroom.projects);
+  const all = useLocalRecords(localRecords => localRecords.projects);
   const projects = useMemo(() => all.all.filter(project => project.customerId === customerId).sort(newestFirst), [all, customerId]);
   return (
     <Section

@@ -4,9 +4,9 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Panel';
 import { newestFirst } from '../../domain/listFilters';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useCustomerHistory } from '../../hooks/useCustomerHistory';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useCustomerHistory } from '../../hooks/followUps/useCustomerHistory';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { QuotationRow } from '../quotations/QuotationRow';
 
 /** A customer's quotations, or those of one of their projects. */
@@ -15,8 +15,8 @@ export function CustomerQuotations({ customerId, projectId }: { customerId: stri
   const { open } = useAppNavigation();
   // A device keeps only open quotations; the history brings the rest.
   const { isPartial } = useCustomerHistory(customerId);
-  const hasAny = useShowroom(showroom => showroom.customers.get(customerId)?.hasQuotations);
-  const all = useShowroom(showroom => showroom.quotations);
+  const hasAny = useLocalRecords(localRecords => localRecords.customers.get(customerId)?.hasQuotations);
+  const all = useLocalRecords(localRecords => localRecords.quotations);
   const quotations = useMemo(
     () => all.all.filter(each => each.customerId === customerId && (!projectId || each.projectId === projectId)).sort(newestFirst),
     [all, customerId, projectId]

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { Notice } from '../../components/Notice';
 import { Column, Row } from '../../components/Stack';
-import { ask, showToast } from '../../contexts/feedback';
 import type { Customer } from '../../domain/records';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
-import { useSave } from '../../hooks/useSave';
-import { useShowroomReader } from '../../hooks/useShowroomReader';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
+import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
+import { useLocalRecordsReader } from '../../hooks/records/useLocalRecords';
+import { useSave } from '../../hooks/records/useUserData';
+import { confirm, showToast } from '../../stores/feedback';
 import { showDayAndTime } from '../../utils/displayFormats';
 
 /** Archive, restore and delete. */
@@ -17,9 +17,9 @@ export function CustomerRemoval({ customer }: { customer: Customer }): ReactElem
   const { t } = useTranslation(['customers', 'common']);
   const { back } = useAppNavigation();
   const { offerToCancel } = useFollowUpSheets();
-  const { run, failure } = useAttempt();
+  const { run, failure } = useAsyncAction();
   const save = useSave();
-  const readShowroom = useShowroomReader();
+  const readLocalRecords = useLocalRecordsReader();
   const { id, name, archived, hasQuotations } = customer;
 
   const toggleArchived = async (): Promise<void> => {
@@ -29,7 +29,7 @@ export function CustomerRemoval({ customer }: { customer: Customer }): ReactElem
   };
 
   const whatGoesAlong = (): string => {
-    const { projects, followUps } = readShowroom();
+    const { projects, followUps } = readLocalRecords();
     const names = projects.all.filter(project => project.customerId === id).map(project => `“${project.name}”`);
     const times = followUps.all.filter(each => each.customerId === id && each.status === 'pending').map(each => each.dueAt);
     const lines = [
@@ -44,10 +44,10 @@ export function CustomerRemoval({ customer }: { customer: Customer }): ReactElem
   const remove = async (): Promise<void> => {
     if (hasQuotations) {
       const question = { title: t('remove.blockedTitle', { name }), message: t('remove.blocked'), confirmLabel: t('archive.action') };
-      return (await ask(question)) ? toggleArchived() : undefined;
+      return (await confirm(question)) ? toggleArchived() : undefined;
     }
     const question = { title: t('remove.title', { name }), message: whatGoesAlong(), confirmLabel: t('common:delete'), destructive: true };
-    if (!(await ask(question))) return;
+    if (!(await confirm(question))) return;
     await save([{ kind: 'customers', action: 'delete', id }]);
     back();
     showToast({ message: t('remove.done', { name }) });

@@ -5,20 +5,20 @@ import { ListRow } from '../../components/ListRow';
 import { StatusPill, UnsentPill } from '../../components/StatusPill';
 import { isOwner } from '../../domain/access';
 import type { Customer } from '../../domain/records';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useShowroom } from '../../hooks/useShowroom';
-import { dotted } from '../../utils/displayFormats';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { joinWithDots } from '../../utils/displayFormats';
 
 export const CustomerRow = memo(function CustomerRow({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation('customers');
   const { open } = useAppNavigation();
   const { id, name, phone, type, archived, assignedUserId } = customer;
-  const unsent = useShowroom(showroom => showroom.unsentIds.has(id));
-  const assignee = useShowroom(({ me, staff }) => isOwner(me) && staff.get(assignedUserId)?.name);
+  const unsent = useLocalRecords(localRecords => localRecords.unsentIds.has(id));
+  const assignee = useLocalRecords(({ me, staff }) => isOwner(me) && staff.get(assignedUserId)?.name);
   return (
     <ListRow
       title={name}
-      subtitle={dotted(phone, type !== 'walk_in' && t(`type.${type}`), assignee)}
+      subtitle={joinWithDots(phone, type !== 'walk_in' && t(`type.${type}`), assignee)}
       leading={<Avatar name={name} tone={archived ? 'muted' : 'primary'} />}
       pills={
         (unsent || archived) && (

@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { Fact } from '../../components/Fact';
+import { DetailRow } from '../../components/DetailRow';
 import { Panel } from '../../components/Panel';
 import { Column, Row } from '../../components/Stack';
 import { StatusPill, UnsentPill } from '../../components/StatusPill';
 import { isOwner } from '../../domain/access';
 import type { Customer } from '../../domain/records';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
 
 export function CustomerSummary({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation('customers');
-  const unsent = useShowroom(showroom => showroom.unsentIds.has(customer.id));
-  const assignee = useShowroom(({ me, staff }) => (isOwner(me) ? staff.get(customer.assignedUserId)?.name : null));
+  const unsent = useLocalRecords(localRecords => localRecords.unsentIds.has(customer.id));
+  const assignee = useLocalRecords(({ me, staff }) => (isOwner(me) ? staff.get(customer.assignedUserId)?.name : null));
   return (
     <Panel>
       <Row top gap="ms">
@@ -30,11 +30,11 @@ export function CustomerSummary({ customer }: { customer: Customer }): ReactElem
           </Row>
         </Column>
       </Row>
-      <Fact label={fieldNames.phone} value={customer.phone} />
-      <Fact label={fieldNames.email} value={customer.email} />
-      <Fact label={fieldNames.address} value={customer.address} />
-      <Fact label={fieldNames.source} value={customer.source} />
-      <Fact label={t('assignedTo')} value={assignee} />
+      <DetailRow label={fieldNames.phone} value={customer.phone} />
+      <DetailRow label={fieldNames.email} value={customer.email} />
+      <DetailRow label={fieldNames.address} value={customer.address} />
+      <DetailRow label={fieldNames.source} value={customer.source} />
+      <DetailRow label={t('assignedTo')} value={assignee} />
       {!!customer.notes && (
         <Column gap="none">
           <AppText color="muted">{fieldNames.notes}</AppText>

@@ -3,21 +3,21 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useUnsentWork, type StuckWrite } from '../../hooks/useUnsentWork';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useUnsentWrites, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
 import { RecordGone } from '../shared/RecordGone';
 import { FixSheet } from '../sync/FixSheet';
-import { StuckWriteCard } from '../sync/StuckWriteCard';
+import { RefusedWriteCard } from '../sync/RefusedWriteCard';
 
-const useRefusal = (id: string): StuckWrite | undefined => useUnsentWork().stuck.find(({ refused }) => refused.write.id === id);
+const useRefusal = (id: string): RefusedWrite | undefined => useUnsentWrites().stuck.find(({ refused }) => refused.write.id === id);
 
 export function RefusedChange({ customerId }: { customerId: string }): ReactElement | null {
   const stuck = useRefusal(customerId);
-  const [fixing, setFixing] = useState<StuckWrite | null>(null);
+  const [fixing, setFixing] = useState<RefusedWrite | null>(null);
   if (!stuck) return null;
   return (
     <>
-      <StuckWriteCard stuck={stuck} onFix={setFixing} />
+      <RefusedWriteCard stuck={stuck} onFix={setFixing} />
       {fixing && <FixSheet stuck={fixing} onClose={() => setFixing(null)} />}
     </>
   );

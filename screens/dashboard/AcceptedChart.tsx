@@ -6,8 +6,8 @@ import { LineChart } from 'react-native-gifted-charts';
 import { AppText } from '../../components/AppText';
 import { themedStyles, usePalette } from '../../contexts/appearance';
 import type { DashboardAnswer } from '../../domain/answers';
-import { useAmountFormat } from '../../hooks/useAmountFormat';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAmountFormat } from '../../hooks/quotations/useAmountFormat';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { TYPE } from '../../utils/designTokens';
 import { gridStep, SECTIONS, shortNumber } from './chartScale';
 
@@ -18,7 +18,7 @@ export const AcceptedChart = memo(function AcceptedChart({ months }: { months: D
   const styles = useStyles();
   const palette = usePalette();
   const showAmount = useAmountFormat();
-  const country = useShowroom(({ business }) => business.country);
+  const country = useLocalRecords(({ business }) => business.country);
   const [width, setWidth] = useState(0);
   const points = months.map(({ month, value }) => ({
     value: Number(value),

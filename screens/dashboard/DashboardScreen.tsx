@@ -4,8 +4,8 @@ import { ActionButton } from '../../components/ActionButton';
 import { Page } from '../../components/Page';
 import { Panel, Section } from '../../components/Panel';
 import { RemoteStatus } from '../../components/RemoteStatus';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLiveFigures } from '../../hooks/useLiveFigures';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useDashboardFigures } from '../../hooks/dashboard/useDashboardFigures';
 import { StaffFilter } from '../shared/StaffFilter';
 import { AcceptedChart } from './AcceptedChart';
 import { FirstSteps } from './FirstSteps';
@@ -17,7 +17,7 @@ export function DashboardScreen(): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const { open } = useAppNavigation();
   const [staffId, setStaffId] = useState<string>();
-  const { data, error, isFetching, refetch } = useLiveFigures(staffId);
+  const { data, error, isFetching, refetch } = useDashboardFigures(staffId);
   return (
     <Page
       title={t('common:tabs.Dashboard')}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { cardStyle } from '../../components/cardStyle';
+import { cardStyle } from '../../components/styles/cardStyle';
+import { useTints } from '../../components/styles/tints';
 import { Tappable } from '../../components/Tappable';
-import { useTints } from '../../components/tints';
 import { themedStyles } from '../../contexts/appearance';
 import { SPACE, type Tone } from '../../utils/designTokens';
 

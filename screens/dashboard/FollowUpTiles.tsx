@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/Panel';
 import { Row } from '../../components/Stack';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFollowUpCounts } from '../../hooks/useFollowUpCounts';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useFollowUpCounts } from '../../hooks/followUps/useFollowUpCounts';
 import { FigureTile } from './FigureTile';
 
 export const FollowUpTiles = memo(function FollowUpTiles({ staffId }: { staffId?: string }): ReactElement {

@@ -4,10 +4,10 @@ import { Section } from '../../components/Panel';
 import { Row } from '../../components/Stack';
 import { isOwner } from '../../domain/access';
 import type { DashboardAnswer } from '../../domain/answers';
-import { useAmountFormat } from '../../hooks/useAmountFormat';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useMonthCount } from '../../hooks/useDashboardCounts';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useMonthCount } from '../../hooks/dashboard/useDashboardCounts';
+import { useAmountFormat } from '../../hooks/quotations/useAmountFormat';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { FigureTile } from './FigureTile';
 
 const STATUSES = ['draft', 'sent', 'accepted'] as const;
@@ -17,7 +17,7 @@ export const MonthTiles = memo(function MonthTiles({ staffId, figures }: { staff
   const { open } = useAppNavigation();
   const showAmount = useAmountFormat();
   // A salesperson also sees quotations that others made for their customers, but is counted only for their own.
-  const creatorId = useShowroom(({ me }) => (isOwner(me) ? staffId : me.id));
+  const creatorId = useLocalRecords(({ me }) => (isOwner(me) ? staffId : me.id));
   const counts = {
     draft: useMonthCount('draft', creatorId),
     sent: useMonthCount('sent', creatorId),

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/Panel';
 import { Row } from '../../components/Stack';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePipelineCounts } from '../../hooks/useDashboardCounts';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { usePipelineCounts } from '../../hooks/dashboard/useDashboardCounts';
 import { FigureTile } from './FigureTile';
 
 export const PipelineTiles = memo(function PipelineTiles({ staffId }: { staffId?: string }): ReactElement {

@@ -4,8 +4,8 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Panel';
 import { Row } from '../../components/Stack';
-import { usePending } from '../../hooks/useFollowUpCounts';
-import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
+import { usePending } from '../../hooks/followUps/useFollowUpCounts';
+import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
 import { FollowUpRow } from './list/FollowUpRow';
 
 /** What is planned with one customer, and the ways to plan more. */

@@ -8,9 +8,9 @@ import { Spinner } from '../../components/RemoteStatus';
 import { Column } from '../../components/Stack';
 import type { Activity } from '../../domain/activity';
 import { isUndoable } from '../../domain/followUps/transitions';
-import { useCustomerHistory } from '../../hooks/useCustomerHistory';
-import { useFollowUpSaves } from '../../hooks/useFollowUpSaves';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useCustomerHistory } from '../../hooks/followUps/useCustomerHistory';
+import { useFollowUpSaves } from '../../hooks/followUps/useFollowUpSaves';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { TimelineEntry } from './TimelineEntry';
 
 const ENTRIES_AT_ONCE = 12;
@@ -22,7 +22,7 @@ export function CustomerTimeline({ customerId }: { customerId: string }): ReactE
   const { entries, isFetching, isPartial } = useCustomerHistory(customerId);
   const { undoCompletion } = useFollowUpSaves();
   const [shown, setShown] = useState(ENTRIES_AT_ONCE);
-  const followUps = useShowroom(showroom => showroom.followUps);
+  const followUps = useLocalRecords(localRecords => localRecords.followUps);
   const theirs = useMemo(() => followUps.all.filter(followUp => followUp.customerId === customerId), [followUps, customerId]);
 
   // Only a follow-up's newest completion can be undone.

@@ -8,16 +8,16 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
 import { themedStyles } from '../../contexts/appearance';
-import { setJustSaved, useOpenSheets } from '../../contexts/followUpSheets';
-import { nextInPass } from '../../domain/followUps/lists';
+import { nextDueFollowUp } from '../../domain/followUps/lists';
 import type { FollowUp } from '../../domain/records';
-import { useDayBounds } from '../../hooks/useClock';
-import { useReachOut } from '../../hooks/useReachOut';
-import { useFollowUpSaves } from '../../hooks/useFollowUpSaves';
-import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
-import { useShowroom, useShowroomAfterPaint } from '../../hooks/useShowroom';
+import { useDayBounds } from '../../hooks/app/useClock';
+import { useFollowUpSaves } from '../../hooks/followUps/useFollowUpSaves';
+import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
+import { useRowContactButton } from '../../hooks/followUps/useRowContactButton';
+import { useLocalRecords, useLocalRecordsAfterPaint } from '../../hooks/records/useLocalRecords';
+import { setJustSaved, useOpenSheets } from '../../stores/followUpSheets';
 import { READABLE, SPACE } from '../../utils/designTokens';
-import { dotted } from '../../utils/displayFormats';
+import { joinWithDots } from '../../utils/displayFormats';
 import { channelName } from '../../utils/followUpText';
 import { CHANNEL_ICONS } from './channelIcons';
 
@@ -29,11 +29,11 @@ function Offer({ followUp: finished, message }: { followUp: FollowUp; message: s
   const navigation = useNavigation();
   const { undoCompletion } = useFollowUpSaves();
   const { show } = useFollowUpSheets();
-  const reachOut = useReachOut();
+  const reachOut = useRowContactButton();
   const day = useDayBounds();
-  const followUps = useShowroomAfterPaint(showroom => showroom.followUps);
-  const next = useMemo(() => nextInPass(followUps, finished, day), [followUps, finished, day]);
-  const name = useShowroom(({ customers }) => customers.get(next?.followUp.customerId ?? '')?.name);
+  const followUps = useLocalRecordsAfterPaint(localRecords => localRecords.followUps);
+  const next = useMemo(() => nextDueFollowUp(followUps, finished, day), [followUps, finished, day]);
+  const name = useLocalRecords(({ customers }) => customers.get(next?.followUp.customerId ?? '')?.name);
   // Going to another screen ends the pass.
   useEffect(() => navigation.addListener('state', dismiss), [navigation]);
   if (!next) return null;
@@ -58,7 +58,7 @@ function Offer({ followUp: finished, message }: { followUp: FollowUp; message: s
             {name}
           </AppText>
           <AppText variant="detail" numberOfLines={1}>
-            {dotted(t('pass.progress', { position, total }), followUp.purpose ?? channelName(followUp.channel))}
+            {joinWithDots(t('pass.progress', { position, total }), followUp.purpose ?? channelName(followUp.channel))}
           </AppText>
         </Tappable>
         <ActionButton icon={CHANNEL_ICONS[reach]} label={t(`contact.${reach}`)} onPress={() => reachOut(followUp)} />

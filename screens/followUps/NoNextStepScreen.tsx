@@ -3,23 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { cardStyle } from '../../components/cardStyle';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
+import { cardStyle } from '../../components/styles/cardStyle';
 import { Tappable } from '../../components/Tappable';
 import { themedStyles } from '../../contexts/appearance';
-import { byUrgency, type Unattended } from '../../domain/followUps/noNextStep';
-import { useAmountFormat } from '../../hooks/useAmountFormat';
-import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
-import { useToday } from '../../hooks/useClock';
-import { useNoNextStep } from '../../hooks/useFollowUpCounts';
-import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
-import { useShowroom } from '../../hooks/useShowroom';
+import { byUrgency, type UnattendedInquiry } from '../../domain/followUps/noNextStep';
+import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
+import { useToday } from '../../hooks/app/useClock';
+import { useNoNextStep } from '../../hooks/followUps/useFollowUpCounts';
+import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
+import { useAmountFormat } from '../../hooks/quotations/useAmountFormat';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { SPACE } from '../../utils/designTokens';
 import { agoText, lastContactText, quotationText } from '../../utils/followUpText';
 
-const InquiryRow = memo(function InquiryRow({ id, customer, quotation }: Unattended): ReactElement {
+const InquiryRow = memo(function InquiryRow({ id, customer, quotation }: UnattendedInquiry): ReactElement {
   const { t } = useTranslation('followUps');
   const styles = useStyles();
   const { open } = useAppNavigation();
@@ -49,12 +49,12 @@ const InquiryRow = memo(function InquiryRow({ id, customer, quotation }: Unatten
   );
 });
 
-const renderRow = (inquiry: Unattended): ReactElement => <InquiryRow {...inquiry} />;
+const renderRow = (inquiry: UnattendedInquiry): ReactElement => <InquiryRow {...inquiry} />;
 
 export function NoNextStepScreen(): ReactElement {
   const { t } = useTranslation('followUps');
   const customers = useNoNextStep(useScreenParams('NoNextStep')?.staffId);
-  const quotations = useShowroom(showroom => showroom.quotations);
+  const quotations = useLocalRecords(localRecords => localRecords.quotations);
   const today = useToday();
   const inquiries = useMemo(() => byUrgency(customers, quotations, today), [customers, quotations, today]);
   return (

@@ -7,7 +7,7 @@ import type { IconName } from '../../components/Icon';
 import { Column, Row } from '../../components/Stack';
 import type { Activity, ActivityEvent } from '../../domain/activity';
 import type { Tone } from '../../utils/designTokens';
-import { dotted, showDayAndTime } from '../../utils/displayFormats';
+import { joinWithDots, showDayAndTime } from '../../utils/displayFormats';
 import { channelName } from '../../utils/followUpText';
 
 const LOOKS = {
@@ -43,7 +43,7 @@ export function TimelineEntry({ entry, onUndo }: { entry: Activity; onUndo?: () 
     <Row top gap="ms" role="listitem">
       <Avatar icon={icon} tone={tone} />
       <Column fill gap="none">
-        <AppText variant="label">{dotted(title, result && t(`common:result.${result}`))}</AppText>
+        <AppText variant="label">{joinWithDots(title, result && t(`common:result.${result}`))}</AppText>
         {!!note && (
           <AppText variant="detail" selectable>
             {t('row.note', { note })}
@@ -55,7 +55,7 @@ export function TimelineEntry({ entry, onUndo }: { entry: Activity; onUndo?: () 
           </AppText>
         )}
         <AppText variant="detail" color="muted">
-          {dotted(entry.userName, showDayAndTime(entry.detail.completedAt ?? entry.at))}
+          {joinWithDots(entry.userName, showDayAndTime(entry.detail.completedAt ?? entry.at))}
         </AppText>
       </Column>
       {onUndo && <ActionButton small variant="quiet" label={t('common:undo')} onPress={onUndo} />}

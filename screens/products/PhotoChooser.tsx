@@ -5,7 +5,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Column, Row } from '../../components/Stack';
-import { usePhotoChoice, type PickedPhoto } from '../../hooks/usePhotoChoice';
+import { usePhotoChoice, type PickedPhoto } from '../../hooks/photos/usePhotoChoice';
 
 export const PREVIEW_SIZE = 72;
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { usePhotoUpload } from '../../hooks/usePhotoUpload';
+import { usePhotoUpload } from '../../hooks/photos/usePhotoUpload';
 import { PhotoChooser, PREVIEW_SIZE, type PhotoChooserProps } from './PhotoChooser';
 import { ServerImage } from './ServerImage';
 

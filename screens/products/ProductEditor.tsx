@@ -7,18 +7,18 @@ import { ActionButton } from '../../components/ActionButton';
 import { FormPage } from '../../components/FormPage';
 import { FormChoice, FormSwitch, FormText } from '../../components/forms/FormFields';
 import { Row } from '../../components/Stack';
-import { ask, showToast } from '../../contexts/feedback';
 import { changedFields } from '../../domain/recordChanges';
 import type { Product } from '../../domain/records';
 import { productCreate } from '../../domain/requests/productRequests';
 import { RATE_BASES } from '../../domain/vocabulary';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useSave } from '../../hooks/useSave';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { useSave } from '../../hooks/records/useUserData';
 import { fieldNames } from '../../locales/en/validation';
+import { confirm, showToast } from '../../stores/feedback';
 import { newId } from '../../utils/newId';
 import { asTyped, typedDecimal } from '../../utils/typedFields';
 import { asTypedPacking, typedPacking } from '../../utils/typedPacking';
@@ -44,13 +44,13 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
   const { t } = useTranslation(['products', 'common']);
   const { back } = useAppNavigation();
   const save = useSave();
-  const currency = useShowroom(showroom => showroom.business.currency);
+  const currency = useLocalRecords(localRecords => localRecords.business.currency);
   const form = useForm({ resolver: zodResolver(productForm), defaultValues: valuesOf(product) });
   const { control } = form;
   const photo = useController({ control, name: 'imageUrl' }).field;
   const [uploading, setUploading] = useState(false);
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  const removal = useAttempt();
+  const removal = useAsyncAction();
 
   const { submit, failure } = useFormSubmit(form, async values => {
     const patch = product && changedFields(product, values);
@@ -63,7 +63,7 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
 
   const remove = async ({ id, name }: Product): Promise<void> => {
     const question = { title: t('remove.title', { name }), message: t('remove.message'), confirmLabel: t('common:delete') };
-    if (!(await ask({ ...question, destructive: true }))) return;
+    if (!(await confirm({ ...question, destructive: true }))) return;
     await save([{ kind: 'products', action: 'delete', id }]);
     allowLeaving();
     back();

@@ -6,16 +6,16 @@ import { RecordList } from '../../components/RecordList';
 import { SearchField } from '../../components/SearchField';
 import { isOwner } from '../../domain/access';
 import type { Product } from '../../domain/records';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useProductMatches } from '../../hooks/useProductMatches';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { useProductMatches } from '../../hooks/search/useProductMatches';
 import { NoProducts } from './NoProducts';
 import { ProductRow } from './ProductRow';
 
 export function ProductListScreen(): ReactElement {
   const { t } = useTranslation('products');
   const { open } = useAppNavigation();
-  const owner = useShowroom(showroom => isOwner(showroom.me));
+  const owner = useLocalRecords(localRecords => isOwner(localRecords.me));
   const [search, setSearch] = useState('');
   const products = useProductMatches(search);
   const openProduct = useCallback(({ id }: Product) => open('ProductForm', { id }), [open]);

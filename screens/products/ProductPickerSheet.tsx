@@ -8,7 +8,7 @@ import { SearchField } from '../../components/SearchField';
 import { Column } from '../../components/Stack';
 import type { Product } from '../../domain/records';
 import { samePacking, type Packing } from '../../domain/tiles';
-import { useProductMatches } from '../../hooks/useProductMatches';
+import { useProductMatches } from '../../hooks/search/useProductMatches';
 import { SPACE } from '../../utils/designTokens';
 import { showTileSize } from '../../utils/displayFormats';
 import { NoProducts } from './NoProducts';

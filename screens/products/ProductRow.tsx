@@ -4,9 +4,9 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { StatusPill, UnsentPill } from '../../components/StatusPill';
 import type { Product } from '../../domain/records';
-import { useAmountFormat } from '../../hooks/useAmountFormat';
-import { useShowroom } from '../../hooks/useShowroom';
-import { dotted, showTileSize } from '../../utils/displayFormats';
+import { useAmountFormat } from '../../hooks/quotations/useAmountFormat';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { joinWithDots, showTileSize } from '../../utils/displayFormats';
 import { ServerImage } from './ServerImage';
 
 interface ProductRowProps {
@@ -17,11 +17,11 @@ interface ProductRowProps {
 export const ProductRow = memo(function ProductRow({ product, onPress }: ProductRowProps): ReactElement {
   const { t } = useTranslation(['products', 'common']);
   const amount = useAmountFormat();
-  const unsent = useShowroom(showroom => showroom.unsentIds.has(product.id));
+  const unsent = useLocalRecords(localRecords => localRecords.unsentIds.has(product.id));
   return (
     <ListRow
       title={product.name}
-      subtitle={dotted(product.code, showTileSize(product), product.finish)}
+      subtitle={joinWithDots(product.code, showTileSize(product), product.finish)}
       leading={<ServerImage url={product.imageUrl} size={48} />}
       pills={
         (unsent || !product.active) && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Thumbnail, type ThumbnailProps } from '../../components/Thumbnail';
-import { useImageSource } from '../../hooks/useImageData';
+import { useImageSource } from '../../hooks/photos/useImageData';
 import { smallCopyOf } from '../../utils/images';
 
 /** Up to this many points, the small copy is sharp on any screen. */

@@ -6,8 +6,8 @@ import { Icon, type IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Stack';
 import type { ProjectArea } from '../../domain/records';
-import { useShowroom } from '../../hooks/useShowroom';
-import { dotted } from '../../utils/displayFormats';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { joinWithDots } from '../../utils/displayFormats';
 import { showArea, showSides } from '../../utils/measurement';
 
 interface AreaRowProps {
@@ -19,11 +19,11 @@ interface AreaRowProps {
 
 export const AreaRow = memo(function AreaRow({ area, icon, onPress }: AreaRowProps): ReactElement {
   const { t } = useTranslation('projects');
-  const unit = useShowroom(showroom => showroom.business.defaultUnit);
+  const unit = useLocalRecords(localRecords => localRecords.business.defaultUnit);
   return (
     <ListRow
       title={area.label}
-      subtitle={dotted(t(`surface.${area.surface}`), showSides(area, unit))}
+      subtitle={joinWithDots(t(`surface.${area.surface}`), showSides(area, unit))}
       trailing={
         <Row style={styles.figure}>
           <AppText variant="label" style={styles.text}>

@@ -10,9 +10,9 @@ import { Row } from '../../components/Stack';
 import type { ProjectArea } from '../../domain/records';
 import { areaRequest } from '../../domain/requests/projectRequests';
 import { SURFACES } from '../../domain/vocabulary';
-import { askToDiscard } from '../../hooks/useLeaveGuard';
-import { useUnsavedText } from '../../hooks/useUnsavedText';
-import { useShowroom } from '../../hooks/useShowroom';
+import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
+import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
 import { asTypedMeasurement, blankMeasurement, typedMeasurement } from '../../utils/measurement';
 import { MeasurementFields } from '../calculator/MeasurementFields';
@@ -29,7 +29,7 @@ interface AreaSheetProps {
 
 export function AreaSheet({ area, onDone, onRemove, onClose }: AreaSheetProps): ReactElement {
   const { t } = useTranslation('projects');
-  const unit = useShowroom(showroom => showroom.business.defaultUnit);
+  const unit = useLocalRecords(localRecords => localRecords.business.defaultUnit);
   const form = useForm({
     resolver: zodResolver(areaForm),
     defaultValues: {
@@ -47,7 +47,7 @@ export function AreaSheet({ area, onDone, onRemove, onClose }: AreaSheetProps): 
   return (
     <BottomSheet
       title={t(area ? 'areas.edit' : 'areas.add')}
-      onClose={async () => (!isDirty || (await askToDiscard())) && onClose()}
+      onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
       footer={
         <Row wrap>
           {area && <ActionButton variant="danger" label={t('areas.remove')} onPress={onRemove} />}

@@ -5,13 +5,13 @@ import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Panel';
 import { Column, Row } from '../../components/Stack';
 import type { Product } from '../../domain/records';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { ProductPickerSheet } from '../products/ProductPickerSheet';
 import { ProductRow } from '../products/ProductRow';
 
 export function ProductsField({ value, onChange }: { value: string[]; onChange: (productIds: string[]) => void }): ReactElement {
   const { t } = useTranslation('projects');
-  const products = useShowroom(showroom => showroom.products);
+  const products = useLocalRecords(localRecords => localRecords.products);
   const [picking, setPicking] = useState(false);
   const add = ({ id }: Product): void => {
     onChange([...new Set([...value, id])]);

@@ -2,16 +2,16 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Fact } from '../../components/Fact';
+import { DetailRow } from '../../components/DetailRow';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { Panel, Section } from '../../components/Panel';
 import { Row } from '../../components/Stack';
 import type { Product, Project, ProjectArea } from '../../domain/records';
 import { totalSqm } from '../../domain/tiles';
-import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
-import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
+import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
 import { showArea } from '../../utils/measurement';
 import { CustomerQuotations } from '../customers/CustomerQuotations';
@@ -26,9 +26,9 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
   const { open } = useAppNavigation();
   const { schedule } = useFollowUpSheets();
   const { id: projectId, customerId, areas } = project;
-  const customer = useShowroom(showroom => showroom.customers.get(customerId));
-  const unit = useShowroom(showroom => showroom.business.defaultUnit);
-  const catalogue = useShowroom(showroom => showroom.products);
+  const customer = useLocalRecords(localRecords => localRecords.customers.get(customerId));
+  const unit = useLocalRecords(localRecords => localRecords.business.defaultUnit);
+  const catalogue = useLocalRecords(localRecords => localRecords.products);
   const products = project.productIds.flatMap(id => catalogue.get(id) ?? []);
   const openProduct = useCallback(({ id }: Product) => open('ProductForm', { id }), [open]);
   const calculate = useCallback(
@@ -48,8 +48,8 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
         <Row wrap gap="xs">
           <ProjectPills project={project} />
         </Row>
-        <Fact label={fieldNames.siteAddress} value={project.siteAddress} />
-        <Fact label={t('totalArea')} value={areas.length ? showArea(totalSqm(areas), unit) : null} />
+        <DetailRow label={fieldNames.siteAddress} value={project.siteAddress} />
+        <DetailRow label={t('totalArea')} value={areas.length ? showArea(totalSqm(areas), unit) : null} />
       </Panel>
       {customer && <CustomerRow customer={customer} />}
       <Section title={fieldNames.areas}>
@@ -78,6 +78,6 @@ function ProjectDetail({ project }: { project: Project }): ReactElement {
 export function ProjectDetailScreen(): ReactElement {
   const { t } = useTranslation('projects');
   const { id } = useScreenParams('ProjectDetail');
-  const project = useShowroom(showroom => showroom.projects.get(id));
+  const project = useLocalRecords(localRecords => localRecords.projects.get(id));
   return project ? <ProjectDetail project={project} /> : <RecordGone title={t('one')} message={t('gone')} />;
 }

@@ -10,13 +10,12 @@ import { changedFields } from '../../domain/recordChanges';
 import { projectSchema } from '../../domain/records';
 import { projectCreate } from '../../domain/requests/projectRequests';
 import { PROJECT_STATUSES } from '../../domain/vocabulary';
-import { useAppNavigation, useScreenParams } from '../../hooks/useAppNavigation';
-import { useFollowUpSheets } from '../../hooks/useFollowUpSheets';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useSave } from '../../hooks/useSave';
-import { useShowroom } from '../../hooks/useShowroom';
-import { useShowroomReader } from '../../hooks/useShowroomReader';
+import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
+import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useLocalRecords, useLocalRecordsReader } from '../../hooks/records/useLocalRecords';
+import { useSave } from '../../hooks/records/useUserData';
 import { fieldNames } from '../../locales/en/validation';
 import { newId } from '../../utils/newId';
 import { AreasField } from './AreasField';
@@ -34,9 +33,9 @@ export function ProjectFormScreen(): ReactElement {
   const { back, replace } = useAppNavigation();
   const { offerToCancel } = useFollowUpSheets();
   const save = useSave();
-  const readShowroom = useShowroomReader();
-  const customerName = useShowroom(showroom => showroom.customers.get(customerId)?.name);
-  const [project] = useState(() => (id ? readShowroom().projects.get(id) : undefined));
+  const readLocalRecords = useLocalRecordsReader();
+  const customerName = useLocalRecords(localRecords => localRecords.customers.get(customerId)?.name);
+  const [project] = useState(() => (id ? readLocalRecords().projects.get(id) : undefined));
   const { name = '', siteAddress, status = 'inquiry', areas = [], productIds = [] } = project ?? {};
   const form = useForm({
     resolver: zodResolver(projectForm),
@@ -47,7 +46,7 @@ export function ProjectFormScreen(): ReactElement {
 
   const { submit, failure } = useFormSubmit(form, async typed => {
     // A product can be deleted while the form is open.
-    const values = { ...typed, productIds: typed.productIds.filter(productId => readShowroom().products.has(productId)) };
+    const values = { ...typed, productIds: typed.productIds.filter(productId => readLocalRecords().products.has(productId)) };
     if (!project) {
       const madeId = newId();
       await save([{ kind: 'projects', action: 'create', id: madeId, body: { ...values, customerId } }]);

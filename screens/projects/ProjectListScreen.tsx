@@ -5,8 +5,8 @@ import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
 import { activeProjectsOf, newestFirst } from '../../domain/listFilters';
 import type { Project } from '../../domain/records';
-import { useScreenParams } from '../../hooks/useAppNavigation';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useScreenParams } from '../../hooks/app/useAppNavigation';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { ListCount } from '../shared/ListCount';
 import { StaffFilter } from '../shared/StaffFilter';
 import { ProjectRow } from './ProjectRow';
@@ -16,8 +16,8 @@ const renderRow = (project: Project): ReactElement => <ProjectRow withCustomer p
 export function ProjectListScreen(): ReactElement {
   const { t } = useTranslation('projects');
   const [staffId, setStaffId] = useState(useScreenParams('Projects')?.staffId);
-  const projects = useShowroom(showroom => showroom.projects);
-  const customers = useShowroom(showroom => showroom.customers);
+  const projects = useLocalRecords(localRecords => localRecords.projects);
+  const customers = useLocalRecords(localRecords => localRecords.customers);
   const active = useMemo(() => activeProjectsOf({ projects, customers }, staffId).sort(newestFirst), [projects, customers, staffId]);
   return (
     <Page fixed title={t('active')} actions={<StaffFilter value={staffId} onChange={setStaffId} />}>

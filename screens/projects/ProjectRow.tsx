@@ -5,10 +5,10 @@ import { ListRow } from '../../components/ListRow';
 import { StatusPill, UnsentPill } from '../../components/StatusPill';
 import type { Project } from '../../domain/records';
 import type { ProjectStatus } from '../../domain/vocabulary';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import type { Tone } from '../../utils/designTokens';
-import { dotted } from '../../utils/displayFormats';
+import { joinWithDots } from '../../utils/displayFormats';
 
 const TONES: Record<ProjectStatus, Tone> = {
   inquiry: 'muted',
@@ -21,7 +21,7 @@ const TONES: Record<ProjectStatus, Tone> = {
 
 export function ProjectPills({ project }: { project: Project }): ReactElement {
   const { t } = useTranslation();
-  const unsent = useShowroom(showroom => showroom.unsentIds.has(project.id));
+  const unsent = useLocalRecords(localRecords => localRecords.unsentIds.has(project.id));
   return (
     <>
       <StatusPill tone={TONES[project.status]} label={t(`projectStatus.${project.status}`)} />
@@ -32,11 +32,11 @@ export function ProjectPills({ project }: { project: Project }): ReactElement {
 
 export const ProjectRow = memo(function ProjectRow({ project, withCustomer }: { project: Project; withCustomer?: boolean }): ReactElement {
   const { open } = useAppNavigation();
-  const customerName = useShowroom(showroom => withCustomer && showroom.customers.get(project.customerId)?.name);
+  const customerName = useLocalRecords(localRecords => withCustomer && localRecords.customers.get(project.customerId)?.name);
   return (
     <ListRow
       title={project.name}
-      subtitle={dotted(customerName, project.siteAddress)}
+      subtitle={joinWithDots(customerName, project.siteAddress)}
       leading={<Avatar icon="home-work" />}
       pills={<ProjectPills project={project} />}
       onPress={() => open('ProjectDetail', { id: project.id })}

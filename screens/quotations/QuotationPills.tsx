@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusPill, UnsentPill } from '../../components/StatusPill';
 import type { QuotationStatus } from '../../domain/vocabulary';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import type { Tone } from '../../utils/designTokens';
 
 const TONES: Record<QuotationStatus, Tone> = {
@@ -16,7 +16,7 @@ const TONES: Record<QuotationStatus, Tone> = {
 
 export function QuotationPills({ id, status }: { id: string; status: QuotationStatus }): ReactElement {
   const { t } = useTranslation();
-  const isUnsent = useShowroom(showroom => showroom.unsentIds.has(id));
+  const isUnsent = useLocalRecords(localRecords => localRecords.unsentIds.has(id));
   return (
     <>
       <StatusPill label={t(`quotationStatus.${status}`)} tone={TONES[status]} />

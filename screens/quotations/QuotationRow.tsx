@@ -3,9 +3,9 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { statusOn } from '../../domain/quotationStatus';
 import type { Quotation } from '../../domain/records';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useShowroom } from '../../hooks/useShowroom';
-import { useToday } from '../../hooks/useClock';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useToday } from '../../hooks/app/useClock';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { showAmount, showDate } from '../../utils/displayFormats';
 import { quotationReference } from '../../utils/quotationLabels';
 import { QuotationPills } from './QuotationPills';
@@ -14,8 +14,8 @@ export const QuotationRow = memo(function QuotationRow({ quotation }: { quotatio
   const { id, customerId, parties, total, createdAt } = quotation;
   const navigation = useAppNavigation();
   const status = statusOn(quotation, useToday());
-  const customerName = useShowroom(showroom => showroom.customers.get(customerId)?.name);
-  const { currency, country } = useShowroom(showroom => showroom.business);
+  const customerName = useLocalRecords(localRecords => localRecords.customers.get(customerId)?.name);
+  const { currency, country } = useLocalRecords(localRecords => localRecords.business);
   return (
     <ListRow
       title={quotationReference(quotation)}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Fact } from '../../components/Fact';
+import { DetailRow } from '../../components/DetailRow';
 import { Column } from '../../components/Stack';
 import type { LabelledValue } from '../../utils/quotationLabels';
 
@@ -9,9 +9,9 @@ export function SumRows({ sums, total }: { sums: LabelledValue[]; total: string 
   return (
     <Column>
       {sums.map(sum => (
-        <Fact key={sum.label} {...sum} />
+        <DetailRow key={sum.label} {...sum} />
       ))}
-      <Fact strong label={t('document.total')} value={total} />
+      <DetailRow strong label={t('document.total')} value={total} />
     </Column>
   );
 }

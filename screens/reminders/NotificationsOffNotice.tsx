@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useReminderControls, useReminderState, useSettingsPages } from '../../hooks/useReminders';
+import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
+import { useReminderControls, useReminderState, useSettingsPages } from '../../hooks/reminders/useReminders';
 
 /** Leads to the system's prompt while it will still show one, and to its settings after that. */
 export function NotificationsOffNotice(): ReactElement {
@@ -10,7 +10,7 @@ export function NotificationsOffNotice(): ReactElement {
   const controls = useReminderControls();
   const canAsk = useReminderState(state => state.permission === 'askable');
   const { notifications } = useSettingsPages();
-  const { run, failure } = useAttempt();
+  const { run, failure } = useAsyncAction();
   const action = canAsk
     ? { label: t('question.allow'), onPress: () => void run(() => controls.requestPermission()) }
     : notifications && { label: t('banner.openSettings'), onPress: () => void run(notifications) };

@@ -5,9 +5,9 @@ import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
-import { toastFailure } from '../../contexts/feedback';
 import { LEAD_MINUTES } from '../../domain/reminders/timings';
-import { useReminderControls } from '../../hooks/useReminders';
+import { useReminderControls } from '../../hooks/reminders/useReminders';
+import { toastFailure } from '../../stores/feedback';
 import { TopStrip } from './TopStrip';
 
 /** The system's prompt comes only after a tap here, so it never lands in the middle of other work. */

@@ -7,8 +7,8 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
 import { Tappable } from '../../components/Tappable';
-import { useReminderActions } from '../../hooks/useReminderActions';
-import { useReminderControls, type ReminderCard } from '../../hooks/useReminders';
+import { useReminderActions } from '../../hooks/reminders/useReminderActions';
+import { useReminderControls, type ReminderCard } from '../../hooks/reminders/useReminders';
 import { SPACE } from '../../utils/designTokens';
 import { TopStrip } from './TopStrip';
 

@@ -1,15 +1,15 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReminderState } from '../../hooks/useReminders';
-import { useReminderUpkeep } from '../../hooks/useReminderUpkeep';
-import { useSession } from '../../hooks/useSession';
-import { useTrayResponses } from '../../hooks/useTrayResponses';
+import { useSession } from '../../hooks/account/useSession';
+import { useNotificationResponses } from '../../hooks/reminders/useNotificationResponses';
+import { useReminderLifecycle } from '../../hooks/reminders/useReminderLifecycle';
+import { useReminderState } from '../../hooks/reminders/useReminders';
 import { PermissionQuestion } from './PermissionQuestion';
 import { ReminderCards } from './ReminderCards';
 
 function TrayResponses(): null {
-  useTrayResponses();
+  useNotificationResponses();
   return null;
 }
 
@@ -28,7 +28,7 @@ function StripContent(): ReactElement | null {
  * move below it: nothing is covered, nothing is remounted, and their keyboard handling keeps its measurements.
  */
 export function ReminderHost({ children }: { children: ReactNode }): ReactElement {
-  useReminderUpkeep();
+  useReminderLifecycle();
   const isReady = useSession().phase === 'ready';
   const insets = useSafeAreaInsets();
   const [stripHeight, setStripHeight] = useState(0);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useReminderState } from '../../hooks/useReminders';
+import { useReminderState } from '../../hooks/reminders/useReminders';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 
 /** Stays away while the first question is still to be asked, and when the user has switched notifications off here. */

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Fact } from '../../components/Fact';
+import { DetailRow } from '../../components/DetailRow';
 import { Notice } from '../../components/Notice';
 import { Panel, Section } from '../../components/Panel';
 import { SwitchRow } from '../../components/SwitchRow';
-import { showToast } from '../../contexts/feedback';
 import { LEAD_MINUTES, MORNING_TIME, TEST_DELAY_SECONDS } from '../../domain/reminders/timings';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useReminderControls, useReminderState, useSettingsPages } from '../../hooks/useReminders';
+import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
+import { useReminderControls, useReminderState, useSettingsPages } from '../../hooks/reminders/useReminders';
+import { showToast } from '../../stores/feedback';
 import { showDayAndTime } from '../../utils/displayFormats';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 
@@ -28,7 +28,7 @@ export function ReminderSettingsPanel(): ReactElement {
   const controls = useReminderControls();
   const { isSwitchedOn, nextAt } = useReminderState(state => state);
   const { exactAlarms } = useSettingsPages();
-  const { run, failure } = useAttempt();
+  const { run, failure } = useAsyncAction();
 
   const sendTest = (): void => {
     void controls.sendTest();
@@ -45,7 +45,7 @@ export function ReminderSettingsPanel(): ReactElement {
           onChange={value => void run(() => controls.prefer({ isSwitchedOn: value }))}
         />
         <Readiness />
-        <Fact label={t('settings.next')} value={nextAt === null ? t('settings.none') : showDayAndTime(new Date(nextAt))} />
+        <DetailRow label={t('settings.next')} value={nextAt === null ? t('settings.none') : showDayAndTime(new Date(nextAt))} />
         <ActionButton variant="outlined" icon="notifications-active" label={t('settings.test')} onPress={sendTest} />
         {exactAlarms && isSwitchedOn && (
           <>

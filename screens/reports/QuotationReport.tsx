@@ -5,8 +5,8 @@ import { Panel, Section } from '../../components/Panel';
 import { Column } from '../../components/Stack';
 import type { ReportAnswer } from '../../domain/answers';
 import { QUOTATION_STATUSES } from '../../domain/vocabulary';
-import { useAmountFormat } from '../../hooks/useAmountFormat';
-import { dotted } from '../../utils/displayFormats';
+import { useAmountFormat } from '../../hooks/quotations/useAmountFormat';
+import { joinWithDots } from '../../utils/displayFormats';
 import { Rate, ReportLine, ShareBar } from './ReportParts';
 
 interface Bar {
@@ -36,7 +36,7 @@ function BarList({
           <Panel>
             {bars.map(bar => (
               <Column key={bar.id} gap="xs">
-                <ReportLine label={dotted(bar.label, String(bar.count))} value={showAmount(bar.value)} />
+                <ReportLine label={joinWithDots(bar.label, String(bar.count))} value={showAmount(bar.value)} />
                 <ShareBar whole={longest} parts={[{ size: Number(bar[lengthBy]), tone: 'primary' }]} />
               </Column>
             ))}

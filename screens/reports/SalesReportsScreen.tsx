@@ -2,15 +2,15 @@ import { parseISO } from 'date-fns';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
-import { MomentField } from '../../components/forms/MomentField';
+import { DateTimeField } from '../../components/forms/DateTimeField';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { RemoteStatus } from '../../components/RemoteStatus';
 import { Row } from '../../components/Stack';
 import type { ReportAnswer } from '../../domain/answers';
 import { asDay } from '../../domain/days';
-import { useRemote } from '../../hooks/useRemote';
-import { useToday } from '../../hooks/useClock';
+import { useServerQuery } from '../../hooks/api/useServerQuery';
+import { useToday } from '../../hooks/app/useClock';
 import { phoneTimeZone } from '../../utils/phoneTimeZone';
 import { StaffFilter } from '../shared/StaffFilter';
 import { FollowUpReport } from './FollowUpReport';
@@ -25,7 +25,7 @@ export function SalesReportsScreen(): ReactElement {
   const range = typeof chosen === 'string' ? namedRange(chosen, today) : chosen;
   const inOrder = range.from <= range.to;
   const query = { ...range, userId: staffId, timeZone: phoneTimeZone() };
-  const { data, error, isFetching, refetch } = useRemote<ReportAnswer>('/reports', query, { enabled: inOrder });
+  const { data, error, isFetching, refetch } = useServerQuery<ReportAnswer>('/reports', query, { enabled: inOrder });
   // A card for each colleague takes a while to draw, so the tap is answered first.
   const report = useDeferredValue(inOrder && data, false);
   return (
@@ -45,7 +45,7 @@ export function SalesReportsScreen(): ReactElement {
       />
       <Row top gap="ms">
         {(['from', 'to'] as const).map(end => (
-          <MomentField
+          <DateTimeField
             key={end}
             mode="date"
             label={t(end)}

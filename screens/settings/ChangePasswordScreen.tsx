@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { FormPage } from '../../components/FormPage';
 import { Panel } from '../../components/Panel';
-import { showToast } from '../../contexts/feedback';
 import { changePasswordRequest } from '../../domain/requests/accountRequests';
-import { useApi } from '../../hooks/useApi';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useApi } from '../../hooks/api/useApi';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { fieldNames } from '../../locales/en/validation';
+import { showToast } from '../../stores/feedback';
 import { PasswordField } from '../account/CredentialFields';
 
 export function ChangePasswordScreen(): ReactElement {

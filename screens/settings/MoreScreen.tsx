@@ -5,9 +5,9 @@ import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { StatusPill } from '../../components/StatusPill';
 import { isOwner } from '../../domain/access';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useShowroom } from '../../hooks/useShowroom';
-import { useSyncState } from '../../hooks/useSyncState';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { AccountCard } from './AccountCard';
 import { SignOutRow } from './SignOutRow';
 
@@ -28,7 +28,7 @@ function UnsentWorkRow(): ReactElement {
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const { open } = useAppNavigation();
-  const owner = useShowroom(({ me }) => isOwner(me));
+  const owner = useLocalRecords(({ me }) => isOwner(me));
   return (
     <Page title={t('common:tabs.More')}>
       <AccountCard />

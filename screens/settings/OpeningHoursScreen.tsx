@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { FormPage } from '../../components/FormPage';
-import { MomentField } from '../../components/forms/MomentField';
+import { DateTimeField } from '../../components/forms/DateTimeField';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Stack';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useBusinessEdit } from '../../hooks/useBusinessEdit';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useBusinessEdit } from '../../hooks/team/useBusinessEdit';
 import { fieldNames } from '../../locales/en/validation';
 import { showTime } from '../../utils/displayFormats';
 import { WEEK } from './week';
@@ -25,7 +25,7 @@ export function OpeningHoursScreen(): ReactElement {
   const saved = { opensAt: seen.opensAt, closesAt: seen.closesAt, closedDays: seen.closedDays };
   const [hours, setHours] = useState(saved);
   const allowLeaving = useLeaveGuard(JSON.stringify(hours) !== JSON.stringify(saved));
-  const { run, ...saving } = useAttempt();
+  const { run, ...saving } = useAsyncAction();
   const toggle = (day: number): void => {
     const others = hours.closedDays.filter(other => other !== day);
     setHours({ ...hours, closedDays: hours.closedDays.includes(day) ? others : [...others, day].sort() });
@@ -36,7 +36,7 @@ export function OpeningHoursScreen(): ReactElement {
       <Panel>
         <Row top gap="ms">
           {(['opensAt', 'closesAt'] as const).map(field => (
-            <MomentField
+            <DateTimeField
               key={field}
               mode="time"
               label={fieldNames[field]}

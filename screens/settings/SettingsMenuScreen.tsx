@@ -4,9 +4,9 @@ import { MenuRow } from '../../components/MenuRow';
 import { Page } from '../../components/Page';
 import { Panel, Section } from '../../components/Panel';
 import { isOwner } from '../../domain/access';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useShowroom } from '../../hooks/useShowroom';
-import { dotted } from '../../utils/displayFormats';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { joinWithDots } from '../../utils/displayFormats';
 import { ReminderSettingsPanel } from '../reminders/ReminderSettingsPanel';
 import { SignOutRow } from './SignOutRow';
 import { WEEK } from './week';
@@ -14,8 +14,8 @@ import { WEEK } from './week';
 export function SettingsMenuScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const { open } = useAppNavigation();
-  const me = useShowroom(showroom => showroom.me);
-  const business = useShowroom(showroom => showroom.business);
+  const me = useLocalRecords(localRecords => localRecords.me);
+  const business = useLocalRecords(localRecords => localRecords.business);
   const forOwner = (screen: 'BusinessProfile' | 'OpeningHours'): (() => void) | undefined => (isOwner(me) ? () => open(screen) : undefined);
   const closedDays = WEEK.filter(({ day }) => business.closedDays.includes(day)).map(({ name }) => name);
   return (
@@ -30,7 +30,7 @@ export function SettingsMenuScreen(): ReactElement {
         <MenuRow
           icon="schedule"
           title={t('hours.title')}
-          subtitle={dotted(
+          subtitle={joinWithDots(
             `${business.opensAt}–${business.closesAt}`,
             closedDays.length ? t('hours.closedOn', { days: closedDays.join(', ') }) : t('hours.everyDay')
           )}

@@ -9,7 +9,7 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Panel } from '../../components/Panel';
 import { Tappable } from '../../components/Tappable';
 import { isOwner } from '../../domain/access';
-import { useShowroom } from '../../hooks/useShowroom';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { SPACE } from '../../utils/designTokens';
 
 interface StaffFilterProps {
@@ -21,8 +21,8 @@ interface StaffFilterProps {
 export function StaffFilter({ value, onChange }: StaffFilterProps): ReactElement | null {
   const { t } = useTranslation();
   const [choosing, setChoosing] = useState(false);
-  const staff = useShowroom(showroom => showroom.staff);
-  if (!useShowroom(({ me }) => isOwner(me))) return null;
+  const staff = useLocalRecords(localRecords => localRecords.staff);
+  if (!useLocalRecords(({ me }) => isOwner(me))) return null;
   const name = staff.get(value ?? '')?.name ?? t('staff.all');
   const choices = [{ id: undefined, name: t('staff.all'), active: true }, ...staff.values()];
   return (

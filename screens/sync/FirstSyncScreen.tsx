@@ -7,8 +7,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { themedStyles } from '../../contexts/appearance';
-import { useSession } from '../../hooks/useSession';
-import { useSyncState } from '../../hooks/useSyncState';
+import { useSession } from '../../hooks/account/useSession';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { RADIUS, SPACE } from '../../utils/designTokens';
 import { failureMessage } from '../../utils/failures';
 

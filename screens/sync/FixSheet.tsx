@@ -6,12 +6,12 @@ import { ActionButton } from '../../components/ActionButton';
 import { FormText } from '../../components/forms/FormFields';
 import { Notice } from '../../components/Notice';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
-import { useAttention } from '../../hooks/useAttention';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { askToDiscard } from '../../hooks/useLeaveGuard';
-import { useUnsavedText } from '../../hooks/useUnsavedText';
-import type { StuckWrite } from '../../hooks/useUnsentWork';
-import { dotted } from '../../utils/displayFormats';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
+import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
+import type { RefusedWrite } from '../../hooks/sync/useUnsentWrites';
+import { useRefusedWrites } from '../../hooks/sync/useUnsentWrites';
+import { joinWithDots } from '../../utils/displayFormats';
 import { refusalReason, TEXT_FIELDS, typedText, writeTitle, type TextFieldName } from './describeWrite';
 
 const DECIMAL = { inputMode: 'decimal' } as const;
@@ -30,9 +30,9 @@ const INPUTS: Partial<Record<TextFieldName, Pick<TextInputProps, 'inputMode' | '
 };
 
 /** Edits the text of a refused write of any kind. It is checked again as a new save would be. */
-export function FixSheet({ stuck, onClose }: { stuck: StuckWrite; onClose: () => void }): ReactElement {
+export function FixSheet({ stuck, onClose }: { stuck: RefusedWrite; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const attention = useAttention();
+  const attention = useRefusedWrites();
   const { write, subject } = stuck.refused;
   const fields = typedText(write);
   const form = useForm<Record<string, string>>({ defaultValues: Object.fromEntries(fields) });
@@ -41,13 +41,13 @@ export function FixSheet({ stuck, onClose }: { stuck: StuckWrite; onClose: () =>
   const { submit, failure } = useFormSubmit(form, values => attention.fix(stuck, values).then(onClose));
 
   const leave = async (): Promise<void> => {
-    if (!isDirty || (await askToDiscard())) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   };
 
   return (
     <BottomSheet
       title={t('fixTitle')}
-      subtitle={dotted(writeTitle(write), subject)}
+      subtitle={joinWithDots(writeTitle(write), subject)}
       onClose={() => void leave()}
       footer={
         <>

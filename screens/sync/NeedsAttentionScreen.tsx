@@ -9,15 +9,15 @@ import { Panel } from '../../components/Panel';
 import { RecordList } from '../../components/RecordList';
 import { Column, Row } from '../../components/Stack';
 import { UnsentPill } from '../../components/StatusPill';
-import { useSyncState } from '../../hooks/useSyncState';
-import { useUnsentWork, type QueuedWrite, type StuckWrite } from '../../hooks/useUnsentWork';
-import { dotted, showDayAndTime } from '../../utils/displayFormats';
+import { useSyncState } from '../../hooks/sync/useSyncState';
+import { useUnsentWrites, type QueuedWrite, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
+import { joinWithDots, showDayAndTime } from '../../utils/displayFormats';
 import { failureMessage } from '../../utils/failures';
 import { writeTitle } from './describeWrite';
 import { FixSheet } from './FixSheet';
-import { StuckWriteCard } from './StuckWriteCard';
+import { RefusedWriteCard } from './RefusedWriteCard';
 
-type Item = { id: string } & ({ type: 'heading' } | { type: 'stuck'; stuck: StuckWrite } | { type: 'waiting'; entry: QueuedWrite });
+type Item = { id: string } & ({ type: 'heading' } | { type: 'stuck'; stuck: RefusedWrite } | { type: 'waiting'; entry: QueuedWrite });
 
 const typeOf = (item: Item): string => item.type;
 const underHeading = (heading: string, items: Item[]): Item[] => (items.length ? [{ id: heading, type: 'heading' }, ...items] : []);
@@ -31,7 +31,7 @@ function WaitingRow({ entry: { subject, write, savedAt } }: { entry: QueuedWrite
             {subject}
           </AppText>
           <AppText variant="detail" color="muted">
-            {dotted(writeTitle(write), showDayAndTime(savedAt))}
+            {joinWithDots(writeTitle(write), showDayAndTime(savedAt))}
           </AppText>
         </Column>
         <UnsentPill />
@@ -42,9 +42,9 @@ function WaitingRow({ entry: { subject, write, savedAt } }: { entry: QueuedWrite
 
 export function NeedsAttentionScreen(): ReactElement {
   const { t } = useTranslation('sync');
-  const { stuck, moving } = useUnsentWork();
+  const { stuck, moving } = useUnsentWrites();
   const { online, error, syncing, syncNow } = useSyncState();
-  const [fixing, setFixing] = useState<StuckWrite | null>(null);
+  const [fixing, setFixing] = useState<RefusedWrite | null>(null);
 
   const items = useMemo(() => {
     const refused = stuck.map((each): Item => ({ id: each.refused.key, type: 'stuck', stuck: each }));
@@ -55,7 +55,7 @@ export function NeedsAttentionScreen(): ReactElement {
   const renderRow = useCallback((item: Item) => {
     if (item.type === 'waiting') return <WaitingRow entry={item.entry} />;
     // Keyed, so that a recycled card does not carry another's failure along.
-    if (item.type === 'stuck') return <StuckWriteCard key={item.id} stuck={item.stuck} onFix={setFixing} />;
+    if (item.type === 'stuck') return <RefusedWriteCard key={item.id} stuck={item.stuck} onFix={setFixing} />;
     return (
       <AppText variant="strong" heading={2}>
         {item.id}

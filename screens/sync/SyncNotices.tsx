@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { showToast } from '../../contexts/feedback';
-import { useSyncNotices, type SyncNotice } from '../../hooks/useSyncNotices';
+import { useSyncNotices, type SyncNotice } from '../../hooks/sync/useSyncNotices';
 import { i18next } from '../../locales/i18n';
+import { showToast } from '../../stores/feedback';
 import { useOpenUnsentWork } from './useOpenUnsentWork';
 
 const NAMES_SHOWN = 5;

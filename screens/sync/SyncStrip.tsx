@@ -4,12 +4,12 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Stack';
+import { useTints } from '../../components/styles/tints';
 import { Tappable } from '../../components/Tappable';
-import { useTints } from '../../components/tints';
 import { usePalette } from '../../contexts/appearance';
-import { useSyncState } from '../../hooks/useSyncState';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { SPACE } from '../../utils/designTokens';
-import { dotted } from '../../utils/displayFormats';
+import { joinWithDots } from '../../utils/displayFormats';
 import { StorageFailure } from '../../utils/failures';
 import { useOpenUnsentWork } from './useOpenUnsentWork';
 
@@ -22,7 +22,7 @@ export function SyncStrip(): ReactElement | null {
   const palette = usePalette();
 
   if (attentionCount) {
-    const label = dotted(!online && t('strip.offline'), t('strip.attention', { count: attentionCount }));
+    const label = joinWithDots(!online && t('strip.offline'), t('strip.attention', { count: attentionCount }));
     return (
       <Tappable aria-label={label} onPress={openUnsentWork} style={[styles.strip, tints.warning]}>
         <Icon name="warning-amber" size={18} color="warning" />
@@ -41,7 +41,7 @@ export function SyncStrip(): ReactElement | null {
     <Row role="status" style={[styles.strip, tints.muted]}>
       {state === 'strip.syncing' ? <ActivityIndicator size={16} color={palette.muted} aria-hidden /> : <Icon name="cloud-off" size={16} />}
       <AppText variant="caption" color="muted" style={styles.text}>
-        {dotted(t(state), unsentCount > 0 && t('strip.waiting', { count: unsentCount }))}
+        {joinWithDots(t(state), unsentCount > 0 && t('strip.waiting', { count: unsentCount }))}
       </AppText>
     </Row>
   );

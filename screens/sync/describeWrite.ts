@@ -1,13 +1,13 @@
-import type { Showroom } from '../../domain/Showroom';
+import type { LocalRecords } from '../../domain/LocalRecords';
 import type { NextStep } from '../../domain/requests/followUpRequests';
 import type { AreaRequest } from '../../domain/requests/projectRequests';
 import type { LineRequest } from '../../domain/requests/quotationRequests';
 import type { Write } from '../../domain/writes';
-import type { QueuedWrite, StuckWrite } from '../../hooks/useUnsentWork';
+import type { QueuedWrite, RefusedWrite } from '../../hooks/sync/useUnsentWrites';
 import { common } from '../../locales/en/common';
 import { fieldNames } from '../../locales/en/validation';
 import { i18next } from '../../locales/i18n';
-import { dotted, showDate, showDayAndTime } from '../../utils/displayFormats';
+import { joinWithDots, showDate, showDayAndTime } from '../../utils/displayFormats';
 
 export interface TypedFact {
   label: string;
@@ -52,16 +52,16 @@ export function typedText(write: Write): [name: TextFieldName, text: string][] {
   return (Object.keys(TEXT_FIELDS) as TextFieldName[]).flatMap(name => (typeof body[name] === 'string' ? [[name, body[name]]] : []));
 }
 
-function showLine({ productId, areaLabel, boxes, areaSqm, rate }: LineRequest, { products }: Showroom): string {
+function showLine({ productId, areaLabel, boxes, areaSqm, rate }: LineRequest, { products }: LocalRecords): string {
   const quantity = boxes ? t('typed.boxes', { count: boxes }) : t('typed.area', { area: Number(areaSqm).toFixed(2) });
-  return dotted(products.get(productId)?.name ?? t('typed.unknownProduct'), areaLabel, quantity, rate && t('typed.rate', { rate }));
+  return joinWithDots(products.get(productId)?.name ?? t('typed.unknownProduct'), areaLabel, quantity, rate && t('typed.rate', { rate }));
 }
 
 const showRoom = ({ label, areaSqm, lengthM, widthM }: AreaRequest): string =>
-  dotted(label, t('typed.area', { area: Number(areaSqm ?? Number(lengthM) * Number(widthM)).toFixed(2) }));
+  joinWithDots(label, t('typed.area', { area: Number(areaSqm ?? Number(lengthM) * Number(widthM)).toFixed(2) }));
 
 /** What the user typed or chose, in words. */
-export function typedFacts(write: Write, showroom: Showroom): TypedFact[] {
+export function typedFacts(write: Write, localRecords: LocalRecords): TypedFact[] {
   const body = bodyOf(write);
   const fact = <Value>(name: string, label: string, show: (value: Value) => string | undefined = String): TypedFact[] => {
     const value = body[name] === null && write.action === 'patch' ? t('typed.cleared') : body[name] != null && show(body[name] as Value);
@@ -80,11 +80,13 @@ export function typedFacts(write: Write, showroom: Showroom): TypedFact[] {
     ...fact('status', fieldNames.status, word),
     ...fact('validUntil', fieldNames.validUntil, showDate),
     ...fact('archived', fieldNames.archived, (archived: boolean) => t(archived ? 'typed.yes' : 'typed.no')),
-    ...fact('assignedUserId', fieldNames.assignee, (id: string) => (id === showroom.me.id ? undefined : showroom.staff.get(id)?.name)),
+    ...fact('assignedUserId', fieldNames.assignee, (id: string) =>
+      id === localRecords.me.id ? undefined : localRecords.staff.get(id)?.name
+    ),
     ...fact('areas', fieldNames.areas, (areas: AreaRequest[]) => areas.map(showRoom).join('\n')),
-    ...fact('productIds', fieldNames.products, (ids: string[]) => ids.flatMap(id => showroom.products.get(id)?.name ?? []).join(', ')),
-    ...fact('lines', fieldNames.lines, (lines: LineRequest[]) => lines.map(line => showLine(line, showroom)).join('\n')),
-    ...fact('next', t('typed.next'), (next: NextStep) => dotted(word(next.channel), showDayAndTime(next.dueAt), next.purpose)),
+    ...fact('productIds', fieldNames.products, (ids: string[]) => ids.flatMap(id => localRecords.products.get(id)?.name ?? []).join(', ')),
+    ...fact('lines', fieldNames.lines, (lines: LineRequest[]) => lines.map(line => showLine(line, localRecords)).join('\n')),
+    ...fact('next', t('typed.next'), (next: NextStep) => joinWithDots(word(next.channel), showDayAndTime(next.dueAt), next.purpose)),
   ];
 }
 
@@ -96,8 +98,10 @@ export function refusalReason({ refusal }: QueuedWrite): string {
 }
 
 /** Everything that was typed, for the owner's activity log. */
-export function ownerNoteText({ refused, held }: StuckWrite, showroom: Showroom): string {
+export function ownerNoteText({ refused, held }: RefusedWrite, localRecords: LocalRecords): string {
   const paragraphOf = ({ write, subject }: QueuedWrite): string =>
-    [dotted(writeTitle(write), subject), ...typedFacts(write, showroom).map(({ label, value }) => `${label}: ${value}`)].join('\n');
+    [joinWithDots(writeTitle(write), subject), ...typedFacts(write, localRecords).map(({ label, value }) => `${label}: ${value}`)].join(
+      '\n'
+    );
   return [refused, ...held].map(paragraphOf).join('\n\n');
 }

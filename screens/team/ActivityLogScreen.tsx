@@ -8,7 +8,7 @@ import { RecordList } from '../../components/RecordList';
 import { RemoteStatus } from '../../components/RemoteStatus';
 import { Column } from '../../components/Stack';
 import type { Activity } from '../../domain/activity';
-import { useActivityLog } from '../../hooks/useActivityLog';
+import { useActivityLog } from '../../hooks/team/useActivityLog';
 import { StaffFilter } from '../shared/StaffFilter';
 import { ActivityRow } from './ActivityRow';
 

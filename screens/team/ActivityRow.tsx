@@ -2,19 +2,19 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { cardStyle } from '../../components/cardStyle';
 import { Column, Row } from '../../components/Stack';
+import { cardStyle } from '../../components/styles/cardStyle';
 import { themedStyles } from '../../contexts/appearance';
 import type { Activity } from '../../domain/activity';
 import { SPACE } from '../../utils/designTokens';
-import { dotted, showDate, showDayAndTime, showTime } from '../../utils/displayFormats';
+import { joinWithDots, showDate, showDayAndTime, showTime } from '../../utils/displayFormats';
 
 export const ActivityRow = memo(function ActivityRow({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation(['team', 'common']);
   const styles = useStyles();
   const { event, label, version = 1, result, dueAt, assigneeName, note } = activity.detail;
   const isForOwner = event === 'sent_to_owner';
-  const facts = dotted(
+  const facts = joinWithDots(
     label,
     version > 1 && t('log.version', { version }),
     result && t(`common:result.${result}`),
@@ -34,7 +34,7 @@ export const ActivityRow = memo(function ActivityRow({ activity }: { activity: A
           </AppText>
         )}
         <AppText variant="detail" color="muted">
-          {dotted(activity.userName, `${showDate(activity.at)}, ${showTime(activity.at)}`)}
+          {joinWithDots(activity.userName, `${showDate(activity.at)}, ${showTime(activity.at)}`)}
         </AppText>
       </Column>
     </Row>

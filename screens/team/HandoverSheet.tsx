@@ -5,10 +5,10 @@ import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Notice } from '../../components/Notice';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
-import { showToast } from '../../contexts/feedback';
 import type { StaffMember } from '../../domain/records';
-import { useApi } from '../../hooks/useApi';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useApi } from '../../hooks/api/useApi';
+import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
+import { showToast } from '../../stores/feedback';
 
 export type HandoverReason = 'deactivate' | 'handover';
 
@@ -24,7 +24,7 @@ interface HandoverSheetProps {
 export function HandoverSheet({ reason, member, workload, heirs, onClose }: HandoverSheetProps): ReactElement {
   const { t } = useTranslation('team');
   const api = useApi();
-  const { run, busy, failure } = useAttempt();
+  const { run, busy, failure } = useAsyncAction();
   const [handoverTo, setHandoverTo] = useState(heirs[0]?.id);
   const names = { name: member.name, heir: heirs.find(({ id }) => id === handoverTo)?.name ?? '' };
   const confirm = async (): Promise<void> => {

@@ -9,10 +9,10 @@ import { Notice } from '../../components/Notice';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { inviteRequest } from '../../domain/requests/accountRequests';
 import { ROLES } from '../../domain/vocabulary';
-import { useApi } from '../../hooks/useApi';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { askToDiscard } from '../../hooks/useLeaveGuard';
-import { useUnsavedText } from '../../hooks/useUnsavedText';
+import { useApi } from '../../hooks/api/useApi';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
+import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
+import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
 import { fieldNames } from '../../locales/en/validation';
 import { newId } from '../../utils/newId';
 import { EMAIL_INPUT } from '../account/CredentialFields';
@@ -33,7 +33,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   useUnsavedText(form.formState.isDirty && !made);
   if (made) return <LinkSheet purpose="invite" {...made} onClose={onClose} />;
   const close = async (): Promise<void> => {
-    if (!form.getValues('email') || (await askToDiscard())) onClose();
+    if (!form.getValues('email') || (await confirmDiscard())) onClose();
   };
   const roles = ROLES.map(value => ({ value, label: t(`common:role.${value}`) }));
   return (

@@ -7,12 +7,12 @@ import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Stack';
-import { showToast } from '../../contexts/feedback';
-import type { LinkFacts } from '../../domain/requests/accountRequests';
-import { useShowroom } from '../../hooks/useShowroom';
+import type { LinkDetails } from '../../domain/requests/accountRequests';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { showToast } from '../../stores/feedback';
 
 interface LinkSheetProps {
-  purpose: LinkFacts['purpose'];
+  purpose: LinkDetails['purpose'];
   link: string;
   recipient: string;
   onClose: () => void;
@@ -21,7 +21,7 @@ interface LinkSheetProps {
 /** The only time that a link can be seen: the server keeps just its hash. */
 export function LinkSheet({ purpose, link, recipient, onClose }: LinkSheetProps): ReactElement {
   const { t } = useTranslation('team', { keyPrefix: 'link' });
-  const business = useShowroom(showroom => showroom.business.name);
+  const business = useLocalRecords(localRecords => localRecords.business.name);
   const canShare = Platform.OS !== 'web' || 'share' in navigator;
   const copy = async (): Promise<void> => showToast({ message: t((await Clipboard.setStringAsync(link)) ? 'copied' : 'notCopied') });
   // A browser rejects when its sheet is merely closed.

@@ -4,26 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { ask } from '../../contexts/feedback';
 import type { Invite } from '../../domain/records';
-import { useApi } from '../../hooks/useApi';
-import { useAttempt } from '../../hooks/useAttempt';
-import { dotted, showDay } from '../../utils/displayFormats';
+import { useApi } from '../../hooks/api/useApi';
+import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
+import { confirm } from '../../stores/feedback';
+import { joinWithDots, showDay } from '../../utils/displayFormats';
 
 export function PendingInviteRow({ invite }: { invite: Invite }): ReactElement {
   const { t } = useTranslation(['team', 'common']);
   const api = useApi();
-  const { run, busy, failure } = useAttempt();
+  const { run, busy, failure } = useAsyncAction();
   const { id, email, role, expiresAt } = invite;
   const revoke = async (): Promise<void> => {
     const question = { title: t('revoke.question'), message: t('revoke.message', { email }), confirmLabel: t('revoke.action') };
-    if (await ask({ ...question, destructive: true })) await run(() => api('DELETE', `/invites/${id}`));
+    if (await confirm({ ...question, destructive: true })) await run(() => api('DELETE', `/invites/${id}`));
   };
   return (
     <>
       <ListRow
         title={email}
-        subtitle={dotted(t(`common:role.${role}`), t(isPast(expiresAt) ? 'invite.expired' : 'invite.expires', { day: showDay(expiresAt) }))}
+        subtitle={joinWithDots(
+          t(`common:role.${role}`),
+          t(isPast(expiresAt) ? 'invite.expired' : 'invite.expires', { day: showDay(expiresAt) })
+        )}
         trailing={
           <ActionButton
             small

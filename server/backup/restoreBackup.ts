@@ -1,9 +1,9 @@
+import Sqlite from 'better-sqlite3';
 import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
 import type { Business } from '../../domain/records';
 import { openSqlite, sqliteFile } from '../database/sqlite';
-import { renewEpoch } from '../repositories/serverFacts';
+import { renewEpoch } from '../repositories/serverState';
 import { copyDatabase } from './takeBackup';
 
 export interface Restored {

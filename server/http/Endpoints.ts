@@ -5,11 +5,11 @@ import { idField } from '../../domain/requests/fields';
 import type { WriteRunRequest } from '../../domain/requests/writeRun';
 import { fieldNames } from '../../locales/en/validation';
 import { unauthenticated } from '../ApiError';
-import type { Viewing, Writing } from '../repositories/scope';
+import type { ReadScope, WriteScope } from '../repositories/scope';
 import type { Caller } from '../repositories/signIns';
 import type { Backend } from '../services/backend';
-import { identify, requireBusiness, requireOwner, viewAs } from '../services/callers';
-import { writeAs, type Repeatable } from '../services/writes';
+import { identify, readScopeFor, requireBusiness, requireOwner } from '../services/callers';
+import { writeAs, type IdempotencyKey } from '../services/writes';
 import { validate } from './validation';
 
 declare module 'fastify' {
@@ -48,20 +48,20 @@ type Answer = Promise<object | string>;
 const HEADERS = { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
 const idParams = z.object({ id: idField(fieldNames.id) });
 
-const repeatable = ({ user }: Caller, key: string, route: string, id: string): Repeatable => ({
+const idempotency = ({ user }: Caller, key: string, route: string, id: string): IdempotencyKey => ({
   key: `${user.id} ${key}`,
   request: `${route} ${id}`,
 });
 
-export function repeatableOf({ headers, caller, method, routeOptions, params, body }: FastifyRequest): Repeatable | null {
+export function idempotencyKeyOf({ headers, caller, method, routeOptions, params, body }: FastifyRequest): IdempotencyKey | null {
   const key = headers['idempotency-key'];
   const { id = '' } = { ...(body as { id?: string }), ...(params as { id?: string }) };
-  return key ? repeatable(caller, String(key), `${method} ${routeOptions.url}`, id) : null;
+  return key ? idempotency(caller, String(key), `${method} ${routeOptions.url}`, id) : null;
 }
 
 interface Writer {
   endpoint: Endpoint<never, unknown>;
-  handle(writing: Writing, call: Call<never, unknown>): Promise<object>;
+  handle(scope: WriteScope, call: Call<never, unknown>): Promise<object>;
 }
 
 /** Every route is declared through one of these four methods, which settle who may call it before its body is read. */
@@ -83,15 +83,15 @@ export class Endpoints {
     this.declare(endpoint, { needsBusiness: false }, call => handle(call.request.caller, call));
   }
 
-  read<Query>(endpoint: Endpoint<Query, never>, handle: (viewing: Viewing, call: Call<Query, never>) => Answer): void {
-    this.declare(endpoint, { needsBusiness: true }, call => handle(viewAs(this.backend, call.request.caller), call));
+  read<Query>(endpoint: Endpoint<Query, never>, handle: (scope: ReadScope, call: Call<Query, never>) => Answer): void {
+    this.declare(endpoint, { needsBusiness: true }, call => handle(readScopeFor(this.backend, call.request.caller), call));
   }
 
   /** Runs in one transaction, and once for each Idempotency-Key. */
-  write<Body>(endpoint: Endpoint<never, Body>, handle: (writing: Writing, call: Call<never, Body>) => Promise<object>): void {
+  write<Body>(endpoint: Endpoint<never, Body>, handle: (scope: WriteScope, call: Call<never, Body>) => Promise<object>): void {
     this.writers.set(endpoint.route, { endpoint, handle });
     this.declare(endpoint, { needsBusiness: true }, call =>
-      writeAs(this.backend, call.request.caller, repeatableOf(call.request), writing => handle(writing, call))
+      writeAs(this.backend, call.request.caller, idempotencyKeyOf(call.request), scope => handle(scope, call))
     );
   }
 
@@ -110,7 +110,7 @@ export class Endpoints {
     if ('error' in checked) return null;
     const id = pathId ?? (checked.value as { id?: string }).id ?? '';
     const call = { ...outer, id, query: undefined as never, body: checked.value };
-    return writeAs(this.backend, caller, repeatable(caller, idempotencyKey, route, id), writing => writer.handle(writing, call));
+    return writeAs(this.backend, caller, idempotency(caller, idempotencyKey, route, id), scope => writer.handle(scope, call));
   }
 
   private signInIdOf({ headers }: FastifyRequest): string {

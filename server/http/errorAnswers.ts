@@ -25,10 +25,10 @@ function failureFor(error: FastifyError, request: FastifyRequest): ApiError {
 }
 
 /** Logs any error that is the server's own fault. */
-export const judgeError = (error: FastifyError, request: FastifyRequest): ApiError => refusalFor(error) ?? failureFor(error, request);
+export const toApiError = (error: FastifyError, request: FastifyRequest): ApiError => refusalFor(error) ?? failureFor(error, request);
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, headers, answer } = judgeError(error, request);
+  const { status, headers, answer } = toApiError(error, request);
   reply
     .code(status)
     .headers(headers)

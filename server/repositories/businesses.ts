@@ -1,9 +1,9 @@
 import type { Business } from '../../domain/records';
-import { compiledOnce } from '../database/compiledOnce';
+import { precompiledQuery } from '../database/precompiledQuery';
 import type { Sql, Tables } from '../database/tables';
-import type { Writing } from './scope';
+import type { WriteScope } from './scope';
 
-const updateClock = compiledOnce((sql, { id, now }: { id: string; now: number }) =>
+const updateClock = precompiledQuery((sql, { id, now }: { id: string; now: number }) =>
   sql
     .updateTable('businesses')
     .set(eb => ({
@@ -38,10 +38,10 @@ export async function insertBusiness(sql: Sql, business: Business, clock: number
   return Boolean(numInsertedOrUpdatedRows);
 }
 
-export async function saveBusiness(writing: Writing, business: Business): Promise<void> {
-  const columns = { accountStamp: writing.clock, doc: JSON.stringify(business) };
-  await writing.sql.updateTable('businesses').set(columns).where('id', '=', business.id).execute();
-  writing.business = business;
+export async function saveBusiness(scope: WriteScope, business: Business): Promise<void> {
+  const columns = { accountStamp: scope.clock, doc: JSON.stringify(business) };
+  await scope.sql.updateTable('businesses').set(columns).where('id', '=', business.id).execute();
+  scope.business = business;
 }
 
 /** Tells devices, and writes already under way, that the staff changed. */

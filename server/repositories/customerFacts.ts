@@ -1,8 +1,8 @@
 import { sql as raw } from 'kysely';
 import type { Customer, FollowUp } from '../../domain/records';
-import { compiledOnce } from '../database/compiledOnce';
+import { precompiledQuery } from '../database/precompiledQuery';
 import type { Flag, Tables } from '../database/tables';
-import type { ChildKind, Viewing, Writing } from './scope';
+import type { ChildKind, ReadScope, WriteScope } from './scope';
 
 export interface NewestOfStatus {
   kind: ChildKind;
@@ -11,8 +11,8 @@ export interface NewestOfStatus {
 }
 
 /** Looks past the caller's scope, since a phone is unique in the whole business. */
-export async function findPhoneHolder(
-  { sql, business }: Viewing,
+export async function findCustomerWithPhone(
+  { sql, business }: ReadScope,
   { id, phoneE164 }: Customer
 ): Promise<Pick<Customer, 'id' | 'assignedUserId'> | undefined> {
   return sql
@@ -25,7 +25,7 @@ export async function findPhoneHolder(
 }
 
 /** For each status that the customer's records have, when the newest was made. Logged and withdrawn follow-ups do not count. */
-export async function newestByStatus({ sql }: Viewing, customerId: string): Promise<NewestOfStatus[]> {
+export async function newestByStatus({ sql }: ReadScope, customerId: string): Promise<NewestOfStatus[]> {
   const newest = (kind: ChildKind) =>
     sql
       .selectFrom(kind)
@@ -38,22 +38,22 @@ export async function newestByStatus({ sql }: Viewing, customerId: string): Prom
     .execute();
 }
 
-export async function setHasNextStep({ sql }: Writing, customerId: string, hasNextStep: Flag): Promise<void> {
+export async function setHasNextStep({ sql }: WriteScope, customerId: string, hasNextStep: Flag): Promise<void> {
   await sql.updateTable('customers').set({ hasNextStep }).where('id', '=', customerId).where('hasNextStep', '!=', hasNextStep).execute();
 }
 
 /** Oldest first. */
-export const contactsOf = ({ sql }: Viewing, customerId: string): Promise<Tables['contacts'][]> =>
+export const contactsOf = ({ sql }: ReadScope, customerId: string): Promise<Tables['contacts'][]> =>
   sql.selectFrom('contacts').selectAll().where('customerId', '=', customerId).orderBy('completedAt').orderBy('stamp').execute();
 
-const insertContactRow = compiledOnce((sql, contact: Tables['contacts']) => sql.insertInto('contacts').values(contact));
+const insertContactRow = precompiledQuery((sql, contact: Tables['contacts']) => sql.insertInto('contacts').values(contact));
 
-export async function insertContact({ sql, clock, at }: Writing, done: FollowUp, notePreview: string | null): Promise<void> {
+export async function insertContact({ sql, clock, at }: WriteScope, done: FollowUp, notePreview: string | null): Promise<void> {
   const { id: followUpId, customerId, result } = done;
   const contact = { customerId, followUpId, result, outcome: notePreview, completedAt: done.completedAt ?? at, stamp: clock };
   await insertContactRow(sql, contact);
 }
 
-export async function deleteContacts({ sql }: Writing, { id, customerId }: FollowUp): Promise<void> {
+export async function deleteContacts({ sql }: WriteScope, { id, customerId }: FollowUp): Promise<void> {
   await sql.deleteFrom('contacts').where('customerId', '=', customerId).where('followUpId', '=', id).execute();
 }

@@ -3,7 +3,7 @@ import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import { fromMinorUnits } from '../../domain/pricing';
 import type { Condition, Tables } from '../database/tables';
 import type { RecordFilter } from './recordFilters';
-import type { Viewing } from './scope';
+import type { ReadScope } from './scope';
 
 /** Instants: `from` is inside, `before` is not. */
 export interface Period {
@@ -27,7 +27,7 @@ export const during = (column: 'createdAt' | 'acceptedAt' | 'firstSentAt', { fro
 
 export const isLatestVersion: Condition = eb('status', '!=', 'superseded');
 
-export async function tallyQuotations({ sql }: Viewing, { conditions }: RecordFilter<'quotations'>, period: Condition): Promise<Tally> {
+export async function tallyQuotations({ sql }: ReadScope, { conditions }: RecordFilter<'quotations'>, period: Condition): Promise<Tally> {
   const { count, minorUnits } = await sql
     .selectFrom('quotations')
     // As text, since a sum can pass what a double holds exactly.
@@ -39,7 +39,7 @@ export async function tallyQuotations({ sql }: Viewing, { conditions }: RecordFi
 
 /** Leaves out logged contacts, and successors that were taken back and never done. */
 export const reportedFollowUpsQuery = (
-  { sql }: Viewing,
+  { sql }: ReadScope,
   { conditions }: RecordFilter<'followUps'>
 ): SelectQueryBuilder<Tables, 'followUps', ReportedFollowUp> =>
   sql

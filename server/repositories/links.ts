@@ -2,7 +2,7 @@
 import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Invite } from '../../domain/records';
 import type { Condition, Sql, Tables } from '../database/tables';
-import type { Viewing } from './scope';
+import type { ReadScope } from './scope';
 
 export type Link = Tables['links'];
 
@@ -36,7 +36,7 @@ export async function closeLinks(sql: Sql, which: Condition, status: 'accepted' 
   return Boolean((await query.executeTakeFirstOrThrow()).numUpdatedRows);
 }
 
-export const invitesQuery = ({ sql, business }: Viewing): SelectQueryBuilder<Tables, 'links', Invite> =>
+export const invitesQuery = ({ sql, business }: ReadScope): SelectQueryBuilder<Tables, 'links', Invite> =>
   sql
     .selectFrom('links')
     .select(['id', 'businessId', 'email', 'role', 'status', 'expiresAt', 'createdAt'])
@@ -44,5 +44,5 @@ export const invitesQuery = ({ sql, business }: Viewing): SelectQueryBuilder<Tab
     .where('userId', 'is', null)
     .$castTo<Invite>();
 
-export const findInvite = (viewing: Viewing, id: string): Promise<Invite | undefined> =>
-  invitesQuery(viewing).where('id', '=', id).executeTakeFirst();
+export const findInvite = (scope: ReadScope, id: string): Promise<Invite | undefined> =>
+  invitesQuery(scope).where('id', '=', id).executeTakeFirst();

@@ -1,5 +1,5 @@
 // The answers of writes that carried an Idempotency-Key.
-import { compiledOnce } from '../database/compiledOnce';
+import { precompiledQuery } from '../database/precompiledQuery';
 import type { Sql, Tables } from '../database/tables';
 
 export interface Receipt {
@@ -9,7 +9,7 @@ export interface Receipt {
   assignedUserId: string | null;
 }
 
-const selectOne = compiledOnce((sql, { keyHash }: { keyHash: string }) =>
+const selectOne = precompiledQuery((sql, { keyHash }: { keyHash: string }) =>
   sql
     .selectFrom('receipts')
     .leftJoin('customers', 'customers.id', 'receipts.customerId')
@@ -19,4 +19,4 @@ const selectOne = compiledOnce((sql, { keyHash }: { keyHash: string }) =>
 
 export const findReceipt = async (sql: Sql, keyHash: string): Promise<Receipt | undefined> => (await selectOne(sql, { keyHash })).rows[0];
 
-export const insertReceipt = compiledOnce((sql, receipt: Tables['receipts']) => sql.insertInto('receipts').values(receipt));
+export const insertReceipt = precompiledQuery((sql, receipt: Tables['receipts']) => sql.insertInto('receipts').values(receipt));

@@ -1,5 +1,5 @@
 import type { Updateable } from 'kysely';
-import { foldText, searchHaystack } from '../../domain/customerSearch';
+import { customerSearchText, foldText } from '../../domain/customerSearch';
 import { toMinorUnits } from '../../domain/pricing';
 import type { RecordKind, RecordTypes } from '../../domain/records';
 import { flagOf, type Tables } from '../database/tables';
@@ -12,7 +12,7 @@ export const columnsOf: { [Kind in RecordKind]: (record: RecordTypes[Kind]) => C
   customers: customer => ({
     holderId: customer.assignedUserId,
     phoneE164: customer.phoneE164,
-    searchText: searchHaystack(customer),
+    searchText: customerSearchText(customer),
     archived: flagOf(customer.archived),
     openInquiry: flagOf(customer.openInquiry),
   }),

@@ -8,7 +8,7 @@ import { PROJECT_STATUSES, type QuotationStatus } from '../../domain/vocabulary'
 import { businessDay } from '../calendar';
 import { flagOf, type Condition, type Tables } from '../database/tables';
 import type { Ordering } from './paging';
-import { inScope, ofVisibleCustomer, type ChildKind, type Viewing } from './scope';
+import { inScope, ofVisibleCustomer, type ChildKind, type ReadScope } from './scope';
 
 export interface RecordFilter<Kind extends RecordKind = RecordKind> {
   kind: Kind;
@@ -23,15 +23,15 @@ const eb = expressionBuilder<Tables, RecordKind>();
 export const given = <Value>(value: Value | undefined, condition: (value: Value) => Condition): Condition[] =>
   value === undefined ? [] : [condition(value)];
 
-const within = (viewing: Viewing, kind: ChildKind, customerId?: string): Condition =>
-  customerId ? ofVisibleCustomer(viewing, customerId) : inScope(viewing, kind);
+const within = (scope: ReadScope, kind: ChildKind, customerId?: string): Condition =>
+  customerId ? ofVisibleCustomer(scope, customerId) : inScope(scope, kind);
 
 const contains = (needle: string): Condition => raw`"searchText" like ${`%${needle.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
-export function customerFilter(viewing: Viewing, query: Partial<CustomerQuery>): RecordFilter<'customers'> {
+export function customerFilter(scope: ReadScope, query: Partial<CustomerQuery>): RecordFilter<'customers'> {
   const waiting = eb.and([eb('openInquiry', '=', 1), eb('hasNextStep', '=', 0)]);
   const conditions = [
-    inScope(viewing, 'customers'),
+    inScope(scope, 'customers'),
     ...given(query.search || undefined, search => eb.or(searchNeedles(search).map(contains))),
     ...given(query.assignedUserId, id => eb('holderId', '=', id)),
     ...given(query.archived, archived => eb('archived', '=', flagOf(archived))),
@@ -41,10 +41,10 @@ export function customerFilter(viewing: Viewing, query: Partial<CustomerQuery>):
   return { kind: 'customers', conditions, ordering: { column: 'searchText' } };
 }
 
-export function projectFilter(viewing: Viewing, query: Partial<ProjectQuery>): RecordFilter<'projects'> {
+export function projectFilter(scope: ReadScope, query: Partial<ProjectQuery>): RecordFilter<'projects'> {
   const statusesWhere = (active: boolean): string[] => PROJECT_STATUSES.filter(status => isActiveProject({ status }) === active);
   const conditions = [
-    within(viewing, 'projects', query.customerId),
+    within(scope, 'projects', query.customerId),
     ...given(query.assignedUserId, id => eb('holderId', '=', id)),
     ...given(query.status, status => eb('status', '=', status)),
     ...given(query.active, active => eb(raw.ref<string>('status'), 'in', statusesWhere(active))),
@@ -52,32 +52,32 @@ export function projectFilter(viewing: Viewing, query: Partial<ProjectQuery>): R
   return { kind: 'projects', conditions, ordering: { column: 'createdAt' } };
 }
 
-export function productFilter(viewing: Viewing, query: Partial<ProductQuery>): RecordFilter<'products'> {
-  const conditions = [inScope(viewing, 'products'), ...given(query.active, active => eb('active', '=', flagOf(active)))];
+export function productFilter(scope: ReadScope, query: Partial<ProductQuery>): RecordFilter<'products'> {
+  const conditions = [inScope(scope, 'products'), ...given(query.active, active => eb('active', '=', flagOf(active)))];
   return { kind: 'products', conditions, ordering: { column: 'sortName' } };
 }
 
 /** `statusOn` as SQL: an expired quotation is stored as sent. */
-function hasStatus(viewing: Viewing, status: QuotationStatus): Condition {
+function hasStatus(scope: ReadScope, status: QuotationStatus): Condition {
   if (status !== 'sent' && status !== 'expired') return eb('status', '=', status);
-  return eb.and([eb('status', '=', 'sent'), eb('validUntil', status === 'sent' ? '>=' : '<', businessDay(viewing))]);
+  return eb.and([eb('status', '=', 'sent'), eb('validUntil', status === 'sent' ? '>=' : '<', businessDay(scope))]);
 }
 
-export function quotationFilter(viewing: Viewing, query: Partial<QuotationQuery>): RecordFilter<'quotations'> {
+export function quotationFilter(scope: ReadScope, query: Partial<QuotationQuery>): RecordFilter<'quotations'> {
   const conditions = [
-    within(viewing, 'quotations', query.customerId),
+    within(scope, 'quotations', query.customerId),
     ...given(query.projectId, id => eb('projectId', '=', id)),
     ...given(query.userId, id => eb('createdBy', '=', id)),
-    ...given(query.status, status => hasStatus(viewing, status)),
+    ...given(query.status, status => hasStatus(scope, status)),
     ...given(query.createdFrom, from => eb('createdAt', '>=', from)),
     ...given(query.acceptedFrom, from => eb('acceptedAt', '>=', from)),
   ];
   return { kind: 'quotations', conditions, ordering: { column: 'createdAt', descending: query.order === 'newest' } };
 }
 
-export function followUpFilter(viewing: Viewing, query: Partial<FollowUpQuery>): RecordFilter<'followUps'> {
+export function followUpFilter(scope: ReadScope, query: Partial<FollowUpQuery>): RecordFilter<'followUps'> {
   const conditions = [
-    within(viewing, 'followUps', query.customerId),
+    within(scope, 'followUps', query.customerId),
     ...given(query.status, status => eb('status', '=', status)),
     ...given(query.dueFrom, from => eb('dueAt', '>=', from)),
     ...given(query.dueBefore, before => eb('dueAt', '<', before)),
@@ -87,11 +87,11 @@ export function followUpFilter(viewing: Viewing, query: Partial<FollowUpQuery>):
 }
 
 /** What a device's first sync brings. */
-export function workingSet(viewing: Viewing, kind: RecordKind, doneSince: string): Condition[] {
-  const scope = inScope(viewing, kind);
+export function workingSet(scope: ReadScope, kind: RecordKind, doneSince: string): Condition[] {
+  const visible = inScope(scope, kind);
   const pending = eb('status', '=', 'pending');
-  if (kind === 'followUps') return [scope, eb.or([pending, eb('completedAt', '>=', doneSince)])];
-  if (kind !== 'quotations') return [scope];
-  const followedUp = eb.selectFrom('followUps').select('quotationId').where(inScope(viewing, 'followUps')).where(pending);
-  return [scope, eb.or([eb('status', 'in', ['draft', 'sent']), eb('id', 'in', followedUp.$castTo<{ quotationId: string }>())])];
+  if (kind === 'followUps') return [visible, eb.or([pending, eb('completedAt', '>=', doneSince)])];
+  if (kind !== 'quotations') return [visible];
+  const followedUp = eb.selectFrom('followUps').select('quotationId').where(inScope(scope, 'followUps')).where(pending);
+  return [visible, eb.or([eb('status', 'in', ['draft', 'sent']), eb('id', 'in', followedUp.$castTo<{ quotationId: string }>())])];
 }

@@ -2,16 +2,16 @@ import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import type { RecordKind, RecordTypes } from '../../domain/records';
 import type { Condition, Tables } from '../database/tables';
 import type { RecordFilter } from './recordFilters';
-import type { Viewing } from './scope';
+import type { ReadScope } from './scope';
 
 type Selection = Pick<RecordFilter, 'kind' | 'conditions'>;
 
 const eb = expressionBuilder<Tables, RecordKind>();
 
-export const docsQuery = ({ sql }: Viewing, { kind, conditions }: Selection): SelectQueryBuilder<Tables, RecordKind, { doc: string }> =>
+export const docsQuery = ({ sql }: ReadScope, { kind, conditions }: Selection): SelectQueryBuilder<Tables, RecordKind, { doc: string }> =>
   sql.selectFrom(kind).select('doc').where(eb.and(conditions));
 
-export async function countRecords({ sql }: Viewing, { kind, conditions }: Selection, ...more: Condition[]): Promise<number> {
+export async function countRecords({ sql }: ReadScope, { kind, conditions }: Selection, ...more: Condition[]): Promise<number> {
   const { count } = await sql
     .selectFrom(kind)
     .select(eb.fn.countAll<number>().as('count'))
@@ -20,7 +20,7 @@ export async function countRecords({ sql }: Viewing, { kind, conditions }: Selec
   return count;
 }
 
-export async function filteredRecords<Kind extends RecordKind>(viewing: Viewing, filter: RecordFilter<Kind>): Promise<RecordTypes[Kind][]> {
-  const rows = await docsQuery(viewing, filter).orderBy(viewing.sql.dynamic.ref(filter.ordering.column)).orderBy('id').execute();
+export async function filteredRecords<Kind extends RecordKind>(scope: ReadScope, filter: RecordFilter<Kind>): Promise<RecordTypes[Kind][]> {
+  const rows = await docsQuery(scope, filter).orderBy(scope.sql.dynamic.ref(filter.ordering.column)).orderBy('id').execute();
   return rows.map(row => JSON.parse(row.doc));
 }

@@ -1,12 +1,12 @@
 import { expressionBuilder, sql as raw, type SelectQueryBuilder } from 'kysely';
 import type { RecordKind } from '../../domain/records';
 import type { Condition, Tables } from '../database/tables';
-import { inScope, type Viewing, type Writing } from './scope';
+import { inScope, type ReadScope, type WriteScope } from './scope';
 
 const eb = expressionBuilder<Tables, RecordKind | 'removals'>();
 
 /** Call this while the records still exist with the holder who is losing them. */
-export async function noteRemovals({ sql, clock }: Writing, kind: RecordKind, which: Condition): Promise<void> {
+export async function noteRemovals({ sql, clock }: WriteScope, kind: RecordKind, which: Condition): Promise<void> {
   const holder = kind === 'products' ? raw.lit('') : raw.ref<string>('holderId');
   const leaving = eb
     .selectFrom(kind)
@@ -21,11 +21,11 @@ export async function noteRemovals({ sql, clock }: Writing, kind: RecordKind, wh
 }
 
 /** What the viewer once could see and now cannot. A record that has since come back is left out. */
-export function removalsQuery(viewing: Viewing, kind: RecordKind): SelectQueryBuilder<Tables, 'removals', object> {
-  const present = eb.selectFrom(kind).select('id').whereRef('id', '=', 'removals.id').where(inScope(viewing, kind));
-  return viewing.sql
+export function removalsQuery(scope: ReadScope, kind: RecordKind): SelectQueryBuilder<Tables, 'removals', object> {
+  const present = eb.selectFrom(kind).select('id').whereRef('id', '=', 'removals.id').where(inScope(scope, kind));
+  return scope.sql
     .selectFrom('removals')
-    .where(inScope(viewing, kind))
+    .where(inScope(scope, kind))
     .where('kind', '=', kind)
     .where(eb.not(eb.exists(present)));
 }

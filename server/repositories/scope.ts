@@ -6,7 +6,7 @@ import type { Business, RecordKind, User } from '../../domain/records';
 import type { Condition, Sql, Tables } from '../database/tables';
 
 /** One request's view of the database. */
-export interface Viewing {
+export interface ReadScope {
   sql: Sql;
   user: User;
   business: Business;
@@ -16,7 +16,7 @@ export interface Viewing {
 }
 
 /** A write holds its business's clock, so no other write to that business runs until it ends. */
-export interface Writing extends Viewing, WriteContext {
+export interface WriteScope extends ReadScope, WriteContext {
   business: Business;
   /** Counts up, to order what one write logs. */
   nextInSequence: () => number;
@@ -28,25 +28,25 @@ export const CHILD_KINDS: readonly ChildKind[] = ['projects', 'quotations', 'fol
 const eb = expressionBuilder<Tables, RecordKind | 'activities'>();
 
 /** The values that a record's columns must have for the caller to see it. */
-export interface Scope {
+export interface ScopeColumns {
   businessId: string;
   holderId?: string;
 }
 
-export const scopeOf = ({ user, business }: Viewing, kind: RecordKind): Scope =>
+export const scopeColumnsOf = ({ user, business }: ReadScope, kind: RecordKind): ScopeColumns =>
   isOwner(user) || kind === 'products' ? { businessId: business.id } : { businessId: business.id, holderId: user.id };
 
-export const inScope = (viewing: Viewing, kind: RecordKind): Condition => eb.and(scopeOf(viewing, kind));
+export const inScope = (scope: ReadScope, kind: RecordKind): Condition => eb.and(scopeColumnsOf(scope, kind));
 
 /** As `inScope`, for one customer's records. It leaves the planner only the customer's index to choose. */
-export const ofVisibleCustomer = (viewing: Viewing, customerId: string): Condition =>
-  eb('customerId', '=', eb.selectFrom('customers').select('id').where('id', '=', customerId).where(inScope(viewing, 'customers')));
+export const ofVisibleCustomer = (scope: ReadScope, customerId: string): Condition =>
+  eb('customerId', '=', eb.selectFrom('customers').select('id').where('id', '=', customerId).where(inScope(scope, 'customers')));
 
 /** A salesperson sees what happened to their customers, and their own doings that concern no customer. */
-export function activityInScope(viewing: Viewing): Condition {
-  const inBusiness = eb('businessId', '=', viewing.business.id);
-  if (isOwner(viewing.user)) return inBusiness;
+export function activityInScope(scope: ReadScope): Condition {
+  const inBusiness = eb('businessId', '=', scope.business.id);
+  if (isOwner(scope.user)) return inBusiness;
   const customer = eb.selectFrom('customers').select('id').whereRef('customers.id', '=', 'activities.customerId');
-  const ownDoing = eb.and([eb('customerId', 'is', null), eb('userId', '=', viewing.user.id)]);
-  return eb.and([inBusiness, eb.or([ownDoing, eb.exists(customer.where(inScope(viewing, 'customers')))])]);
+  const ownDoing = eb.and([eb('customerId', 'is', null), eb('userId', '=', scope.user.id)]);
+  return eb.and([inBusiness, eb.or([ownDoing, eb.exists(customer.where(inScope(scope, 'customers')))])]);
 }

@@ -1,5 +1,5 @@
 import type { Business, User } from '../../domain/records';
-import { compiledOnce } from '../database/compiledOnce';
+import { precompiledQuery } from '../database/precompiledQuery';
 import type { Sql, Tables } from '../database/tables';
 import { USER_COLUMNS, userOf } from './users';
 
@@ -14,7 +14,7 @@ export interface Caller {
   roleChanges: number;
 }
 
-const selectCaller = compiledOnce((sql, { signInId }: { signInId: string }) =>
+const selectCaller = precompiledQuery((sql, { signInId }: { signInId: string }) =>
   sql
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'signIns.userId')

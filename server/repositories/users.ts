@@ -2,7 +2,7 @@ import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { StaffMember, User } from '../../domain/records';
 import { flagOf, type Sql, type Tables } from '../database/tables';
 import { markAccountChanged } from './businesses';
-import type { Viewing } from './scope';
+import type { ReadScope } from './scope';
 
 export const USER_COLUMNS = [
   'users.id',
@@ -32,15 +32,15 @@ export async function findAccount(sql: Sql, by: 'id' | 'email', value: string): 
 export const hasAnyUser = async (sql: Sql): Promise<boolean> =>
   Boolean(await sql.selectFrom('users').select('id').limit(1).executeTakeFirst());
 
-export const colleaguesQuery = ({ sql, business }: Viewing): SelectQueryBuilder<Tables, 'users', Omit<UserRow, 'id'>> =>
+export const colleaguesQuery = ({ sql, business }: ReadScope): SelectQueryBuilder<Tables, 'users', Omit<UserRow, 'id'>> =>
   sql.selectFrom('users').select(USER_COLUMNS).where('businessId', '=', business.id);
 
-export async function findColleague({ sql, business }: Viewing, id: string): Promise<User | undefined> {
+export async function findColleague({ sql, business }: ReadScope, id: string): Promise<User | undefined> {
   const account = await findAccount(sql, 'id', id);
   return account?.user.businessId === business.id ? account.user : undefined;
 }
 
-export async function staffOf({ sql, business }: Viewing): Promise<StaffMember[]> {
+export async function staffOf({ sql, business }: ReadScope): Promise<StaffMember[]> {
   const query = sql.selectFrom('users').select(['id', 'name', 'role', 'active']).where('businessId', '=', business.id);
   return (await query.orderBy('createdAt').execute()).map(row => ({ ...row, active: Boolean(row.active) }));
 }

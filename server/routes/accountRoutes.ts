@@ -1,7 +1,7 @@
 import { businessSchema, userSchema } from '../../domain/records';
 import { profilePatch } from '../../domain/requests/accountRequests';
 import { businessCreate, businessPatch } from '../../domain/requests/businessRequests';
-import { repeatableOf, type Endpoints } from '../http/Endpoints';
+import { idempotencyKeyOf, type Endpoints } from '../http/Endpoints';
 import { editBusiness, setUpBusiness } from '../services/businessProfile';
 import { editProfile } from '../services/team';
 import { writeToAccount } from '../services/writes';
@@ -13,17 +13,18 @@ export function accountRoutes(api: Endpoints): void {
   }));
   api.account(
     { route: 'PATCH /me', summary: 'Change one’s own name or push token', body: profilePatch, answer: writeAnswer(userSchema) },
-    (seen, { request, body }) => writeToAccount(api.backend, seen, repeatableOf(request), (sql, caller) => editProfile(sql, caller, body))
+    (seen, { request, body }) =>
+      writeToAccount(api.backend, seen, idempotencyKeyOf(request), (sql, caller) => editProfile(sql, caller, body))
   );
 
   const change = { ownerOnly: true, answer: writeAnswer(businessSchema) };
   api.account({ route: 'POST /business', summary: 'Set up the business', body: businessCreate, ...change }, (seen, { request, body }) =>
-    writeToAccount(api.backend, seen, repeatableOf(request), (sql, caller) => setUpBusiness(sql, caller, body))
+    writeToAccount(api.backend, seen, idempotencyKeyOf(request), (sql, caller) => setUpBusiness(sql, caller, body))
   );
   api.read({ route: 'GET /business', summary: 'Read the business', answer: itemAnswer(businessSchema) }, async ({ business }) => ({
     item: business,
   }));
-  api.write({ route: 'PATCH /business', summary: 'Edit the business', body: businessPatch, ...change }, (writing, { body }) =>
-    editBusiness(writing, body)
+  api.write({ route: 'PATCH /business', summary: 'Edit the business', body: businessPatch, ...change }, (scope, { body }) =>
+    editBusiness(scope, body)
   );
 }

@@ -4,11 +4,11 @@ import {
   acceptInviteRequest,
   changePasswordRequest,
   inspectLinkRequest,
-  linkFactsSchema,
+  linkDetailsSchema,
   refreshRequest,
   signInRequest,
 } from '../../domain/requests/accountRequests';
-import { repeatableOf, type Endpoints } from '../http/Endpoints';
+import { idempotencyKeyOf, type Endpoints } from '../http/Endpoints';
 import { acceptLink, inspectLink } from '../services/acceptingLinks';
 import { changePassword, endSignIn, renewSignIn, signInWithPassword, type SignIn } from '../services/signingIn';
 import { emptyAnswer } from './answerSchemas';
@@ -26,7 +26,7 @@ export function authRoutes(api: Endpoints): void {
     withAccessToken(request, await signInWithPassword(backend, { ...body, address: request.ip }))
   );
   api.open(
-    { route: 'POST /auth/inspect-link', summary: 'Say what a link is for', body: inspectLinkRequest, answer: linkFactsSchema },
+    { route: 'POST /auth/inspect-link', summary: 'Say what a link is for', body: inspectLinkRequest, answer: linkDetailsSchema },
     ({ body }) => inspectLink(backend, body.token)
   );
   api.open(
@@ -42,6 +42,6 @@ export function authRoutes(api: Endpoints): void {
   });
   api.account(
     { route: 'POST /auth/password', summary: 'Change password, ending other sign-ins', body: changePasswordRequest, answer: emptyAnswer },
-    (caller, { request, body }) => changePassword(backend, caller, repeatableOf(request), { ...body, address: request.ip })
+    (caller, { request, body }) => changePassword(backend, caller, idempotencyKeyOf(request), { ...body, address: request.ip })
   );
 }

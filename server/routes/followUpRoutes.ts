@@ -22,23 +22,21 @@ export function followUpRoutes(api: Endpoints): void {
     list: [followUpQuery, followUpFilter],
     create: [followUpCreate, scheduleFollowUp],
     patch: [followUpPatch, editFollowUp],
-    remove: (writing, id) => cancelFollowUp(writing, id, {}),
+    remove: (scope, id) => cancelFollowUp(scope, id, {}),
   });
 
   const [completion, answer] = [completionAnswerSchema, writeAnswer(followUpSchema)];
   api.write(
     { route: 'POST /follow-ups/:id/complete', summary: 'Complete, and schedule the next', body: completionRequest, answer: completion },
-    (writing, { id, body }) => completeFollowUp(writing, id, body)
+    (scope, { id, body }) => completeFollowUp(scope, id, body)
   );
   api.write(
     { route: 'POST /follow-ups/log', summary: 'Record a contact that was never scheduled', body: contactLogRequest, answer: completion },
-    (writing, { body }) => logContact(writing, body)
+    (scope, { body }) => logContact(scope, body)
   );
   api.write(
     { route: 'POST /follow-ups/:id/cancel', summary: 'Cancel a follow-up', body: cancellationRequest, answer },
-    (writing, { id, body }) => cancelFollowUp(writing, id, body)
+    (scope, { id, body }) => cancelFollowUp(scope, id, body)
   );
-  api.write({ route: 'POST /follow-ups/:id/reopen', summary: 'Undo a completion', answer }, (writing, { id }) =>
-    undoCompletion(writing, id)
-  );
+  api.write({ route: 'POST /follow-ups/:id/reopen', summary: 'Undo a completion', answer }, (scope, { id }) => undoCompletion(scope, id));
 }

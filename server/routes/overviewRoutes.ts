@@ -4,7 +4,7 @@ import { dashboardAnswerSchema, reportAnswerSchema, syncAnswerSchema } from '../
 import { ownerNoteRequest } from '../../domain/requests/accountRequests';
 import { activityQuery, dashboardQuery, reportQuery, syncQuery } from '../../domain/requests/listQueries';
 import type { Endpoints } from '../http/Endpoints';
-import { readServerFact } from '../repositories/serverFacts';
+import { readServerState } from '../repositories/serverState';
 import { readDashboard } from '../services/dashboard';
 import { syncPage } from '../services/deviceSync';
 import { listActivities } from '../services/lists';
@@ -16,24 +16,24 @@ export function overviewRoutes(api: Endpoints): void {
   api.open(
     { route: 'GET /health', summary: 'Check the server and its database', answer: z.object({ status: z.literal('ok') }) },
     async () => {
-      await readServerFact(api.backend.store.sql, 'epoch');
+      await readServerState(api.backend.store.sql, 'epoch');
       return { status: 'ok' };
     }
   );
-  api.read({ route: 'GET /sync', summary: 'Read all that a device keeps', query: syncQuery, answer: syncAnswerSchema }, (viewing, call) =>
-    syncPage(viewing, call.request.caller, call.query)
+  api.read({ route: 'GET /sync', summary: 'Read all that a device keeps', query: syncQuery, answer: syncAnswerSchema }, (scope, call) =>
+    syncPage(scope, call.request.caller, call.query)
   );
   api.read(
     { route: 'GET /dashboard', summary: 'Read today’s figures', query: dashboardQuery, answer: dashboardAnswerSchema },
-    (viewing, { query }) => readDashboard(viewing, query)
+    (scope, { query }) => readDashboard(scope, query)
   );
   api.read(
     { route: 'GET /reports', summary: 'Read the figures for a date range', query: reportQuery, answer: reportAnswerSchema },
-    (viewing, { query }) => readReport(viewing, query)
+    (scope, { query }) => readReport(scope, query)
   );
   api.read(
     { route: 'GET /activities', summary: 'List activity, newest first', query: activityQuery, answer: listAnswerOf(activitySchema) },
-    (viewing, { query }) => listActivities(viewing, query)
+    (scope, { query }) => listActivities(scope, query)
   );
   api.write(
     {
@@ -42,6 +42,6 @@ export function overviewRoutes(api: Endpoints): void {
       body: ownerNoteRequest,
       answer: writeAnswer(activitySchema),
     },
-    (writing, { body }) => sendToOwner(writing, body)
+    (scope, { body }) => sendToOwner(scope, body)
   );
 }

@@ -1,11 +1,11 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { photoQuery } from '../../domain/requests/listQueries';
 import { LIMITS } from '../../domain/limits';
+import { photoQuery } from '../../domain/requests/listQueries';
 import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
 import { tooLarge } from '../ApiError';
-import { repeatableOf, type Endpoints } from '../http/Endpoints';
+import { idempotencyKeyOf, type Endpoints } from '../http/Endpoints';
 import { readPhoto, storePhoto, toJpegs } from '../services/photos';
 import { writeToAccount } from '../services/writes';
 import { writeAnswer } from './answerSchemas';
@@ -26,7 +26,7 @@ export function photoRoutes(api: Endpoints): void {
     { route: 'POST /images', summary: 'Upload a photo as the multipart field “file”', ownerOnly: true, answer },
     async (caller, call) => {
       const jpegs = await toJpegs(await readUpload(call.request));
-      return writeToAccount(api.backend, caller, repeatableOf(call.request), (sql, { user }) => storePhoto({ sql, user }, jpegs));
+      return writeToAccount(api.backend, caller, idempotencyKeyOf(call.request), (sql, { user }) => storePhoto({ sql, user }, jpegs));
     }
   );
   api.account(

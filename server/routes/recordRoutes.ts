@@ -24,9 +24,8 @@ export function recordRoutes(api: Endpoints): void {
     patch: [customerPatch, editCustomer],
     remove: deleteCustomer,
   });
-  api.read(
-    { route: 'GET /customers/:id/timeline', summary: 'Read a customer’s history', answer: timelineAnswerSchema },
-    (viewing, { id }) => readTimeline(viewing, id)
+  api.read({ route: 'GET /customers/:id/timeline', summary: 'Read a customer’s history', answer: timelineAnswerSchema }, (scope, { id }) =>
+    readTimeline(scope, id)
   );
 
   resourceRoutes(api, {
@@ -59,10 +58,10 @@ export function recordRoutes(api: Endpoints): void {
   const answer = writeAnswer(quotationSchema);
   api.write(
     { route: 'POST /quotations/:id/share', summary: 'Mark a quotation shared', body: shareRequest, answer },
-    (writing, { id, body }) => shareQuotation(writing, id, body)
+    (scope, { id, body }) => shareQuotation(scope, id, body)
   );
   api.write(
     { route: 'POST /quotations/:id/revise', summary: 'Copy a quotation to a new version', body: reviseRequest, answer },
-    (writing, { id, body }) => reviseQuotation(writing, id, body.id)
+    (scope, { id, body }) => reviseQuotation(scope, id, body.id)
   );
 }

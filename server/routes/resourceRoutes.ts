@@ -5,7 +5,7 @@ import type { PageQuery } from '../../domain/requests/listQueries';
 import { subjects } from '../../locales/en/refusals';
 import type { Endpoints } from '../http/Endpoints';
 import type { RecordFilter } from '../repositories/recordFilters';
-import type { Viewing, Writing } from '../repositories/scope';
+import type { ReadScope, WriteScope } from '../repositories/scope';
 import { asOfToday } from '../services/expiry';
 import { listRecords } from '../services/lists';
 import { requireRecord } from '../services/recordSteps';
@@ -17,10 +17,10 @@ interface Resource<Kind extends RecordKind, Query, Create, Patch> {
   kind: Kind;
   record: z.ZodType<RecordTypes[Kind]>;
   ownerWrites?: boolean;
-  list: [z.ZodType<Query>, (viewing: Viewing, query: Query) => RecordFilter<Kind>];
-  create: [z.ZodType<Create>, (writing: Writing, request: Create) => Written<Kind>];
-  patch: [z.ZodType<Patch>, (writing: Writing, id: string, patch: Patch) => Written<Kind>];
-  remove: (writing: Writing, id: string) => Written<Kind>;
+  list: [z.ZodType<Query>, (scope: ReadScope, query: Query) => RecordFilter<Kind>];
+  create: [z.ZodType<Create>, (scope: WriteScope, request: Create) => Written<Kind>];
+  patch: [z.ZodType<Patch>, (scope: WriteScope, id: string, patch: Patch) => Written<Kind>];
+  remove: (scope: WriteScope, id: string) => Written<Kind>;
 }
 
 /** The five routes that each kind of synced record has. */
@@ -34,18 +34,17 @@ export function resourceRoutes<Kind extends RecordKind, Query extends PageQuery,
   const subject = subjects[kind];
   const change = { ownerOnly: resource.ownerWrites, answer: writeAnswer(record) };
 
-  api.read({ route: `GET ${path}`, summary: `List ${subject}s`, query, answer: listAnswerOf(record) }, (viewing, call) =>
-    listRecords(viewing, filter(viewing, call.query), call.query)
+  api.read({ route: `GET ${path}`, summary: `List ${subject}s`, query, answer: listAnswerOf(record) }, (scope, call) =>
+    listRecords(scope, filter(scope, call.query), call.query)
   );
-  api.read({ route: `GET ${path}/:id`, summary: `Read a ${subject}`, answer: itemAnswer(record) }, async (viewing, { id }) => ({
-    item:
-      kind === 'quotations' ? asOfToday(viewing, await requireRecord(viewing, 'quotations', id)) : await requireRecord(viewing, kind, id),
+  api.read({ route: `GET ${path}/:id`, summary: `Read a ${subject}`, answer: itemAnswer(record) }, async (scope, { id }) => ({
+    item: kind === 'quotations' ? asOfToday(scope, await requireRecord(scope, 'quotations', id)) : await requireRecord(scope, kind, id),
   }));
-  api.write({ route: `POST ${path}`, summary: `Create a ${subject}`, body: createBody, ...change }, (writing, { body }) =>
-    create(writing, body)
+  api.write({ route: `POST ${path}`, summary: `Create a ${subject}`, body: createBody, ...change }, (scope, { body }) =>
+    create(scope, body)
   );
-  api.write({ route: `PATCH ${path}/:id`, summary: `Edit a ${subject}`, body: patchBody, ...change }, (writing, { id, body }) =>
-    patch(writing, id, body)
+  api.write({ route: `PATCH ${path}/:id`, summary: `Edit a ${subject}`, body: patchBody, ...change }, (scope, { id, body }) =>
+    patch(scope, id, body)
   );
-  api.write({ route: `DELETE ${path}/:id`, summary: `Delete a ${subject}`, ...change }, (writing, { id }) => remove(writing, id));
+  api.write({ route: `DELETE ${path}/:id`, summary: `Delete a ${subject}`, ...change }, (scope, { id }) => remove(scope, id));
 }

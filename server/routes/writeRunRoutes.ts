@@ -1,7 +1,7 @@
 import { RECORD_PATHS } from '../../domain/records';
 import { writeRunAnswerSchema, writeRunRequest } from '../../domain/requests/writeRun';
 import type { Endpoints } from '../http/Endpoints';
-import { judgeError } from '../http/errorAnswers';
+import { toApiError } from '../http/errorAnswers';
 
 const isRecordPath = (path: string): boolean => Object.values(RECORD_PATHS).includes(`/${path.split('/')[1]}`);
 
@@ -13,7 +13,7 @@ export function writeRunRoutes(api: Endpoints): void {
       const answers: string[] = [];
       for (const write of call.body.writes) {
         const answer =
-          isRecordPath(write.path) && (await api.writeWithin(call, write).catch(error => void judgeError(error, call.request)));
+          isRecordPath(write.path) && (await api.writeWithin(call, write).catch(error => void toApiError(error, call.request)));
         if (!answer) break;
         answers.push(answer);
       }

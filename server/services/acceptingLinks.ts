@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '../../domain/records';
-import type { AcceptInviteRequest, LinkFacts } from '../../domain/requests/accountRequests';
+import type { AcceptInviteRequest, LinkDetails } from '../../domain/requests/accountRequests';
 import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
 import { fieldNames, problems } from '../../locales/en/validation';
-import { clash } from '../ApiError';
+import { conflictError } from '../ApiError';
 import { instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
 import { advanceClock, findBusiness } from '../repositories/businesses';
@@ -23,7 +23,7 @@ async function requireLiveLink({ store, now }: Backend, token: string): Promise<
   return link;
 }
 
-export async function inspectLink(backend: Backend, token: string): Promise<LinkFacts> {
+export async function inspectLink(backend: Backend, token: string): Promise<LinkDetails> {
   const { userId, email, businessId } = await requireLiveLink(backend, token);
   const business = businessId ? await findBusiness(backend.store.sql, businessId) : null;
   return { purpose: userId ? 'reset' : 'invite', email, businessName: business?.name ?? null };
@@ -36,7 +36,7 @@ async function join(sql: Sql, link: Link, request: AcceptInviteRequest, password
   if (!email) throw new RuleError('email', problems.required(fieldNames.email));
   const stamps = { createdAt: instantOf(stamp), updatedAt: instantOf(stamp) };
   const user = { id: randomUUID(), businessId, name: request.name, email, role, active: true, pushToken: null, ...stamps };
-  if (!(await insertUser(sql, user, passwordHash))) throw clash('email_taken', refusals.emailTaken);
+  if (!(await insertUser(sql, user, passwordHash))) throw conflictError('email_taken', refusals.emailTaken);
   // Each start without an owner printed a link, and those logs may outlive their use.
   if (!link.email) await closeLinks(sql, whichLinks.printedAtStart, 'revoked', stamp);
   return user;

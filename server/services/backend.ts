@@ -1,6 +1,6 @@
 import { openDatabase } from '../database/openDatabase';
 import type { Store } from '../database/tables';
-import { ensureServerFacts, readServerFact } from '../repositories/serverFacts';
+import { ensureServerState, readServerState } from '../repositories/serverState';
 import type { ServerSettings } from '../settings';
 
 /** What the services stand on. It is built once and holds nothing that another process could change. */
@@ -12,6 +12,6 @@ export interface Backend {
 
 export async function openBackend(settings: Pick<ServerSettings, 'databaseUrl' | 'dataDir'>, now = () => Date.now()): Promise<Backend> {
   const store = await openDatabase(settings);
-  await store.write(ensureServerFacts);
-  return { store, secret: await readServerFact(store.sql, 'secret'), now };
+  await store.write(ensureServerState);
+  return { store, secret: await readServerState(store.sql, 'secret'), now };
 }

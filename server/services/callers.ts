@@ -1,9 +1,9 @@
 import { isOwner } from '../../domain/access';
 import type { Business, User } from '../../domain/records';
 import { refusals } from '../../locales/en/refusals';
-import { ApiError, clash, forbidden, unauthenticated } from '../ApiError';
+import { ApiError, conflictError, forbidden, unauthenticated } from '../ApiError';
 import type { Sql } from '../database/tables';
-import type { Viewing } from '../repositories/scope';
+import type { ReadScope } from '../repositories/scope';
 import { findCaller, type Caller } from '../repositories/signIns';
 import type { Backend } from './backend';
 
@@ -16,7 +16,7 @@ export function requireOwner(user: User): void {
 }
 
 export function requireBusiness({ business }: Caller): Business {
-  if (!business) throw clash('no_business', refusals.noBusiness);
+  if (!business) throw conflictError('no_business', refusals.noBusiness);
   return business;
 }
 
@@ -27,6 +27,6 @@ export async function identify(sql: Sql, signInId: string): Promise<Caller> {
   return caller;
 }
 
-export function viewAs({ store, now }: Backend, caller: Caller): Viewing {
+export function readScopeFor({ store, now }: Backend, caller: Caller): ReadScope {
   return { sql: store.sql, user: caller.user, business: requireBusiness(caller), clock: caller.clock, now: now() };
 }

@@ -6,12 +6,12 @@ import { checkTimeZone, dayAfter, dayIn, firstOfMonth, startOfDayIn } from '../c
 import { during, tallyQuotations } from '../repositories/figures';
 import { customerFilter, followUpFilter, projectFilter, quotationFilter, type RecordFilter } from '../repositories/recordFilters';
 import { countRecords } from '../repositories/recordLists';
-import type { Viewing } from '../repositories/scope';
+import type { ReadScope } from '../repositories/scope';
 import { requireColleague } from './assignments';
 
 const EARLIER_MONTHS = [-5, -4, -3, -2, -1];
 
-export interface Viewpoint {
+export interface ReportSubject {
   /** Unset for all staff. */
   userId?: string;
   timeZone: string;
@@ -19,24 +19,24 @@ export interface Viewpoint {
 }
 
 /** A salesperson's figures are always their own. */
-export async function viewpointOf(viewing: Viewing, query: DashboardQuery): Promise<Viewpoint> {
-  const { user, business, now } = viewing;
+export async function reportSubjectOf(scope: ReadScope, query: DashboardQuery): Promise<ReportSubject> {
+  const { user, business, now } = scope;
   const userId = query.userId ?? (isOwner(user) ? undefined : user.id);
   if (userId && userId !== user.id) {
     if (!isOwner(user)) throw notFound('users');
-    await requireColleague(viewing, userId);
+    await requireColleague(scope, userId);
   }
   const timeZone = checkTimeZone(query.timeZone ?? business.timeZone);
   return { userId, timeZone, today: dayIn(timeZone, now) };
 }
 
-export async function readDashboard(viewing: Viewing, query: DashboardQuery): Promise<DashboardAnswer> {
-  const { userId, timeZone, today } = await viewpointOf(viewing, query);
-  const count = (filter: RecordFilter): Promise<number> => countRecords(viewing, filter);
+export async function readDashboard(scope: ReadScope, query: DashboardQuery): Promise<DashboardAnswer> {
+  const { userId, timeZone, today } = await reportSubjectOf(scope, query);
+  const count = (filter: RecordFilter): Promise<number> => countRecords(scope, filter);
   const startOfMonth = (months: number): string => startOfDayIn(timeZone, firstOfMonth(today, months));
   const acceptedIn = async (months: number) => {
     const period = { from: startOfMonth(months), before: startOfMonth(months + 1) };
-    const tally = await tallyQuotations(viewing, quotationFilter(viewing, { userId }), during('acceptedAt', period));
+    const tally = await tallyQuotations(scope, quotationFilter(scope, { userId }), during('acceptedAt', period));
     return { ...tally, month: firstOfMonth(today, months).slice(0, 7) };
   };
 
@@ -47,18 +47,18 @@ export async function readDashboard(viewing: Viewing, query: DashboardQuery): Pr
   const thisMonth = await acceptedIn(0);
   const months = [...(await Promise.all(EARLIER_MONTHS.map(acceptedIn))), thisMonth];
   return {
-    openInquiries: await count(customerFilter(viewing, { ...theirs, openInquiry: true })),
-    noNextStep: await count(customerFilter(viewing, { ...theirs, noNextStep: true })),
-    activeProjects: await count(projectFilter(viewing, { ...theirs, active: true })),
+    openInquiries: await count(customerFilter(scope, { ...theirs, openInquiry: true })),
+    noNextStep: await count(customerFilter(scope, { ...theirs, noNextStep: true })),
+    activeProjects: await count(projectFilter(scope, { ...theirs, active: true })),
     quotationsThisMonth: {
-      draft: await count(quotationFilter(viewing, { ...madeThisMonth, status: 'draft' })),
-      sent: await count(quotationFilter(viewing, { ...madeThisMonth, status: 'sent' })),
+      draft: await count(quotationFilter(scope, { ...madeThisMonth, status: 'draft' })),
+      sent: await count(quotationFilter(scope, { ...madeThisMonth, status: 'sent' })),
       accepted: thisMonth.count,
     },
     followUpsToday: await count(
-      followUpFilter(viewing, { ...pending, dueFrom: midnight, dueBefore: startOfDayIn(timeZone, dayAfter(today)) })
+      followUpFilter(scope, { ...pending, dueFrom: midnight, dueBefore: startOfDayIn(timeZone, dayAfter(today)) })
     ),
-    followUpsOverdue: await count(followUpFilter(viewing, { ...pending, dueBefore: midnight })),
+    followUpsOverdue: await count(followUpFilter(scope, { ...pending, dueBefore: midnight })),
     acceptedValueThisMonth: thisMonth.value,
     acceptedByMonth: months.map(({ month, value }) => ({ month, value })),
   };

@@ -7,8 +7,8 @@ import { BY_STAMP, readPage, stampedAfter, stampedUpTo, type PageRequest, type P
 import { workingSet } from '../repositories/recordFilters';
 import { countRecords, docsQuery } from '../repositories/recordLists';
 import { removalsQuery } from '../repositories/removals';
-import { inScope, type Viewing } from '../repositories/scope';
-import { readServerFact } from '../repositories/serverFacts';
+import { inScope, type ReadScope } from '../repositories/scope';
+import { readServerState } from '../repositories/serverState';
 import type { Caller } from '../repositories/signIns';
 import { staffOf } from '../repositories/users';
 import { decodeCursor, encodeCursor, type Cursor } from './cursors';
@@ -20,9 +20,9 @@ const RECENTLY_DONE_MS = 48 * 3_600_000;
 /** Adds a page of its rows to the answer. */
 type Source = (request: PageRequest) => Promise<{ rows: unknown[]; next: Position | null }>;
 
-function wantedRecords(viewing: Viewing, kind: RecordKind, since: number | null, clock: number): Condition[] {
+function wantedRecords(scope: ReadScope, kind: RecordKind, since: number | null, clock: number): Condition[] {
   const wanted =
-    since === null ? workingSet(viewing, kind, instantOf(viewing.now - RECENTLY_DONE_MS)) : [inScope(viewing, kind), stampedAfter(since)];
+    since === null ? workingSet(scope, kind, instantOf(scope.now - RECENTLY_DONE_MS)) : [inScope(scope, kind), stampedAfter(since)];
   // Records stop at the first page's clock and their customers do not, so none arrives without its customer.
   return kind === 'customers' || kind === 'products' ? wanted : [...wanted, stampedUpTo(clock)];
 }
@@ -40,28 +40,27 @@ async function fillPage(sources: Source[], start: Cursor, limit: number): Promis
   return null;
 }
 
-async function countWorkingSet(viewing: Viewing): Promise<number> {
+async function countWorkingSet(scope: ReadScope): Promise<number> {
   let total = 0;
-  for (const kind of RECORD_KINDS)
-    total += await countRecords(viewing, { kind, conditions: wantedRecords(viewing, kind, null, viewing.clock) });
+  for (const kind of RECORD_KINDS) total += await countRecords(scope, { kind, conditions: wantedRecords(scope, kind, null, scope.clock) });
   return total;
 }
 
 /** A SyncAnswer, as JSON. */
-export async function syncPage(viewing: Viewing, caller: Caller, { updatedSince, cursor, limit }: PageQuery): Promise<string> {
+export async function syncPage(scope: ReadScope, caller: Caller, { updatedSince, cursor, limit }: PageQuery): Promise<string> {
   const since = updatedSince === undefined ? null : Date.parse(updatedSince);
-  const start = decodeCursor(cursor, BY_STAMP, viewing.clock);
+  const start = decodeCursor(cursor, BY_STAMP, scope.clock);
   const docs: Record<RecordKind, string[]> = { products: [], customers: [], projects: [], quotations: [], followUps: [] };
   const removed: SyncAnswer['removed'] = [];
 
   const records = RECORD_KINDS.map((kind): Source => async request => {
-    const page = await readPage(docsQuery(viewing, { kind, conditions: wantedRecords(viewing, kind, since, start.clock) }), request);
-    docs[kind] = page.rows.map(row => answeredDoc(viewing, kind, row.doc));
+    const page = await readPage(docsQuery(scope, { kind, conditions: wantedRecords(scope, kind, since, start.clock) }), request);
+    docs[kind] = page.rows.map(row => answeredDoc(scope, kind, row.doc));
     return page;
   });
   const removalsSince = (stamp: number): Source[] =>
     RECORD_KINDS.map(kind => async request => {
-      const page = await readPage(removalsQuery(viewing, kind).where(stampedAfter(stamp)).where(stampedUpTo(start.clock)), request);
+      const page = await readPage(removalsQuery(scope, kind).where(stampedAfter(stamp)).where(stampedUpTo(start.clock)), request);
       removed.push(...page.rows.map(({ id }) => ({ kind, id })));
       return page;
     });
@@ -71,10 +70,10 @@ export async function syncPage(viewing: Viewing, caller: Caller, { updatedSince,
   const hasAccount = !cursor && (since === null || caller.accountStamp > since);
   const rest: Omit<SyncAnswer, RecordKind> = {
     // A new role is a new scope, which only a fresh sync can bring.
-    epoch: `${await readServerFact(viewing.sql, 'epoch')}.${caller.roleChanges}`,
-    account: hasAccount ? { me: viewing.user, business: viewing.business, staff: await staffOf(viewing) } : null,
+    epoch: `${await readServerState(scope.sql, 'epoch')}.${caller.roleChanges}`,
+    account: hasAccount ? { me: scope.user, business: scope.business, staff: await staffOf(scope) } : null,
     removed,
-    total: !cursor && since === null ? await countWorkingSet(viewing) : null,
+    total: !cursor && since === null ? await countWorkingSet(scope) : null,
     nextCursor,
     syncedAt: instantOf(start.clock),
   };

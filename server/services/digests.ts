@@ -1,13 +1,20 @@
-// Keeps each customer's digest true to their history. A change here reaches devices but leaves `updatedAt` alone.
+// Keeps each customer's summary true to their history. A change here reaches devices but leaves `updatedAt` alone.
 import { isDeepStrictEqual } from 'node:util';
-import { afterContact, closesInquiry, FRESH_DIGEST, isActiveProject, isOpenInquiry, type ContactDigest } from '../../domain/inquiry';
+import {
+  afterContact,
+  closesInquiry,
+  isActiveProject,
+  isOpenInquiry,
+  NEW_INQUIRY_SUMMARY,
+  type ContactSummary,
+} from '../../domain/inquiry';
 import { OPEN_QUOTATION_STATUSES } from '../../domain/quotationStatus';
 import type { Customer, FollowUp } from '../../domain/records';
 import { PROJECT_STATUSES } from '../../domain/vocabulary';
 import { flagOf } from '../database/tables';
 import { contactsOf, insertContact, newestByStatus, setHasNextStep, type NewestOfStatus } from '../repositories/customerFacts';
 import { replaceRecord } from '../repositories/records';
-import type { ChildKind, Writing } from '../repositories/scope';
+import type { ChildKind, WriteScope } from '../repositories/scope';
 
 const ACTIVE_PROJECT_STATUSES = PROJECT_STATUSES.filter(status => isActiveProject({ status }));
 
@@ -16,10 +23,10 @@ function newestOf(facts: NewestOfStatus[], kind: ChildKind, statuses?: readonly 
   return matching.reduce<string | null>((newest, { createdAt }) => (newest && newest > createdAt ? newest : createdAt), null);
 }
 
-/** Works the digest out afresh. `customer` is the record as it is stored now. */
-export async function refreshDigest(writing: Writing, customer: Customer): Promise<Customer> {
-  const facts = await newestByStatus(writing, customer.id);
-  const contacts = await contactsOf(writing, customer.id);
+/** Works the summary out afresh. `customer` is the record as it is stored now. */
+export async function refreshSummary(scope: WriteScope, customer: Customer): Promise<Customer> {
+  const facts = await newestByStatus(scope, customer.id);
+  const contacts = await contactsOf(scope, customer.id);
   const last = contacts.at(-1);
   const standing = {
     // "Since" goes by arrival: a follow-up made and completed offline is created after its own completion time.
@@ -34,17 +41,17 @@ export async function refreshDigest(writing: Writing, customer: Customer): Promi
     hasActiveProject: newestOf(facts, 'projects', ACTIVE_PROJECT_STATUSES) !== null,
     newestOpenQuotationAt: newestOf(facts, 'quotations', OPEN_QUOTATION_STATUSES),
   });
-  const refreshed = { ...customer, ...contacts.reduce<ContactDigest>(afterContact, FRESH_DIGEST), ...standing, openInquiry };
-  if (!isDeepStrictEqual(refreshed, customer)) await replaceRecord(writing, 'customers', customer, refreshed);
-  await setHasNextStep(writing, customer.id, flagOf(newestOf(facts, 'followUps', ['pending']) !== null));
+  const refreshed = { ...customer, ...contacts.reduce<ContactSummary>(afterContact, NEW_INQUIRY_SUMMARY), ...standing, openInquiry };
+  if (!isDeepStrictEqual(refreshed, customer)) await replaceRecord(scope, 'customers', customer, refreshed);
+  await setHasNextStep(scope, customer.id, flagOf(newestOf(facts, 'followUps', ['pending']) !== null));
   return refreshed;
 }
 
 /** `chained` is a pending follow-up giving way to its successor, which usually moves nothing but the last contact. */
-export async function recordContact(writing: Writing, customer: Customer, done: FollowUp, chained: boolean): Promise<void> {
+export async function recordContact(scope: WriteScope, customer: Customer, done: FollowUp, chained: boolean): Promise<void> {
   const contact = afterContact(customer, done);
-  await insertContact(writing, done, contact.lastNote);
+  await insertContact(scope, done, contact.lastNote);
   const isNewest = (contact.lastContactAt ?? '') >= (customer.lastContactAt ?? '');
-  if (chained && isNewest && !customer.closedByOutcome) await replaceRecord(writing, 'customers', customer, { ...customer, ...contact });
-  else await refreshDigest(writing, customer);
+  if (chained && isNewest && !customer.closedByOutcome) await replaceRecord(scope, 'customers', customer, { ...customer, ...contact });
+  else await refreshSummary(scope, customer);
 }

@@ -1,14 +1,14 @@
 import { statusOn } from '../../domain/quotationStatus';
 import type { Quotation, RecordKind } from '../../domain/records';
 import { businessDay } from '../calendar';
-import type { Viewing } from '../repositories/scope';
+import type { ReadScope } from '../repositories/scope';
 
 /** A quotation as it is answered. Never store the result: "expired" is worked out on every read. */
-export const asOfToday = (viewing: Viewing, quotation: Quotation): Quotation => ({
+export const asOfToday = (scope: ReadScope, quotation: Quotation): Quotation => ({
   ...quotation,
-  status: statusOn(quotation, businessDay(viewing)),
+  status: statusOn(quotation, businessDay(scope)),
 });
 
 /** A stored record's JSON as it is answered. Only a quotation needs parsing on the way. */
-export const answeredDoc = (viewing: Viewing, kind: RecordKind, doc: string): string =>
-  kind === 'quotations' ? JSON.stringify(asOfToday(viewing, JSON.parse(doc))) : doc;
+export const answeredDoc = (scope: ReadScope, kind: RecordKind, doc: string): string =>
+  kind === 'quotations' ? JSON.stringify(asOfToday(scope, JSON.parse(doc))) : doc;

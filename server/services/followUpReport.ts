@@ -6,8 +6,8 @@ import { dayIn } from '../calendar';
 import { reportedFollowUpsQuery, type Period, type ReportedFollowUp } from '../repositories/figures';
 import { readPage, type Page, type Position } from '../repositories/paging';
 import { followUpFilter } from '../repositories/recordFilters';
-import type { Viewing } from '../repositories/scope';
-import type { Viewpoint } from './dashboard';
+import type { ReadScope } from '../repositories/scope';
+import type { ReportSubject } from './dashboard';
 
 const ROWS_AT_ONCE = 2_000;
 
@@ -38,12 +38,12 @@ const withCompletion = (figures: FollowUpFigures): FollowUpFigures => ({
 });
 
 /** Days depend on the zone, which the two databases handle differently, so the rows are counted here, a page at a time. */
-async function* followUpsDue(viewing: Viewing, assignedUserId: string | undefined, period: Period): AsyncGenerator<ReportedFollowUp[]> {
+async function* followUpsDue(scope: ReadScope, assignedUserId: string | undefined, period: Period): AsyncGenerator<ReportedFollowUp[]> {
   for (const status of FOLLOW_UP_STATUSES) {
     let after: Position | null = null;
     do {
       const dueFrom = after ? String(after.sortKey) : period.from;
-      const query = reportedFollowUpsQuery(viewing, followUpFilter(viewing, { assignedUserId, status, dueFrom, dueBefore: period.before }));
+      const query = reportedFollowUpsQuery(scope, followUpFilter(scope, { assignedUserId, status, dueFrom, dueBefore: period.before }));
       const page: Page<ReportedFollowUp> = await readPage(query, { ordering: { column: 'dueAt' }, after, limit: ROWS_AT_ONCE });
       yield page.rows;
       after = page.next;
@@ -54,14 +54,14 @@ async function* followUpsDue(viewing: Viewing, assignedUserId: string | undefine
 }
 
 export async function reportFollowUps(
-  viewing: Viewing,
-  { userId, timeZone }: Viewpoint,
+  scope: ReadScope,
+  { userId, timeZone }: ReportSubject,
   period: Period,
   staff: StaffMember[]
 ): Promise<Pick<ReportAnswer, 'followUps' | 'followUpsByStaff'>> {
   const total = noFigures();
   const byStaff = new Map(staff.map(person => [person.id, { person, figures: noFigures() }]));
-  for await (const rows of followUpsDue(viewing, userId, period)) {
+  for await (const rows of followUpsDue(scope, userId, period)) {
     for (const row of rows) {
       const standing = standingOf(row, timeZone);
       const theirs = byStaff.get(row.assignedUserId);

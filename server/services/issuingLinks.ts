@@ -4,37 +4,37 @@ import type { Invite, User } from '../../domain/records';
 import type { InviteRequest } from '../../domain/requests/accountRequests';
 import type { PageQuery } from '../../domain/requests/listQueries';
 import { refusals } from '../../locales/en/refusals';
-import { clash, notFound } from '../ApiError';
+import { conflictError, notFound } from '../ApiError';
 import { instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
 import { logActivity } from '../repositories/activities';
 import { closeLinks, findInvite, insertLink, invitesQuery, whichLinks, type Link } from '../repositories/links';
-import type { Viewing, Writing } from '../repositories/scope';
+import type { ReadScope, WriteScope } from '../repositories/scope';
 import { findAccount, hasAnyUser } from '../repositories/users';
 import { requireColleague } from './assignments';
 import type { Backend } from './backend';
 import { listAnswer } from './lists';
 import { actionOf, written } from './recordSteps';
 import { hashOf, randomToken } from './tokens';
-import type { Repeatable } from './writes';
+import type { IdempotencyKey } from './writes';
 
 const LINK_LIFE_MS = 7 * 86_400_000;
 
 export const linkTo = (origin: string, token: string): string => `${origin}/app/invite?token=${token}`;
 
 /** A repeat must give the same link though no token is stored, so it is derived from the idempotency key, of which only a hash is. */
-export const linkToken = ({ secret }: Backend, repeatable: Repeatable | null): string =>
-  repeatable ? createHmac('sha256', secret).update(`link ${repeatable.key}`).digest('base64url') : randomToken();
+export const linkToken = ({ secret }: Backend, idempotency: IdempotencyKey | null): string =>
+  idempotency ? createHmac('sha256', secret).update(`link ${idempotency.key}`).digest('base64url') : randomToken();
 
 async function addLink(sql: Sql, token: string, stamp: number, fields: Partial<Link>): Promise<void> {
   const times = { stamp, createdAt: instantOf(stamp), expiresAt: instantOf(stamp + LINK_LIFE_MS) };
   const unbound = { businessId: null, userId: null, email: null, createdBy: null };
   const link: Link = { id: randomUUID(), tokenHash: hashOf(token), role: 'owner', status: 'pending', ...times, ...unbound, ...fields };
-  if (!(await insertLink(sql, link))) throw clash('duplicate_id', refusals.idTaken);
+  if (!(await insertLink(sql, link))) throw conflictError('duplicate_id', refusals.idTaken);
 }
 
 async function checkEmailIsFree(sql: Sql, email: string): Promise<void> {
-  if (await findAccount(sql, 'email', email)) throw clash('email_taken', refusals.emailTaken);
+  if (await findAccount(sql, 'email', email)) throw conflictError('email_taken', refusals.emailTaken);
 }
 
 async function addResetLink(sql: Sql, token: string, stamp: number, user: User, createdBy: string | null): Promise<void> {
@@ -42,38 +42,38 @@ async function addResetLink(sql: Sql, token: string, stamp: number, user: User, 
   await addLink(sql, token, stamp, { userId: user.id, businessId: user.businessId, email: user.email, role: user.role, createdBy });
 }
 
-async function requireInvite(viewing: Viewing, id: string): Promise<Invite> {
-  const invite = await findInvite(viewing, id);
+async function requireInvite(scope: ReadScope, id: string): Promise<Invite> {
+  const invite = await findInvite(scope, id);
   if (!invite) throw notFound('invites');
   return invite;
 }
 
-async function logInvite(writing: Writing, id: string, event: 'created' | 'cancelled'): Promise<WriteAnswer<Invite>> {
-  const invite = await requireInvite(writing, id);
-  await logActivity(writing, { entity: 'invite', entityId: id, action: actionOf(event), detail: { event, label: invite.email } });
+async function logInvite(scope: WriteScope, id: string, event: 'created' | 'cancelled'): Promise<WriteAnswer<Invite>> {
+  const invite = await requireInvite(scope, id);
+  await logActivity(scope, { entity: 'invite', entityId: id, action: actionOf(event), detail: { event, label: invite.email } });
   return written(invite);
 }
 
-export async function inviteColleague(writing: Writing, request: InviteRequest, token: string): Promise<WriteAnswer<Invite>> {
-  await checkEmailIsFree(writing.sql, request.email);
-  await addLink(writing.sql, token, writing.clock, { ...request, businessId: writing.business.id, createdBy: writing.userId });
-  return logInvite(writing, request.id, 'created');
+export async function inviteColleague(scope: WriteScope, request: InviteRequest, token: string): Promise<WriteAnswer<Invite>> {
+  await checkEmailIsFree(scope.sql, request.email);
+  await addLink(scope.sql, token, scope.clock, { ...request, businessId: scope.business.id, createdBy: scope.userId });
+  return logInvite(scope, request.id, 'created');
 }
 
-export async function revokeInvite(writing: Writing, id: string): Promise<WriteAnswer<Invite>> {
-  const invite = await requireInvite(writing, id);
-  if (invite.status === 'accepted') throw clash('wrong_status', refusals.inviteAccepted);
-  const wasPending = await closeLinks(writing.sql, whichLinks.withId(id), 'revoked', writing.clock);
-  return wasPending ? logInvite(writing, id, 'cancelled') : written(invite);
+export async function revokeInvite(scope: WriteScope, id: string): Promise<WriteAnswer<Invite>> {
+  const invite = await requireInvite(scope, id);
+  if (invite.status === 'accepted') throw conflictError('wrong_status', refusals.inviteAccepted);
+  const wasPending = await closeLinks(scope.sql, whichLinks.withId(id), 'revoked', scope.clock);
+  return wasPending ? logInvite(scope, id, 'cancelled') : written(invite);
 }
 
-export function listInvites(viewing: Viewing, page: PageQuery): Promise<string> {
+export function listInvites(scope: ReadScope, page: PageQuery): Promise<string> {
   const toJson = ({ sortKey: _sortKey, ...invite }: Invite & { sortKey: unknown }): string => JSON.stringify(invite);
-  return listAnswer(viewing, { query: invitesQuery(viewing), ordering: { column: 'createdAt', descending: true }, toJson }, page);
+  return listAnswer(scope, { query: invitesQuery(scope), ordering: { column: 'createdAt', descending: true }, toJson }, page);
 }
 
-export async function issueResetLink(writing: Writing, userId: string, token: string): Promise<object> {
-  await addResetLink(writing.sql, token, writing.clock, await requireColleague(writing, userId), writing.userId);
+export async function issueResetLink(scope: WriteScope, userId: string, token: string): Promise<object> {
+  await addResetLink(scope.sql, token, scope.clock, await requireColleague(scope, userId), scope.userId);
   return {};
 }
 

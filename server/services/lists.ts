@@ -8,7 +8,7 @@ import { BY_STAMP, readPage, stampedAfter, stampedUpTo, type Ordering, type Posi
 import type { RecordFilter } from '../repositories/recordFilters';
 import { docsQuery } from '../repositories/recordLists';
 import { removalsQuery } from '../repositories/removals';
-import type { Viewing } from '../repositories/scope';
+import type { ReadScope } from '../repositories/scope';
 import { decodeCursor, encodeCursor } from './cursors';
 import { answeredDoc } from './expiry';
 
@@ -26,40 +26,36 @@ export function answerWithLists(lists: Record<string, string[]>, rest: object): 
   return `{${spliced.join('')}${JSON.stringify(rest).slice(1)}`;
 }
 
-async function removedIds(viewing: Viewing, kind: RecordKind, since: number, clock: number): Promise<string[]> {
-  const query = removalsQuery(viewing, kind).where(stampedAfter(since)).where(stampedUpTo(clock));
+async function removedIds(scope: ReadScope, kind: RecordKind, since: number, clock: number): Promise<string[]> {
+  const query = removalsQuery(scope, kind).where(stampedAfter(since)).where(stampedUpTo(clock));
   return (await query.select('id').distinct().execute()).map(row => row.id);
 }
 
 /** A ListAnswer, as JSON. With `updatedSince`, records come in the order that they changed, and the last page has the removals. */
 export async function listAnswer<Table extends keyof Tables, Row>(
-  viewing: Viewing,
+  scope: ReadScope,
   { query, ordering: usualOrdering, toJson, kind }: ListSource<Table, Row>,
   { limit, cursor, updatedSince }: PageQuery
 ): Promise<string> {
   const since = updatedSince === undefined ? null : Date.parse(updatedSince);
   const ordering = since !== null && kind ? BY_STAMP : usualOrdering;
-  const { clock, after } = decodeCursor(cursor, ordering, viewing.clock);
+  const { clock, after } = decodeCursor(cursor, ordering, scope.clock);
   const wanted = since === null ? query : query.where(stampedAfter(since)).where(stampedUpTo(clock));
   const { rows, next } = await readPage(wanted, { ordering, after, limit });
   return answerWithLists(
     { items: rows.map(toJson) },
     {
       nextCursor: next && encodeCursor({ clock, source: 0, after: next }),
-      removedIds: kind && since !== null && !next ? await removedIds(viewing, kind, since, clock) : [],
+      removedIds: kind && since !== null && !next ? await removedIds(scope, kind, since, clock) : [],
       syncedAt: instantOf(clock),
     }
   );
 }
 
-export function listRecords(viewing: Viewing, filter: RecordFilter, page: PageQuery): Promise<string> {
+export function listRecords(scope: ReadScope, filter: RecordFilter, page: PageQuery): Promise<string> {
   const { kind, ordering } = filter;
-  return listAnswer(
-    viewing,
-    { query: docsQuery(viewing, filter), ordering, kind, toJson: row => answeredDoc(viewing, kind, row.doc) },
-    page
-  );
+  return listAnswer(scope, { query: docsQuery(scope, filter), ordering, kind, toJson: row => answeredDoc(scope, kind, row.doc) }, page);
 }
 
-export const listActivities = (viewing: Viewing, query: ActivityQuery): Promise<string> =>
-  listAnswer(viewing, { query: activitiesQuery(viewing, query), ordering: NEWEST_FIRST, toJson: row => row.doc }, query);
+export const listActivities = (scope: ReadScope, query: ActivityQuery): Promise<string> =>
+  listAnswer(scope, { query: activitiesQuery(scope, query), ordering: NEWEST_FIRST, toJson: row => row.doc }, query);

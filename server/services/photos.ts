@@ -5,10 +5,10 @@ import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
 import { notFound, tooLarge } from '../ApiError';
 import { findJpeg, hasImage, insertImage, type Jpegs } from '../repositories/images';
-import type { Viewing } from '../repositories/scope';
+import type { ReadScope } from '../repositories/scope';
 import { written } from './recordSteps';
 
-type Viewer = Pick<Viewing, 'sql' | 'user'>;
+type Viewer = Pick<ReadScope, 'sql' | 'user'>;
 
 const LONGEST_SIDE = { full: 1_024, small: 320 };
 const PATH = '/images/';

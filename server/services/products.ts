@@ -5,42 +5,42 @@ import type { ProductCreate, ProductPatch } from '../../domain/requests/productR
 import { notFound } from '../ApiError';
 import { isQuoted, projectsSelecting } from '../repositories/quotationFacts';
 import { deleteRecord, findRecords } from '../repositories/records';
-import type { Viewing, Writing } from '../repositories/scope';
+import type { ReadScope, WriteScope } from '../repositories/scope';
 import { checkImage } from './photos';
 import { addRecord, logEvent, patched, requireRecord, saveChange, written } from './recordSteps';
 
-export async function requireProducts(viewing: Viewing, ids: string[]): Promise<Map<string, Product>> {
+export async function requireProducts(scope: ReadScope, ids: string[]): Promise<Map<string, Product>> {
   const wanted = [...new Set(ids)];
-  const products = await findRecords(viewing, 'products', wanted);
+  const products = await findRecords(scope, 'products', wanted);
   if (products.length < wanted.length) throw notFound('products');
   return new Map(products.map(product => [product.id, product]));
 }
 
-export async function createProduct(writing: Writing, request: ProductCreate): Promise<WriteAnswer<Product>> {
-  await checkImage(writing, request.imageUrl);
-  const product = newProduct(request, writing);
-  await addRecord(writing, 'products', product);
-  await logEvent(writing, 'products', product, { event: 'created', label: product.name });
+export async function createProduct(scope: WriteScope, request: ProductCreate): Promise<WriteAnswer<Product>> {
+  await checkImage(scope, request.imageUrl);
+  const product = newProduct(request, scope);
+  await addRecord(scope, 'products', product);
+  await logEvent(scope, 'products', product, { event: 'created', label: product.name });
   return written(product);
 }
 
-export async function editProduct(writing: Writing, id: string, patch: ProductPatch): Promise<WriteAnswer<Product>> {
-  const before = await requireRecord(writing, 'products', id);
-  await checkImage(writing, patch.imageUrl);
-  const product = await saveChange(writing, 'products', before, withFields(before, patch));
+export async function editProduct(scope: WriteScope, id: string, patch: ProductPatch): Promise<WriteAnswer<Product>> {
+  const before = await requireRecord(scope, 'products', id);
+  await checkImage(scope, patch.imageUrl);
+  const product = await saveChange(scope, 'products', before, withFields(before, patch));
   const switched = product.active ? 'reactivated' : 'deactivated';
-  await logEvent(writing, 'products', product, { event: product.active === before.active ? 'edited' : switched, label: product.name });
+  await logEvent(scope, 'products', product, { event: product.active === before.active ? 'edited' : switched, label: product.name });
   return patched(product, before, patch);
 }
 
 /** One that a quotation uses is deactivated instead. */
-export async function deleteProduct(writing: Writing, id: string): Promise<WriteAnswer<Product>> {
-  const product = await requireRecord(writing, 'products', id);
-  if (await isQuoted(writing, id)) return editProduct(writing, id, { active: false });
-  for (const project of await projectsSelecting(writing, id)) {
-    await saveChange(writing, 'projects', project, { ...project, productIds: project.productIds.filter(selected => selected !== id) });
+export async function deleteProduct(scope: WriteScope, id: string): Promise<WriteAnswer<Product>> {
+  const product = await requireRecord(scope, 'products', id);
+  if (await isQuoted(scope, id)) return editProduct(scope, id, { active: false });
+  for (const project of await projectsSelecting(scope, id)) {
+    await saveChange(scope, 'projects', project, { ...project, productIds: project.productIds.filter(selected => selected !== id) });
   }
-  await deleteRecord(writing, 'products', id);
-  await logEvent(writing, 'products', product, { event: 'deleted', label: product.name });
+  await deleteRecord(scope, 'products', id);
+  await logEvent(scope, 'products', product, { event: 'deleted', label: product.name });
   return written(product);
 }

@@ -5,13 +5,13 @@ import type { RecordKind, RecordTypes } from '../../domain/records';
 import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
 import { fieldNames } from '../../locales/en/validation';
-import { clash, notFound } from '../ApiError';
-import { logActivity, type Happening } from '../repositories/activities';
+import { conflictError, notFound } from '../ApiError';
+import { logActivity, type ActivityEntry } from '../repositories/activities';
 import type { Columns } from '../repositories/recordColumns';
 import { findRecord, insertRecord, replaceRecord } from '../repositories/records';
-import type { Viewing, Writing } from '../repositories/scope';
+import type { ReadScope, WriteScope } from '../repositories/scope';
 
-const ENTITIES: Record<RecordKind, Happening['entity']> = {
+const ENTITIES: Record<RecordKind, ActivityEntry['entity']> = {
   customers: 'customer',
   projects: 'project',
   products: 'product',
@@ -19,7 +19,7 @@ const ENTITIES: Record<RecordKind, Happening['entity']> = {
   followUps: 'follow_up',
 };
 
-const ACTIONS: Partial<Record<ActivityEvent, Happening['action']>> = {
+const ACTIONS: Partial<Record<ActivityEvent, ActivityEntry['action']>> = {
   created: 'create',
   scheduled: 'create',
   logged: 'create',
@@ -30,53 +30,58 @@ const ACTIONS: Partial<Record<ActivityEvent, Happening['action']>> = {
   shared: 'share',
 };
 
-export const actionOf = (event: ActivityEvent): Happening['action'] => ACTIONS[event] ?? 'status';
+export const actionOf = (event: ActivityEvent): ActivityEntry['action'] => ACTIONS[event] ?? 'status';
 
-export async function requireRecord<Kind extends RecordKind>(viewing: Viewing, kind: Kind, id: string): Promise<RecordTypes[Kind]> {
-  const record = await findRecord(viewing, kind, id);
+export async function requireRecord<Kind extends RecordKind>(scope: ReadScope, kind: Kind, id: string): Promise<RecordTypes[Kind]> {
+  const record = await findRecord(scope, kind, id);
   if (!record) throw notFound(kind);
   return record;
 }
 
 /** A linked project or quotation must be the same customer's. */
 export async function checkLinks(
-  viewing: Viewing,
+  scope: ReadScope,
   customerId: string,
   links: { projectId?: string | null; quotationId?: string | null }
 ): Promise<void> {
-  if (links.projectId && (await requireRecord(viewing, 'projects', links.projectId)).customerId !== customerId) {
+  if (links.projectId && (await requireRecord(scope, 'projects', links.projectId)).customerId !== customerId) {
     throw new RuleError('projectId', refusals.otherCustomer(fieldNames.project));
   }
-  if (links.quotationId && (await requireRecord(viewing, 'quotations', links.quotationId)).customerId !== customerId) {
+  if (links.quotationId && (await requireRecord(scope, 'quotations', links.quotationId)).customerId !== customerId) {
     throw new RuleError('quotationId', refusals.otherCustomer(fieldNames.quotation));
   }
 }
 
 export async function addRecord<Kind extends RecordKind>(
-  writing: Writing,
+  scope: WriteScope,
   kind: Kind,
   record: RecordTypes[Kind],
   extra?: Columns<Kind>
 ): Promise<void> {
-  if (!(await insertRecord(writing, kind, record, extra))) throw clash('duplicate_id', refusals.idTaken);
+  if (!(await insertRecord(scope, kind, record, extra))) throw conflictError('duplicate_id', refusals.idTaken);
 }
 
 /** Stores `changed` as the record's new version. */
 export async function saveChange<Kind extends RecordKind>(
-  writing: Writing,
+  scope: WriteScope,
   kind: Kind,
   before: RecordTypes[Kind],
   changed: RecordTypes[Kind],
   extra?: Columns<Kind>
 ): Promise<RecordTypes[Kind]> {
-  const after = { ...changed, updatedAt: writing.at };
-  await replaceRecord(writing, kind, before, after, extra);
+  const after = { ...changed, updatedAt: scope.at };
+  await replaceRecord(scope, kind, before, after, extra);
   return after;
 }
 
-export async function logEvent(writing: Writing, kind: RecordKind, record: RecordTypes[RecordKind], detail: ActivityDetail): Promise<void> {
+export async function logEvent(
+  scope: WriteScope,
+  kind: RecordKind,
+  record: RecordTypes[RecordKind],
+  detail: ActivityDetail
+): Promise<void> {
   const customerId = 'customerId' in record ? record.customerId : kind === 'customers' ? record.id : undefined;
-  await logActivity(writing, { entity: ENTITIES[kind], entityId: record.id, action: actionOf(detail.event), customerId, detail });
+  await logActivity(scope, { entity: ENTITIES[kind], entityId: record.id, action: actionOf(detail.event), customerId, detail });
 }
 
 export const written = <Item>(item: Item): WriteAnswer<Item> => ({ item, conflict: false });

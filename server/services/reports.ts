@@ -6,28 +6,28 @@ import { dayAfter, firstOfMonth, startOfDayIn } from '../calendar';
 import { during, isLatestVersion, tallyQuotations, type Tally } from '../repositories/figures';
 import { quotationFilter } from '../repositories/recordFilters';
 import { countRecords } from '../repositories/recordLists';
-import type { Viewing } from '../repositories/scope';
+import type { ReadScope } from '../repositories/scope';
 import { staffOf } from '../repositories/users';
-import { viewpointOf } from './dashboard';
+import { reportSubjectOf } from './dashboard';
 import { percentOf, reportFollowUps } from './followUpReport';
 
 /** Each quotation number counts once, as its latest version. The range defaults to this month so far. */
-export async function readReport(viewing: Viewing, query: ReportQuery): Promise<ReportAnswer> {
-  const viewpoint = await viewpointOf(viewing, query);
-  const { userId, timeZone, today } = viewpoint;
+export async function readReport(scope: ReadScope, query: ReportQuery): Promise<ReportAnswer> {
+  const subject = await reportSubjectOf(scope, query);
+  const { userId, timeZone, today } = subject;
   const { to = today, from = firstOfMonth(to) } = query;
   const period = { from: startOfDayIn(timeZone, from), before: startOfDayIn(timeZone, dayAfter(to)) };
-  const staff = (await staffOf(viewing)).filter(person => !userId || person.id === userId);
+  const staff = (await staffOf(scope)).filter(person => !userId || person.id === userId);
 
   const made = (status: QuotationStatus): Promise<Tally> =>
-    tallyQuotations(viewing, quotationFilter(viewing, { userId, status }), during('createdAt', period));
+    tallyQuotations(scope, quotationFilter(scope, { userId, status }), during('createdAt', period));
   const firstShared = (status?: QuotationStatus): Promise<number> =>
-    countRecords(viewing, quotationFilter(viewing, { userId, status }), during('firstSentAt', period), isLatestVersion);
+    countRecords(scope, quotationFilter(scope, { userId, status }), during('firstSentAt', period), isLatestVersion);
   const [shared, accepted] = [await firstShared(), await firstShared('accepted')];
 
   const valueByStaff: ReportAnswer['valueByStaff'] = [];
   for (const { id, name, active } of staff) {
-    const won = await tallyQuotations(viewing, quotationFilter(viewing, { userId: id }), during('acceptedAt', period));
+    const won = await tallyQuotations(scope, quotationFilter(scope, { userId: id }), during('acceptedAt', period));
     if (active || won.count) valueByStaff.push({ userId: id, name, ...won });
   }
   return {
@@ -40,6 +40,6 @@ export async function readReport(viewing: Viewing, query: ReportQuery): Promise<
     },
     conversion: { shared, accepted, percent: percentOf(accepted, shared) },
     valueByStaff: valueByStaff.sort((a, b) => new Big(b.value).cmp(a.value)),
-    ...(await reportFollowUps(viewing, viewpoint, period, staff)),
+    ...(await reportFollowUps(scope, subject, period, staff)),
   };
 }

@@ -14,7 +14,7 @@ import type { Backend } from './backend';
 import { identify, requireActive } from './callers';
 import { hashPassword, isRightPassword, type PasswordAttempt } from './passwords';
 import { hashOf, randomToken } from './tokens';
-import { earlierAnswer, writeToAccount, type Repeatable } from './writes';
+import { earlierAnswer, writeToAccount, type IdempotencyKey } from './writes';
 
 const DAY_MS = 86_400_000;
 const IDLE_LIMIT_MS = 180 * DAY_MS;
@@ -77,18 +77,18 @@ export async function replacePassword(
 export async function changePassword(
   backend: Backend,
   caller: Caller,
-  repeatable: Repeatable | null,
+  idempotency: IdempotencyKey | null,
   { currentPassword, password, address }: ChangePasswordRequest & { address: string }
 ): Promise<string> {
   // Asked before the check, since on a repeat the current password is no longer current.
-  const earlier = await earlierAnswer(backend.store.sql, caller.user, repeatable);
+  const earlier = await earlierAnswer(backend.store.sql, caller.user, idempotency);
   if (earlier) return earlier;
   const account = await findAccount(backend.store.sql, 'id', caller.user.id);
   if (!(await isRightPassword(backend, { email: caller.user.email, password: currentPassword, address }, account?.passwordHash))) {
     throw new RuleError('currentPassword', refusals.wrongPassword);
   }
   const passwordHash = await hashPassword(password);
-  return writeToAccount(backend, caller, repeatable, async sql => {
+  return writeToAccount(backend, caller, idempotency, async sql => {
     await replacePassword(sql, caller, passwordHash, backend.now());
     return {};
   });

@@ -3,19 +3,19 @@ import { randomUUID } from 'node:crypto';
 import { isOwner, maySeeCustomer } from '../../domain/access';
 import type { User } from '../../domain/records';
 import { refusals } from '../../locales/en/refusals';
-import { clash, notFound } from '../ApiError';
+import { conflictError, notFound } from '../ApiError';
 import { instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
 import { advanceClock } from '../repositories/businesses';
 import { findReceipt, insertReceipt } from '../repositories/receipts';
-import type { Writing } from '../repositories/scope';
+import type { WriteScope } from '../repositories/scope';
 import type { Caller } from '../repositories/signIns';
 import { lockUser } from '../repositories/users';
 import type { Backend } from './backend';
 import { identify, requireBusiness, requireOwner } from './callers';
 import { hashOf } from './tokens';
 
-export interface Repeatable {
+export interface IdempotencyKey {
   /** The user's id and their Idempotency-Key. */
   key: string;
   /** Names what was asked, so that the key cannot fetch another write's answer. */
@@ -26,11 +26,11 @@ function customerIdOf({ item }: { item?: { id: string; customerId?: string; phon
   return (item?.phoneE164 ? item.id : item?.customerId) ?? null;
 }
 
-export async function earlierAnswer(sql: Sql, user: User, repeatable: Repeatable | null): Promise<string | undefined> {
-  const receipt = repeatable && (await findReceipt(sql, hashOf(repeatable.key)));
+export async function earlierAnswer(sql: Sql, user: User, idempotency: IdempotencyKey | null): Promise<string | undefined> {
+  const receipt = idempotency && (await findReceipt(sql, hashOf(idempotency.key)));
   if (!receipt) return undefined;
   const { request, assignedUserId, answer } = receipt;
-  if (request !== repeatable.request) throw clash('key_reused', refusals.keyReused);
+  if (request !== idempotency.request) throw conflictError('key_reused', refusals.keyReused);
   if (assignedUserId && !maySeeCustomer(user, { assignedUserId })) throw notFound('customers');
   return answer;
 }
@@ -39,7 +39,7 @@ export async function earlierAnswer(sql: Sql, user: User, repeatable: Repeatable
 export function writeToAccount(
   { store, now }: Backend,
   seen: Caller,
-  repeatable: Repeatable | null,
+  idempotency: IdempotencyKey | null,
   work: (sql: Sql, caller: Caller) => Promise<object>
 ): Promise<string> {
   async function takeTurn(sql: Sql): Promise<Caller> {
@@ -58,18 +58,23 @@ export function writeToAccount(
 
   return store.write(async sql => {
     const caller = await takeTurn(sql);
-    const earlier = await earlierAnswer(sql, caller.user, repeatable);
+    const earlier = await earlierAnswer(sql, caller.user, idempotency);
     if (earlier) return earlier;
     const result = await work(sql, caller);
     const answer = JSON.stringify(result);
-    if (repeatable) {
-      await insertReceipt(sql, { keyHash: hashOf(repeatable.key), request: repeatable.request, customerId: customerIdOf(result), answer });
+    if (idempotency) {
+      await insertReceipt(sql, {
+        keyHash: hashOf(idempotency.key),
+        request: idempotency.request,
+        customerId: customerIdOf(result),
+        answer,
+      });
     }
     return answer;
   });
 }
 
-export function writingFor(sql: Sql, caller: Caller, now: number): Writing {
+export function writeScopeFor(sql: Sql, caller: Caller, now: number): WriteScope {
   const { user, clock } = caller;
   let sequence = 0;
   const context = { userId: user.id, at: instantOf(clock), newId: randomUUID, nextInSequence: () => sequence++ };
@@ -80,8 +85,8 @@ export function writingFor(sql: Sql, caller: Caller, now: number): Writing {
 export function writeAs(
   backend: Backend,
   seen: Caller,
-  repeatable: Repeatable | null,
-  work: (writing: Writing) => Promise<object>
+  idempotency: IdempotencyKey | null,
+  work: (scope: WriteScope) => Promise<object>
 ): Promise<string> {
-  return writeToAccount(backend, seen, repeatable, (sql, caller) => work(writingFor(sql, caller, backend.now())));
+  return writeToAccount(backend, seen, idempotency, (sql, caller) => work(writeScopeFor(sql, caller, backend.now())));
 }

@@ -1,7 +1,7 @@
 import EventEmitter from 'eventemitter3';
 import type { Clock } from '../../utils/Clock';
-import { callAt } from './callAt';
 import type { Reminder, ReminderBody, ReminderChannel, ReminderPermission, ReminderResponse } from './ReminderChannel';
+import { runAt } from './runAt';
 
 /** Shows a reminder outside the app. */
 export interface ReminderDisplay {
@@ -32,7 +32,7 @@ export class MemoryReminderChannel implements ReminderChannel {
     const reminder = { ...body, id, at };
     remove(this.timed, id);
     if (at <= this.clock.now()) this.fire(reminder);
-    else this.timed.set(id, { reminder, end: callAt(this.clock, at, () => this.fire(reminder)) });
+    else this.timed.set(id, { reminder, end: runAt(this.clock, at, () => this.fire(reminder)) });
   }
 
   async cancel(id: string): Promise<void> {

@@ -1,11 +1,11 @@
-import { stillStands, type RemindedShowroom } from '../../domain/reminders/occasions';
+import { stillStands, type ReminderRecords } from '../../domain/reminders/occasions';
 import { planReminders } from '../../domain/reminders/planReminders';
 import { LEAD_MINUTES } from '../../domain/reminders/timings';
 import type { Clock } from '../../utils/Clock';
-import { matchChannel } from './matchChannel';
+import type { FiredReminderLog } from './FiredReminderLog';
 import { TOO_CLOSE_MS, type Reminder, type ReminderChannel, type ReminderPermission } from './ReminderChannel';
-import type { ReminderLedger } from './ReminderLedger';
-import { worded } from './reminderWording';
+import { withText } from './reminderWording';
+import { syncChannel } from './syncChannel';
 
 export interface Channels {
   system: ReminderChannel;
@@ -15,7 +15,7 @@ export interface Channels {
 
 export interface Situation {
   /** Null when nobody is signed in. */
-  showroom: RemindedShowroom | null;
+  localRecords: ReminderRecords | null;
   isSwitchedOn: boolean;
   isAppOpen: boolean;
   rearm: boolean;
@@ -34,39 +34,41 @@ export interface Reconciled {
 export class ReminderReconciler {
   constructor(
     private readonly channels: Channels,
-    private readonly ledger: ReminderLedger,
+    private readonly firedLog: FiredReminderLog,
     private readonly clock: Clock
   ) {}
 
   /** The situation is read after the slow look-ups, so that it is as fresh as it can be. Without one, the system keeps what it has. */
   async reconcile(readSituation: () => Situation | undefined): Promise<Reconciled | undefined> {
     const { system, inApp } = this.channels;
-    const [permission] = await Promise.all([system.permission(), this.ledger.read()]);
+    const [permission] = await Promise.all([system.permission(), this.firedLog.read()]);
     const [heldBySystem, heldInApp, tray] = await Promise.all([system.waiting(), inApp.waiting(), system.inTray()]);
     const situation = readSituation();
     if (!situation) {
       await Promise.all(heldInApp.map(({ id }) => inApp.cancel(id)));
       return undefined;
     }
-    const { showroom, isSwitchedOn, isAppOpen, rearm, testAt, dismissed } = situation;
+    const { localRecords, isSwitchedOn, isAppOpen, rearm, testAt, dismissed } = situation;
     const now = this.clock.now();
 
     const held = new Set([...heldBySystem, ...heldInApp].map(({ occasion }) => occasion));
-    for (const reminder of tray) this.ledger.noteFired(reminder);
+    for (const reminder of tray) this.firedLog.noteFired(reminder);
     // With the permission withdrawn, the latest reminders were probably never shown, and are still in time for a card.
-    this.ledger.inferFired(held, permission === 'granted' ? now + TOO_CLOSE_MS : now - LEAD_MINUTES * 60_000);
-    const planned = showroom ? planReminders(showroom, { now, held, testAt, fired: this.ledger.firedOccasions() }).map(worded) : [];
+    this.firedLog.inferFired(held, permission === 'granted' ? now + TOO_CLOSE_MS : now - LEAD_MINUTES * 60_000);
+    const planned = localRecords
+      ? planReminders(localRecords, { now, held, testAt, fired: this.firedLog.firedOccasions() }).map(withText)
+      : [];
 
     const usesSystem = permission === 'granted' && isSwitchedOn;
-    const stale = tray.filter(reminder => !showroom || dismissed.has(reminder.occasion) || !stillStands(reminder, showroom, now));
+    const stale = tray.filter(reminder => !localRecords || dismissed.has(reminder.occasion) || !stillStands(reminder, localRecords, now));
     const wanted = usesSystem ? planned : [];
-    const refused = await matchChannel(system, { wanted, held: heldBySystem, stale, now, rearm: rearm && system.outlivesApp });
+    const refused = await syncChannel(system, { wanted, held: heldBySystem, stale, now, rearm: rearm && system.outlivesApp });
     // A card shown while nobody is looking would use up the reminder.
-    await matchChannel(inApp, { wanted: !usesSystem && isAppOpen ? planned : [], held: heldInApp, stale: [], now, rearm: false });
+    await syncChannel(inApp, { wanted: !usesSystem && isAppOpen ? planned : [], held: heldInApp, stale: [], now, rearm: false });
 
     const handedOver = system.outlivesApp ? wanted.filter(reminder => !refused.includes(reminder)) : [];
-    for (const reminder of handedOver) if (reminder.at <= now && !held.has(reminder.occasion)) this.ledger.noteFired(reminder);
-    await this.ledger.write(handedOver, now);
+    for (const reminder of handedOver) if (reminder.at <= now && !held.has(reminder.occasion)) this.firedLog.noteFired(reminder);
+    await this.firedLog.write(handedOver, now);
     return { permission, planned, refused };
   }
 }

@@ -1,6 +1,6 @@
 import { call, callsFrom, CUSTOMERS, local, priyaHas } from '../../tests/reminders/sampleWork';
 import { TestClock } from '../../tests/reminders/TestClock';
-import { showroomOf, TestPhone } from '../../tests/reminders/TestPhone';
+import { localRecordsOf, TestPhone } from '../../tests/reminders/TestPhone';
 import { setPhoneZone } from '../../tests/support/phoneZone';
 
 let clock, phone;
@@ -8,7 +8,7 @@ let clock, phone;
 async function openAt(platform, time: number, ...followUps) {
   clock = new TestClock(time);
   phone = new TestPhone(platform, clock);
-  phone.showroom = priyaHas(...followUps);
+  phone.localRecords = priyaHas(...followUps);
   await phone.open();
 }
 
@@ -28,9 +28,9 @@ describe.each(['ios', 'android'])('on %s', platform => {
     phone.kill();
     expect(await alertsUntil(local('09:46'))).toEqual([[local('09:45'), 'system', AT_TEN]]);
     phone.system.tray.clear();
-    for (const showroom of [phone.showroom, phone.showroom, null, priyaHas(call('a', local('10:00')))]) {
+    for (const localRecords of [phone.localRecords, phone.localRecords, null, priyaHas(call('a', local('10:00')))]) {
       await phone.restart();
-      await phone.learn(showroom);
+      await phone.learn(localRecords);
     }
     expect(await alertsUntil(local('23:00'))).toEqual([]);
   });
@@ -100,7 +100,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     await openAt(platform, local('09:50'), call('a', local('10:00')), call('b', local('15:00')));
     await phone.learn(null);
     expect([cards(), phone.system.tray.size, phone.system.scheduled.size]).toEqual([[], 0, 0]);
-    await phone.learn(showroomOf('rahul', [call('a', local('10:00'), { assignedUserId: 'rahul' })], CUSTOMERS));
+    await phone.learn(localRecordsOf('rahul', [call('a', local('10:00'), { assignedUserId: 'rahul' })], CUSTOMERS));
     expect(cards()).toMatchObject([{ title: AT_TEN }]);
   });
 
@@ -151,7 +151,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     await phone.app.prefer({ isSwitchedOn: false });
     await phone.leave();
     await clock.advanceTo(local('09:50'));
-    await phone.learn(phone.showroom);
+    await phone.learn(phone.localRecords);
     await clock.advanceTo(local('09:55'));
     await phone.restart();
     expect(await alertsUntil(local('23:00'))).toEqual([[local('09:55'), 'card', AT_TEN]]);
@@ -216,6 +216,6 @@ describe('Android’s faults', () => {
 
 test('R7 a long name leaves room for the time, and no character is cut in half', async () => {
   await openAt('ios', local('09:50'));
-  await phone.learn(showroomOf('priya', [call('a', local('10:00'))], [{ id: 'anita', name: '🏠'.repeat(100) }]));
+  await phone.learn(localRecordsOf('priya', [call('a', local('10:00'))], [{ id: 'anita', name: '🏠'.repeat(100) }]));
   expect(cards()[0].title).toBe(`Call ${'🏠'.repeat(31)}… at 10:00`);
 });

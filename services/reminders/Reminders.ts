@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { stillStands, type RemindedShowroom } from '../../domain/reminders/occasions';
+import { stillStands, type ReminderRecords } from '../../domain/reminders/occasions';
 import { RINGING_MS, TEST_DELAY_SECONDS } from '../../domain/reminders/timings';
 import { appLog } from '../../utils/appLog';
 import type { Clock } from '../../utils/Clock';
+import { FiredReminderLog, type ReminderStorage } from './FiredReminderLog';
 import { MemoryReminderChannel } from './MemoryReminderChannel';
 import type { Reminder, ReminderChannel, ReminderPermission, ReminderResponse } from './ReminderChannel';
-import { ReminderLedger, type ReminderStorage } from './ReminderLedger';
 import { ReminderReconciler, type Channels, type Situation } from './ReminderReconciler';
 
 const PREFERENCES_KEY = 'preferences';
@@ -35,7 +35,7 @@ export interface ReminderDependencies {
   storage: ReminderStorage;
   clock: Clock;
   /** Null when nobody is signed in; undefined while the records are still loading. */
-  readShowroom: () => RemindedShowroom | null | undefined;
+  readLocalRecords: () => ReminderRecords | null | undefined;
 }
 
 /** Decides when to reconcile, and holds what the screens show about reminders. */
@@ -51,7 +51,7 @@ export class Reminders {
     response: null,
   }));
   private readonly channels: Channels;
-  private readonly ledger: ReminderLedger;
+  private readonly firedLog: FiredReminderLog;
   private readonly reconciler: ReminderReconciler;
   private readonly dismissed = new Set<string>();
   private mustRearm = true;
@@ -64,8 +64,8 @@ export class Reminders {
   constructor(private readonly dependencies: ReminderDependencies) {
     const { channel, storage, clock } = dependencies;
     this.channels = { system: channel, inApp: new MemoryReminderChannel(clock) };
-    this.ledger = new ReminderLedger(storage);
-    this.reconciler = new ReminderReconciler(this.channels, this.ledger, clock);
+    this.firedLog = new FiredReminderLog(storage);
+    this.reconciler = new ReminderReconciler(this.channels, this.firedLog, clock);
   }
 
   /** For as long as there are screens to show a card or act on a tap. Returns the way to stop. */
@@ -100,7 +100,7 @@ export class Reminders {
 
   dismiss(reminders: readonly Reminder[]): void {
     for (const reminder of reminders) {
-      this.ledger.noteFired(reminder);
+      this.firedLog.noteFired(reminder);
       this.dismissed.add(reminder.occasion);
     }
     this.dropStaleCards();
@@ -130,34 +130,34 @@ export class Reminders {
   };
 
   private readonly show = (reminder: Reminder): void => {
-    this.ledger.noteFired(reminder);
+    this.firedLog.noteFired(reminder);
     const others = this.state.getState().cards.filter(({ id }) => id !== reminder.id);
     this.dropStaleCards([...others, reminder]);
     void this.reconcile();
   };
 
   private dropStaleCards(cards = this.state.getState().cards): void {
-    const showroom = this.dependencies.readShowroom();
+    const localRecords = this.dependencies.readLocalRecords();
     const now = this.dependencies.clock.now();
     const stands = (card: Reminder): boolean =>
-      !this.dismissed.has(card.occasion) && showroom !== null && (!showroom || stillStands(card, showroom, now));
+      !this.dismissed.has(card.occasion) && localRecords !== null && (!localRecords || stillStands(card, localRecords, now));
     this.state.setState({ cards: cards.every(stands) ? cards : cards.filter(stands) });
   }
 
   private readonly readSituation = (): Situation | undefined => {
-    const showroom = this.dependencies.readShowroom();
-    if (showroom === undefined) return undefined;
+    const localRecords = this.dependencies.readLocalRecords();
+    if (localRecords === undefined) return undefined;
     const { isSwitchedOn, isAppOpen } = this.state.getState();
     const { mustRearm: rearm, testAt, dismissed } = this;
     this.mustRearm = false;
-    return { showroom, isSwitchedOn, isAppOpen, rearm, testAt, dismissed };
+    return { localRecords, isSwitchedOn, isAppOpen, rearm, testAt, dismissed };
   };
 
   private async runPass(): Promise<void> {
-    const { storage, clock, readShowroom } = this.dependencies;
+    const { storage, clock, readLocalRecords } = this.dependencies;
     let recheckAt = clock.now() + RECHECK_MS;
     this.dropStaleCards();
-    if (readShowroom() === null) this.takeResponse();
+    if (readLocalRecords() === null) this.takeResponse();
     try {
       if (!this.hasPreferences) this.state.setState(JSON.parse((await storage.get(PREFERENCES_KEY)) ?? '{}'));
       this.hasPreferences = true;

@@ -1,24 +1,29 @@
-import type { Showroom } from '../../domain/Showroom';
-import { Shelf } from '../../repositories/Shelf';
+import type { LocalRecords } from '../../domain/LocalRecords';
+import { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { AFTER_PAINT_MS } from '../../utils/Clock';
 import type { Services } from '../createServices';
 import { Reminders } from './Reminders';
 import { createSystemChannel } from './systemChannel';
 
 /** Reconciles after every sync, save, sign-in and sign-out. */
-export function attachReminders({ ports, session, showroom }: Services): Reminders {
-  function readShowroom(): Showroom | null | undefined {
+export function attachReminders({ adapters, session, localRecords }: Services): Reminders {
+  function readLocalRecords(): LocalRecords | null | undefined {
     const { phase } = session.state.getState();
     if (phase === 'starting' || phase === 'firstSync') return undefined;
-    // The showroom also empties when the services stop, which must leave the reminders waiting.
-    return phase === 'ready' ? (showroom.getState() ?? undefined) : null;
+    // The local records also empty when the services stop, which must leave the reminders waiting.
+    return phase === 'ready' ? (localRecords.getState() ?? undefined) : null;
   }
-  const { clock, storage } = ports;
-  const reminders = new Reminders({ channel: createSystemChannel(clock), storage: new Shelf(storage, 'reminders'), clock, readShowroom });
+  const { clock, storage } = adapters;
+  const reminders = new Reminders({
+    channel: createSystemChannel(clock),
+    storage: new NamespacedStorage(storage, 'reminders'),
+    clock,
+    readLocalRecords,
+  });
   const reconcile = (): void => void reminders.reconcile();
   let callOff: (() => void) | undefined;
   session.state.subscribe(reconcile);
-  showroom.subscribe(current => {
+  localRecords.subscribe(current => {
     callOff?.();
     // Leaving the app does not wait for this.
     if (current?.unsentIds.size) callOff = clock.after(AFTER_PAINT_MS, reconcile);

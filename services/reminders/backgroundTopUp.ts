@@ -1,7 +1,7 @@
 // The system runs this when it sees fit, if at all. Reminders that already wait do not depend on it.
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { leaseServices } from '../deviceServices';
+import { acquireServices } from '../deviceServices';
 
 const TASK = 'reminder-top-up';
 /** The shortest that Android allows. */
@@ -9,7 +9,7 @@ const INTERVAL_MINUTES = 15;
 
 // Defined as the bundle loads: the system can start the app for this alone, with no screens.
 defineTask(TASK, async () => {
-  const { services, started, release } = leaseServices();
+  const { services, started, release } = acquireServices();
   try {
     await started;
     await services.syncNow();

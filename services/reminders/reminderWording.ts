@@ -42,7 +42,7 @@ function wording(planned: PlannedReminder): Wording {
   }
 }
 
-export function worded(planned: PlannedReminder): Reminder {
+export function withText(planned: PlannedReminder): Reminder {
   const { id, at, kind, occasion } = planned;
   return { id, at, kind, occasion, ...wording(planned) };
 }

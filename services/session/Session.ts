@@ -1,17 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 import type { SignInAnswer } from '../../domain/answers';
-import type { AcceptInviteRequest, LinkFacts, SignInRequest } from '../../domain/requests/accountRequests';
+import type { AcceptInviteRequest, LinkDetails, SignInRequest } from '../../domain/requests/accountRequests';
 import type { BusinessCreate } from '../../domain/requests/businessRequests';
-import { callServer } from '../../repositories/callServer';
-import { Shelf } from '../../repositories/Shelf';
+import { callServer } from '../../repositories/api/callServer';
+import { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { appLog } from '../../utils/appLog';
 import { Refusal, StorageFailure } from '../../utils/failures';
-import { takingTurns } from '../../utils/inTurn';
-import type { DevicePorts } from '../DevicePorts';
-import { Workspace, type SharedStores } from '../sync/Workspace';
-import { isDeactivation, SignedInLine, type Dismissal } from './SignedInLine';
+import { serialRunner } from '../../utils/serialRunner';
+import type { DeviceAdapters } from '../DeviceAdapters';
+import { AuthorizedClient, isDeactivation, type SignOutReason } from './AuthorizedClient';
+import { UserData, type SharedStores } from './UserData';
 
-export type SessionPhase = 'starting' | Dismissal | 'needsSetup' | 'firstSync' | 'ready';
+export type SessionPhase = 'starting' | SignOutReason | 'needsSetup' | 'firstSync' | 'ready';
 
 export interface SessionState {
   phase: SessionPhase;
@@ -21,35 +21,35 @@ export interface SessionState {
 interface StoredSession {
   serverUrl: string | null;
   user: { id: string; hasBusiness: boolean } | null;
-  dismissal?: Dismissal;
+  dismissal?: SignOutReason;
 }
 
 const KEY = 'current';
 
-/** Who is signed in, and the opening and closing of their workspace. */
+/** Who is signed in, and the opening and closing of their data. */
 export class Session {
   readonly state = createStore<SessionState>(() => ({ phase: 'starting', serverUrl: null }));
-  current: Workspace | null = null;
-  private readonly shelf: Shelf;
-  private readonly inTurn = takingTurns();
+  current: UserData | null = null;
+  private readonly namespace: NamespacedStorage;
+  private readonly runInOrder = serialRunner();
 
   constructor(
-    private readonly ports: DevicePorts,
+    private readonly adapters: DeviceAdapters,
     private readonly stores: SharedStores
   ) {
-    this.shelf = new Shelf(ports.storage, 'session');
+    this.namespace = new NamespacedStorage(adapters.storage, 'session');
   }
 
   /** Takes up the stored session: at launch, and when another tab has changed it. Needs no connection. */
   restore(): Promise<void> {
-    return this.inTurn(async () => {
-      const text = await this.shelf.get(KEY);
+    return this.runInOrder(async () => {
+      const text = await this.namespace.get(KEY);
       // The keychain outlives an iOS reinstall; the rest of the storage does not.
-      if (!text && !this.ports.pageOrigin) await this.ports.vault.clear();
+      if (!text && !this.adapters.pageOrigin) await this.adapters.tokenStorage.clear();
       await this.enter(text ? (JSON.parse(text) as StoredSession) : { serverUrl: null, user: null });
     }).catch((error: unknown) => {
       appLog.error('The stored session could not be opened', error);
-      this.state.setState({ phase: 'signedOut', serverUrl: this.ports.pageOrigin });
+      this.state.setState({ phase: 'signedOut', serverUrl: this.adapters.pageOrigin });
     });
   }
 
@@ -58,22 +58,22 @@ export class Session {
   readonly acceptInvite = (serverUrl: string, request: AcceptInviteRequest): Promise<void> =>
     this.admit(serverUrl, '/auth/accept-invite', request);
 
-  readonly inspectLink = (serverUrl: string, token: string): Promise<LinkFacts> => this.post(serverUrl, '/auth/inspect-link', { token });
+  readonly inspectLink = (serverUrl: string, token: string): Promise<LinkDetails> => this.post(serverUrl, '/auth/inspect-link', { token });
 
   readonly setUpBusiness = async (request: BusinessCreate): Promise<void> => {
-    const workspace = this.current;
-    if (!workspace) return;
-    await workspace.ask({ method: 'POST', path: '/business', body: request }).catch((error: unknown) => {
+    const userData = this.current;
+    if (!userData) return;
+    await userData.request({ method: 'POST', path: '/business', body: request }).catch((error: unknown) => {
       // 409: it exists already, made on another device or by a try whose answer was lost.
       if (!(error instanceof Refusal && error.status === 409)) throw error;
     });
     const { serverUrl } = this.state.getState();
-    await this.inTurn(() => this.change({ serverUrl, user: { id: workspace.userId, hasBusiness: true } }));
+    await this.runInOrder(() => this.change({ serverUrl, user: { id: userData.userId, hasBusiness: true } }));
   };
 
   readonly signOut = (): Promise<void> =>
-    this.inTurn(async () => {
-      const tokens = await this.ports.vault.read().catch(() => null);
+    this.runInOrder(async () => {
+      const tokens = await this.adapters.tokenStorage.read().catch(() => null);
       // Signing out works offline too: the token is then gone from the device, though the server has not heard.
       if (tokens) this.post(tokens.serverUrl, '/auth/logout', { refreshToken: tokens.refreshToken }).catch(() => undefined);
       await this.dismiss('signedOut');
@@ -81,11 +81,11 @@ export class Session {
 
   /** Stops all work and leaves everything stored. */
   suspend(): Promise<void> {
-    return this.inTurn(() => this.leave({ keepCache: true }));
+    return this.runInOrder(() => this.leave({ keepCache: true }));
   }
 
   private post<Answer>(serverUrl: string, path: string, body: object): Promise<Answer> {
-    return callServer(this.ports, serverUrl, { method: 'POST', path, body });
+    return callServer(this.adapters, serverUrl, { method: 'POST', path, body });
   }
 
   private async admit(serverUrl: string, path: string, body: object): Promise<void> {
@@ -93,47 +93,47 @@ export class Session {
       if (isDeactivation(error) && !this.current) this.state.setState({ phase: 'accessRemoved' });
       throw error;
     });
-    await this.inTurn(async () => {
+    await this.runInOrder(async () => {
       const tokens = { serverUrl, userId: user.id, accessToken, refreshToken };
-      await this.ports.vault.write(tokens).catch((cause: unknown) => Promise.reject(new StorageFailure(cause)));
+      await this.adapters.tokenStorage.write(tokens).catch((cause: unknown) => Promise.reject(new StorageFailure(cause)));
       await this.change({ serverUrl, user: { id: user.id, hasBusiness: user.businessId !== null } });
     });
   }
 
-  private async dismiss(dismissal: Dismissal): Promise<void> {
+  private async dismiss(dismissal: SignOutReason): Promise<void> {
     this.state.setState({ phase: dismissal });
     await this.leave({ keepCache: false });
-    await this.ports.vault.clear();
+    await this.adapters.tokenStorage.clear();
     await this.change({ serverUrl: this.state.getState().serverUrl, user: null, dismissal });
   }
 
   private async change(session: StoredSession): Promise<void> {
-    await this.shelf.set(KEY, JSON.stringify(session));
-    this.ports.tabs.tell({ about: 'session' });
+    await this.namespace.set(KEY, JSON.stringify(session));
+    this.adapters.tabs.tell({ about: 'session' });
     await this.enter(session);
   }
 
   private async enter({ user, dismissal = 'signedOut', ...stored }: StoredSession): Promise<void> {
-    const serverUrl = this.ports.pageOrigin ?? stored.serverUrl;
+    const serverUrl = this.adapters.pageOrigin ?? stored.serverUrl;
     if (this.current) this.state.setState({ phase: user ? 'starting' : dismissal });
     await this.leave({ keepCache: this.current?.userId === user?.id });
     if (!user) return this.state.setState({ phase: dismissal, serverUrl });
 
-    const line = new SignedInLine(this.ports, user.id, reason => {
-      const dismissing = this.inTurn(async () => (this.current === workspace ? this.dismiss(reason) : undefined));
+    const client = new AuthorizedClient(this.adapters, user.id, reason => {
+      const dismissing = this.runInOrder(async () => (this.current === userData ? this.dismiss(reason) : undefined));
       dismissing.catch((error: unknown) => appLog.error('The session could not be cleared', error));
     });
-    const workspace: Workspace = new Workspace(user.id, line, this.ports, this.stores, () => this.state.setState({ phase: 'ready' }));
-    if (user.hasBusiness) await workspace.open();
-    this.current = workspace;
+    const userData: UserData = new UserData(user.id, client, this.adapters, this.stores, () => this.state.setState({ phase: 'ready' }));
+    if (user.hasBusiness) await userData.open();
+    this.current = userData;
     if (!user.hasBusiness) return this.state.setState({ phase: 'needsSetup', serverUrl });
-    this.state.setState({ phase: workspace.view ? 'ready' : 'firstSync', serverUrl });
-    workspace.start();
+    this.state.setState({ phase: userData.view ? 'ready' : 'firstSync', serverUrl });
+    userData.start();
   }
 
   private async leave({ keepCache }: { keepCache: boolean }): Promise<void> {
-    const workspace = this.current;
+    const userData = this.current;
     this.current = null;
-    await workspace?.close({ keepCache });
+    await userData?.close({ keepCache });
   }
 }

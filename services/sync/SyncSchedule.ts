@@ -1,6 +1,6 @@
 import { AFTER_PAINT_MS, type Clock } from '../../utils/Clock';
 import { Unreachable } from '../../utils/failures';
-import type { ReportFacts } from './SyncFacts';
+import type { ReportSyncState } from './SyncProgressState';
 
 const POLL_MS = 60_000;
 const FIRST_RETRY_MS = 1_000;
@@ -15,9 +15,9 @@ export class SyncSchedule {
   private cancelTimer = (): void => undefined;
 
   constructor(
-    private readonly exchange: () => Promise<void>,
+    private readonly syncOnce: () => Promise<void>,
     private readonly clock: Clock,
-    private readonly report: ReportFacts
+    private readonly report: ReportSyncState
   ) {}
 
   start(): void {
@@ -61,7 +61,7 @@ export class SyncSchedule {
   private async attempt(): Promise<Error | null> {
     this.cancelTimer();
     this.cancelTimer = this.clock.after(SLOW_MS, () => this.report({ syncing: true }));
-    const error = await this.exchange().then(
+    const error = await this.syncOnce().then(
       () => null,
       (failure: unknown) => failure as Error
     );

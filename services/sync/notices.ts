@@ -1,6 +1,6 @@
 import type { CompletionAnswer } from '../../domain/answers';
+import type { LocalRecords } from '../../domain/LocalRecords';
 import type { RecordKind } from '../../domain/records';
-import type { Showroom } from '../../domain/Showroom';
 import type { Changes } from '../../repositories/RecordCache';
 
 export type SyncNotice =
@@ -10,7 +10,7 @@ export type SyncNotice =
   | { about: 'assigned'; customers: number; followUps: number; subject: string };
 
 /** What someone else has just handed to this user. */
-export function assignmentNotice(before: Showroom, changes: Changes): SyncNotice | null {
+export function assignmentNotice(before: LocalRecords, changes: Changes): SyncNotice | null {
   const myId = before.me.id;
   const isNewlyMine = (record: { assignedUserId: string; createdBy: string }, known?: { assignedUserId: string }): boolean =>
     record.assignedUserId === myId && (known ? known.assignedUserId !== myId : record.createdBy !== myId);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { RECORD_KINDS, RECORD_PATHS } from '../../domain/records';
-import { renewEpoch } from '../../server/repositories/serverFacts';
+import { renewEpoch } from '../../server/repositories/serverState';
 import { ApiRefusal } from '../support/Colleague';
 import { complete, DAY, decide, HOUR, idsOf, nextStep, withApi } from './harness';
 

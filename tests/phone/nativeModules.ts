@@ -2,6 +2,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { runInThisContext } from 'node:vm';
 import { AppState } from 'react-native';
+import './fakeCamera';
 import './fakeNotifications';
 import './fakePdfOutput';
 import { phone, resetPhone } from './fakePhone';

@@ -1,10 +1,10 @@
-import { camera, PHONE_PHOTO } from './fakeCamera';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { convertFormDataAsync } from 'expo/src/winter/fetch/convertFormData';
 import { readFileSync } from 'node:fs';
 import { Linking } from 'react-native';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { pickPhoto } from '../../services/photos/pickPhoto';
+import { camera, PHONE_PHOTO } from './fakeCamera';
 import { startApp, syncNow, withServer } from './startApp';
 
 const backend = withServer();
@@ -36,11 +36,11 @@ globalThis.FormData = jest.requireActual('expo/src/winter/FormData').installForm
 const plainFetch = globalThis.fetch;
 globalThis.fetch = async (address, request) => {
   if (!(request?.body instanceof FormData)) return plainFetch(address, request);
-  const { body, boundary } = await convertFormDataAsync(request.body);
+  const { body, partitionPoint } = await convertFormDataAsync(request.body);
   return plainFetch(address, {
     ...request,
     body,
-    headers: { ...request.headers, 'content-type': `multipart/form-data; boundary=${boundary}` },
+    headers: { ...request.headers, 'content-type': `multipart/form-data; boundary=${partitionPoint}` },
   });
 };
 

@@ -3,7 +3,7 @@ import { act, cleanupAsync, configure, renderAsync, screen } from '@testing-libr
 import { AppState, type AppStateStatus } from 'react-native';
 import App from '../../App';
 import type { Services } from '../../services/createServices';
-import { leaseServices } from '../../services/deviceServices';
+import { acquireServices } from '../../services/deviceServices';
 import type { Colleague } from '../support/Colleague';
 import { openShop, type Shop } from '../support/openShop';
 import { setPhoneZoneToNoon } from '../support/phoneZone';
@@ -32,7 +32,7 @@ export function withServer(): { readonly server: ServerProcess; openShop(): Prom
 
 /** The services of the app that is running. */
 export function runningServices(): Services {
-  const { services, release } = leaseServices();
+  const { services, release } = acquireServices();
   release();
   return services;
 }
@@ -42,9 +42,9 @@ export const syncNow = (): Promise<void> => act(() => runningServices().syncNow(
 /** Launches the app on the phone as it stands. With a person, signs them in and waits for the tabs. */
 export async function startApp(person?: Colleague): Promise<void> {
   await renderAsync(<App />);
-  const lease = leaseServices();
-  await act(() => lease.started);
-  lease.release();
+  const acquired = acquireServices();
+  await act(() => acquired.started);
+  acquired.release();
   if (!person) return;
   await act(() => runningServices().session.signIn(person.serverUrl, { email: person.email, password: person.password }));
   await syncNow();

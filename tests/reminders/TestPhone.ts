@@ -13,7 +13,7 @@ export interface Alert {
   by: 'system' | 'card';
 }
 
-export const showroomOf = (userId: string, followUps, customers) => ({
+export const localRecordsOf = (userId: string, followUps, customers) => ({
   me: { id: userId },
   followUps: RecordTable.of(followUps),
   customers: RecordTable.of(customers),
@@ -24,7 +24,7 @@ export class TestPhone {
   readonly stored = new Map<string, string>();
   isStorageFull = false;
   /** What the device has cached. Null when nobody is signed in. */
-  showroom = null;
+  localRecords = null;
   /** Undefined while the app's process is not running. */
   app?: Reminders;
   private readonly cards: Alert[] = [];
@@ -68,8 +68,8 @@ export class TestPhone {
   }
 
   /** A sync, a save, a sign-in or a sign-out. With the app closed, it is the background task's sync. */
-  async learn(showroom): Promise<void> {
-    this.showroom = showroom;
+  async learn(localRecords): Promise<void> {
+    this.localRecords = localRecords;
     if (this.system.app === 'closed') this.system.app = 'background';
     await this.process().reconcile();
     await settle();
@@ -99,7 +99,7 @@ export class TestPhone {
       channel: new PhoneReminderChannel(system.library, system.platform, clock.now),
       storage: { get: async key => stored.get(key), set },
       clock: { now: clock.now, after },
-      readShowroom: () => this.showroom,
+      readLocalRecords: () => this.localRecords,
     });
     this.app.state.subscribe(({ cards }, before) => {
       const added = cards.filter(card => !before.cards.includes(card));

@@ -1,4 +1,4 @@
-import { showroomOf } from './TestPhone';
+import { localRecordsOf } from './TestPhone';
 
 export const MINUTE = 60_000;
 const NAMES = { anita: 'Anita Rao', vikram: 'Vikram Shah', lata: 'Lata Iyer', omar: 'Omar Khan' };
@@ -26,4 +26,4 @@ export const call = (id: string, dueAt: number, fields = {}) => ({
 export const callsFrom = (start: number, count: number) =>
   Array.from({ length: count }, (_, index) => call(`call-${index}`, start + index * 15 * MINUTE));
 
-export const priyaHas = (...followUps) => showroomOf('priya', followUps, CUSTOMERS);
+export const priyaHas = (...followUps) => localRecordsOf('priya', followUps, CUSTOMERS);

@@ -3,7 +3,7 @@ import { setPhoneZone } from '../support/phoneZone';
 import { seededDice } from '../support/seededRandom';
 import { judge, type Period, type Task } from './oracle';
 import { TestClock } from './TestClock';
-import { showroomOf, TestPhone } from './TestPhone';
+import { localRecordsOf, TestPhone } from './TestPhone';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -38,10 +38,10 @@ export async function simulateMonth(seed: number) {
   const run = (isAppOpen: boolean, act: () => Promise<unknown>) => {
     const canSystemFire = isSwitchedOn && phone.system.permission === 'granted';
     begin({ ranAt: clock.now(), zone, userId, tasks: onDevice, isAppOpen, canSystemFire });
-    phone.showroom = userId && showroomOf(userId, onDevice, CUSTOMERS);
+    phone.localRecords = userId && localRecordsOf(userId, onDevice, CUSTOMERS);
     return act();
   };
-  const tell = (isAppOpen: boolean) => run(isAppOpen, () => phone.learn(phone.showroom));
+  const tell = (isAppOpen: boolean) => run(isAppOpen, () => phone.learn(phone.localRecords));
   const sync = (isAppOpen: boolean) => ((onDevice = onServer), tell(isAppOpen));
 
   const someTime = () => {

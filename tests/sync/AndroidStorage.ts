@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../repositories/Shelf';
+import type { KeyValueStorage } from '../../repositories/storage/NamespacedStorage';
 
 export const MB = 1024 * 1024;
 const CURSOR_WINDOW = 2 * MB;

@@ -2,7 +2,7 @@
 import type { Activity } from '../../domain/activity';
 import { RECORD_KINDS, RECORD_PATHS } from '../../domain/records';
 import type { Write } from '../../domain/writes';
-import { isHistory } from '../../repositories/history';
+import { isHistory } from '../../repositories/finishedRecords';
 import { Refusal } from '../../utils/failures';
 import type { Colleague } from '../support/Colleague';
 import type { Shop } from '../support/openShop';
@@ -75,7 +75,7 @@ export class Simulation {
   async save(player: Player, saves: typeof FOLLOW_UP_SAVES): Promise<void> {
     const { device } = player;
     if (device.phase !== 'ready') return;
-    const writes = this.dice.pick(saves)({ ...this.trace, dice: this.dice, showroom: device.showroom, now: device.now() });
+    const writes = this.dice.pick(saves)({ ...this.trace, dice: this.dice, localRecords: device.localRecords, now: device.now() });
     if (!writes) return;
     try {
       const isConfirmed = await device.whileAlive(device.save(...writes));
@@ -87,7 +87,7 @@ export class Simulation {
 
   async mishap({ device, person }: Player): Promise<void> {
     const { dice } = this;
-    const retryStuck = () => device.stuck[0] && device.whileAlive(device.attention.retry(device.stuck[0]));
+    const retryStuck = () => device.stuck[0] && device.whileAlive(device.refusedWrites.retry(device.stuck[0]));
     await dice.pick([
       () => (device.online = !device.online),
       () => (device.online = true),
@@ -140,7 +140,7 @@ export class Simulation {
   async expectDevicesEqualServer(): Promise<void> {
     const everyone = await this.shop.owner.list<{ id: string }>('/customers');
     for (const { device, person } of this.players) {
-      const before = device.showroom;
+      const before = device.localRecords;
       device.online = false;
       await device.launch();
       for (const kind of RECORD_KINDS) {
@@ -148,7 +148,7 @@ export class Simulation {
         const held = before[kind];
         const due = onServer.filter(record => !isHistory(record) || held.has(record.id));
         expect(keyed(held.all)).toEqual(keyed(due));
-        expect(keyed(device.showroom[kind].all)).toEqual(keyed(held.all));
+        expect(keyed(device.localRecords[kind].all)).toEqual(keyed(held.all));
       }
       const cached = Object.entries(device.hardware.storage.dump()).filter(([key]) => key.includes('/cache/'));
       const others = everyone.filter(({ id }) => !before.customers.has(id));

@@ -1,12 +1,12 @@
 // A phone that runs the app's real services, on a line, a clock and a storage that a test controls.
 import { randomUUID } from 'node:crypto';
-import type { Showroom } from '../../domain/Showroom';
+import type { LocalRecords } from '../../domain/LocalRecords';
 import type { Write } from '../../domain/writes';
 import { createServices, type Services } from '../../services/createServices';
-import type { DevicePorts, TabNews, Tokens } from '../../services/DevicePorts';
-import { Attention } from '../../services/sync/Attention';
-import { sortQueue, type StuckWrite } from '../../services/sync/dependencies';
-import type { Workspace } from '../../services/sync/Workspace';
+import type { DeviceAdapters, TabNews, Tokens } from '../../services/DeviceAdapters';
+import { RefusedWrites } from '../../services/queue/RefusedWrites';
+import { sortQueue, type RefusedWrite } from '../../services/queue/sortQueue';
+import type { UserData } from '../../services/session/UserData';
 import type { Colleague } from '../support/Colleague';
 import { AndroidStorage, MB } from './AndroidStorage';
 
@@ -65,28 +65,28 @@ export class TestDevice {
     return this.services.session.state.getState().phase;
   }
 
-  get workspace(): Workspace {
+  get userData(): UserData {
     return this.services.session.current;
   }
 
-  get showroom(): Showroom {
-    return this.services.showroom.getState();
+  get localRecords(): LocalRecords {
+    return this.services.localRecords.getState();
   }
 
   get facts() {
-    return this.services.syncFacts.getState();
+    return this.services.syncState.getState();
   }
 
-  get stuck(): StuckWrite[] {
-    return sortQueue(this.workspace.queue.entries).stuck;
+  get stuck(): RefusedWrite[] {
+    return sortQueue(this.userData.queue.entries).stuck;
   }
 
-  get attention(): Attention {
-    return new Attention(this.workspace);
+  get refusedWrites(): RefusedWrites {
+    return new RefusedWrites(this.userData);
   }
 
   get notices() {
-    return this.workspace.notices.waiting.getState();
+    return this.userData.notices.waiting.getState();
   }
 
   now(): number {
@@ -98,7 +98,7 @@ export class TestDevice {
     this.kill();
     const life = (this.life = { ...this.life, isOver: false });
     life.ended = new Promise(resolve => (life.end = resolve));
-    this.services = createServices(this.ports());
+    this.services = createServices(this.adapters());
     await this.whileAlive(this.services.start());
   }
 
@@ -136,7 +136,7 @@ export class TestDevice {
   }
 
   save(...writes: Write[]): Promise<void> {
-    return this.workspace.save(writes);
+    return this.userData.save(writes);
   }
 
   async create(kind: Write['kind'], body: object): Promise<string> {
@@ -145,7 +145,7 @@ export class TestDevice {
     return id;
   }
 
-  private ports(): DevicePorts {
+  private adapters(): DeviceAdapters {
     const { hardware, life } = this;
     const isDead = (): boolean => {
       if (!life.isOver && this.stepsToLive-- <= 0) this.kill();
@@ -168,7 +168,7 @@ export class TestDevice {
       pageOrigin: null,
       fetch: step((address, request) => this.request(address, request)),
       storage: Object.fromEntries(['keys', 'getMany', 'set', 'removeMany'].map(name => [name, step(storage[name].bind(storage))])),
-      vault: {
+      tokenStorage: {
         // A keychain gives a new object from every read.
         read: step(() => structuredClone(hardware.tokens)),
         write: step(tokens => (hardware.tokens = structuredClone(tokens))),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { renewEpoch } from '../../server/repositories/serverFacts';
+import { renewEpoch } from '../../server/repositories/serverState';
 import { StorageFailure } from '../../utils/failures';
 import { MB } from './AndroidStorage';
 import { withShopServer } from './shopServer';
@@ -8,7 +8,7 @@ import { complete, edit, walkIn } from './writes';
 
 const DAY = 86_400_000;
 const backend = withShopServer();
-const names = (device: TestDevice): string[] => device.showroom.customers.all.map(({ name }) => name).sort();
+const names = (device: TestDevice): string[] => device.localRecords.customers.all.map(({ name }) => name).sort();
 
 async function priyaWithCustomer() {
   const shop = await backend.openShop();
@@ -20,10 +20,10 @@ async function priyaWithCustomer() {
 test('a sync with no changes is one request, stores nothing and tells no one', async () => {
   const { device } = await priyaWithCustomer();
   const heard = jest.fn();
-  for (const store of [device.services.showroom, device.services.syncFacts, device.workspace.view]) store.subscribe(heard);
+  for (const store of [device.services.localRecords, device.services.syncState, device.userData.view]) store.subscribe(heard);
   device.calls = [];
   device.hardware.storage.writes = [];
-  await device.workspace.sync.run();
+  await device.userData.sync.run();
   expect([device.calls.length, device.hardware.storage.writes, heard.mock.calls]).toEqual([1, [], []]);
 });
 
@@ -31,13 +31,13 @@ test('R11: a reassigned customer leaves one device whole, and reaches the other 
   const { device, customer, owner, priya, rahul } = await priyaWithCustomer();
   await priya.addProject(customer);
   await device.sync();
-  await device.services.queries.fetchQuery(device.workspace.answers.timeline(customer.id));
+  await device.services.queries.fetchQuery(device.userData.answers.timeline(customer.id));
   await device.until(() => device.hardware.storage.text.includes('/timeline-'));
   const rahuls = await TestDevice.of(rahul);
   await owner.call('PATCH', `/customers/${customer.id}`, { assignedUserId: rahul.id });
   await Promise.all([device.sync(), rahuls.sync()]);
 
-  const sizes = ({ showroom }) => [showroom.customers.size, showroom.projects.size, showroom.followUps.size];
+  const sizes = ({ localRecords }) => [localRecords.customers.size, localRecords.projects.size, localRecords.followUps.size];
   expect([sizes(device), sizes(rahuls)]).toEqual([
     [0, 0, 0],
     [1, 1, 1],
@@ -55,7 +55,7 @@ test('a record deleted while its customer was with a colleague is gone when the 
   await rahul.call('DELETE', `/projects/${project.id}`);
   await owner.call('PATCH', `/customers/${customer.id}`, { assignedUserId: priya.id });
   await device.sync();
-  expect([device.showroom.customers.size, device.showroom.projects.size]).toEqual([1, 0]);
+  expect([device.localRecords.customers.size, device.localRecords.projects.size]).toEqual([1, 0]);
 });
 
 test('a kill at any step of a save and its sync loses nothing and repeats nothing', async () => {
@@ -70,12 +70,12 @@ test('a kill at any step of a save and its sync loses nothing and repeats nothin
 
     device.online = false;
     await device.launch();
-    const { status } = device.showroom.followUps.get(followUp.id);
+    const { status } = device.localRecords.followUps.get(followUp.id);
     if (isSaved) expect(status).toBe('done');
     await device.reconnect();
     const done = await priya.list('/follow-ups', { status: 'done' });
     expect(done.some(({ id }) => id === followUp.id)).toBe(status === 'done');
-    expect(device.showroom.customers.get(customer.id).noAnswerRun).toBe(done.length);
+    expect(device.localRecords.customers.get(customer.id).noAnswerRun).toBe(done.length);
     expect(device.facts.unsentCount).toBe(0);
   }
 });
@@ -94,7 +94,7 @@ test('with the storage full, a save is refused whole; what was queued still goes
   expect((await owner.item('GET', `/customers/${customer.id}`)).notes).toHaveLength(5_000);
   device.online = false;
   await device.launch();
-  expect(device.showroom.customers.get(customer.id).notes).toHaveLength(5_000);
+  expect(device.localRecords.customers.get(customer.id).notes).toHaveLength(5_000);
 
   storage.capacity = 6 * MB;
   await device.reconnect();
@@ -109,7 +109,7 @@ test('a save larger than Android can read back is queued in pieces, and survives
   );
   await device.launch();
   expect(device.facts.unsentCount).toBe(100);
-  expect(device.showroom.customers.get(customer.id).notes).toBe(`99${'₹'.repeat(9_990)}`);
+  expect(device.localRecords.customers.get(customer.id).notes).toBe(`99${'₹'.repeat(9_990)}`);
   expect(Math.max(...device.hardware.storage.writes.map(({ bytes }) => bytes))).toBeLessThan(MB);
 });
 
@@ -165,19 +165,19 @@ test('finished work leaves the device after two days, unless its history was ope
   await device.sync();
   await device.save(complete(followUp), complete(other));
   await device.sync();
-  await device.services.queries.fetchQuery(device.workspace.answers.timeline(customer.id));
+  await device.services.queries.fetchQuery(device.userData.answers.timeline(customer.id));
   await device.sync();
   await device.launch();
 
   backend.aheadMs = 3 * DAY;
   await priya.call('POST', '/activities/owner-note', { id: randomUUID(), text: 'Moves the business’s clock' });
   await device.sync();
-  expect(device.showroom.followUps.all.map(({ id }) => id).sort()).toEqual([followUp.id, pending.id].sort());
+  expect(device.localRecords.followUps.all.map(({ id }) => id).sort()).toEqual([followUp.id, pending.id].sort());
 });
 
 test('a dashboard and a timeline that were opened can be read after a restart offline', async () => {
   const { device, customer } = await priyaWithCustomer();
-  const read = () => [device.workspace.answers.remote('/dashboard'), device.workspace.answers.timeline(customer.id)];
+  const read = () => [device.userData.answers.remote('/dashboard'), device.userData.answers.timeline(customer.id)];
   const [dashboard, timeline] = await Promise.all(read().map(query => device.services.queries.fetchQuery(query)));
   await device.until(() => ['/timeline-', 'openInquiries'].every(text => device.hardware.storage.text.includes(text)));
   device.online = false;

@@ -10,7 +10,7 @@ test('10,000 customers and 5,000 pending follow-ups fit Android’s limits and s
     const device = await TestDevice.of(owner);
     const { storage } = device.hardware;
     expect(Math.max(...storage.writes.map(({ bytes }) => bytes))).toBeLessThan(MB);
-    const [first, second] = pendingFollowUps(device.showroom.followUps);
+    const [first, second] = pendingFollowUps(device.localRecords.followUps);
 
     storage.writes = [];
     await device.save(complete(first, { outcome: 'Synced' }));
@@ -21,7 +21,7 @@ test('10,000 customers and 5,000 pending follow-ups fit Android’s limits and s
     device.online = false;
     await device.save(complete(second, { outcome: 'Unsent' }));
     await device.launch();
-    const { customers, followUps, unsentIds } = device.showroom;
+    const { customers, followUps, unsentIds } = device.localRecords;
     expect([customers.size, pendingFollowUps(followUps).length, [...unsentIds]]).toEqual([10_000, 4_998, [second.id]]);
     expect([first, second].map(({ customerId }) => customers.get(customerId).lastNote)).toEqual(['Synced', 'Unsent']);
   } finally {

@@ -29,14 +29,14 @@ test('a refused write leaves the lists, keeps its text over a restart, and holds
   expect(refused).toMatchObject({ subject: 'Farah Khan', write: duplicate, refusal: { status: 409, answer: { code: 'duplicate_phone' } } });
   expect(held.map(({ write }) => write.id)).toEqual([followUp.id, projectId, followUp.id]);
   expect(device.facts).toMatchObject({ attentionCount: 1, unsentCount: 4 });
-  expect(device.showroom.customers.has(duplicate.id)).toBe(false);
-  expect(device.showroom.followUps.size).toBe(0);
+  expect(device.localRecords.customers.has(duplicate.id)).toBe(false);
+  expect(device.localRecords.followUps.size).toBe(0);
   expect(await owner.item('GET', `/customers/${other.id}`)).toMatchObject({ notes: 'Unrelated' });
 });
 
 test('Open existing gives the follow-up, the project and the notes to the existing customer', async () => {
   const { device, existing, owner } = await duplicateFoundAtReplay('priya');
-  await device.attention.moveToExisting(device.stuck[0], existing.id);
+  await device.refusedWrites.moveToExisting(device.stuck[0], existing.id);
   await device.sync();
 
   expect(device.facts.unsentCount).toBe(0);
@@ -51,9 +51,9 @@ test('Open existing gives the follow-up, the project and the notes to the existi
 test('Fix checks the new text as a save would, then releases what was held', async () => {
   const { device, duplicate, existing, owner } = await duplicateFoundAtReplay('priya');
   const [stuck] = device.stuck;
-  await expect(device.attention.fix(stuck, { phone: 'none' })).rejects.toMatchObject({ field: 'phone' });
-  await expect(device.attention.fix(stuck, { name: 'Farah' })).rejects.toMatchObject({ answer: { existingId: existing.id } });
-  await device.attention.fix(stuck, { phone: '98450 54321' });
+  await expect(device.refusedWrites.fix(stuck, { phone: 'none' })).rejects.toMatchObject({ field: 'phone' });
+  await expect(device.refusedWrites.fix(stuck, { name: 'Farah' })).rejects.toMatchObject({ answer: { existingId: existing.id } });
+  await device.refusedWrites.fix(stuck, { phone: '98450 54321' });
   await device.sync();
 
   expect(device.facts.unsentCount).toBe(0);
@@ -65,11 +65,11 @@ test('Send to owner needs a connection, and logs the text once even if its answe
   const [stuck] = device.stuck;
   expect(stuck.refused.refusal.answer.existingId).toBeUndefined();
   device.interfere = (_call, send) => send().then(() => Promise.reject(new TypeError('Network request failed')));
-  await expect(device.attention.sendToOwner(stuck, 'Wants Italian marble')).rejects.toMatchObject({ name: 'Unreachable' });
+  await expect(device.refusedWrites.sendToOwner(stuck, 'Wants Italian marble')).rejects.toMatchObject({ name: 'Unreachable' });
   expect(device.stuck).toHaveLength(1);
 
   device.interfere = (_call, send) => send();
-  await device.attention.sendToOwner(stuck, 'Wants Italian marble');
+  await device.refusedWrites.sendToOwner(stuck, 'Wants Italian marble');
   expect(device.facts.unsentCount).toBe(0);
   const notes = (await owner.list('/activities')).filter(({ detail }) => detail.event === 'sent_to_owner');
   expect(notes).toMatchObject([{ userName: 'Priya Nair', detail: { note: 'Wants Italian marble' } }]);
@@ -77,7 +77,7 @@ test('Send to owner needs a connection, and logs the text once even if its answe
 
 test('Discard takes the held writes along, for good', async () => {
   const { device } = await duplicateFoundAtReplay('priya');
-  await device.attention.discard(device.stuck[0]);
+  await device.refusedWrites.discard(device.stuck[0]);
   expect(device.hardware.storage.text).not.toContain('Coming on Friday');
 });
 
@@ -90,13 +90,13 @@ test('a note for a customer who was reassigned meanwhile waits, with its undo, a
   await assign(rahul);
   await device.save(complete(followUp, { outcome: 'Chose the grey' }), undo(followUp));
   await device.sync();
-  expect(device.showroom.customers.size).toBe(0);
+  expect(device.localRecords.customers.size).toBe(0);
   expect(device.stuck).toMatchObject([
     { refused: { subject: 'Anita Rao', refusal: { status: 404 } }, held: [{ write: { action: 'reopen' } }] },
   ]);
 
   await assign(priya);
-  await device.attention.retry(device.stuck[0]);
+  await device.refusedWrites.retry(device.stuck[0]);
   await device.sync();
   const { items } = await owner.call('GET', `/customers/${customer.id}/timeline`);
   expect(items.slice(0, 2).map(({ detail }) => detail.note ?? detail.event)).toEqual(['reopened', 'Chose the grey']);

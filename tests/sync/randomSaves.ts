@@ -1,13 +1,13 @@
 // The saves that a person could make from what their device shows, chosen by dice.
 import { isUndoable } from '../../domain/followUps/transitions';
-import type { Showroom } from '../../domain/Showroom';
+import type { LocalRecords } from '../../domain/LocalRecords';
 import { CHANNELS, CONTACT_RESULTS, PROJECT_STATUSES } from '../../domain/vocabulary';
 import type { Write } from '../../domain/writes';
 import type { Dice } from '../support/seededRandom';
 
 export interface Scene {
   dice: Dice;
-  showroom: Showroom;
+  localRecords: LocalRecords;
   now: number;
   /** Gives text, or a due time, that no other save has, by which this one can be traced. */
   text(): string;
@@ -21,16 +21,16 @@ const oneOf = <Item>(dice: Dice, table: { all: readonly Item[] }, fits = (_item:
   dice.pick(table.all.filter(fits).sort((a, b) => (a.id < b.id ? -1 : 1)));
 
 const on =
-  (kind: Write['kind'], fits: (record, showroom: Showroom) => boolean, write: (record, scene: Scene) => object | undefined): Save =>
+  (kind: Write['kind'], fits: (record, localRecords: LocalRecords) => boolean, write: (record, scene: Scene) => object | undefined): Save =>
   scene => {
-    const record = oneOf(scene.dice, scene.showroom[kind], each => fits(each, scene.showroom));
+    const record = oneOf(scene.dice, scene.localRecords[kind], each => fits(each, scene.localRecords));
     const made = record && write(record, scene);
     return made && [{ kind, id: record.id, ...made }];
   };
 
 const any = () => true;
 const is = (status: string) => record => record.status === status;
-const byOwner = (_record, { me }: Showroom) => me.role === 'owner';
+const byOwner = (_record, { me }: LocalRecords) => me.role === 'owner';
 const create = (kind: string, { dice }: Scene, body: object) => ({ kind, action: 'create', id: dice.id(), body });
 const patch = (body: object) => ({ action: 'patch', body });
 const remove = () => ({ action: 'delete' });
@@ -43,13 +43,13 @@ const completion = (scene: Scene) => ({
   next: scene.dice.below(3) ? { id: scene.dice.id(), ...plan(scene) } : undefined,
 });
 
-const linksOf = (customerId: string, { dice, showroom }: Scene) => ({
+const linksOf = (customerId: string, { dice, localRecords }: Scene) => ({
   customerId,
-  projectId: dice.below(2) ? oneOf(dice, showroom.projects, each => each.customerId === customerId)?.id : undefined,
+  projectId: dice.below(2) ? oneOf(dice, localRecords.projects, each => each.customerId === customerId)?.id : undefined,
 });
 
 const SCHEDULE = on('customers', any, ({ id }, scene) => {
-  const quotationId = oneOf(scene.dice, scene.showroom.quotations, each => each.customerId === id)?.id;
+  const quotationId = oneOf(scene.dice, scene.localRecords.quotations, each => each.customerId === id)?.id;
   return create('followUps', scene, { ...(quotationId ? { customerId: id, quotationId } : linksOf(id, scene)), ...plan(scene) });
 });
 const COMPLETE = on('followUps', is('pending'), (_followUp, scene) => ({ action: 'complete', body: completion(scene) }));
@@ -75,8 +75,8 @@ export const FOLLOW_UP_SAVES: Save[] = [
     ...create('followUps', scene, { customerId: id, channel: 'call', ...completion(scene) }),
     action: 'log',
   })),
-  on('customers', byOwner, (_customer, { dice, showroom }) => {
-    const byName = [...showroom.staff.values()].sort((a, b) => (a.name < b.name ? -1 : 1));
+  on('customers', byOwner, (_customer, { dice, localRecords }) => {
+    const byName = [...localRecords.staff.values()].sort((a, b) => (a.name < b.name ? -1 : 1));
     return patch({ assignedUserId: dice.pick(byName).id });
   }),
 ];
@@ -105,7 +105,7 @@ export const OTHER_SAVES: Save[] = [
     create('projects', scene, {
       customerId: id,
       name: scene.text(),
-      productIds: scene.showroom.products.all
+      productIds: scene.localRecords.products.all
         .map(({ id }) => id)
         .sort()
         .slice(0, 2),
@@ -114,7 +114,7 @@ export const OTHER_SAVES: Save[] = [
   ),
   on('projects', any, (_project, { dice }) => (dice.below(3) ? patch({ status: dice.pick(PROJECT_STATUSES) }) : remove())),
   on('customers', any, ({ id }, scene) => {
-    const product = oneOf(scene.dice, scene.showroom.products, each => each.active);
+    const product = oneOf(scene.dice, scene.localRecords.products, each => each.active);
     const lines = product && [{ productId: product.id, areaSqm: '20', rate: product.rate, rateBasis: product.rateBasis }];
     return lines && create('quotations', scene, { ...linksOf(id, scene), lines, validUntil: '2199-01-01' });
   }),

@@ -28,7 +28,7 @@ test('saves made offline survive a restart, then go in order, each once, however
   await device.launch();
   await device.sync();
   expect(device.facts).toMatchObject({ online: false, unsentCount: 4 });
-  expect([...device.showroom.unsentIds]).toEqual([farah.id, call.id, customer.id]);
+  expect([...device.localRecords.unsentIds]).toEqual([farah.id, call.id, customer.id]);
 
   device.online = true;
   device.listeners.connectivity(true);
@@ -60,7 +60,7 @@ test('an edit that meets a colleague’s still applies, with one notice that nam
   await owner.call('PATCH', `/customers/${customer.id}`, { notes: 'Meera’s', address: '12 MG Road' });
   await device.reconnect();
 
-  expect(device.showroom.customers.get(customer.id)).toMatchObject({ notes: 'Priya’s', source: 'Referral', address: '12 MG Road' });
+  expect(device.localRecords.customers.get(customer.id)).toMatchObject({ notes: 'Priya’s', source: 'Referral', address: '12 MG Road' });
   expect(device.notices).toEqual([{ about: 'conflict', kind: 'customers', subject: 'Anita Rao' }]);
 });
 
@@ -127,16 +127,16 @@ test('waiting for a delivery gives the server’s record, or says why not', asyn
     lines: [{ productId: product.id, boxes: 16 }],
     discountPercent: '10',
   });
-  expect(device.showroom.quotations.get(id)).toMatchObject({ number: null, total: '16992.00' });
-  await expect(device.workspace.delivery(id)).rejects.toBeInstanceOf(Unreachable);
+  expect(device.localRecords.quotations.get(id)).toMatchObject({ number: null, total: '16992.00' });
+  await expect(device.userData.waitUntilSent(id)).rejects.toBeInstanceOf(Unreachable);
 
   device.interfere = (_call, send) => send();
-  await device.workspace.delivery(id);
-  expect(device.showroom.quotations.get(id)).toMatchObject({ number: 'Q-0001', total: '16992.00' });
+  await device.userData.waitUntilSent(id);
+  expect(device.localRecords.quotations.get(id)).toMatchObject({ number: 'Q-0001', total: '16992.00' });
 
   await owner.call('PATCH', `/customers/${customer.id}`, { assignedUserId: rahul.id });
   await device.save(edit('quotations', { id }, { discountPercent: '5' }));
-  await expect(device.workspace.delivery(id)).rejects.toMatchObject({ status: 404 });
+  await expect(device.userData.waitUntilSent(id)).rejects.toMatchObject({ status: 404 });
 });
 
 test('a long queue travels in runs; a refusal in the middle holds back only itself, and a lost answer repeats nothing', async () => {

@@ -7,7 +7,7 @@ const DAY = 86_400_000;
 const backend = withShopServer();
 const refreshes = (device: TestDevice) => device.calls.filter(({ path }) => path === '/auth/refresh').length;
 const reaches = (device: TestDevice, phase: string) =>
-  device.until(() => device.phase === phase && !device.workspace && !device.hardware.tokens);
+  device.until(() => device.phase === phase && !device.userData && !device.hardware.tokens);
 
 /** Priya has a synced customer, and an unsent walk-in and a draft. */
 async function priyaWithUnsentWork() {
@@ -16,25 +16,25 @@ async function priyaWithUnsentWork() {
   const device = await TestDevice.of(shop.priya);
   device.online = false;
   await device.save(...walkIn());
-  device.workspace.drafts.write('note', 'Half a thought');
+  device.userData.savedForms.write('note', 'Half a thought');
   await device.sync();
   return { ...shop, device };
 }
 
 async function expectWorkAwaitsPriya({ device, priya, rahul }) {
-  expect(device.showroom).toBeNull();
+  expect(device.localRecords).toBeNull();
   expect(device.hardware.storage.text).not.toContain('Cached Customer');
   device.online = true;
   device.interfere = (_call, send) => send();
   await device.signIn(rahul);
   expect(device.facts.unsentCount).toBe(0);
-  expect(device.showroom.customers.size).toBe(0);
-  expect(device.workspace.drafts.read('note')).toBeUndefined();
+  expect(device.localRecords.customers.size).toBe(0);
+  expect(device.userData.savedForms.read('note')).toBeUndefined();
 
   await device.services.session.signOut();
   await device.signIn(priya);
-  expect(device.workspace.drafts.read('note')).toBe('Half a thought');
-  expect(device.showroom.customers.all.map(({ name }) => name).sort()).toEqual(['Cached Customer', 'Farah Khan']);
+  expect(device.userData.savedForms.read('note')).toBe('Half a thought');
+  expect(device.localRecords.customers.all.map(({ name }) => name).sort()).toEqual(['Cached Customer', 'Farah Khan']);
   expect(device.facts.unsentCount).toBe(0);
 }
 
@@ -74,7 +74,7 @@ test('after a quarter of an hour away, calls that start together share one refre
   device.online = true;
   device.calls = [];
   await device.launch();
-  await Promise.all([device.sync(), device.workspace.ask({ method: 'GET', path: '/dashboard' })]);
+  await Promise.all([device.sync(), device.userData.request({ method: 'GET', path: '/dashboard' })]);
   expect([device.phase, refreshes(device), device.facts.unsentCount]).toEqual(['ready', 1, 0]);
 });
 
@@ -118,7 +118,7 @@ test('a damaged draft or queued save does not lock its user out of the rest', as
   await device.hardware.storage.set(`v1/${priya.id}/drafts/broken`, '{"outcome":"cut of');
   await device.hardware.storage.set(`v1/${priya.id}/queue/0000000000-broken`, '[{"key');
   await device.launch();
-  expect([device.phase, device.workspace.drafts.read('note'), device.facts.unsentCount]).toEqual(['ready', 'Half a thought', 2]);
+  expect([device.phase, device.userData.savedForms.read('note'), device.facts.unsentCount]).toEqual(['ready', 'Half a thought', 2]);
 });
 
 test('days later, the app starts offline in its lists; an expired token is refreshed once, and a lost refresh signs no one out', async () => {
@@ -126,7 +126,7 @@ test('days later, the app starts offline in its lists; an expired token is refre
   device.clockErrorMs = backend.aheadMs = 20 * DAY;
   await device.launch();
   expect(device.phase).toBe('ready');
-  expect(device.showroom.customers.size).toBe(2);
+  expect(device.localRecords.customers.size).toBe(2);
 
   await device.sync();
   device.interfere = (call, send) => (call.path === '/auth/refresh' ? send().then(lost) : send());
@@ -135,7 +135,7 @@ test('days later, the app starts offline in its lists; an expired token is refre
 
   device.interfere = (_call, send) => send();
   device.calls = [];
-  await Promise.all([device.sync(), device.workspace.ask({ method: 'GET', path: '/me' })]);
+  await Promise.all([device.sync(), device.userData.request({ method: 'GET', path: '/me' })]);
   expect(refreshes(device)).toBe(1);
   expect(device.facts).toMatchObject({ unsentCount: 0, error: null });
 });
@@ -159,5 +159,5 @@ test('a new owner sets up the business, also when the first answer is lost', asy
   device.interfere = (_call, send) => send();
   await device.services.session.setUpBusiness(BUSINESS);
   await device.sync();
-  expect([device.phase, device.showroom.business.name]).toEqual(['ready', 'Kaveri Tiles']);
+  expect([device.phase, device.localRecords.business.name]).toEqual(['ready', 'Kaveri Tiles']);
 });

@@ -25,9 +25,9 @@ test('a cache, queue and drafts stored by release 0.1 open offline, and the queu
     expect(device.stuck).toMatchObject([
       { refused: { write: { body: { notes: 'Wants Italian marble' } } }, held: [{ write: { id: id(6) } }] },
     ]);
-    expect(device.workspace.drafts.read('note')).toEqual({ text: 'Half a thought' });
+    expect(device.userData.savedForms.read('note')).toEqual({ text: 'Half a thought' });
   };
-  expectItsWork(device.showroom);
+  expectItsWork(device.localRecords);
 
   await owner.addProduct({ id: id(1) });
   const customer = await priya.addCustomer({ id: id(2) });
@@ -35,5 +35,5 @@ test('a cache, queue and drafts stored by release 0.1 open offline, and the queu
   await priya.addProject(customer, { id: id(4) });
   await device.reconnect();
   expect(device.facts).toMatchObject({ unsentCount: 2, error: null });
-  expectItsWork(device.showroom);
+  expectItsWork(device.localRecords);
 });

@@ -36,7 +36,7 @@ test.each(seeds(8))(
       else await simulation.mishap(player);
       for (const look of [() => undefined, () => player.device.sync()]) {
         await look();
-        if (player.device.showroom) expectSoundLists(player.device.showroom.followUps, player.device.now());
+        if (player.device.localRecords) expectSoundLists(player.device.localRecords.followUps, player.device.now());
       }
     }
 

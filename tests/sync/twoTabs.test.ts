@@ -17,16 +17,16 @@ async function twoTabs() {
 test('saves and drafts made at the same moment in two tabs are all kept, and each is applied once', async () => {
   const { first, second, owner } = await twoTabs();
   first.online = second.online = false;
-  first.workspace.drafts.write('a', 'first');
-  second.workspace.drafts.write('b', 'second');
+  first.userData.savedForms.write('a', 'first');
+  second.userData.savedForms.write('b', 'second');
   await Promise.all([first.save(...walkIn({ phone: '98450 11111' })), second.save(...walkIn({ phone: '98450 22222' }))]);
   for (const tab of [first, second]) {
-    await tab.until(() => tab.showroom.customers.size === 3);
-    expect(['a', 'b'].map(tab.workspace.drafts.read)).toEqual(['first', 'second']);
+    await tab.until(() => tab.localRecords.customers.size === 3);
+    expect(['a', 'b'].map(tab.userData.savedForms.read)).toEqual(['first', 'second']);
   }
 
   const sizes = new Set();
-  second.services.showroom.subscribe(showroom => sizes.add(showroom.customers.size));
+  second.services.localRecords.subscribe(localRecords => sizes.add(localRecords.customers.size));
   await first.reconnect();
   await second.reconnect();
   await second.until(() => second.facts.unsentCount === 0);
@@ -51,7 +51,7 @@ test('a tab that is behind and writes its older cache last loses nothing for the
 
   await first.launch();
   await first.sync();
-  expect(first.showroom.customers.get(customer.id).name).toBe('Newer');
+  expect(first.localRecords.customers.get(customer.id).name).toBe('Newer');
 });
 
 test('signing out in one tab signs out the other, and leaves no cache', async () => {
@@ -60,5 +60,5 @@ test('signing out in one tab signs out the other, and leaves no cache', async ()
   await second.sync();
   await first.services.session.signOut();
   await second.until(() => second.phase === 'signedOut' && !first.hardware.storage.text.includes('/cache/'));
-  expect(second.showroom).toBeNull();
+  expect(second.localRecords).toBeNull();
 });

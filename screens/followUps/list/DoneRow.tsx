@@ -4,10 +4,10 @@ import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
 import { UnsentPill } from '../../../components/StatusPill';
 import type { FollowUp } from '../../../domain/records';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useRedrawInNewZone } from '../../../hooks/useClock';
-import { useShowroom } from '../../../hooks/useShowroom';
-import { dotted, showTime } from '../../../utils/displayFormats';
+import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
+import { useRedrawInNewZone } from '../../../hooks/app/useClock';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
+import { joinWithDots, showTime } from '../../../utils/displayFormats';
 import { channelName } from '../../../utils/followUpText';
 
 export function DoneRow({ followUp }: { followUp: FollowUp }): ReactElement {
@@ -15,12 +15,12 @@ export function DoneRow({ followUp }: { followUp: FollowUp }): ReactElement {
   const { open } = useAppNavigation();
   useRedrawInNewZone();
   const { id, customerId, completedAt, result } = followUp;
-  const name = useShowroom(({ customers }) => customers.get(customerId)?.name ?? '');
-  const unsent = useShowroom(({ unsentIds }) => unsentIds.has(id));
+  const name = useLocalRecords(({ customers }) => customers.get(customerId)?.name ?? '');
+  const unsent = useLocalRecords(({ unsentIds }) => unsentIds.has(id));
   return (
     <ListRow
       title={name}
-      subtitle={dotted(
+      subtitle={joinWithDots(
         completedAt && showTime(completedAt),
         channelName(followUp.channel),
         result && t(`result.${result}`),

@@ -1,15 +1,15 @@
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { HiddenView } from '../../../components/internal/HiddenView';
 import { Notice } from '../../../components/Notice';
-import { Offstage } from '../../../components/Offstage';
 import { RecordList } from '../../../components/RecordList';
 import { Column } from '../../../components/Stack';
 import { useSteady } from '../../../components/steady';
 import type { ListName } from '../../../domain/followUps/lists';
 import type { FollowUp } from '../../../domain/records';
-import type { FilteredLists } from '../../../hooks/useFollowUpLists';
-import { useSyncNow } from '../../../hooks/useSyncNow';
+import type { FilteredLists } from '../../../hooks/followUps/useFollowUpLists';
+import { useSyncNow } from '../../../hooks/sync/useSyncState';
 import { SPACE } from '../../../utils/designTokens';
 import { ReminderPermissionBanner } from '../../reminders/ReminderPermissionBanner';
 import { DoneRow } from './DoneRow';
@@ -75,7 +75,7 @@ const Rows = memo(function Rows({ list, lists, selection, onSelect, onOpen, onMo
 export function FollowUpList({ inView, lists, selection, ...rest }: FollowUpListProps & { inView: boolean }): ReactElement {
   const whenThereIsTime = useDeferredValue<FilteredLists | null>(lists, null);
   const shown = inView ? lists : whenThereIsTime;
-  return <Offstage hidden={!inView}>{shown && <Rows {...rest} lists={shown} selection={inView ? selection : null} />}</Offstage>;
+  return <HiddenView hidden={!inView}>{shown && <Rows {...rest} lists={shown} selection={inView ? selection : null} />}</HiddenView>;
 }
 
 const styles = StyleSheet.create({ header: { paddingBottom: SPACE.sm } });

@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
-import { cardStyle } from '../../../components/cardStyle';
+import type { SwipeSide } from '../../../components/slidingProps';
 import { Column, Row } from '../../../components/Stack';
 import { UnsentPill } from '../../../components/StatusPill';
-import type { SwipeSide } from '../../../components/slidingProps';
+import { cardStyle } from '../../../components/styles/cardStyle';
 import { SwipeActions } from '../../../components/SwipeActions';
 import { Tappable } from '../../../components/Tappable';
 import { themedStyles } from '../../../contexts/appearance';
 import { daysSince } from '../../../domain/followUps/lists';
 import type { FollowUp } from '../../../domain/records';
-import { useAmountFormat } from '../../../hooks/useAmountFormat';
-import { useHasPassed, useRedrawInNewZone, useToday } from '../../../hooks/useClock';
-import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
-import { useShowroom, useShowroomAfterPaint } from '../../../hooks/useShowroom';
+import { useHasPassed, useRedrawInNewZone, useToday } from '../../../hooks/app/useClock';
+import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
+import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
+import { useLocalRecords, useLocalRecordsAfterPaint } from '../../../hooks/records/useLocalRecords';
 import { SPACE } from '../../../utils/designTokens';
-import { dotted, showDayAndTime, showTime } from '../../../utils/displayFormats';
+import { joinWithDots, showDayAndTime, showTime } from '../../../utils/displayFormats';
 import { channelName, lastContactText, quotationText } from '../../../utils/followUpText';
 import { CHANNEL_ICONS } from '../channelIcons';
 import { RowButtons } from './RowButtons';
@@ -49,7 +49,7 @@ function DueLabel({ dueAt, dated }: { dueAt: string; dated?: boolean }): ReactEl
 /** Fades as soon as its follow-up is finished or moved. The list takes it away a frame later. */
 function Card({ followUp: { id, dueAt }, selected, children }: FollowUpRowProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const leaving = useShowroom(({ followUps }) => followUps.get(id)?.status !== 'pending' || followUps.get(id)?.dueAt !== dueAt);
+  const leaving = useLocalRecords(({ followUps }) => followUps.get(id)?.status !== 'pending' || followUps.get(id)?.dueAt !== dueAt);
   return (
     <View testID="follow-up-row" aria-hidden={leaving} style={[styles.card, selected && styles.selected, leaving && styles.leaving]}>
       {children}
@@ -65,10 +65,10 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
   const today = useToday();
   useRedrawInNewZone();
   const showMoney = useAmountFormat();
-  const customer = useShowroomAfterPaint(({ customers }) => customers.get(followUp.customerId));
-  const quotation = useShowroomAfterPaint(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
-  const colleague = useShowroomAfterPaint(({ me, staff }) => (assignedUserId === me.id ? undefined : staff.get(assignedUserId)?.name));
-  const unsent = useShowroomAfterPaint(({ unsentIds }) => unsentIds.has(id));
+  const customer = useLocalRecordsAfterPaint(({ customers }) => customers.get(followUp.customerId));
+  const quotation = useLocalRecordsAfterPaint(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
+  const colleague = useLocalRecordsAfterPaint(({ me, staff }) => (assignedUserId === me.id ? undefined : staff.get(assignedUserId)?.name));
+  const unsent = useLocalRecordsAfterPaint(({ unsentIds }) => unsentIds.has(id));
   const onSwipe = useCallback((side: SwipeSide) => (side === 'right' ? complete(id) : move(id)), [complete, move, id]);
 
   const selecting = selected !== undefined;
@@ -105,7 +105,7 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
               <DueLabel dueAt={followUp.dueAt} dated={dated} />
             </View>
             <AppText variant="detail" numberOfLines={2}>
-              {dotted(channelName(channel), followUp.purpose)}
+              {joinWithDots(channelName(channel), followUp.purpose)}
             </AppText>
             {quotation && (
               <AppText variant="detail" color="muted">
@@ -114,7 +114,7 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
             )}
             {!!lastContact && (
               <AppText variant="detail" color="muted" numberOfLines={2}>
-                {dotted(lastContact, customer.lastNote && t('row.note', { note: customer.lastNote }))}
+                {joinWithDots(lastContact, customer.lastNote && t('row.note', { note: customer.lastNote }))}
               </AppText>
             )}
             {(unsent || !!colleague) && (

@@ -7,20 +7,20 @@ import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { themedStyles } from '../../../contexts/appearance';
 import { daysSince, type ListName } from '../../../domain/followUps/lists';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useNow } from '../../../hooks/useClock';
-import { useNoNextStep } from '../../../hooks/useFollowUpCounts';
-import type { FilteredLists } from '../../../hooks/useFollowUpLists';
-import { useShowroom } from '../../../hooks/useShowroom';
+import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
+import { useNow } from '../../../hooks/app/useClock';
+import { useNoNextStep } from '../../../hooks/followUps/useFollowUpCounts';
+import type { FilteredLists } from '../../../hooks/followUps/useFollowUpLists';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
 import { RADIUS, SPACE } from '../../../utils/designTokens';
-import { dotted, showDay, showDayAndTime } from '../../../utils/displayFormats';
+import { joinWithDots, showDay, showDayAndTime } from '../../../utils/displayFormats';
 
 export function DayHeading({ dueAt }: { dueAt: string }): ReactElement {
   const { t } = useTranslation('followUps');
   const isTomorrow = daysSince(dueAt, useNow()) === -1;
   return (
     <AppText variant="label" color="muted" heading={2} style={useStyles().heading}>
-      {dotted(isTomorrow && t('when.tomorrow'), showDay(dueAt))}
+      {joinWithDots(isTomorrow && t('when.tomorrow'), showDay(dueAt))}
     </AppText>
   );
 }
@@ -63,7 +63,7 @@ interface EmptyListProps {
 export function EmptyList({ list, lists, onOpen }: EmptyListProps): ReactElement {
   const { t } = useTranslation('followUps');
   const next = lists.today[0] ?? lists.upcoming[0];
-  const name = useShowroom(({ customers }) => customers.get(next?.customerId ?? '')?.name ?? '');
+  const name = useLocalRecords(({ customers }) => customers.get(next?.customerId ?? '')?.name ?? '');
   if (lists.filter.search || lists.filter.channel)
     return <EmptyState icon="search-off" title={t('empty.filtered')} message={t('empty.filteredHint')} />;
   const count = lists.overdue.length;

@@ -4,15 +4,15 @@ import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { Row } from '../../../components/Stack';
 import type { FollowUp } from '../../../domain/records';
-import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
-import { useReachOut } from '../../../hooks/useReachOut';
+import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
+import { useRowContactButton } from '../../../hooks/followUps/useRowContactButton';
 import { SPACE } from '../../../utils/designTokens';
 import { CHANNEL_ICONS } from '../channelIcons';
 
 export const RowButtons = memo(function RowButtons({ followUp, name }: { followUp: FollowUp; name: string }): ReactElement {
   const { t } = useTranslation('followUps');
   const { move, complete } = useFollowUpSheets();
-  const reachOut = useReachOut();
+  const reachOut = useRowContactButton();
   const reach = followUp.channel === 'message' ? 'message' : 'call';
   const action = (label: string): { label: string; spokenLabel: string } => ({
     label,

@@ -1,6 +1,6 @@
 import { dayBounds, type ListName } from '../../../domain/followUps/lists';
 import type { FollowUp } from '../../../domain/records';
-import type { FilteredLists } from '../../../hooks/useFollowUpLists';
+import type { FilteredLists } from '../../../hooks/followUps/useFollowUpLists';
 
 export type ListItem =
   | FollowUp

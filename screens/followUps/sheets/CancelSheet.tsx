@@ -5,26 +5,26 @@ import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
-import type { Subject } from '../../../contexts/followUpSheets';
 import { cancellationRequest } from '../../../domain/requests/followUpRequests';
-import { useLocalAttempt } from '../../../hooks/useAttempt';
-import { useFollowUpSaves } from '../../../hooks/useFollowUpSaves';
-import { useKeptState } from '../../../hooks/useKeptState';
-import { dotted } from '../../../utils/displayFormats';
+import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
+import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
+import { usePersistedForm } from '../../../hooks/forms/usePersistedForm';
+import type { Subject } from '../../../stores/followUpSheets';
+import { joinWithDots } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
 import { checkedText } from './checkedText';
 
 export function CancelSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { cancel } = useFollowUpSaves();
-  const { run, failure } = useLocalAttempt();
-  const [typed, type, forget] = useKeptState(`cancellation:${followUp.id}`, { reason: '' });
+  const { run, failure } = useLocalAction();
+  const [typed, type, forget] = usePersistedForm(`cancellation:${followUp.id}`, { reason: '' });
   const reason = checkedText(cancellationRequest.shape.reason, typed.reason);
   const confirm = (): Promise<void> => run(() => cancel([followUp], reason.value).then(forget).then(onClose));
   return (
     <BottomSheet
       title={t('cancelling.title')}
-      subtitle={dotted(customer.name, planText(followUp))}
+      subtitle={joinWithDots(customer.name, planText(followUp))}
       onClose={onClose}
       footer={
         <Row wrap>

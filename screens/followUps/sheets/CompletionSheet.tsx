@@ -8,24 +8,24 @@ import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { steady } from '../../../components/steady';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
-import { DEFAULT_STEP, stepAfter, type Step } from '../../../domain/followUps/proposals';
+import { DEFAULT_PLAN, planAfter, type FollowUpPlan } from '../../../domain/followUps/proposals';
 import type { Customer, FollowUp } from '../../../domain/records';
 import { completionRequest, followUpCreate } from '../../../domain/requests/followUpRequests';
 import { CONTACT_RESULTS, type Channel, type ContactResult } from '../../../domain/vocabulary';
-import { useAfterCompletion } from '../../../hooks/useAfterCompletion';
-import { futureDueAt, useAppointment, useCalendar } from '../../../hooks/useAppointment';
-import { useLocalAttempt } from '../../../hooks/useAttempt';
-import { useKeptState } from '../../../hooks/useKeptState';
-import { useSave } from '../../../hooks/useSave';
+import { useAfterCompletion } from '../../../hooks/followUps/useAfterCompletion';
+import { futureDueAt, useAppointment, useCalendar } from '../../../hooks/followUps/useAppointment';
+import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
+import { usePersistedForm } from '../../../hooks/forms/usePersistedForm';
+import { useSave } from '../../../hooks/records/useUserData';
 import { afterPaint } from '../../../utils/afterPaint';
-import { dotted } from '../../../utils/displayFormats';
+import { joinWithDots } from '../../../utils/displayFormats';
 import { channelName } from '../../../utils/followUpText';
 import { newId } from '../../../utils/newId';
-import { ChannelChips, StepFields, StepSummary } from '../StepFields';
 import { checkedText } from './checkedText';
+import { ChannelChips, PlanFields, PlanSummary } from './PlanFields';
 import { useLinkNames } from './useLinkNames';
 
-interface CompletionDraft {
+interface CompletionForm {
   result: ContactResult | null;
   note: string;
   /** How a logged contact was made. */
@@ -33,7 +33,7 @@ interface CompletionDraft {
   purpose: string;
   /** These two are null until the user sets them; till then the outcome decides. */
   wantsNext: boolean | null;
-  step: Step | null;
+  plan: FollowUpPlan | null;
 }
 
 const OutcomeChips = steady('onChange', function OutcomeChips(props: Omit<ChipGroupProps<ContactResult>, 'options'>): ReactElement {
@@ -52,20 +52,20 @@ export function CompletionSheet({ customer, followUp, onClose }: CompletionSheet
   const { t } = useTranslation(['followUps', 'common']);
   const save = useSave();
   const afterCompletion = useAfterCompletion();
-  const { run, failure } = useLocalAttempt();
-  const blank: CompletionDraft = { result: null, note: '', channel: 'call', purpose: followUp?.purpose ?? '', wantsNext: null, step: null };
-  const [draft, change, forget] = useKeptState(`completion:${(followUp ?? customer).id}`, blank);
-  const proposed = stepAfter(draft.result, customer.noAnswerRun);
-  const step = draft.step ?? proposed ?? DEFAULT_STEP;
-  const wantsNext = draft.wantsNext ?? !!(draft.step ?? proposed);
-  const appointment = useAppointment(step, useCalendar((followUp ?? customer).assignedUserId, followUp?.id), followUp?.quotationId);
+  const { run, failure } = useLocalAction();
+  const blank: CompletionForm = { result: null, note: '', channel: 'call', purpose: followUp?.purpose ?? '', wantsNext: null, plan: null };
+  const [draft, change, forget] = usePersistedForm(`completion:${(followUp ?? customer).id}`, blank);
+  const proposed = planAfter(draft.result, customer.noAnswerRun);
+  const plan = draft.plan ?? proposed ?? DEFAULT_PLAN;
+  const wantsNext = draft.wantsNext ?? !!(draft.plan ?? proposed);
+  const appointment = useAppointment(plan, useCalendar((followUp ?? customer).assignedUserId, followUp?.id), followUp?.quotationId);
   const note = checkedText(completionRequest.shape.outcome, draft.note);
   const purpose = checkedText(followUpCreate.shape.purpose, draft.purpose);
   const refused = !!note.error || (wantsNext && (appointment.isPast || !!purpose.error));
 
   const saveCompletion = async (): Promise<void> => {
     const id = followUp?.id ?? newId();
-    const next = wantsNext ? { id: newId(), dueAt: futureDueAt(appointment), channel: step.channel, purpose: purpose.value } : null;
+    const next = wantsNext ? { id: newId(), dueAt: futureDueAt(appointment), channel: plan.channel, purpose: purpose.value } : null;
     const body = { result: draft.result, outcome: note.value, completedAt: new Date().toISOString(), next };
     if (followUp) await save([{ kind: 'followUps', action: 'complete', id, body }]);
     else await save([{ kind: 'followUps', action: 'log', id, body: { ...body, customerId: customer.id, channel: draft.channel } }]);
@@ -74,18 +74,18 @@ export function CompletionSheet({ customer, followUp, onClose }: CompletionSheet
     afterPaint(() => afterCompletion(id, next));
   };
 
-  const switchesToMessage = !draft.step && proposed?.channel === 'message';
+  const switchesToMessage = !draft.plan && proposed?.channel === 'message';
   const remarks = switchesToMessage ? [t('completion.thirdUnanswered', { count: customer.noAnswerRun + 1 })] : [];
   return (
     <BottomSheet
       title={t(followUp ? 'completion.title' : 'logContact')}
-      subtitle={dotted(customer.name, followUp && channelName(followUp.channel), useLinkNames(followUp ?? {}))}
+      subtitle={joinWithDots(customer.name, followUp && channelName(followUp.channel), useLinkNames(followUp ?? {}))}
       onClose={onClose}
       footer={
         <>
           <Notice tone="danger" message={failure} />
           {wantsNext ? (
-            <StepSummary step={step} appointment={{ ...appointment, remarks: [...remarks, ...appointment.remarks] }} />
+            <PlanSummary plan={plan} appointment={{ ...appointment, remarks: [...remarks, ...appointment.remarks] }} />
           ) : (
             <AppText color="muted">{t('completion.noNext')}</AppText>
           )}
@@ -108,7 +108,7 @@ export function CompletionSheet({ customer, followUp, onClose }: CompletionSheet
         onChangeText={text => change({ note: text })}
       />
       <SwitchRow label={t('completion.next')} value={wantsNext} onChange={value => change({ wantsNext: value })} />
-      {wantsNext && <StepFields step={step} appointment={appointment} onChange={chosen => change({ step: chosen })} />}
+      {wantsNext && <PlanFields plan={plan} appointment={appointment} onChange={chosen => change({ plan: chosen })} />}
       {wantsNext && (
         <TextField label={t('plan.purpose')} value={draft.purpose} error={purpose.error} onChangeText={text => change({ purpose: text })} />
       )}

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Fact } from '../../../components/Fact';
+import { DetailRow } from '../../../components/DetailRow';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Panel } from '../../../components/Panel';
 import { Row } from '../../../components/Stack';
-import type { Subject } from '../../../contexts/followUpSheets';
-import { useAmountFormat } from '../../../hooks/useAmountFormat';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useToday } from '../../../hooks/useClock';
-import { useContact } from '../../../hooks/useContact';
-import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
-import { useHasWhatsApp } from '../../../hooks/useReachOut';
-import { useShowroomReader } from '../../../hooks/useShowroomReader';
+import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
+import { useToday } from '../../../hooks/app/useClock';
+import { useCallOrMessage } from '../../../hooks/followUps/useCallOrMessage';
+import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
+import { useHasWhatsApp } from '../../../hooks/followUps/useRowContactButton';
+import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
+import { useLocalRecordsReader } from '../../../hooks/records/useLocalRecords';
+import type { Subject } from '../../../stores/followUpSheets';
 import { lastContactText, planText, quotationText } from '../../../utils/followUpText';
 
 const WAY_ICONS = { call: 'call', sms: 'sms', whatsapp: 'chat' } as const;
@@ -22,11 +22,11 @@ const WAY_ICONS = { call: 'call', sms: 'sms', whatsapp: 'chat' } as const;
 export function DetailSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['followUps', 'common']);
   const sheets = useFollowUpSheets();
-  const contact = useContact();
+  const contact = useCallOrMessage();
   const { open } = useAppNavigation();
   const today = useToday();
   const showMoney = useAmountFormat();
-  const { projects, quotations, staff, me } = useShowroomReader()();
+  const { projects, quotations, staff, me } = useLocalRecordsReader()();
   const quotation = quotations.get(followUp.quotationId ?? '');
   const ways = useHasWhatsApp() ? (['call', 'sms', 'whatsapp'] as const) : (['call', 'sms'] as const);
   const lastContact = lastContactText(customer, new Date());
@@ -62,10 +62,10 @@ export function DetailSheet({ followUp, customer, onClose }: Subject & { onClose
       }
     >
       <Panel>
-        <Fact label={t('detail.purpose')} value={followUp.purpose} />
-        <Fact label={t('detail.phone')} value={customer.phone} />
-        <Fact label={t('detail.project')} value={projects.get(followUp.projectId ?? '')?.name} />
-        <Fact label={t('plan.assignee')} value={assignedUserId === me.id ? null : staff.get(assignedUserId)?.name} />
+        <DetailRow label={t('detail.purpose')} value={followUp.purpose} />
+        <DetailRow label={t('detail.phone')} value={customer.phone} />
+        <DetailRow label={t('detail.project')} value={projects.get(followUp.projectId ?? '')?.name} />
+        <DetailRow label={t('plan.assignee')} value={assignedUserId === me.id ? null : staff.get(assignedUserId)?.name} />
         {quotation && <AppText>{quotationText(quotation, today, showMoney)}</AppText>}
         {!!lastContact && <AppText color="muted">{[lastContact, customer.lastNote].filter(Boolean).join('\n')}</AppText>}
       </Panel>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { MomentField } from '../../../components/forms/MomentField';
+import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
@@ -11,12 +11,12 @@ import { movesTo, type Move } from '../../../domain/followUps/moves';
 import { DAY_CHIPS, openDayFor } from '../../../domain/followUps/proposals';
 import { firstOpenDay, isOpenOn } from '../../../domain/followUps/slots';
 import type { FollowUp } from '../../../domain/records';
-import { closedDayRemark, usePendingAtOpening } from '../../../hooks/useAppointment';
-import { useLocalAttempt } from '../../../hooks/useAttempt';
-import { useNow } from '../../../hooks/useClock';
-import { useFollowUpSaves } from '../../../hooks/useFollowUpSaves';
-import { useShowroom } from '../../../hooks/useShowroom';
-import { dotted, showDay, showDayAndTime, showTime, showWeekday } from '../../../utils/displayFormats';
+import { useNow } from '../../../hooks/app/useClock';
+import { closedDayRemark, usePendingAtOpening } from '../../../hooks/followUps/useAppointment';
+import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
+import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
+import { joinWithDots, showDay, showDayAndTime, showTime, showWeekday } from '../../../utils/displayFormats';
 import { MoveChoices, type MoveChoice } from './MoveChoices';
 
 interface MoveManySheetProps {
@@ -28,9 +28,9 @@ interface MoveManySheetProps {
 export function MoveManySheet({ followUps, onMoved, onClose }: MoveManySheetProps): ReactElement {
   const { t } = useTranslation('followUps');
   const { move } = useFollowUpSaves();
-  const { run, failure } = useLocalAttempt();
+  const { run, failure } = useLocalAction();
   const now = useNow();
-  const hours = useShowroom(({ business }) => business);
+  const hours = useLocalRecords(({ business }) => business);
   const pending = usePendingAtOpening();
   const [pickedDay, setPickedDay] = useState<Date | null>(null);
   const movesOn = (day: Date): Move[] => movesTo(day, followUps, pending, { now, hours });
@@ -44,7 +44,7 @@ export function MoveManySheet({ followUps, onMoved, onClose }: MoveManySheetProp
   const apply = (moves: readonly Move[]): Promise<void> => run(() => move(moves).then(onMoved).then(onClose));
   const choice = (name: MoveChoice['name'], day: Date, remark?: string): MoveChoice[] => {
     const moves = movesOn(day);
-    return moves.length ? [{ name, spelledOut: dotted(spanOf(moves), remark), onPress: () => apply(moves) }] : [];
+    return moves.length ? [{ name, spelledOut: joinWithDots(spanOf(moves), remark), onPress: () => apply(moves) }] : [];
   };
   const choices = (): MoveChoice[] => [
     ...(isOpenOn(now, hours) ? choice('restOfToday', now) : []),
@@ -66,7 +66,7 @@ export function MoveManySheet({ followUps, onMoved, onClose }: MoveManySheetProp
         picked && (
           <>
             <AppText variant="strong" color={picked.length ? 'text' : 'danger'}>
-              {picked.length ? dotted(spanOf(picked), closedRemark) : t('when.noSlot')}
+              {picked.length ? joinWithDots(spanOf(picked), closedRemark) : t('when.noSlot')}
             </AppText>
             <ActionButton label={t('moving.confirm')} disabled={!picked.length} onPress={() => apply(picked)} />
           </>
@@ -76,7 +76,7 @@ export function MoveManySheet({ followUps, onMoved, onClose }: MoveManySheetProp
       <Notice tone="danger" message={failure} />
       {pickedDay ? (
         <Row>
-          <MomentField label={t('when.date')} mode="date" value={pickedDay} earliest={now} onChange={setPickedDay} />
+          <DateTimeField label={t('when.date')} mode="date" value={pickedDay} earliest={now} onChange={setPickedDay} />
         </Row>
       ) : (
         <MoveChoices choices={choices()} />

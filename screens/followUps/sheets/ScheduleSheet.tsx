@@ -5,24 +5,24 @@ import { ChipGroup } from '../../../components/ChipGroup';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { TextField } from '../../../components/TextField';
-import { showToast } from '../../../contexts/feedback';
-import type { Links } from '../../../contexts/followUpSheets';
 import { isOwner, mayTakeFollowUp } from '../../../domain/access';
-import { DEFAULT_STEP, STEP_AFTER_SHARING, type Step } from '../../../domain/followUps/proposals';
+import { DEFAULT_PLAN, PLAN_AFTER_SHARING, type FollowUpPlan } from '../../../domain/followUps/proposals';
 import { changedFields } from '../../../domain/recordChanges';
 import type { Customer, FollowUp } from '../../../domain/records';
 import { followUpCreate } from '../../../domain/requests/followUpRequests';
-import { futureDueAt, useAppointment, useCalendar, usePendingAtOpening } from '../../../hooks/useAppointment';
-import { useLocalAttempt } from '../../../hooks/useAttempt';
-import { useFollowUpSaves } from '../../../hooks/useFollowUpSaves';
-import { useKeptState } from '../../../hooks/useKeptState';
-import { useSave } from '../../../hooks/useSave';
-import { useShowroom } from '../../../hooks/useShowroom';
-import { dotted } from '../../../utils/displayFormats';
+import { futureDueAt, useAppointment, useCalendar, usePendingAtOpening } from '../../../hooks/followUps/useAppointment';
+import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
+import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
+import { usePersistedForm } from '../../../hooks/forms/usePersistedForm';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
+import { useSave } from '../../../hooks/records/useUserData';
+import { showToast } from '../../../stores/feedback';
+import type { Links } from '../../../stores/followUpSheets';
+import { joinWithDots } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
 import { newId } from '../../../utils/newId';
-import { StepFields, StepSummary } from '../StepFields';
 import { checkedText } from './checkedText';
+import { PlanFields, PlanSummary } from './PlanFields';
 import { useLinkNames } from './useLinkNames';
 
 interface ScheduleSheetProps {
@@ -44,7 +44,7 @@ function AssigneeChips({
   onChange: (id: string) => void;
 }): ReactElement | null {
   const { t } = useTranslation('followUps');
-  const staff = useShowroom(showroom => (isOwner(showroom.me) ? showroom.staff : null));
+  const staff = useLocalRecords(localRecords => (isOwner(localRecords.me) ? localRecords.staff : null));
   const able = [...(staff?.values() ?? [])].filter(person => mayTakeFollowUp(person, customer));
   if (able.length < 2) return null;
   return (
@@ -61,13 +61,15 @@ export function ScheduleSheet({ customer, links, editing, afterSharing, onClose 
   const { t } = useTranslation(['followUps', 'common']);
   const save = useSave();
   const { move } = useFollowUpSaves();
-  const { run, failure } = useLocalAttempt();
-  const proposed = afterSharing ? STEP_AFTER_SHARING : DEFAULT_STEP;
-  const [step, setStep] = useState<Step>(editing ? { channel: editing.channel, when: { kind: 'picked', at: editing.dueAt } } : proposed);
+  const { run, failure } = useLocalAction();
+  const proposed = afterSharing ? PLAN_AFTER_SHARING : DEFAULT_PLAN;
+  const [plan, setPlan] = useState<FollowUpPlan>(
+    editing ? { channel: editing.channel, when: { kind: 'picked', at: editing.dueAt } } : proposed
+  );
   const [assignedUserId, setAssignee] = useState((editing ?? customer).assignedUserId);
-  const [typed, type, forget] = useKeptState(`purpose:${(editing ?? customer).id}`, { purpose: editing?.purpose ?? '' });
+  const [typed, type, forget] = usePersistedForm(`purpose:${(editing ?? customer).id}`, { purpose: editing?.purpose ?? '' });
   const purpose = checkedText(followUpCreate.shape.purpose, typed.purpose);
-  const planned = useAppointment(step, useCalendar(assignedUserId, editing?.id), links.quotationId);
+  const planned = useAppointment(plan, useCalendar(assignedUserId, editing?.id), links.quotationId);
   // An overdue follow-up can be edited without moving it.
   const keepsTime = planned.at.toISOString() === editing?.dueAt;
   const appointment = { ...planned, isPast: planned.isPast && !keepsTime };
@@ -83,10 +85,10 @@ export function ScheduleSheet({ customer, links, editing, afterSharing, onClose 
     });
   };
 
-  const saveStep = async (): Promise<void> => {
+  const savePlan = async (): Promise<void> => {
     const fields = {
       dueAt: keepsTime ? editing.dueAt : futureDueAt(appointment),
-      channel: step.channel,
+      channel: plan.channel,
       purpose: purpose.value,
       assignedUserId,
     };
@@ -104,24 +106,24 @@ export function ScheduleSheet({ customer, links, editing, afterSharing, onClose 
   return (
     <BottomSheet
       title={t(editing ? 'scheduling.editTitle' : newTitle)}
-      subtitle={dotted(customer.name, useLinkNames(links))}
+      subtitle={joinWithDots(customer.name, useLinkNames(links))}
       onClose={onClose}
       footer={
         <>
           <Notice tone="danger" message={failure} />
-          <StepSummary step={step} appointment={appointment} />
-          <ActionButton label={t('common:save')} disabled={refused} onPress={() => finish(saveStep)} />
+          <PlanSummary plan={plan} appointment={appointment} />
+          <ActionButton label={t('common:save')} disabled={refused} onPress={() => finish(savePlan)} />
         </>
       }
     >
       {existing && (
         <Notice
           icon="event-repeat"
-          message={t('scheduling.existing', { what: dotted(planText(existing), existing.purpose) })}
+          message={t('scheduling.existing', { what: joinWithDots(planText(existing), existing.purpose) })}
           action={{ label: t('scheduling.moveExisting'), onPress: () => finish(() => moveExisting(existing)) }}
         />
       )}
-      <StepFields step={step} appointment={appointment} onChange={setStep} />
+      <PlanFields plan={plan} appointment={appointment} onChange={setPlan} />
       <TextField
         label={t('plan.purpose')}
         placeholder={t('plan.purposeExample')}

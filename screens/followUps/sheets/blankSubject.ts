@@ -1,8 +1,8 @@
-import type { Subject } from '../../../contexts/followUpSheets';
 import { newFollowUp } from '../../../domain/followUps/transitions';
-import { FRESH_DIGEST } from '../../../domain/inquiry';
+import { NEW_INQUIRY_SUMMARY } from '../../../domain/inquiry';
 import { stampsOf, type WriteContext } from '../../../domain/recordChanges';
 import type { Customer } from '../../../domain/records';
+import type { Subject } from '../../../stores/followUpSheets';
 
 const at = new Date(0).toISOString();
 const nobody: WriteContext = { business: { id: '', country: '', taxPercent: '0' }, userId: '', at, newId: () => '' };
@@ -11,7 +11,7 @@ const customer: Customer = {
   ...{ id: '', name: '', phone: '', phoneE164: '', assignedUserId: '', createdBy: '', type: 'walk_in', archived: false },
   ...{ email: null, address: null, source: null, notes: null },
   ...stampsOf(nobody),
-  ...FRESH_DIGEST,
+  ...NEW_INQUIRY_SUMMARY,
 };
 
 /** What a kept sheet is drawn for while it is out of sight, so that it holds nobody's name or note. */

@@ -7,17 +7,17 @@ import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { RecordList } from '../../../components/RecordList';
 import { Row } from '../../../components/Stack';
-import { showToast } from '../../../contexts/feedback';
 import { LIMITS } from '../../../domain/limits';
 import { draftDefaults } from '../../../domain/quotationChanges';
 import type { Quotation, QuotationLine } from '../../../domain/records';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useSave } from '../../../hooks/useSave';
-import { useShowroom } from '../../../hooks/useShowroom';
-import { useToday } from '../../../hooks/useClock';
+import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
+import { useToday } from '../../../hooks/app/useClock';
+import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
+import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
+import { useSave } from '../../../hooks/records/useUserData';
 import { fieldNames, problems } from '../../../locales/en/validation';
+import { showToast } from '../../../stores/feedback';
 import { newId } from '../../../utils/newId';
 import type { ScreenParams } from '../../../utils/screenParams';
 import { ProductPickerSheet } from '../../products/ProductPickerSheet';
@@ -34,7 +34,7 @@ type DraftEditorProps = Omit<NonNullable<ScreenParams['QuotationEditor']>, 'id'>
 export function DraftEditor({ saved, customerId = '', projectId, calculated }: DraftEditorProps): ReactElement {
   const { t } = useTranslation(['quotations', 'common']);
   const [navigation, save, today] = [useAppNavigation(), useSave(), useToday()];
-  const business = useShowroom(showroom => showroom.business);
+  const business = useLocalRecords(localRecords => localRecords.business);
   const [id] = useState(() => saved?.id ?? newId());
   const form = useForm({
     resolver: zodResolver(draftForm),

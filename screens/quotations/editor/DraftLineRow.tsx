@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import type { QuotationLine } from '../../../domain/records';
-import { useAmountFormat } from '../../../hooks/useAmountFormat';
-import { dotted } from '../../../utils/displayFormats';
+import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
+import { joinWithDots } from '../../../utils/displayFormats';
 import { showBoxes } from '../../../utils/quotationLabels';
 
 interface DraftLineRowProps {
@@ -19,7 +19,7 @@ export const DraftLineRow = memo(function DraftLineRow({ line, onPress }: DraftL
   return (
     <ListRow
       title={line.name}
-      subtitle={dotted(line.areaLabel, showBoxes(line.boxes), rate)}
+      subtitle={joinWithDots(line.areaLabel, showBoxes(line.boxes), rate)}
       trailing={<AppText variant="strong">{show(line.amount)}</AppText>}
       onPress={() => onPress(line)}
     />

@@ -8,7 +8,7 @@ import { FormChoice } from '../../../components/forms/FormFields';
 import { ListRow } from '../../../components/ListRow';
 import { Column } from '../../../components/Stack';
 import type { Customer } from '../../../domain/records';
-import { useShowroom } from '../../../hooks/useShowroom';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
 import { SPACE } from '../../../utils/designTokens';
 import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
 import type { DraftFields, TypedDraft } from './draftForm';
@@ -25,8 +25,8 @@ export function DraftRecipient({ form, isFixed, lineCount }: DraftRecipientProps
   const { t } = useTranslation('quotations');
   const [picking, setPicking] = useState(false);
   const customerId = useWatch({ control: form.control, name: 'customerId' });
-  const customer = useShowroom(showroom => showroom.customers.get(customerId));
-  const allProjects = useShowroom(showroom => showroom.projects);
+  const customer = useLocalRecords(localRecords => localRecords.customers.get(customerId));
+  const allProjects = useLocalRecords(localRecords => localRecords.projects);
   const projects = useMemo(() => allProjects.all.filter(project => project.customerId === customerId), [allProjects, customerId]);
 
   const choose = ({ id }: Customer): void => {

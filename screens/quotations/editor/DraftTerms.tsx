@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSwitch, FormText } from '../../../components/forms/FormFields';
-import { MomentField } from '../../../components/forms/MomentField';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
 import { Column, Row } from '../../../components/Stack';
 import { asDay } from '../../../domain/days';
 import type { QuotationLine } from '../../../domain/records';
-import { useToday } from '../../../hooks/useClock';
+import { useToday } from '../../../hooks/app/useClock';
 import { fieldNames } from '../../../locales/en/validation';
 import { SPACE } from '../../../utils/designTokens';
 import type { DraftControl } from './draftForm';
@@ -32,7 +32,7 @@ export function DraftTerms({ control, lines }: { control: DraftControl; lines: Q
       </Panel>
       <Panel>
         <Row>
-          <MomentField
+          <DateTimeField
             mode="date"
             label={fieldNames.validUntil}
             value={parseISO(validUntil.value)}

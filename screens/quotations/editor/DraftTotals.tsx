@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { totalsOf } from '../../../domain/pricing';
 import type { QuotationLine } from '../../../domain/records';
-import { useAmountFormat } from '../../../hooks/useAmountFormat';
+import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
 import { NO_AMOUNT, sumRows } from '../../../utils/quotationLabels';
 import { SumRows } from '../SumRows';
 import { draftForm, type DraftControl } from './draftForm';

@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { ChipGroup } from '../../../components/ChipGroup';
-import { Fact } from '../../../components/Fact';
+import { DetailRow } from '../../../components/DetailRow';
 import { FormChoice, FormText } from '../../../components/forms/FormFields';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
 import type { QuotationLine } from '../../../domain/records';
 import { countTiles, DEFAULT_WASTAGE_PERCENT, type TileCount } from '../../../domain/tiles';
 import { RATE_BASES } from '../../../domain/vocabulary';
-import { useAmountFormat } from '../../../hooks/useAmountFormat';
-import { askToDiscard } from '../../../hooks/useLeaveGuard';
-import { useUnsavedText } from '../../../hooks/useUnsavedText';
-import { useShowroom } from '../../../hooks/useShowroom';
+import { confirmDiscard } from '../../../hooks/forms/useLeaveGuard';
+import { useUnsavedText } from '../../../hooks/forms/useUnsavedText';
+import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../../locales/en/validation';
-import { dotted, showTileSize } from '../../../utils/displayFormats';
+import { joinWithDots, showTileSize } from '../../../utils/displayFormats';
 import { showArea } from '../../../utils/measurement';
 import { NO_AMOUNT, showBoxes } from '../../../utils/quotationLabels';
 import { CalculatorSheet } from '../../calculator/CalculatorSheet';
@@ -35,8 +35,8 @@ interface LineSheetProps {
 export function LineSheet({ line, projectId, onSave, onRemove, onClose }: LineSheetProps): ReactElement {
   const { t } = useTranslation(['quotations', 'common']);
   const show = useAmountFormat();
-  const unit = useShowroom(showroom => showroom.business.defaultUnit);
-  const areas = useShowroom(showroom => showroom.projects.get(projectId ?? '')?.areas) ?? [];
+  const unit = useLocalRecords(localRecords => localRecords.business.defaultUnit);
+  const areas = useLocalRecords(localRecords => localRecords.projects.get(projectId ?? '')?.areas) ?? [];
   const [calculating, setCalculating] = useState(false);
   const { control, formState, handleSubmit, setValue } = useForm({ resolver: zodResolver(lineForm), defaultValues: typedLine(line) });
   const { isDirty } = formState;
@@ -62,7 +62,7 @@ export function LineSheet({ line, projectId, onSave, onRemove, onClose }: LineSh
 
   const footer = (
     <>
-      <Fact strong label={t('line.amount')} value={fields ? show(editedLine(line, fields).amount) : NO_AMOUNT} />
+      <DetailRow strong label={t('line.amount')} value={fields ? show(editedLine(line, fields).amount) : NO_AMOUNT} />
       <Row wrap>
         {onRemove && <ActionButton grow variant="danger" label={t('line.remove')} onPress={() => onRemove(line)} />}
         <ActionButton
@@ -78,15 +78,15 @@ export function LineSheet({ line, projectId, onSave, onRemove, onClose }: LineSh
     <>
       <BottomSheet
         title={line.name}
-        subtitle={dotted(line.code, showTileSize(line), line.finish, t('document.perBox', { count: line.tilesPerBox }))}
-        onClose={async () => (!isDirty || (await askToDiscard())) && onClose()}
+        subtitle={joinWithDots(line.code, showTileSize(line), line.finish, t('document.perBox', { count: line.tilesPerBox }))}
+        onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
         footer={footer}
       >
         {areas.length > 0 && (
           <ChipGroup
             scrolls
             label={t('line.projectAreas')}
-            options={areas.map(area => ({ value: area.id, label: dotted(area.label, showArea(area.areaSqm, unit)) }))}
+            options={areas.map(area => ({ value: area.id, label: joinWithDots(area.label, showArea(area.areaSqm, unit)) }))}
             value={areas.find(area => area.label === areaLabel && area.areaSqm === areaSqm)?.id}
             onChange={fillFromProject}
           />

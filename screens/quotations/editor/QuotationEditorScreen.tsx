@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { Page } from '../../../components/Page';
 import { isEditable } from '../../../domain/quotationStatus';
-import { useScreenParams } from '../../../hooks/useAppNavigation';
-import { useShowroomReader } from '../../../hooks/useShowroomReader';
+import { useScreenParams } from '../../../hooks/app/useAppNavigation';
+import { useLocalRecordsReader } from '../../../hooks/records/useLocalRecords';
 import { MissingQuotation } from '../MissingQuotation';
 import { DraftEditor } from './DraftEditor';
 
 export function QuotationEditorScreen(): ReactElement {
   const { t } = useTranslation('quotations');
   const { id, ...start } = useScreenParams('QuotationEditor') ?? {};
-  const readShowroom = useShowroomReader();
+  const readLocalRecords = useLocalRecordsReader();
   // Read once, so that a sync never replaces what is being typed.
-  const [saved] = useState(() => (id ? readShowroom().quotations.get(id) : undefined));
+  const [saved] = useState(() => (id ? readLocalRecords().quotations.get(id) : undefined));
   if (id && !saved) return <MissingQuotation />;
   if (!saved || isEditable(saved.status)) return <DraftEditor saved={saved} {...start} />;
   return (

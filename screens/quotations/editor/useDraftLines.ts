@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { pricedLine } from '../../../domain/quotationChanges';
 import type { Product, QuotationLine } from '../../../domain/records';
-import { useShowroomReader } from '../../../hooks/useShowroomReader';
+import { useLocalRecordsReader } from '../../../hooks/records/useLocalRecords';
 import { newId } from '../../../utils/newId';
 import type { CalculatedLine } from '../../../utils/screenParams';
 
@@ -28,9 +28,9 @@ function lineFor(product: Product, calculated?: CalculatedLine): QuotationLine {
 
 /** The editor's lines. They are kept out of the form, which would compare all of them on each keystroke. */
 export function useDraftLines(saved: QuotationLine[] | undefined, calculated: CalculatedLine | undefined): DraftLines {
-  const readShowroom = useShowroomReader();
+  const readLocalRecords = useLocalRecordsReader();
   const [start] = useState(() => {
-    const [before, product] = [saved ?? [], readShowroom().products.get(calculated?.productId ?? '')];
+    const [before, product] = [saved ?? [], readLocalRecords().products.get(calculated?.productId ?? '')];
     return product ? { before, lines: [...before, lineFor(product, calculated)] } : { before, lines: before, unplaced: calculated };
   });
   const [lines, setLines] = useState(start.lines);

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Panel } from '../../../components/Panel';
 import { Column, Row } from '../../../components/Stack';
-import { dotted } from '../../../utils/displayFormats';
+import { joinWithDots } from '../../../utils/displayFormats';
 import type { DocumentLine } from '../../../utils/quotationDocument';
 import { ServerImage } from '../../products/ServerImage';
 import { Party } from './DocumentPanels';
@@ -19,7 +19,7 @@ export const DocumentLineRow = memo(function DocumentLineRow({ line }: { line: D
       </Row>
       <Row wrap>
         <AppText variant="detail" style={styles.quantity}>
-          {`${dotted(line.boxes, line.contents)}\n${line.rate} ${line.rateBasis}`}
+          {`${joinWithDots(line.boxes, line.contents)}\n${line.rate} ${line.rateBasis}`}
         </AppText>
         <AppText variant="strong">{line.amount}</AppText>
       </Row>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
-import { Fact } from '../../../components/Fact';
+import { DetailRow } from '../../../components/DetailRow';
 import { Panel } from '../../../components/Panel';
 import { Column, Row } from '../../../components/Stack';
 import type { DocumentParty, QuotationDocument } from '../../../utils/quotationDocument';
@@ -38,7 +38,7 @@ export function DocumentHead({ document }: { document: QuotationDocument }): Rea
       </Row>
       <Column gap="none">
         {document.facts.map(fact => (
-          <Fact key={fact.label} {...fact} />
+          <DetailRow key={fact.label} {...fact} />
         ))}
       </Column>
       <Party caption={t('document.customer')} party={document.customer} />

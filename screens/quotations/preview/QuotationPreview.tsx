@@ -10,12 +10,12 @@ import { RecordList } from '../../../components/RecordList';
 import { Column, Row } from '../../../components/Stack';
 import { isEditable, shareObstacle, statusOn } from '../../../domain/quotationStatus';
 import type { Quotation } from '../../../domain/records';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
 import { SPACE } from '../../../utils/designTokens';
 import { quotationDocument, type DocumentLine, type DocumentSources } from '../../../utils/quotationDocument';
 import { quotationReference } from '../../../utils/quotationLabels';
-import { DocumentFoot, DocumentHead } from './DocumentPanels';
 import { DocumentLineRow } from './DocumentLineRow';
+import { DocumentFoot, DocumentHead } from './DocumentPanels';
 import { QuotationControls } from './QuotationControls';
 import { useQuotationActions } from './useQuotationActions';
 

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { useScreenParams } from '../../../hooks/useAppNavigation';
-import { useRecord } from '../../../hooks/useRecord';
-import { useShowroom } from '../../../hooks/useShowroom';
-import { useToday } from '../../../hooks/useClock';
+import { useScreenParams } from '../../../hooks/app/useAppNavigation';
+import { useToday } from '../../../hooks/app/useClock';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
+import { useRecord } from '../../../hooks/records/useRecord';
 import { MissingQuotation } from '../MissingQuotation';
 import { QuotationPreview } from './QuotationPreview';
 
@@ -10,9 +10,9 @@ export function QuotationPreviewScreen(): ReactElement {
   const { id } = useScreenParams('QuotationPreview');
   const { record: quotation, isFetching, error } = useRecord('quotations', id);
   const today = useToday();
-  const business = useShowroom(showroom => showroom.business);
-  const customer = useShowroom(showroom => showroom.customers.get(quotation?.customerId ?? ''));
-  const project = useShowroom(showroom => showroom.projects.get(quotation?.projectId ?? '') ?? null);
+  const business = useLocalRecords(localRecords => localRecords.business);
+  const customer = useLocalRecords(localRecords => localRecords.customers.get(quotation?.customerId ?? ''));
+  const project = useLocalRecords(localRecords => localRecords.projects.get(quotation?.projectId ?? '') ?? null);
   const sources = useMemo(() => customer && { business, customer, project, today }, [business, customer, project, today]);
   if (!quotation || !sources) return <MissingQuotation isFetching={isFetching} error={error} />;
   return <QuotationPreview quotation={quotation} sources={sources} />;

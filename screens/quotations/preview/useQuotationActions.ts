@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ask, showToast, toastFailure } from '../../../contexts/feedback';
 import type { ItemAnswer } from '../../../domain/answers';
 import { isDecidable, isEditable } from '../../../domain/quotationStatus';
 import type { Quotation } from '../../../domain/records';
-import { useApi } from '../../../hooks/useApi';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAttempt } from '../../../hooks/useAttempt';
-import { useDelivery } from '../../../hooks/useDelivery';
-import { useFollowUpSheets } from '../../../hooks/useFollowUpSheets';
-import { useQuotationDecision, type Decision } from '../../../hooks/useQuotationDecision';
-import { useQuotationShare } from '../../../hooks/useQuotationShare';
-import { useSave } from '../../../hooks/useSave';
+import { useApi } from '../../../hooks/api/useApi';
+import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
+import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
+import { useAsyncAction } from '../../../hooks/forms/useAsyncAction';
+import { useQuotationDecision, type Decision } from '../../../hooks/quotations/useQuotationDecision';
+import { useQuotationShare } from '../../../hooks/quotations/useQuotationShare';
+import { useSave, useWaitUntilSent } from '../../../hooks/records/useUserData';
+import { confirm, showToast, toastFailure } from '../../../stores/feedback';
 import type { DocumentSources, Visibility } from '../../../utils/quotationDocument';
 
 export interface QuotationActions {
@@ -30,9 +29,9 @@ export interface QuotationActions {
 /** One action runs at a time. */
 export function useQuotationActions(quotation: Quotation, sources: DocumentSources): QuotationActions {
   const { t } = useTranslation(['quotations', 'common']);
-  const [api, deliver, save, navigation, followUps] = [useApi(), useDelivery(), useSave(), useAppNavigation(), useFollowUpSheets()];
-  const [sharePdf, askDecision] = [useQuotationShare(), useQuotationDecision()];
-  const { run, failure } = useAttempt();
+  const [api, deliver, save, navigation, followUps] = [useApi(), useWaitUntilSent(), useSave(), useAppNavigation(), useFollowUpSheets()];
+  const [sharePdf, confirmDecision] = [useQuotationShare(), useQuotationDecision()];
+  const { run, failure } = useAsyncAction();
   const [waitingFor, setWaitingFor] = useState<QuotationActions['waitingFor']>(null);
   // A draft's switches are saved. Those of a quotation that was shared stay here, for the next PDF alone.
   const [unsaved, setUnsaved] = useState<Partial<Visibility>>({});
@@ -68,11 +67,11 @@ export function useQuotationActions(quotation: Quotation, sources: DocumentSourc
         navigation.replace('QuotationPreview', { id: draft.id });
         showToast({ message: t('preview.revised', { version: draft.version }) });
       }),
-    decide: decision => run(async () => (await askDecision(quotation, decision)) && followUps.offerToCancel({ quotationId: id })),
+    decide: decision => run(async () => (await confirmDecision(quotation, decision)) && followUps.offerToCancel({ quotationId: id })),
     deleteDraft: () =>
       run(async () => {
         const message = version > 1 ? t('remove.restores', { version: version - 1 }) : t('remove.message');
-        if (!(await ask({ title: t('remove.title'), message, confirmLabel: t('common:delete'), destructive: true }))) return;
+        if (!(await confirm({ title: t('remove.title'), message, confirmLabel: t('common:delete'), destructive: true }))) return;
         await save([{ kind: 'quotations', action: 'delete', id }]);
         navigation.back();
         showToast({ message: t('remove.done') });

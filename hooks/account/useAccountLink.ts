@@ -1,0 +1,74 @@
+import * as Linking from 'expo-linking';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { appLinkFor, readAccountLink, type AccountLink } from '../../domain/accountLinks';
+import { toastFailure } from '../../stores/feedback';
+import { useSession } from './useSession';
+import { useSignOut } from './useSignOut';
+
+type LinkState = [AccountLink | null, (link: AccountLink | null) => void];
+
+/** The link that started the app, or reached it while running. */
+function useArrivingLink(): LinkState {
+  const [link, setLink] = useState<AccountLink | null>(null);
+  useEffect(() => {
+    const read = (url: string | null): void => {
+      const arrived = readAccountLink(url ?? '');
+      if (!arrived) return;
+      // The token is as good as a password, so it leaves the address bar and the Back button's history.
+      if (Platform.OS === 'web') window.history.replaceState(null, '', '/app/');
+      setLink(arrived);
+    };
+    void Linking.getInitialURL().then(read);
+    const subscription = Linking.addEventListener('url', ({ url }) => read(url));
+    return () => subscription.remove();
+  }, []);
+  return [link, setLink];
+}
+
+const OPEN_LINK_KEY = 'openLink';
+
+/** The address no longer holds the link, so the browser's tab keeps it over a reload until its form is closed. */
+function useOpenLink(): LinkState {
+  const [link, setLink] = useState(() => (Platform.OS === 'web' ? readAccountLink(sessionStorage.getItem(OPEN_LINK_KEY) ?? '') : null));
+  useEffect(() => {
+    if (Platform.OS === 'web') sessionStorage.setItem(OPEN_LINK_KEY, link ? appLinkFor(link) : '');
+  }, [link]);
+  return [link, setLink];
+}
+
+/** The invite or reset link to act on. A signed-in user is asked first. */
+export function useAccountLink(): LinkState {
+  const { t } = useTranslation('account');
+  const { phase, inspectLink, signOut } = useSession();
+  const { confirmSignOut } = useSignOut();
+  const [arrived, setArrived] = useArrivingLink();
+  const [link, setLink] = useOpenLink();
+
+  const signOutFor = async ({ serverUrl, token }: AccountLink): Promise<boolean> => {
+    const message = t('link.signedIn.message', { server: serverUrl });
+    if (!(await confirmSignOut({ title: t('link.signedIn.question'), message, confirmLabel: t('link.signedIn.action') }))) return false;
+    // A link that no longer works should not cost the user their sign-in.
+    await inspectLink(serverUrl, token);
+    await signOut();
+    return true;
+  };
+
+  const take = useEffectEvent(async (opened: AccountLink) => {
+    setArrived(null);
+    try {
+      if (phase === 'signedOut' || phase === 'accessRemoved' || (await signOutFor(opened))) setLink(opened);
+    } catch (error) {
+      toastFailure(error);
+    }
+  });
+
+  // Until the stored session has been read, it is not known whether there is anyone to ask.
+  const started = phase !== 'starting';
+  useEffect(() => {
+    if (started && arrived) void take(arrived);
+  }, [started, arrived]);
+
+  return [link, setLink];
+}

@@ -1,0 +1,15 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../../contexts/ServicesContext';
+import type { Session, SessionState } from '../../services/session/Session';
+
+export type SessionHandle = SessionState & Pick<Session, 'signIn' | 'inspectLink' | 'acceptInvite' | 'setUpBusiness' | 'signOut'>;
+
+export function useSession(): SessionHandle {
+  const { session } = useServices();
+  const state = useStore(session.state);
+  return useMemo(() => {
+    const { signIn, inspectLink, acceptInvite, setUpBusiness, signOut } = session;
+    return { ...state, signIn, inspectLink, acceptInvite, setUpBusiness, signOut };
+  }, [session, state]);
+}

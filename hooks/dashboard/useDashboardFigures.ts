@@ -1,0 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import type { DashboardAnswer } from '../../domain/answers';
+import { phoneTimeZone } from '../../utils/phoneTimeZone';
+import { useServerQuery, type ServerQuery } from '../api/useServerQuery';
+import { useUserData } from '../records/useUserData';
+
+const REFRESH_MS = 60_000;
+
+/** Refreshes the server's figures, and the records behind the device's own, on coming into view and every minute while there. */
+export function useDashboardFigures(staffId: string | undefined): ServerQuery<DashboardAnswer> {
+  const visible = useIsFocused();
+  const { sync } = useUserData();
+  const query = { userId: staffId, timeZone: phoneTimeZone() };
+  const remote = useServerQuery<DashboardAnswer>('/dashboard', query, { enabled: visible, refetchMs: REFRESH_MS });
+  // The sync keeps its own one-minute beat.
+  useEffect(() => {
+    if (visible) sync.request();
+  }, [visible, sync]);
+  return { ...remote, refetch: () => Promise.all([remote.refetch(), sync.run()]) };
+}

@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import type { Activity } from '../../domain/activity';
+import { customerTimeline } from '../../services/optimistic/customerTimeline';
+import { useUserData } from '../records/useUserData';
+
+export interface CustomerHistory {
+  /** Newest first. */
+  entries: Activity[];
+  isFetching: boolean;
+  /** The server could not be asked, so this is only what the device has. */
+  isPartial: boolean;
+}
+
+export function useCustomerHistory(customerId: string): CustomerHistory {
+  const { answers, view } = useUserData();
+  const overlay = useStore(view);
+  // A customer who is still in the queue has no history but what is queued with them.
+  const isOnServer = overlay.records.customers.has(customerId);
+  const { data, isFetching, isError } = useQuery({ ...answers.timeline(customerId), enabled: isOnServer });
+  const isFresh = !isFetching && !isError;
+  const entries = useMemo(() => customerTimeline(overlay, customerId, data ?? [], isFresh), [overlay, customerId, data, isFresh]);
+  return { entries, isFetching, isPartial: isError };
+}

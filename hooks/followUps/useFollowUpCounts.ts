@@ -1,0 +1,32 @@
+import { useDeferredValue, useMemo } from 'react';
+import { dueLists, pendingFollowUps, type DueLists, type ListName } from '../../domain/followUps/lists';
+import { withNoNextStep } from '../../domain/followUps/noNextStep';
+import type { Customer, FollowUp } from '../../domain/records';
+import { useDayBounds } from '../app/useClock';
+import { useLocalRecordsAfterPaint } from '../records/useLocalRecords';
+
+export const usePending = (): readonly FollowUp[] => useLocalRecordsAfterPaint(({ followUps }) => pendingFollowUps(followUps));
+
+export function useDueLists(staffId?: string): DueLists {
+  const pending = usePending();
+  const day = useDayBounds();
+  return useMemo(
+    () => dueLists(staffId ? pending.filter(({ assignedUserId }) => assignedUserId === staffId) : pending, day),
+    [pending, staffId, day]
+  );
+}
+
+/** It looks at every customer, so it follows a save when there is time. */
+export function useNoNextStep(staffId?: string): readonly Customer[] {
+  const customers = useDeferredValue(useLocalRecordsAfterPaint(localRecords => localRecords.customers));
+  const followUps = useDeferredValue(useLocalRecordsAfterPaint(localRecords => localRecords.followUps));
+  return useMemo(
+    () => withNoNextStep({ customers, followUps }).filter(({ assignedUserId }) => !staffId || assignedUserId === staffId),
+    [customers, followUps, staffId]
+  );
+}
+
+export function useFollowUpCounts(staffId?: string): Record<ListName | 'noNextStep', number> {
+  const { today, overdue, upcoming } = useDueLists(staffId);
+  return { today: today.length, overdue: overdue.length, upcoming: upcoming.length, noNextStep: useNoNextStep(staffId).length };
+}

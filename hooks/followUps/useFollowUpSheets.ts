@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { pendingFollowUps } from '../../domain/followUps/lists';
+import type { FollowUp } from '../../domain/records';
+import { i18next } from '../../locales/i18n';
+import { confirm, showToast, toastFailure } from '../../stores/feedback';
+import { openSheet, type Links } from '../../stores/followUpSheets';
+import { joinWithDots } from '../../utils/displayFormats';
+import { planText } from '../../utils/followUpText';
+import { useLocalRecordsReader } from '../records/useLocalRecords';
+import { useFollowUpSaves } from './useFollowUpSaves';
+
+const LISTED_IN_OFFER = 10;
+
+type About = Links & { customerId?: string };
+
+interface FollowUpSheets extends Record<'show' | 'edit' | 'move' | 'complete' | 'cancel', (followUpId: string) => void> {
+  /** Asks for the customer first when none is given. */
+  schedule: (about?: About) => void;
+  logContact: (customerId: string) => void;
+  /** Offers to cancel the pending follow-ups linked to any of these. */
+  offerToCancel: (about: About) => Promise<void>;
+  /** Proposes a follow-up, unless one is already about this quotation. */
+  offerAfterShare: (quotationId: string) => void;
+}
+
+export function useFollowUpSheets(): FollowUpSheets {
+  const read = useLocalRecordsReader();
+  const saves = useFollowUpSaves();
+  return useMemo(() => {
+    const forPending = (kind: 'detail' | 'edit' | 'move' | 'complete' | 'cancel') => (id: string) => {
+      const followUp = read().followUps.get(id);
+      const customer = followUp && read().customers.get(followUp.customerId);
+      if (customer && followUp.status === 'pending') openSheet({ kind, followUp, customer });
+      else showToast({ message: i18next.t('followUps:completion.notPending') });
+    };
+
+    const linkedTo = (about: About): FollowUp[] =>
+      pendingFollowUps(read().followUps).filter(followUp =>
+        (['customerId', 'projectId', 'quotationId'] as const).some(link => about[link] && followUp[link] === about[link])
+      );
+
+    const schedule = ({ customerId, projectId, quotationId }: About = {}, afterSharing = false): void => {
+      const { customers, projects, quotations } = read();
+      const quotation = quotations.get(quotationId ?? '');
+      const links = { quotationId, projectId: projectId ?? quotation?.projectId };
+      const customer = customers.get(customerId ?? quotation?.customerId ?? projects.get(projectId ?? '')?.customerId ?? '');
+      openSheet(customer ? { kind: 'schedule', customer, links, afterSharing } : { kind: 'pickCustomer' });
+    };
+
+    return {
+      show: forPending('detail'),
+      edit: forPending('edit'),
+      move: forPending('move'),
+      complete: forPending('complete'),
+      cancel: forPending('cancel'),
+      schedule: about => schedule(about),
+      logContact(customerId) {
+        const customer = read().customers.get(customerId);
+        if (customer) openSheet({ kind: 'log', customer });
+      },
+      async offerToCancel(about) {
+        const concerned = linkedTo(about);
+        const count = concerned.length;
+        if (!count) return;
+        const lines = concerned.slice(0, LISTED_IN_OFFER).map(followUp => joinWithDots(planText(followUp), followUp.purpose));
+        const confirmed = await confirm({
+          title: i18next.t('followUps:cancelling.offer', { count }),
+          message: lines.join('\n'),
+          confirmLabel: i18next.t('followUps:cancelling.confirm', { count }),
+          cancelLabel: i18next.t('followUps:cancelling.keepAll'),
+        });
+        if (confirmed) await saves.cancel(concerned, null).catch(toastFailure);
+      },
+      offerAfterShare(quotationId) {
+        if (!linkedTo({ quotationId }).length) schedule({ quotationId }, true);
+      },
+    };
+  }, [read, saves]);
+}

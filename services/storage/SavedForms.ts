@@ -1,0 +1,41 @@
+import type { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
+import { appLog } from '../../utils/appLog';
+import type { OtherTabs } from '../DeviceAdapters';
+
+/** Half-typed forms. Each has its own stored value, so two browser tabs never overwrite each other's. */
+export class SavedForms {
+  private readonly values = new Map<string, unknown>();
+
+  constructor(
+    private readonly namespace: NamespacedStorage,
+    private readonly tabs: OtherTabs
+  ) {}
+
+  async restore(): Promise<void> {
+    for (const [key, value] of await this.namespace.parsedEntries()) this.values.set(key, value);
+  }
+
+  async reread(key: string): Promise<void> {
+    const text = await this.namespace.get(key);
+    this.values.set(key, text && JSON.parse(text));
+  }
+
+  readonly read = <Value>(key: string): Value | undefined => this.values.get(key) as Value | undefined;
+
+  readonly write = (key: string, value: unknown): void => {
+    if (value === undefined) return this.clear(key);
+    this.values.set(key, value);
+    this.announce(key, this.namespace.set(key, JSON.stringify(value)));
+  };
+
+  readonly clear = (key: string): void => {
+    if (this.values.delete(key)) this.announce(key, this.namespace.remove([key]));
+  };
+
+  private announce(key: string, storing: Promise<void>): void {
+    storing.then(
+      () => this.tabs.tell({ about: 'draft', key }),
+      (error: unknown) => appLog.warn('A draft could not be stored', error)
+    );
+  }
+}

@@ -1,0 +1,16 @@
+import type { SyncProgress } from '../../repositories/api/ChangeFetcher';
+
+export interface SyncProgressState {
+  online: boolean;
+  /** The user asked for this sync, or it is taking long. A quick poll never shows. */
+  syncing: boolean;
+  /** Every write that the server does not have, those that need attention included. */
+  unsentCount: number;
+  attentionCount: number;
+  progress: SyncProgress | null;
+  error: Error | null;
+}
+
+export const IDLE: SyncProgressState = { online: true, syncing: false, unsentCount: 0, attentionCount: 0, progress: null, error: null };
+
+export type ReportSyncState = (facts: Partial<SyncProgressState>) => void;
