@@ -10,7 +10,7 @@ import { FollowUpSheetHost } from '../screens/followUps/sheets/FollowUpSheetHost
 import { SyncNotices } from '../screens/sync/SyncNotices';
 import { SyncStrip } from '../screens/sync/SyncStrip';
 import { clearFeedback, liftToasts } from '../stores/feedback';
-import { TAB_ROOTS, type TabRoot } from '../utils/screenParams';
+import { TAB_ROOTS, type TabRoot } from '../utils/screenParams/screens';
 import { accountRoutes } from './routes/accountRoutes';
 import { catalogueRoutes } from './routes/catalogueRoutes';
 import { followUpRoutes } from './routes/followUpRoutes';

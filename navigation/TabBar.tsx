@@ -9,7 +9,7 @@ import { Tappable } from '../components/Tappable';
 import { themedStyles } from '../contexts/appearance';
 import { useDueLists } from '../hooks/followUps/useFollowUpCounts';
 import { RADIUS, READABLE, SPACE, TAB_BAR_HEIGHT } from '../utils/designTokens';
-import { TAB_ROOTS, type TabRoot } from '../utils/screenParams';
+import { TAB_ROOTS, type TabRoot } from '../utils/screenParams/screens';
 
 const ICONS: Record<TabRoot, IconName> = {
   Dashboard: 'dashboard',

@@ -1,7 +1,7 @@
 import { CommonActions, StackActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
-import type { ScreenName, ScreenParams, TabRoot } from '../../utils/screenParams';
+import type { ScreenName, ScreenParams, TabRoot } from '../../utils/screenParams/screens';
 
 type Destination<Name extends ScreenName> = undefined extends ScreenParams[Name]
   ? [name: Name, params?: ScreenParams[Name]]

@@ -3,7 +3,7 @@ import { monthStart } from '../../domain/days';
 import { listQuotations, quotationsSince } from '../../domain/quotationFilter';
 import { OPEN_QUOTATION_STATUSES } from '../../domain/quotationStatus';
 import type { Quotation } from '../../domain/records';
-import type { ScreenParams } from '../../utils/screenParams';
+import type { ScreenParams } from '../../utils/screenParams/screens';
 import { useToday } from '../app/useClock';
 import { useLocalRecords } from '../records/useLocalRecords';
 import { useQuotationPages, type QuotationPages } from './useQuotationPages';

@@ -6,7 +6,7 @@ import { FormText } from '../../components/forms/FormFields';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import type { Packing } from '../../domain/tiles';
 import { joinWithDots, showTileSize } from '../../utils/displayFormats';
-import type { CalculatedLine } from '../../utils/screenParams';
+import type { CalculatedLine } from '../../utils/screenParams/recordParams';
 import { useCalculationForm } from './calculation';
 import { MeasurementFields } from './MeasurementFields';
 import { TileResult } from './TileResult';

@@ -17,7 +17,7 @@ import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigat
 import { useQuotationList } from '../../hooks/quotations/useQuotationList';
 import { useSyncNow } from '../../hooks/sync/useSyncState';
 import { failureMessage, Unreachable } from '../../utils/failures';
-import type { ScreenParams } from '../../utils/screenParams';
+import type { ScreenParams } from '../../utils/screenParams/screens';
 import { StaffFilter } from '../shared/StaffFilter';
 import { QuotationRow } from './QuotationRow';
 

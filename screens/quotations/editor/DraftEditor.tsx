@@ -19,7 +19,7 @@ import { useSave } from '../../../hooks/records/useUserData';
 import { fieldNames, problems } from '../../../locales/en/validation';
 import { showToast } from '../../../stores/feedback';
 import { newId } from '../../../utils/newId';
-import type { ScreenParams } from '../../../utils/screenParams';
+import type { ScreenParams } from '../../../utils/screenParams/screens';
 import { ProductPickerSheet } from '../../products/ProductPickerSheet';
 import { draftForm, draftWrites, typedDraft } from './draftForm';
 import { DraftLineRow } from './DraftLineRow';

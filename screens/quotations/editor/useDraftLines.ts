@@ -3,7 +3,7 @@ import { pricedLine } from '../../../domain/quotationChanges';
 import type { Product, QuotationLine } from '../../../domain/records';
 import { useLocalRecordsReader } from '../../../hooks/records/useLocalRecords';
 import { newId } from '../../../utils/newId';
-import type { CalculatedLine } from '../../../utils/screenParams';
+import type { CalculatedLine } from '../../../utils/screenParams/recordParams';
 
 interface DraftLines {
   lines: QuotationLine[];

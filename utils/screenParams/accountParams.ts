@@ -1,0 +1,12 @@
+export type AccountParams = {
+  Dashboard: undefined;
+  Reports: undefined;
+  More: undefined;
+  Team: undefined;
+  TeamMember: { id: string };
+  ActivityLog: undefined;
+  Settings: undefined;
+  BusinessProfile: undefined;
+  OpeningHours: undefined;
+  Password: undefined;
+};

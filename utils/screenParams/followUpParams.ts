@@ -1,0 +1,6 @@
+import type { ListName } from '../../domain/followUps/lists';
+
+export type FollowUpParams = {
+  FollowUps: { list?: ListName; staffId?: string } | undefined;
+  NoNextStep: { staffId?: string } | undefined;
+};
