@@ -5,6 +5,8 @@ import { failureMessage } from '../utils/failures';
 export interface ToastRequest {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** No later toast replaces it, so its message must say which work its action is for. */
+  pinned?: boolean;
 }
 
 export interface Confirmation {
@@ -32,9 +34,12 @@ export const liftToasts = (toastLift: number): void => useFeedback.setState({ to
 
 /** A new toast replaces any earlier one with the same action, so that there is never a doubt what Undo undoes. */
 export function showToast(toast: ToastRequest): void {
+  const isReplaced = ({ message, action, pinned }: ToastRequest): boolean =>
+    !pinned && (message === toast.message || (!!action && action.label === toast.action?.label));
   useFeedback.setState(({ toasts }) => {
-    const others = toasts.filter(({ message, action }) => message !== toast.message && !(action && action.label === toast.action?.label));
-    return { toasts: [...others, { ...toast, id: ++lastToastId }].slice(-MAX_TOASTS) };
+    const all = [...toasts.filter(other => !isReplaced(other)), { ...toast, id: ++lastToastId }];
+    const crowdedOut = all.filter(({ pinned }) => !pinned).slice(0, -MAX_TOASTS);
+    return { toasts: all.filter(other => !crowdedOut.includes(other)) };
   });
 }
 
