@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { runInThisContext } from 'node:vm';
 import { AppState } from 'react-native';
 import './fakeCamera';
+import './fakeHaptics';
 import './fakeNotifications';
 import './fakePdfOutput';
 import { phone, resetPhone } from './fakePhone';
@@ -10,7 +11,18 @@ import { phone, resetPhone } from './fakePhone';
 const mockPhone = phone;
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => {
+  const mock = require('react-native-reanimated/mock');
+  // The library's mock makes a new shared value at every render, and lacks the hooks and checks added here.
+  const useSharedValue = initial => require('react').useState(mock.useSharedValue(initial))[0];
+  return { ...mock, useSharedValue, useReducedMotion: () => false, isSharedValue: value => typeof value?.get === 'function' };
+});
+// Under Jest only some of the swipeable row's own callbacks become worklets, which gesture-handler would report at every row.
+jest.mock('react-native-gesture-handler/src/handlers/gestures/GestureDetector/utils', () => ({
+  ...jest.requireActual('react-native-gesture-handler/src/handlers/gestures/GestureDetector/utils'),
+  checkGestureCallbacksForWorklets: () => undefined,
+}));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({

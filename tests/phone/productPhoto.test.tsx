@@ -36,11 +36,11 @@ globalThis.FormData = jest.requireActual('expo/src/winter/FormData').installForm
 const plainFetch = globalThis.fetch;
 globalThis.fetch = async (address, request) => {
   if (!(request?.body instanceof FormData)) return plainFetch(address, request);
-  const { body, partitionPoint } = await convertFormDataAsync(request.body);
+  const { body, boundary } = await convertFormDataAsync(request.body);
   return plainFetch(address, {
     ...request,
     body,
-    headers: { ...request.headers, 'content-type': `multipart/form-data; boundary=${partitionPoint}` },
+    headers: { ...request.headers, 'content-type': `multipart/form-data; boundary=${boundary}` },
   });
 };
 
