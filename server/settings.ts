@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 
 const PORT_PROBLEM = 'must be a whole number from 0 to 65535';
+const TIMEOUT_PROBLEM = 'must be a number of seconds from 0.1 to 3600';
 const PROXY = /^(loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:]+(\/[1-9]\d{0,2})?)$/i;
 
 const environmentSchema = z.object({
@@ -12,6 +13,7 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
+  DATABASE_TIMEOUT: z.coerce.number(TIMEOUT_PROBLEM).min(0.1, TIMEOUT_PROBLEM).max(3_600, TIMEOUT_PROBLEM).default(10),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an address such as https://sales.example.com' }).optional(),
   // The bundle is dist/server/main.js, and the web build is dist/web.
   WEB_DIR: z.string().default(resolve(__dirname, '../web')),
@@ -29,6 +31,7 @@ export interface ServerSettings {
   host: string;
   dataDir: string;
   databaseUrl?: string;
+  databaseTimeoutMs: number;
   publicUrl?: string;
   webDir: string;
   trustedProxies?: string[];
@@ -44,6 +47,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    databaseTimeoutMs: Math.round(data.DATABASE_TIMEOUT * 1_000),
     publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     webDir: resolve(data.WEB_DIR),
     trustedProxies: data.TRUST_PROXY,

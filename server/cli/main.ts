@@ -21,7 +21,7 @@ const COMMANDS: Command[] = [
 const USAGE = [
   'Usage: tile-sales COMMAND\n',
   ...COMMANDS.map(({ name, argument = '', summary }) => `  ${`${name} ${argument}`.padEnd(22)}${summary}`),
-  '\nSettings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, PUBLIC_URL, TRUST_PROXY, LOG_LEVEL.',
+  '\nSettings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL, DATABASE_TIMEOUT, PUBLIC_URL, TRUST_PROXY, LOG_LEVEL.',
 ].join('\n');
 
 async function main(words: string[]): Promise<void> {

@@ -6,6 +6,8 @@ import { sql } from 'kysely';
 import { outageOf } from './outages';
 import { openSqlite, sqliteFile } from './sqlite';
 
+const TAKEN = 'SQLITE_CONSTRAINT_PRIMARYKEY';
+
 let folder, store, onlooker;
 
 beforeEach(async () => {
@@ -34,7 +36,21 @@ test('a write that fails is undone alone, and none is answered before the commit
   };
   const writes = [handle => insert(handle, 'a'), failing, handle => insert(handle, 'c')];
   const seen = await Promise.all(writes.map(work => store.write(work).then(committed, String)));
-  expect(seen).toEqual([['a', 'c'], 'Error: refused', ['a', 'c']]);
+  expect(seen).toEqual([['a'], 'Error: refused', ['a', 'c']]);
+});
+
+test('a write that fails after others is judged by what they stored, and each of them is stored once', async () => {
+  const outcomes = await Promise.allSettled(['a', 'b', 'a', 'c', 'b', 'd'].map(name => store.write(handle => insert(handle, name))));
+  expect(outcomes.map(({ reason }) => reason?.code)).toEqual([undefined, undefined, TAKEN, undefined, TAKEN, undefined]);
+  expect(committed()).toEqual(['a', 'b', 'c', 'd']);
+});
+
+test('a long run of reads lets other work in between its statements', async () => {
+  let [otherWorkRan, statements] = [false, 0];
+  setImmediate(() => (otherWorkRan = true));
+  const slow = sql`with recursive n(i) as (select 1 union all select i + 1 from n where i < 50000) select count(*) from n`;
+  for (; statements < 200 && !otherWorkRan; statements++) await slow.execute(store.sql);
+  expect(statements).toBeLessThan(200);
 });
 
 test('when the disk fills, exactly the writes that were answered are kept, and later ones work', async () => {

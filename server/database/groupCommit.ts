@@ -1,7 +1,7 @@
 import type { Sql, Store } from './tables';
 
 interface Job {
-  /** Resolves to the step that hands the result over, which must wait for the commit. */
+  /** Resolves to the function that hands the result over, which must wait for the commit. */
   run: (sql: Sql) => Promise<() => void>;
   reject: (error: unknown) => void;
 }
@@ -12,52 +12,54 @@ export interface TransactionControl {
 }
 
 /** A steady stream of writes must not keep the first one waiting. */
-const ENOUGH_WRITES = 32;
+const MOST_WRITES = 32;
+/** A group takes no further write after this long, which bounds both a stall and the work that a failure repeats. */
+const LONGEST_GROUP_MS = 20;
 
 /**
- * Writes that arrive close together share a transaction, and so one disk sync.
- * Each has its own savepoint, and none is answered before the commit.
+ * Writes that arrive close together share a transaction, and so one disk sync. None is answered before the commit.
+ *
+ * When one fails, the transaction is rolled back and those before it run again. Savepoints would spare that, but they copy
+ * every page that a write changes, and most writes succeed.
  */
 export function groupCommit(root: Sql, { execute, isOpen }: TransactionControl): Store['write'] {
   const waiting: Job[] = [];
+  let isFlushing = false;
 
-  async function attempt(sql: Sql, job: Job): Promise<() => void> {
-    execute('savepoint job');
-    const settle = await job.run(sql).catch((error: unknown) => {
-      // A full disk can roll back the whole transaction, taking the earlier jobs with it.
-      if (!isOpen()) throw error;
-      execute('rollback to job');
-      return () => job.reject(error);
-    });
-    execute('release job');
-    return settle;
-  }
-
+  /** Takes the jobs that it runs out of `jobs`, and settles them. */
   async function commit(sql: Sql, jobs: Job[]): Promise<void> {
-    const settlements = [];
-    // Immediate, since the command line may be writing too.
-    execute('begin immediate');
+    const done = new Map<Job, () => void>();
+    const deadline = performance.now() + LONGEST_GROUP_MS;
+    let job = jobs.shift();
     try {
-      for (const job of jobs) settlements.push(await attempt(sql, job));
+      // Immediate, since the command line may be writing too.
+      execute('begin immediate');
+      for (; job; job = performance.now() < deadline ? jobs.shift() : undefined) done.set(job, await job.run(sql));
       execute('commit');
-    } finally {
+      for (const settle of done.values()) settle();
+    } catch (error) {
       if (isOpen()) execute('rollback');
+      // With no job under way, it was the commit that failed.
+      if (!job) return done.forEach((_settle, lost) => lost.reject(error));
+      const earlier = [...done.keys()];
+      while (earlier.length) await commit(sql, earlier);
+      job.reject(error);
     }
-    for (const settle of settlements) settle();
   }
 
-  function flush(): void {
-    const jobs = waiting.splice(0);
-    root
+  async function flush(): Promise<void> {
+    await root
       .connection()
-      .execute(sql => commit(sql, jobs))
-      .catch((error: unknown) => jobs.forEach(job => job.reject(error)));
+      .execute(sql => commit(sql, waiting))
+      .catch((error: unknown) => waiting.splice(0).forEach(job => job.reject(error)));
+    isFlushing = waiting.length > 0;
+    if (isFlushing) setImmediate(flushWhenQuiet, 0);
   }
 
   /** Waits for a turn of the event loop that brings no new write, which costs a lone write only microseconds. */
-  function flushAtLull(counted: number): void {
-    if (waiting.length > counted && waiting.length < ENOUGH_WRITES) setImmediate(flushAtLull, waiting.length);
-    else flush();
+  function flushWhenQuiet(counted: number): void {
+    if (waiting.length > counted && waiting.length < MOST_WRITES) setImmediate(flushWhenQuiet, waiting.length);
+    else void flush();
   }
 
   return work =>
@@ -66,6 +68,8 @@ export function groupCommit(root: Sql, { execute, isOpen }: TransactionControl):
         const result = await work(sql);
         return () => resolve(result);
       };
-      if (waiting.push({ run, reject }) === 1) setImmediate(flushAtLull, 0);
+      waiting.push({ run, reject });
+      if (!isFlushing) setImmediate(flushWhenQuiet, 0);
+      isFlushing = true;
     });
 }

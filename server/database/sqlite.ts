@@ -1,19 +1,23 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import { groupCommit } from './groupCommit';
 import { migrate } from './migrate';
 import type { Store, Tables } from './tables';
+import { YieldingSqliteDialect } from './YieldingSqliteDialect';
 
 const CACHED_STATEMENTS = 500;
 const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
   'foreign_keys = ON',
-  'temp_store = MEMORY',
+  // Deleted text is overwritten, and not left in free pages.
+  'secure_delete = ON',
   // 16 MB of log, four times the default, so that a page which many commits change is copied to the database less often.
   'wal_autocheckpoint = 4000',
+  // The log shrinks again after a large write.
+  `journal_size_limit = ${32 * 2 ** 20}`,
 ];
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'tile-sales.sqlite');
@@ -34,7 +38,7 @@ export async function openSqlite(dataDir: string): Promise<Store> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const connection = new Sqlite(sqliteFile(dataDir));
   const prepare = statementCache(connection);
-  const sql = new Kysely<Tables>({ dialect: new SqliteDialect({ database: { prepare, close: () => connection.close() } }) });
+  const sql = new Kysely<Tables>({ dialect: new YieldingSqliteDialect({ database: { prepare, close: () => connection.close() } }) });
   const write = groupCommit(sql, { execute: statement => prepare(statement).run(), isOpen: () => connection.inTransaction });
   try {
     for (const pragma of PRAGMAS) connection.pragma(pragma);

@@ -1,7 +1,6 @@
-import { openDatabase } from '../database/openDatabase';
+import { openDatabase, type DatabaseSettings } from '../database/openDatabase';
 import type { Store } from '../database/tables';
 import { ensureServerState, readServerState } from '../repositories/serverState';
-import type { ServerSettings } from '../settings';
 
 /** What the services stand on. It is built once and holds nothing that another process could change. */
 export interface Backend {
@@ -10,7 +9,7 @@ export interface Backend {
   now: () => number;
 }
 
-export async function openBackend(settings: Pick<ServerSettings, 'databaseUrl' | 'dataDir'>, now = () => Date.now()): Promise<Backend> {
+export async function openBackend(settings: DatabaseSettings, now = () => Date.now()): Promise<Backend> {
   const store = await openDatabase(settings);
   await store.write(ensureServerState);
   return { store, secret: await readServerState(store.sql, 'secret'), now };
