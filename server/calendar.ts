@@ -3,6 +3,8 @@ import { TZDate } from '@date-fns/tz';
 import { RuleError } from '../domain/RuleError';
 import { problems } from '../locales/en/validation';
 
+export const DAY_MS = 86_400_000;
+
 // Zone names ignore case, so lower-casing keeps this cache, and TZDate's, to the zones that exist.
 const formats = new Map<string, Intl.DateTimeFormat>();
 
@@ -33,7 +35,7 @@ export function startOfDayIn(timeZone: string, day: string): string {
   return instantOf(new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), timeZone.toLowerCase()).getTime());
 }
 
-export const dayAfter = (day: string): string => instantOf(Date.parse(day) + 86_400_000).slice(0, 10);
+export const dayAfter = (day: string): string => instantOf(Date.parse(day) + DAY_MS).slice(0, 10);
 
 /** The first day of the month that is `months` after the one holding `day`. */
 export function firstOfMonth(day: string, months = 0): string {

@@ -6,26 +6,32 @@ import { BY_STAMP, type Ordering, type Position } from '../repositories/paging';
 export interface Cursor {
   /** The business's clock at the first page. Whatever changes while the pages are read is later, so the next sync brings it. */
   clock: number;
-  /** Which of a sync's sources the page stopped in. */
-  source: number;
+  /** The name of the sync source that the page stopped in. A list has none. */
+  sourceName?: string;
   after: Position | null;
 }
 
 const stamp = z.int().min(0).max(8e15);
 const text = z.string().regex(/^[^\0]*$/);
-const cursorSchema = (sortKey: z.ZodType<string | number>): z.ZodType<Cursor> =>
-  z.object({ clock: stamp, source: z.int().min(0), after: z.object({ sortKey, id: text }).nullable() });
-const [stampCursor, textCursor] = [cursorSchema(stamp), cursorSchema(text)];
+const cursorSchema = z.object({
+  clock: stamp,
+  sourceName: z.string().optional(),
+  after: z.object({ sortKey: z.union([stamp, text]), id: text }).nullable(),
+});
 
-export function encodeCursor({ clock, source, after }: Cursor): string {
-  return Buffer.from(JSON.stringify({ clock, source, after: after && { sortKey: after.sortKey, id: after.id } })).toString('base64url');
+export function encodeCursor({ clock, sourceName, after }: Cursor): string {
+  const cursor = { clock, sourceName, after: after && { sortKey: after.sortKey, id: after.id } };
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }
 
-export function decodeCursor(encoded: string | undefined, ordering: Ordering, clock: number): Cursor {
-  if (!encoded) return { clock, source: 0, after: null };
+/** `orderingOf` gives the order of the rows that the cursor points into, or nothing if there are no such rows. */
+export function decodeCursor(encoded: string, orderingOf: (cursor: Cursor) => Ordering | undefined): Cursor {
   try {
-    return (ordering === BY_STAMP ? stampCursor : textCursor).parse(JSON.parse(Buffer.from(encoded, 'base64url').toString()));
+    const cursor = cursorSchema.parse(JSON.parse(Buffer.from(encoded, 'base64url').toString()));
+    const ordering = orderingOf(cursor);
+    if (ordering && (!cursor.after || (typeof cursor.after.sortKey === 'number') === (ordering === BY_STAMP))) return cursor;
   } catch {
-    throw new RuleError('cursor', refusals.badCursor);
+    // Refused below, like one that belongs to another query.
   }
+  throw new RuleError('cursor', refusals.badCursor);
 }

@@ -1,79 +1,84 @@
 import type { SyncAnswer } from '../../domain/answers';
-import { RECORD_KINDS, type RecordKind } from '../../domain/records';
+import type { RecordKind } from '../../domain/records';
 import type { PageQuery } from '../../domain/requests/listQueries';
-import { instantOf } from '../calendar';
-import type { Condition } from '../database/tables';
-import { BY_STAMP, readPage, stampedAfter, stampedUpTo, type PageRequest, type Position } from '../repositories/paging';
-import { workingSet } from '../repositories/recordFilters';
-import { countRecords, docsQuery } from '../repositories/recordLists';
-import { removalsQuery } from '../repositories/removals';
-import { inScope, type ReadScope } from '../repositories/scope';
+import { dayIn, DAY_MS, instantOf } from '../calendar';
+import { PAGE_CHARACTERS, readPage } from '../repositories/paging';
+import type { ReadScope } from '../repositories/scope';
 import { readServerState } from '../repositories/serverState';
 import type { Caller } from '../repositories/signIns';
+import { changeSources, countRows, firstSyncSources, rowsUpTo, type SyncSource } from '../repositories/syncSources';
 import { staffOf } from '../repositories/users';
 import { decodeCursor, encodeCursor, type Cursor } from './cursors';
 import { answeredDoc } from './expiry';
 import { answerWithLists } from './lists';
 
-const RECENTLY_DONE_MS = 48 * 3_600_000;
+const RECENTLY_DONE_MS = 2 * DAY_MS;
+const EXPIRED_KEPT_DAYS = 90;
 
-/** Adds a page of its rows to the answer. */
-type Source = (request: PageRequest) => Promise<{ rows: unknown[]; next: Position | null }>;
-
-function wantedRecords(scope: ReadScope, kind: RecordKind, since: number | null, clock: number): Condition[] {
-  const wanted =
-    since === null ? workingSet(scope, kind, instantOf(scope.now - RECENTLY_DONE_MS)) : [inScope(scope, kind), stampedAfter(since)];
-  // Records stop at the first page's clock and their customers do not, so none arrives without its customer.
-  return kind === 'customers' || kind === 'products' ? wanted : [...wanted, stampedUpTo(clock)];
+interface SyncPage extends Pick<SyncAnswer, 'removed' | 'nextCursor'> {
+  docs: Record<RecordKind, string[]>;
 }
 
-/** Reads the sources in turn until the page is full, and gives the next page's cursor. */
-async function fillPage(sources: Source[], start: Cursor, limit: number): Promise<string | null> {
-  let room = limit;
-  for (const [source, read] of sources.entries()) {
-    if (source < start.source) continue;
-    if (!room) return encodeCursor({ clock: start.clock, source, after: null });
-    const { rows, next } = await read({ ordering: BY_STAMP, after: source === start.source ? start.after : null, limit: room });
-    if (next) return encodeCursor({ clock: start.clock, source, after: next });
-    room -= rows.length;
+function sourcesFor(scope: ReadScope, since: number | null): SyncSource[] {
+  const limits = {
+    doneSince: instantOf(scope.now - RECENTLY_DONE_MS),
+    validSince: dayIn(scope.business.timeZone, scope.now - EXPIRED_KEPT_DAYS * DAY_MS),
+  };
+  return since === null ? firstSyncSources(scope, limits) : changeSources(scope, limits, since);
+}
+
+/** Reads the sources in turn, from where the cursor stopped, until the page is full. */
+async function fillPage(scope: ReadScope, sources: SyncSource[], start: Cursor, limit: number): Promise<SyncPage> {
+  const page: Omit<SyncPage, 'nextCursor'> = {
+    docs: { products: [], customers: [], projects: [], quotations: [], followUps: [] },
+    removed: [],
+  };
+  const room = { limit, characters: PAGE_CHARACTERS };
+  const first = start.sourceName ? sources.findIndex(({ name }) => name === start.sourceName) : 0;
+  for (const source of sources.slice(first)) {
+    const { name: sourceName, kind, ordering } = source;
+    if (!room.limit || room.characters <= 0) return { ...page, nextCursor: encodeCursor({ ...start, sourceName, after: null }) };
+    const after = sourceName === start.sourceName ? start.after : null;
+    const { rows, characters, next } = await readPage(rowsUpTo(source, start.clock), { ordering, after, ...room });
+    for (const { id, doc } of rows) {
+      if (doc) page.docs[kind].push(answeredDoc(scope, kind, doc));
+      else page.removed.push({ kind, id });
+    }
+    if (next) return { ...page, nextCursor: encodeCursor({ ...start, sourceName, after: next }) };
+    room.limit -= rows.length;
+    room.characters -= characters;
   }
-  return null;
+  return { ...page, nextCursor: null };
 }
 
-async function countWorkingSet(scope: ReadScope): Promise<number> {
+async function countAll(sources: SyncSource[]): Promise<number> {
   let total = 0;
-  for (const kind of RECORD_KINDS) total += await countRecords(scope, { kind, conditions: wantedRecords(scope, kind, null, scope.clock) });
+  for (const source of sources) total += await countRows(source);
   return total;
+}
+
+/** A device syncs afresh when this differs from the one that it holds. */
+async function epochFor(scope: ReadScope, caller: Caller, since: number | null): Promise<string> {
+  // A new role is a new scope, which only a fresh sync can bring.
+  const epoch = `${await readServerState(scope.sql, 'epoch')}.${caller.roleChanges}`;
+  return since === null || since <= scope.clock ? epoch : `${epoch}.stale`;
 }
 
 /** A SyncAnswer, as JSON. */
 export async function syncPage(scope: ReadScope, caller: Caller, { updatedSince, cursor, limit }: PageQuery): Promise<string> {
   const since = updatedSince === undefined ? null : Date.parse(updatedSince);
-  const start = decodeCursor(cursor, BY_STAMP, scope.clock);
-  const docs: Record<RecordKind, string[]> = { products: [], customers: [], projects: [], quotations: [], followUps: [] };
-  const removed: SyncAnswer['removed'] = [];
-
-  const records = RECORD_KINDS.map((kind): Source => async request => {
-    const page = await readPage(docsQuery(scope, { kind, conditions: wantedRecords(scope, kind, since, start.clock) }), request);
-    docs[kind] = page.rows.map(row => answeredDoc(scope, kind, row.doc));
-    return page;
-  });
-  const removalsSince = (stamp: number): Source[] =>
-    RECORD_KINDS.map(kind => async request => {
-      const page = await readPage(removalsQuery(scope, kind).where(stampedAfter(stamp)).where(stampedUpTo(start.clock)), request);
-      removed.push(...page.rows.map(({ id }) => ({ kind, id })));
-      return page;
-    });
-  const sources = since === null ? records : since < start.clock ? [...records, ...removalsSince(since)] : [];
-  const nextCursor = await fillPage(sources, start, limit);
+  const sources = since !== null && since >= scope.clock && !cursor ? [] : sourcesFor(scope, since);
+  const start = cursor
+    ? decodeCursor(cursor, ({ sourceName }) => sources.find(({ name }) => name === sourceName)?.ordering)
+    : { clock: scope.clock, after: null };
+  const { docs, removed, nextCursor } = await fillPage(scope, sources, start, limit);
 
   const hasAccount = !cursor && (since === null || caller.accountStamp > since);
   const rest: Omit<SyncAnswer, RecordKind> = {
-    // A new role is a new scope, which only a fresh sync can bring.
-    epoch: `${await readServerState(scope.sql, 'epoch')}.${caller.roleChanges}`,
+    epoch: await epochFor(scope, caller, since),
     account: hasAccount ? { me: scope.user, business: scope.business, staff: await staffOf(scope) } : null,
     removed,
-    total: !cursor && since === null ? await countWorkingSet(scope) : null,
+    total: !cursor && (since === null || nextCursor) ? await countAll(sources) : null,
     nextCursor,
     syncedAt: instantOf(start.clock),
   };

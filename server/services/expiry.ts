@@ -9,6 +9,6 @@ export const asOfToday = (scope: ReadScope, quotation: Quotation): Quotation => 
   status: statusOn(quotation, businessDay(scope)),
 });
 
-/** A stored record's JSON as it is answered. Only a quotation needs parsing on the way. */
+/** A stored record's JSON as it is answered. Only a sent quotation needs parsing on the way. */
 export const answeredDoc = (scope: ReadScope, kind: RecordKind, doc: string): string =>
-  kind === 'quotations' ? JSON.stringify(asOfToday(scope, JSON.parse(doc))) : doc;
+  kind === 'quotations' && doc.includes('"status":"sent"') ? JSON.stringify(asOfToday(scope, JSON.parse(doc))) : doc;

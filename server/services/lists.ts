@@ -39,13 +39,13 @@ export async function listAnswer<Table extends keyof Tables, Row>(
 ): Promise<string> {
   const since = updatedSince === undefined ? null : Date.parse(updatedSince);
   const ordering = since !== null && kind ? BY_STAMP : usualOrdering;
-  const { clock, after } = decodeCursor(cursor, ordering, scope.clock);
+  const { clock, after } = cursor ? decodeCursor(cursor, () => ordering) : { clock: scope.clock, after: null };
   const wanted = since === null ? query : query.where(stampedAfter(since)).where(stampedUpTo(clock));
   const { rows, next } = await readPage(wanted, { ordering, after, limit });
   return answerWithLists(
     { items: rows.map(toJson) },
     {
-      nextCursor: next && encodeCursor({ clock, source: 0, after: next }),
+      nextCursor: next && encodeCursor({ clock, after: next }),
       removedIds: kind && since !== null && !next ? await removedIds(scope, kind, since, clock) : [],
       syncedAt: instantOf(clock),
     }

@@ -48,6 +48,51 @@ test('a first sync brings the working set, counted, and the same in pages of any
   expect([total, account.me.id, account.business.id, account.staff.length]).toEqual([6, priya.id, business.id, 3]);
 });
 
+test('a quotation expired over 90 days ago reaches a device only with a pending follow-up that links to it', async () => {
+  const { owner, priya } = await api.openShop();
+  const [customer, tile] = [await priya.addCustomer(), await owner.addProduct()];
+  const sentUntil = async validUntil => priya.share(await priya.addQuotation(customer, tile, { validUntil }));
+  const [old, linked, recent] = [await sentUntil('2027-03-10'), await sentUntil('2027-03-10'), await sentUntil('2027-03-11')];
+  await priya.addFollowUp(customer, { quotationId: linked.id });
+  api.pass(91 * DAY);
+  const { quotations, syncedAt } = await priya.call('GET', '/sync');
+  expect(quotations).toMatchObject([recent, linked].map(({ id }) => ({ id, status: 'expired' })));
+
+  await priya.addFollowUp(customer, { quotationId: old.id });
+  expect(idsOf((await priya.call('GET', `/sync?updatedSince=${syncedAt}`)).quotations)).toEqual([old.id]);
+});
+
+test('pages of long quotations end early, and together hold every one', async () => {
+  const { owner } = await api.openShop();
+  const [customer, tile] = [await owner.addCustomer(), await owner.addProduct()];
+  const { syncedAt } = await owner.call('GET', '/sync');
+  const lines = Array(500).fill({ productId: tile.id, boxes: 1 });
+  const ids = idsOf(await Promise.all(Array.from({ length: 20 }, () => owner.addQuotation(customer, tile, { lines })))).sort();
+  for (const path of ['/sync?', `/sync?updatedSince=${syncedAt}`, '/quotations?']) {
+    const first = await owner.call('GET', path);
+    const second = await owner.call('GET', `${path}&cursor=${first.nextCursor}`);
+    expect(JSON.stringify(first).length).toBeLessThan(2_300_000);
+    expect(idsOf([first, second].flatMap(page => page.quotations ?? page.items)).sort()).toEqual(ids);
+  }
+  expect((await owner.call('GET', `/sync?updatedSince=${syncedAt}`)).total).toBe(21);
+});
+
+test('a list longer than one batch has each record once, in order', async () => {
+  const { owner } = await api.openShop();
+  const names = Array.from({ length: 203 }, (_, index) => `Customer ${1_000 + index}`);
+  await Promise.all(names.map(name => owner.addCustomer({ name })));
+  for (const limit of ['100', '101', '202', '203']) {
+    expect((await owner.list('/customers', { limit })).map(({ name }) => name)).toEqual(names);
+  }
+});
+
+test('a device that is ahead of the server gets another epoch, and the usual one when it syncs afresh', async () => {
+  const { priya } = await api.openShop();
+  const { epoch } = await priya.call('GET', '/sync');
+  expect((await priya.call('GET', `/sync?updatedSince=${api.fromNow(HOUR)}`)).epoch).not.toBe(epoch);
+  expect((await priya.call('GET', '/sync')).epoch).toBe(epoch);
+});
+
 test('a sync with no changes is tiny, and the account comes only when it changed', async () => {
   const { owner, priya, rahul } = await api.openShop();
   const mirror = mirrorOf(priya);

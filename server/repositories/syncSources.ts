@@ -1,0 +1,86 @@
+// The queries that GET /sync pages through, one after another. Each follows an index, so a page costs the same at any size.
+import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
+import { RECORD_KINDS, type RecordKind } from '../../domain/records';
+import type { Condition, Tables } from '../database/tables';
+import { BY_STAMP, stampedAfter, stampedUpTo, type Ordering } from './paging';
+import { removalsQuery } from './removals';
+import { inScope, type ReadScope } from './scope';
+
+export interface SyncSource {
+  name: string;
+  kind: RecordKind;
+  /** A row without a `doc` is a removal. */
+  query: SelectQueryBuilder<Tables, RecordKind, { doc?: string }>;
+  ordering: Ordering;
+  /** Whether rows stop at the first page's clock. Customers do not, so that no record arrives without its customer. */
+  stopsAtClock: boolean;
+}
+
+/** How far back a device's records go. */
+export interface WorkingSetLimits {
+  /** An instant. */
+  doneSince: string;
+  /** A day. Quotations whose last valid day is earlier are left out. */
+  validSince: string;
+}
+
+const eb = expressionBuilder<Tables, RecordKind>();
+
+const BY_CREATION: Ordering = { column: 'createdAt' };
+const BY_DUE_TIME: Ordering = { column: 'dueAt' };
+const isPending = eb('status', '=', 'pending');
+const isDraft = eb('status', '=', 'draft');
+const isSentAndValidSince = (day: string): Condition => eb.and([eb('status', '=', 'sent'), eb('validUntil', '>=', day)]);
+
+function records(scope: ReadScope, name: string, kind: RecordKind, ordering: Ordering, ...conditions: Condition[]): SyncSource {
+  const query = scope.sql
+    .selectFrom(kind)
+    .select('doc')
+    .where(eb.and([inScope(scope, kind), ...conditions]));
+  return { name, kind, query, ordering, stopsAtClock: kind !== 'customers' && kind !== 'products' };
+}
+
+/** The quotations that a source's follow-ups link to, other than those that reach the device anyway. */
+function linkedQuotations(followUps: SyncSource, arrivesAnyway: Condition): SyncSource {
+  const linked = eb.selectFrom('quotations').whereRef('quotations.id', '=', 'followUps.quotationId').where(eb.not(arrivesAnyway));
+  const query = followUps.query
+    .clearSelect()
+    .select(linked.select('doc').as('doc'))
+    .where(eb.exists(linked.select('id')));
+  return { ...followUps, name: 'linkedQuotations', kind: 'quotations', query: query.$castTo() };
+}
+
+export function firstSyncSources(scope: ReadScope, { doneSince, validSince }: WorkingSetLimits): SyncSource[] {
+  const pending = records(scope, 'pendingFollowUps', 'followUps', BY_DUE_TIME, isPending);
+  const doneLately = [stampedAfter(Date.parse(doneSince) - 1), eb('completedAt', '>=', doneSince)];
+  return [
+    ...(['products', 'customers', 'projects'] as const).map(kind => records(scope, kind, kind, BY_STAMP)),
+    records(scope, 'draftQuotations', 'quotations', BY_CREATION, isDraft),
+    records(scope, 'sentQuotations', 'quotations', BY_CREATION, isSentAndValidSince(validSince)),
+    linkedQuotations(pending, eb.or([isDraft, isSentAndValidSince(validSince)])),
+    pending,
+    records(scope, 'doneFollowUps', 'followUps', BY_STAMP, ...doneLately),
+  ];
+}
+
+export function changeSources(scope: ReadScope, { validSince }: WorkingSetLimits, since: number): SyncSource[] {
+  const changed = stampedAfter(since);
+  const removals = (kind: RecordKind): SyncSource => {
+    const query = removalsQuery(scope, kind).where(changed) as unknown as SyncSource['query'];
+    return { name: `removed.${kind}`, kind, query, ordering: BY_STAMP, stopsAtClock: true };
+  };
+  // Compared as an expression, so that SQLite reads the few changed rows and not every pending one.
+  const pending = records(scope, 'followUps', 'followUps', BY_STAMP, changed, eb(eb.cast<string>('status', 'text'), '=', 'pending'));
+  return [
+    ...RECORD_KINDS.map(kind => records(scope, kind, kind, BY_STAMP, changed)),
+    linkedQuotations(pending, eb.or([changed, isDraft, isSentAndValidSince(validSince)])),
+    ...RECORD_KINDS.map(removals),
+  ];
+}
+
+export const rowsUpTo = ({ query, stopsAtClock }: SyncSource, clock: number): SyncSource['query'] =>
+  stopsAtClock ? query.where(stampedUpTo(clock)) : query;
+
+export async function countRows({ query }: SyncSource): Promise<number> {
+  return (await query.clearSelect().select(eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+}
