@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { getCountries, getExampleNumber } from 'libphonenumber-js/min';
 import examples from 'libphonenumber-js/mobile/examples';
 import { SEEDED } from '../tests/support/fractions';
-import { readPhone } from './phoneNumbers';
+import { readPhone, splitPhones } from './phoneNumbers';
 
 test.each([
   '9876543210',
@@ -13,6 +13,11 @@ test.each([
   '+91 (0) 98765.43210',
   '0091 9876543210',
   '919876543210',
+  'Mob: 98765 43210',
+  'Mob. No. 98765 43210',
+  'मोबाइल: 98765 43210',
+  'tel:+919876543210',
+  'tel://%2B91%2098765%2043210',
   '\u202a+91\u00a098765\u00a043210\u202c',
   '९८७६५ ४३२१०',
 ])('%j is the same Indian mobile', typed => expect(readPhone(typed, 'IN')).toEqual({ value: '+919876543210' }));
@@ -38,6 +43,14 @@ test.each([
   ['98765 43210 / 98765 43211', 'Phone has too many digits'],
   ['+999 123456789', 'Phone has a country code that does not exist'],
 ])('%j: %s', (typed, problem) => expect(readPhone(typed, 'IN')).toEqual({ problem }));
+
+test.each([
+  ['98450 22222 / 98450 33333', 'IN', ['98450 22222', '98450 33333']],
+  ['Mob: 9845022222, Home: 080/4123 4567', 'IN', ['9845022222', '080/4123 4567']],
+  ['080/4123 4567 or +91 98450 33333', 'IN', ['080/4123 4567', '+91 98450 33333']],
+  ['030/123456', 'DE', null],
+  ['98450 22222/23', 'IN', null],
+])('%j in %s splits into %j', (typed, country, phones) => expect(splitPhones(typed, country)).toEqual(phones));
 
 test('every country’s mobile reads the same as written at home and abroad', () => {
   for (const country of getCountries()) {

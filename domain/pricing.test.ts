@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { decimals, fraction, hundredths, minus, over, packings, plus, SEEDED, times, withPlaces } from '../tests/support/fractions';
-import { fromMinorUnits, lineAmount, toMinorUnits, totalsOf } from './pricing';
+import { convertedRate, fromMinorUnits, lineAmount, printedQuantity, toMinorUnits, totalsOf } from './pricing';
 
 test.each([
   ['acceptance check 3', [[16, '1000', 'box', 600, 600, 4, '16000.00']], '10', '18', ['16000.00', '1600.00', '2592.00', '16992.00']],
@@ -77,4 +77,29 @@ test.each([
 ])('%s is stored as %d minor units', (amount, minorUnits) => {
   expect(toMinorUnits(amount)).toBe(minorUnits);
   expect(fromMinorUnits(String(minorUnits))).toBe(amount);
+});
+
+const SQUARE = { widthMm: 600, heightMm: 600, tilesPerBox: 4 };
+
+test('the printed area has the digits that make its row check', () => {
+  expect(printedQuantity({ ...SQUARE, boxes: 228, rate: '78.00', rateBasis: 'sqft' })).toBe('3534.0036');
+  expect(printedQuantity({ ...SQUARE, boxes: 10, rate: '78.00', rateBasis: 'sqm' })).toBe('14.40');
+  const lines = fc.record({
+    ...packings,
+    boxes: fc.integer({ min: 1, max: 9999 }),
+    rate: decimals(0, 999_999),
+    rateBasis: fc.constantFrom('sqft', 'sqm'),
+  });
+  const checks = line => expect(withPlaces(hundredths(times(fraction(printedQuantity(line)), fraction(line.rate))))).toBe(lineAmount(line));
+  fc.assert(fc.property(lines, checks), SEEDED);
+});
+
+test.each([
+  ['1000', 'box', 'sqft', '64.52'],
+  ['1000', 'box', 'sqm', '694.44'],
+  ['55', 'sqft', 'box', '852.50'],
+  ['55', 'sqft', 'sqm', '592.01'],
+  ['55', 'sqft', 'sqft', '55.00'],
+])('%s per %s is, per %s, %s', (rate, rateBasis, basis, converted) => {
+  expect(convertedRate(SQUARE, { rate, rateBasis }, basis)).toBe(converted);
 });

@@ -1,7 +1,7 @@
 // All money arithmetic. Big rounds half up unless told otherwise.
 import Big from 'big.js';
-import { tileArea, type Packing } from './tiles';
-import type { AreaUnit, RateBasis } from './vocabulary';
+import { boxArea, type Packing } from './tiles';
+import type { RateBasis } from './vocabulary';
 
 export interface PricedBoxes extends Packing {
   boxes: number;
@@ -16,13 +16,24 @@ export interface Totals {
   total: string;
 }
 
-/** The area that a line's whole boxes cover. */
-export const boxedArea = (line: PricedBoxes, unit: AreaUnit): Big => tileArea(line, unit).times(line.tilesPerBox).times(line.boxes);
+const unitsPerBox = (packing: Packing, basis: RateBasis): Big => (basis === 'box' ? new Big(1) : boxArea(packing, basis));
 
-export function lineAmount(line: PricedBoxes): string {
-  const billed = line.rateBasis === 'box' ? new Big(line.boxes) : boxedArea(line, line.rateBasis);
-  return billed.times(line.rate).toFixed(2);
+/** The boxes, or the area that they cover. */
+const billedQuantity = (line: PricedBoxes): Big => unitsPerBox(line, line.rateBasis).times(line.boxes);
+
+export const lineAmount = (line: PricedBoxes): string => billedQuantity(line).times(line.rate).toFixed(2);
+
+/** The billed area with two decimals, or as many more as it takes for quantity times rate to give the amount. */
+export function printedQuantity(line: PricedBoxes): string {
+  const [quantity, amount] = [billedQuantity(line), lineAmount(line)];
+  let places = 2;
+  while (quantity.round(places).times(line.rate).toFixed(2) !== amount) places += 1;
+  return quantity.toFixed(places);
 }
+
+/** The same price on another basis, to the two decimals that a rate has. */
+export const convertedRate = (packing: Packing, { rate, rateBasis }: Pick<PricedBoxes, 'rate' | 'rateBasis'>, basis: RateBasis): string =>
+  new Big(rate).times(unitsPerBox(packing, rateBasis)).div(unitsPerBox(packing, basis)).toFixed(2);
 
 /** The total is rounded once; discount and tax are differences, so that the printed rows add up. */
 export function totalsOf(amounts: readonly string[], discountPercent: string, taxPercent: string): Totals {

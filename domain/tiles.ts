@@ -38,6 +38,11 @@ export function tileArea({ widthMm, heightMm }: Packing, unit: AreaUnit): Big {
   return unit === 'sqm' ? sqm : sqm.times(SQFT_PER_SQM);
 }
 
+export const boxArea = (packing: Packing, unit: AreaUnit): Big => tileArea(packing, unit).times(packing.tilesPerBox);
+
+/** The fewest boxes that cover an area with no wastage. */
+export const boxesToCover = (packing: Packing, sqm: string): number => new Ceiling(sqm).div(boxArea(packing, 'sqm')).toNumber();
+
 export const toSqm = (area: string, unit: AreaUnit): string => (unit === 'sqm' ? area : new Truncating(area).div(SQFT_PER_SQM).toFixed());
 
 // The first rounding undoes truncation, so that 10'1" by 1'6" shows as 15.13 and not 15.12.

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { SEEDED } from '../tests/support/fractions';
-import { readFeet, readNumber } from './typedNumbers';
+import { readFeet, readNumber, readPercent } from './typedNumbers';
 
 describe('readNumber', () => {
   test.each([
@@ -61,6 +61,10 @@ describe('readNumber', () => {
   });
 });
 
+test.each(['18', '18%', ' 18 % ', '%18', '１８％', '١٨٪'])('%j is 18 percent', typed => {
+  expect(readPercent('Tax', typed, '.')).toEqual({ value: '18' });
+});
+
 describe('readFeet', () => {
   test.each([
     [`10'6"`, '10.5'],
@@ -75,9 +79,18 @@ describe('readFeet', () => {
     [`12'`, '12'],
     ['30"', '2.5'],
     ['10.6', '10.6'],
+    [`10'4½"`, '10.375'],
+    [`10’ 4 ½”`, '10.375'],
+    [`10'4 1/2"`, '10.375'],
+    [`10'-4-1/2"`, '10.375'],
+    [`10'¾"`, '10.0625'],
+    [`10'6½"`, '10.541666666666666666666666'],
+    [`10½'`, '10.5'],
+    ['10½', '10.5'],
+    ['10 1/4 ft', '10.25'],
   ])('%s is %s feet', (typed, value) => expect(readFeet('Length', typed, '.')).toEqual({ value }));
 
-  test.each([`10'6'`, '3 m', `'`, `10'6½"`, `10'6²`, `10'x12'`])('%s gets an example', typed => {
+  test.each([`10'6'`, '3 m', `'`, `10'61/2"`, `10'6 1/0"`, '10/12', `10'6²`, `10'x12'`])('%s gets an example', typed => {
     expect(readFeet('Length', typed, '.')).toEqual({ problem: `Length must be in feet, such as 10.5 or 10'6"` });
   });
 
@@ -87,7 +100,7 @@ describe('readFeet', () => {
 });
 
 test('any text gives a plain decimal or a message that names the field', () => {
-  const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fc.constantFrom(...`0019.,'" -ft`) }));
+  const texts = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fc.constantFrom(...`0019.,'" -ft/½`) }));
   const answers = (typed, mark) => {
     for (const { value, problem } of [readNumber('Width', typed, mark), readFeet('Width', typed, mark)]) {
       expect(value ?? problem).toMatch(value ? /^\d+(\.\d+)?$/ : /^Width/);

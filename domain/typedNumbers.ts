@@ -43,18 +43,37 @@ export function readNumber(field: string, typed: string, mark: DecimalMark): Rea
   return { problem: comma ? problems.ambiguousNumber(field, text) : problems.notNumber(field) };
 }
 
-const FEET_AND_INCHES = /^(?:([\d.,]+) ?(?:'|ft|feet|foot) ?-? ?)?(?:([\d.,]+) ?("|''|in|inch|inches)?)?$/i;
+/** A number with or without its percent sign. */
+export const readPercent = (field: string, typed: string, mark: DecimalMark): Reading =>
+  readNumber(field, typed.replace(/^\s*[%％٪]|[%％٪]\s*$/, ''), mark);
 
-/** Feet, as a number or as `10'6"`. */
+// 6, 6.5, 6 1/2, 6-1/2 or 1/2.
+const AMOUNT = String.raw`(?:\d+[ -])?\d+/\d+|[\d.,]+`;
+const FEET_AND_INCHES = new RegExp(`^(?:(${AMOUNT}) ?(?:'|ft|feet|foot) ?-? ?)?(?:(${AMOUNT}) ?(?:"|''|in|inch|inches)?)?$`, 'i');
+const WITH_FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
+
+function readAmount(field: string, text: string, mark: DecimalMark): Reading {
+  const [, whole = '0', numerator, denominator] = WITH_FRACTION.exec(text) ?? [];
+  if (!numerator || !denominator) return readNumber(field, text, mark);
+  // 61/2 may be 6½ without its space.
+  if (new Big(numerator).gte(denominator)) return { problem: problems.notLength(field) };
+  return { value: new Truncating(numerator).div(denominator).plus(whole).toFixed() };
+}
+
+/** Feet, as a number or as `10'6"`, with fractions such as `10'6½"`. */
 export function readFeet(field: string, typed: string, mark: DecimalMark): Reading {
   if (RAISED_DIGIT.test(typed)) return { problem: problems.notLength(field) };
-  const text = plainDigits(typed)
+  // Normalising would join 6½ into 61⁄2.
+  const text = plainDigits(typed.replace(/ ?([¼-¾⅓-⅞])/g, ' $1'))
+    .replaceAll('⁄', '/')
     .replace(/[‘’′`]/g, "'")
     .replace(/[“”]/g, '"');
-  if (!/['"a-z]/i.test(text)) return readNumber(field, text, mark);
-  const [, feetText, inchesText] = (text.length <= 40 && FEET_AND_INCHES.exec(text)) || [];
+  if (text.length > 40) return { problem: problems.notLength(field) };
+  // With no unit and no whole part, 10/12 may mean 10 by 12.
+  if (!/['"a-z]/i.test(text)) return /^\d+\//.test(text) ? { problem: problems.notLength(field) } : readAmount(field, text, mark);
+  const [, feetText, inchesText] = FEET_AND_INCHES.exec(text) ?? [];
   if (!feetText && !inchesText) return { problem: problems.notLength(field) };
-  const [feet, inches] = [readNumber(field, feetText ?? '0', mark), readNumber(field, inchesText ?? '0', mark)];
+  const [feet, inches] = [readAmount(field, feetText ?? '0', mark), readAmount(field, inchesText ?? '0', mark)];
   if (feet.value === undefined) return feet;
   if (inches.value === undefined) return inches;
   if (feetText && new Big(inches.value).gte(12)) return { problem: problems.inchesOverFoot(field) };

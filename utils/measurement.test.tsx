@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { decimals, SEEDED } from '../tests/support/fractions';
-import { asTypedMeasurement, blankMeasurement, inUnit, showArea, showSides, typedMeasurement } from './measurement';
+import { asTypedMeasurement, blankMeasurement, inUnit, measuredBy, showArea, showSides, typedMeasurement } from './measurement';
 
 const mockLocale = { decimalSeparator: '.' };
 jest.mock('expo-localization', () => ({ getLocales: () => [mockLocale] }));
@@ -34,6 +34,14 @@ test('an edit replaces the stored value, and a typed area drops the old sides', 
   const typed = asTypedMeasurement({ lengthM: '3.6', widthM: '2.4', areaSqm: '8.64' }, 'sqm');
   expect(typedMeasurement.parse({ ...typed, width: '2.5' })).toEqual({ lengthM: '3.6', widthM: '2.5', areaSqm: '9' });
   expect(typedMeasurement.parse({ ...typed, by: 'area', area: '8' })).toEqual({ lengthM: null, widthM: null, areaSqm: '8' });
+});
+
+test('an edited side counts after a switch to Area, and an unreadable one leaves no old area behind', () => {
+  const typed = asTypedMeasurement({ lengthM: '3.6', widthM: '2.4', areaSqm: '8.64' }, 'sqm');
+  const switched = measuredBy({ ...typed, length: '5' }, 'area');
+  expect([switched.area, typedMeasurement.parse(switched)]).toEqual(['12', { lengthM: '5', widthM: '2.4', areaSqm: '12' }]);
+  expect(problemsOf(measuredBy({ ...typed, length: 'five' }, 'area'))).toEqual(['area: Area is required']);
+  expect(measuredBy(measuredBy({ ...typed, by: 'area', area: '7' }, 'sides'), 'area').area).toBe('7');
 });
 
 test('typed numbers stay as they are when the unit is chosen afterwards', () => {

@@ -96,3 +96,11 @@ export const typedMeasurement = z.custom<TypedMeasurement>().transform((typed, c
   const area = length && width && read('length', AREA, rectangleArea(length, width));
   return area ? { lengthM: toMetres(length, unit), widthM: toMetres(width, unit), areaSqm: toSqm(area, unit) } : z.NEVER;
 });
+
+/** Going from sides to an area carries edited sides over as their area, so that the edit is not dropped. */
+export function measuredBy(typed: TypedMeasurement, by: TypedMeasurement['by']): TypedMeasurement {
+  const hasEditedSides = typed.by === 'sides' && !!(typed.length || typed.width) && !unedited(typed);
+  if (by === 'sides' || !hasEditedSides) return { ...typed, by };
+  const { data: measured } = typedMeasurement.safeParse(typed);
+  return measured ? { ...asTypedMeasurement(measured, typed.unit), by } : { ...typed, by, area: typed.stored ? '' : typed.area };
+}

@@ -1,5 +1,5 @@
 // A quotation as its recipient reads it. The preview and the PDF draw only this, and what is hidden never enters it.
-import { boxedArea } from '../domain/pricing';
+import { printedQuantity } from '../domain/pricing';
 import { partiesOf } from '../domain/quotationChanges';
 import type { Business, Customer, Project, Quotation, QuotationLine } from '../domain/records';
 import { i18next } from '../locales/i18n';
@@ -69,7 +69,7 @@ function documentLine(line: QuotationLine, position: number, visibility: Visibil
     ...lineWording(line, position, visibility.hideNames),
     imageUrl: visibility.hideImages ? null : line.imageUrl,
     boxes: showBoxes(line.boxes),
-    contents: line.rateBasis === 'box' ? t('perBox', { count: line.tilesPerBox }) : `${boxedArea(line, line.rateBasis).toFixed(2)} ${unit}`,
+    contents: line.rateBasis === 'box' ? t('perBox', { count: line.tilesPerBox }) : `${printedQuantity(line)} ${unit}`,
     rate: show(line.rate),
     rateBasis: t('per', { unit }),
     amount: show(line.amount),

@@ -2,7 +2,7 @@
 // `typedDecimal(fieldNames.rate).pipe(productCreate.shape.rate)`.
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
-import { readFeet, readNumber, type DecimalMark, type Reading } from '../domain/typedNumbers';
+import { readFeet, readNumber, readPercent, type DecimalMark, type Reading } from '../domain/typedNumbers';
 
 let knownMark: DecimalMark | undefined;
 
@@ -21,6 +21,9 @@ const typedWith = (read: (typed: string) => Reading): z.ZodType<string | number,
 
 export const typedDecimal = (field: string): z.ZodType<string | number, string> =>
   typedWith(typed => readNumber(field, typed, decimalMark()));
+
+export const typedPercent = (field: string): z.ZodType<string | number, string> =>
+  typedWith(typed => readPercent(field, typed, decimalMark()));
 
 export const typedFeet = (field: string): z.ZodType<string | number, string> => typedWith(typed => readFeet(field, typed, decimalMark()));
 

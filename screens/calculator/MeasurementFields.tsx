@@ -3,10 +3,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/ChipGroup';
-import { FormChoice, FormText } from '../../components/forms/FormFields';
+import { FormText } from '../../components/forms/FormFields';
 import { Column, Row } from '../../components/Stack';
-import { AREA_UNITS, type AreaUnit } from '../../domain/vocabulary';
-import { inUnit, type TypedMeasurement } from '../../utils/measurement';
+import { AREA_UNITS } from '../../domain/vocabulary';
+import { inUnit, measuredBy, type TypedMeasurement } from '../../utils/measurement';
 
 const WAYS = ['area', 'sides'] as const;
 
@@ -15,8 +15,8 @@ export function MeasurementFields(): ReactElement {
   const { t } = useTranslation(['calculator', 'common']);
   const { control, getValues, setValue, clearErrors } = useFormContext<{ measurement: TypedMeasurement }>();
   const [unit, by] = useWatch({ control, name: ['measurement.unit', 'measurement.by'] });
-  const changeUnit = (chosen: AreaUnit): void => {
-    setValue('measurement', inUnit(getValues('measurement'), chosen));
+  const change = (typed: TypedMeasurement): void => {
+    setValue('measurement', typed);
     clearErrors('measurement');
   };
   // The decimal pad has no quote marks.
@@ -25,16 +25,16 @@ export function MeasurementFields(): ReactElement {
   return (
     <Column gap="ms">
       <Row wrap top gap="md">
-        <FormChoice
-          control={control}
-          name="measurement.by"
+        <ChipGroup
           label={t('by.label')}
+          value={by}
+          onChange={chosen => change(measuredBy(getValues('measurement'), chosen))}
           options={WAYS.map(value => ({ value, label: t(`by.${value}`) }))}
         />
         <ChipGroup
           label={t('unit')}
           value={unit}
-          onChange={changeUnit}
+          onChange={chosen => change(inUnit(getValues('measurement'), chosen))}
           options={AREA_UNITS.map(value => ({ value, label: t(`common:unit.${value}`) }))}
         />
       </Row>

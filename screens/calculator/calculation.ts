@@ -7,11 +7,11 @@ import type { AreaUnit } from '../../domain/vocabulary';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
 import { asTypedMeasurement, blankMeasurement, typedMeasurement } from '../../utils/measurement';
-import { asTyped, typedDecimal } from '../../utils/typedFields';
+import { asTyped, typedPercent } from '../../utils/typedFields';
 import { asTypedPacking, typedPacking } from '../../utils/typedPacking';
 
 export const calculation = typedPacking
-  .extend({ measurement: typedMeasurement, wastagePercent: typedDecimal(fieldNames.wastage).pipe(wastageField) })
+  .extend({ measurement: typedMeasurement, wastagePercent: typedPercent(fieldNames.wastage).pipe(wastageField) })
   .transform(({ measurement: { areaSqm }, ...job }) => ({
     line: { ...job, areaSqm },
     count: countTiles({ ...job, area: areaSqm, unit: 'sqm' }),

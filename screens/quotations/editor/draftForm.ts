@@ -7,22 +7,22 @@ import type { Quotation, QuotationLine } from '../../../domain/records';
 import { quotationCreate } from '../../../domain/requests/quotationRequests';
 import type { Write } from '../../../domain/writes';
 import { fieldNames } from '../../../locales/en/validation';
-import { asTyped, typedDecimal } from '../../../utils/typedFields';
+import { asTyped, typedPercent } from '../../../utils/typedFields';
 
 const { shape } = quotationCreate;
 
-const typedPercent = (field: string, rule: z.ZodType<string, string | number>): z.ZodType<string, string> =>
+const percentOrZero = (field: string, rule: z.ZodType<string, string | number>): z.ZodType<string, string> =>
   z
     .string()
-    .transform(typed => typed.trim().replace(/%$/, '') || '0')
-    .pipe(typedDecimal(field))
+    .transform(typed => typed.trim() || '0')
+    .pipe(typedPercent(field))
     .pipe(rule);
 
 export const draftForm = z.object({
   customerId: shape.customerId,
   projectId: shape.projectId.unwrap(),
-  discountPercent: typedPercent(fieldNames.discount, shape.discountPercent.unwrap()),
-  taxPercent: typedPercent(fieldNames.tax, shape.taxPercent.unwrap()),
+  discountPercent: percentOrZero(fieldNames.discount, shape.discountPercent.unwrap()),
+  taxPercent: percentOrZero(fieldNames.tax, shape.taxPercent.unwrap()),
   validUntil: shape.validUntil.unwrap(),
   hideImages: shape.hideImages.unwrap(),
   hideNames: shape.hideNames.unwrap(),
