@@ -1,5 +1,5 @@
 // Dates and times are shown in the phone's own zone.
-import { format, parseISO } from 'date-fns';
+import { format, isThisYear, parseISO } from 'date-fns';
 import type { Packing } from '../domain/tiles';
 
 type Moment = Date | string;
@@ -7,10 +7,20 @@ type Moment = Date | string;
 // parseISO reads a bare YYYY-MM-DD as a local day, where `new Date` would read it as UTC.
 const toDate = (moment: Moment): Date => (typeof moment === 'string' ? parseISO(moment) : moment);
 
-/** 10:30 */
-export const showTime = (moment: Moment): string => format(toDate(moment), 'HH:mm');
-/** Thu 7 Jan */
-export const showDay = (moment: Moment): string => format(toDate(moment), 'EEE d MMM');
+let twelveHours = false;
+
+export const isTwelveHourClock = (): boolean => twelveHours;
+/** Set from outside, because Node runs this file too and has no phone to ask. */
+export const setTwelveHourClock = (isOn: boolean): void => void (twelveHours = isOn);
+
+/** 17:15 or 5:15 pm */
+export const showTime = (moment: Moment): string => format(toDate(moment), twelveHours ? 'h:mm aaa' : 'HH:mm');
+/** 17:00 or 5 pm */
+export const showHour = (moment: Moment): string => format(toDate(moment), twelveHours ? 'h aaa' : 'HH:00');
+/** 17:15 on every phone, as the API and a browser's time field want it. */
+export const asClockTime = (moment: Moment): string => format(toDate(moment), 'HH:mm');
+/** Thu 7 Jan, with the year if it is not this one. */
+export const showDay = (moment: Moment): string => format(toDate(moment), isThisYear(toDate(moment)) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 /** 7 Jan 2027 */
 export const showDate = (moment: Moment): string => format(toDate(moment), 'd MMM yyyy');
 /** Thu 7 Jan, 10:30 */

@@ -13,6 +13,12 @@ const LINKS = {
   whatsapp: (phoneE164: string) => `whatsapp://send?phone=${phoneE164.slice(1)}`,
 };
 
+export interface ContactTarget {
+  customerId: string;
+  followUpId?: string;
+  quotationId?: string;
+}
+
 type ContactWay = keyof typeof LINKS;
 
 /** Kept as a draft, because the system may end the app during the call. */
@@ -27,7 +33,7 @@ const ONGOING_CONTACT_KEY = 'contact-errand';
 const LEAVE_WITHIN_MS = 60_000;
 const RETURN_WITHIN_MS = 4 * 3_600_000;
 
-export function useCallOrMessage(): (target: { customerId: string; followUpId?: string }, way: ContactWay) => void {
+export function useCallOrMessage(): (target: ContactTarget, way: ContactWay) => void {
   const read = useLocalRecordsReader();
   const savedForms = useSavedForms();
   return useCallback(

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { DEFAULT_PLAN, type FollowUpPlan } from '../../domain/followUps/proposals';
+import { followUpCreate } from '../../domain/requests/followUpRequests';
 import type { Write } from '../../domain/writes';
 import { newId } from '../../utils/newId';
 import { futureDueAt, useAppointment, useCalendar, type ExplainedAppointment } from './useAppointment';
@@ -7,19 +8,38 @@ import { futureDueAt, useAppointment, useCalendar, type ExplainedAppointment } f
 export interface FirstFollowUp {
   wanted: boolean;
   onWanted: (wanted: boolean) => void;
+  lookingFor: string;
+  lookingForError: string | undefined;
+  onLookingFor: (text: string) => void;
   plan: FollowUpPlan;
   onPlan: (plan: FollowUpPlan) => void;
   appointment: ExplainedAppointment;
 }
 
-/** The follow-up that the new-customer form carries. `writesFor` throws a RuleError if its time has passed. */
-export function useFirstFollowUp(assigneeId: string): { field: FirstFollowUp; writesFor: (customerId: string) => Write[] } {
+interface FirstFollowUpState {
+  field: FirstFollowUp;
+  /** The fields say why, for as long as it is so. The form should not save meanwhile. */
+  isRefused: boolean;
+  hasText: boolean;
+  writesFor: (customerId: string) => Write[];
+}
+
+/** The follow-up that the new-customer form carries. */
+export function useFirstFollowUp(assigneeId: string): FirstFollowUpState {
   const [wanted, onWanted] = useState(true);
+  const [lookingFor, onLookingFor] = useState('');
   const [plan, onPlan] = useState(DEFAULT_PLAN);
   const appointment = useAppointment(plan, useCalendar(assigneeId));
-  const writesFor = (customerId: string): Write[] =>
-    wanted
-      ? [{ kind: 'followUps', action: 'create', id: newId(), body: { customerId, dueAt: futureDueAt(appointment), channel: plan.channel } }]
-      : [];
-  return { field: { wanted, onWanted, plan, onPlan, appointment }, writesFor };
+  const { data: purpose, error } = followUpCreate.shape.purpose.safeParse(lookingFor);
+  const writesFor = (customerId: string): Write[] => {
+    if (!wanted) return [];
+    const body = { customerId, dueAt: futureDueAt(appointment), channel: plan.channel, purpose };
+    return [{ kind: 'followUps', action: 'create', id: newId(), body }];
+  };
+  return {
+    field: { wanted, onWanted, lookingFor, lookingForError: error?.issues[0]?.message, onLookingFor, plan, onPlan, appointment },
+    isRefused: wanted && (appointment.isPast || !!error),
+    hasText: wanted && !!lookingFor,
+    writesFor,
+  };
 }

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
-import { dueLists, pendingFollowUps, type DueLists, type ListName } from '../../domain/followUps/lists';
+import { doneOn, dueLists, pendingFollowUps, type DueLists, type ListName } from '../../domain/followUps/lists';
 import { withNoNextStep } from '../../domain/followUps/noNextStep';
 import type { Customer, FollowUp } from '../../domain/records';
 import { useDayBounds } from '../app/useClock';
@@ -13,6 +13,16 @@ export function useDueLists(staffId?: string): DueLists {
   return useMemo(
     () => dueLists(staffId ? pending.filter(({ assignedUserId }) => assignedUserId === staffId) : pending, day),
     [pending, staffId, day]
+  );
+}
+
+/** The rows that the Follow-ups screen shows for `{ done: true, staffId }`. */
+export function useDoneToday(staffId?: string): readonly FollowUp[] {
+  const followUps = useLocalRecordsAfterPaint(localRecords => localRecords.followUps);
+  const day = useDayBounds();
+  return useMemo(
+    () => doneOn(followUps, day).filter(({ assignedUserId }) => !staffId || assignedUserId === staffId),
+    [followUps, day, staffId]
   );
 }
 

@@ -7,8 +7,8 @@ import { useSave } from '../records/useUserData';
 
 export type Decision = 'accepted' | 'rejected';
 
-/** Asks, saves, and resolves with whether it was done. A failed save is shown as a toast. */
-export function useQuotationDecision(): (quotation: Quotation, decision: Decision) => Promise<boolean> {
+/** Asks, saves, and resolves with the id of the decided quotation, or null. A failed save is shown as a toast. */
+export function useQuotationDecision(): (quotation: Quotation, decision: Decision) => Promise<string | null> {
   const { t } = useTranslation('quotations');
   const save = useSave();
   return useCallback(
@@ -20,14 +20,14 @@ export function useQuotationDecision(): (quotation: Quotation, decision: Decisio
         confirmLabel: t(`decide.${decision}.confirm`),
         destructive: decision === 'rejected',
       });
-      if (!confirmed) return false;
+      if (!confirmed) return null;
       try {
         await save([{ kind: 'quotations', action: 'patch', id: quotation.id, body: { status: decision } }]);
         showToast({ message: t(`decide.${decision}.done`, { reference }) });
-        return true;
+        return quotation.id;
       } catch (error) {
         toastFailure(error);
-        return false;
+        return null;
       }
     },
     [save, t]

@@ -58,7 +58,8 @@ export const followUps = {
     span: '{{day}}, {{from}} to {{to}}',
   },
   plan: { channel: 'How', purpose: 'Purpose (optional)', purposeExample: 'Such as: confirm the kitchen shade', assignee: 'Assignee' },
-  first: { label: 'First follow-up' },
+  first: { label: 'First follow-up', lookingFor: 'Looking for (optional)', example: 'Such as: matt tiles for two bathrooms' },
+  next: 'Next follow-up',
   scheduling: {
     title: 'Schedule a follow-up',
     editTitle: 'Edit follow-up',

@@ -12,7 +12,7 @@ import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useBusinessEdit } from '../../hooks/team/useBusinessEdit';
 import { fieldNames } from '../../locales/en/validation';
-import { showTime } from '../../utils/displayFormats';
+import { asClockTime } from '../../utils/displayFormats';
 import { WEEK } from './week';
 
 /** A day on which no zone changed its clocks, so that every time exists. */
@@ -41,7 +41,7 @@ export function OpeningHoursScreen(): ReactElement {
               mode="time"
               label={fieldNames[field]}
               value={parse(hours[field], 'HH:mm', PLAIN_DAY)}
-              onChange={time => setHours({ ...hours, [field]: showTime(time) })}
+              onChange={time => setHours({ ...hours, [field]: asClockTime(time) })}
             />
           ))}
         </Row>

@@ -10,6 +10,7 @@ export const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   isMobile: true,
-  locale: 'en-IN',
+  // India, with the phone set to 24 hours.
+  locale: 'en-IN-u-hc-h23',
   timezoneId: TIME_ZONE,
 } satisfies BrowserContextOptions;

@@ -1,6 +1,7 @@
 import type { ListName } from '../../domain/followUps/lists';
 
 export type FollowUpParams = {
-  FollowUps: { list?: ListName; staffId?: string } | undefined;
+  /** `done` shows only what was done today. */
+  FollowUps: { list?: ListName; staffId?: string; done?: boolean } | undefined;
   NoNextStep: { staffId?: string } | undefined;
 };

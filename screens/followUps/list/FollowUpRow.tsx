@@ -29,6 +29,7 @@ interface FollowUpRowProps {
   onSelect?: (id: string) => void;
   /** On the customer's own page, the date takes the place of their name. */
   dated?: boolean;
+  showsDay?: boolean;
 }
 
 function DueLabel({ dueAt, dated }: { dueAt: string; dated?: boolean }): ReactElement | null {
