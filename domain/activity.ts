@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { CHANNELS, CONTACT_RESULTS } from './vocabulary';
+import type { RecordKind } from './records';
+import { CHANNELS, CONTACT_RESULTS, LOST_REASONS } from './vocabulary';
 
 const ACTIVITY_EVENTS = [
   'created',
@@ -22,10 +23,13 @@ const ACTIVITY_EVENTS = [
   'sent_to_owner',
 ] as const;
 
+const fieldChangeSchema = z.object({ field: z.string(), from: z.string().nullable(), to: z.string().nullable() });
+
 const activityDetailSchema = z.object({
   event: z.enum(ACTIVITY_EVENTS),
   label: z.string().optional().describe('Names the record: a customer, project, product or user’s name, or a quotation’s number'),
   version: z.int().optional(),
+  customerName: z.string().optional().describe('On a quotation’s entries'),
   channel: z.enum(CHANNELS).optional(),
   purpose: z.string().nullish(),
   dueAt: z.iso.datetime().optional(),
@@ -34,6 +38,10 @@ const activityDetailSchema = z.object({
   result: z.enum(CONTACT_RESULTS).nullish(),
   note: z.string().nullish().describe('A completion’s note, a reason for cancelling, or the text sent to the owner'),
   assigneeName: z.string().optional(),
+  lostReason: z.enum(LOST_REASONS).nullish(),
+  changes: z.array(fieldChangeSchema).optional(),
+  notApplied: z.boolean().optional().describe('It came after the follow-up was finished, and changed nothing'),
+  withdrawnBy: z.enum(['undo', 'completion']).optional().describe('What took back a cancelled successor'),
 });
 
 export const activitySchema = z.object({
@@ -51,3 +59,31 @@ export const activitySchema = z.object({
 export type ActivityEvent = (typeof ACTIVITY_EVENTS)[number];
 export type ActivityDetail = z.infer<typeof activityDetailSchema>;
 export type Activity = z.infer<typeof activitySchema>;
+export type FieldChange = z.infer<typeof fieldChangeSchema>;
+
+export const ENTITY_OF_KIND: Record<RecordKind, Activity['entity']> = {
+  customers: 'customer',
+  projects: 'project',
+  products: 'product',
+  quotations: 'quotation',
+  followUps: 'follow_up',
+};
+
+const ACTIONS: Partial<Record<ActivityEvent, Activity['action']>> = {
+  created: 'create',
+  scheduled: 'create',
+  logged: 'create',
+  edited: 'update',
+  moved: 'update',
+  reassigned: 'update',
+  deleted: 'delete',
+  shared: 'share',
+};
+
+export const actionOf = (event: ActivityEvent): Activity['action'] => ACTIONS[event] ?? 'status';
+
+const QUOTATION_MILESTONES: readonly ActivityEvent[] = ['shared', 'accepted', 'rejected', 'revised'];
+
+/** All that happened to follow-ups, quotations shared, decided or revised, and text that a late write replaced. */
+export const isTimelineEntry = ({ entity, detail }: Pick<Activity, 'entity' | 'detail'>): boolean =>
+  entity === 'follow_up' || (entity === 'quotation' && QUOTATION_MILESTONES.includes(detail.event)) || !!detail.changes?.length;

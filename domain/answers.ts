@@ -18,8 +18,17 @@ export interface ItemAnswer<Item> {
   item: Item;
 }
 
+/** How a write was adjusted to fit what had changed since it was made. */
+export const WRITE_REMARKS = ['product_restored', 'link_dropped', 'assigned_to_other', 'not_applied'] as const;
+export type WriteRemark = (typeof WRITE_REMARKS)[number];
+
+export const writeAnswerOf = (item: z.ZodType): z.ZodObject =>
+  z.object({ item, conflict: z.boolean(), remarks: z.array(z.enum(WRITE_REMARKS)).optional() });
+
 export interface WriteAnswer<Item> extends ItemAnswer<Item> {
   conflict: boolean;
+  /** Left out when the write was stored just as it was sent. */
+  remarks?: WriteRemark[];
 }
 
 export interface ListAnswer<Item> {
@@ -48,6 +57,7 @@ export const completionAnswerSchema = z.object({
   item: followUpSchema,
   next: followUpSchema.nullable(),
   conflict: z.boolean(),
+  remarks: z.array(z.enum(WRITE_REMARKS)).optional(),
   earlierSuccessor: z.enum(['replaced', 'kept']).nullable().describe('What a second completion did with the first one’s successor'),
 });
 
@@ -69,6 +79,7 @@ export const syncAnswerSchema = z.object({
   quotations: z.array(quotationSchema),
   followUps: z.array(followUpSchema),
   removed: z.array(z.object({ kind: z.enum(RECORD_KINDS), id: z.guid() })).describe('A removed customer takes their records along'),
+  notices: z.array(activitySchema).describe('On the first page, what happened since that the caller should be told of'),
   total: z.int().nullable().describe('On the first page of a first sync, the number of records to come'),
   nextCursor: z.string().nullable(),
   syncedAt: z.iso.datetime(),

@@ -12,37 +12,48 @@ export const closesInquiry = (result: ContactResult | null): boolean => result =
 export const NEW_INQUIRY_SUMMARY: InquirySummary = {
   lastResult: null,
   lastNote: null,
+  lastNoteAt: null,
   lastContactAt: null,
   noAnswerRun: 0,
   closedByOutcome: false,
   hasQuotations: false,
   lastDecidedAt: null,
+  lastUndecidedAt: null,
   openInquiry: true,
+  hasUnrecordedOrder: false,
 };
 
-export interface InquiryFacts extends Pick<InquirySummary, 'closedByOutcome' | 'hasQuotations' | 'lastDecidedAt'> {
+export interface InquiryFacts extends Pick<InquirySummary, 'closedByOutcome' | 'hasQuotations' | 'lastDecidedAt' | 'lastUndecidedAt'> {
   archived: boolean;
   hasProjects: boolean;
   hasActiveProject: boolean;
-  /** When the newest draft, sent or expired quotation was created. */
-  newestOpenQuotationAt: string | null;
 }
+
+export const isNewestUndecided = (facts: Pick<InquirySummary, 'lastDecidedAt' | 'lastUndecidedAt'>): boolean =>
+  (facts.lastUndecidedAt ?? '') > (facts.lastDecidedAt ?? '');
 
 export function isOpenInquiry(facts: InquiryFacts): boolean {
   if (facts.archived || facts.closedByOutcome) return false;
-  if (facts.hasActiveProject || (facts.newestOpenQuotationAt ?? '') > (facts.lastDecidedAt ?? '')) return true;
+  if (facts.hasActiveProject || isNewestUndecided(facts)) return true;
   return !facts.hasProjects && !facts.hasQuotations;
 }
 
-export type ContactSummary = Pick<InquirySummary, 'lastResult' | 'lastNote' | 'lastContactAt' | 'noAnswerRun'>;
+/** Without a pending follow-up, such a customer is listed under No next step. */
+export const needsNextStep = (summary: Pick<InquirySummary, 'openInquiry' | 'hasUnrecordedOrder'>): boolean =>
+  summary.openInquiry || summary.hasUnrecordedOrder;
+
+export type ContactSummary = Pick<InquirySummary, 'lastResult' | 'lastNote' | 'lastNoteAt' | 'lastContactAt' | 'noAnswerRun'>;
 type Contact = Pick<FollowUp, 'result' | 'outcome' | 'completedAt'>;
 
-/** The summary after one more contact, newer than the rest. Fold a customer's done follow-ups through it, oldest first. */
-export function afterContact(before: Pick<ContactSummary, 'noAnswerRun'>, contact: Contact): ContactSummary {
+const previewOf = (note: string): string => [...note.slice(0, 2 * NOTE_PREVIEW_LENGTH)].slice(0, NOTE_PREVIEW_LENGTH).join('');
+
+/** The summary after one more contact, newer than the rest. */
+export function afterContact(before: ContactSummary, { result, outcome, completedAt }: Contact): ContactSummary {
   return {
-    lastResult: contact.result,
-    lastNote: contact.outcome && [...contact.outcome.slice(0, 2 * NOTE_PREVIEW_LENGTH)].slice(0, NOTE_PREVIEW_LENGTH).join(''),
-    lastContactAt: contact.completedAt,
-    noAnswerRun: contact.result === 'no_answer' ? before.noAnswerRun + 1 : 0,
+    lastResult: result,
+    lastNote: outcome ? previewOf(outcome) : before.lastNote,
+    lastNoteAt: outcome ? completedAt : before.lastNoteAt,
+    lastContactAt: completedAt,
+    noAnswerRun: result === 'no_answer' ? before.noAnswerRun + 1 : 0,
   };
 }

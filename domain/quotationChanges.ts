@@ -47,8 +47,10 @@ function pricedLines(requests: LineRequest[], earlier: QuotationLine[], context:
   });
 }
 
+export type DraftEdits = Omit<QuotationPatch, 'status' | 'decidedAt' | 'lostReason'>;
+
 /** Edits a draft and works out every amount again. */
-export function patchedDraft(draft: Quotation, patch: Omit<QuotationPatch, 'status'>, context: QuotingContext): Quotation {
+export function patchedDraft(draft: Quotation, patch: DraftEdits, context: QuotingContext): Quotation {
   const edited = withFields(draft, { ...patch, lines: patch.lines && pricedLines(patch.lines, draft.lines, context) });
   const amounts = edited.lines.map(line => line.amount);
   const totals = totalsOf(amounts, edited.discountPercent, edited.taxPercent);
@@ -85,15 +87,26 @@ export function newDraft(request: QuotationCreate, context: QuotingContext): Quo
     createdBy: context.userId,
     sentAt: null,
     acceptedAt: null,
+    lostReason: null,
+    firstCreatedBy: context.userId,
+    firstCreatedAt: context.at,
+    firstSentAt: null,
+    statusBefore: null,
   };
   return patchedDraft(empty, request, context);
 }
 
-export function partiesOf(business: Business, customer: Customer, project: Project | null): QuotationParties {
-  const { name, phone, address, logoUrl, terms, currency } = business;
+export function partiesOf(
+  business: Business,
+  customer: Customer,
+  project: Project | null,
+  salesperson: string | null = null
+): QuotationParties {
+  const { name, phone, address, logoUrl, terms, currency, country, taxName, taxNumber } = business;
   return {
-    business: { name, phone, address, logoUrl, terms, currency },
+    business: { name, phone, address, logoUrl, terms, currency, country, taxName, taxNumber },
     customer: { name: customer.name, phone: customer.phone, email: customer.email, address: customer.address },
     project: project && { name: project.name, siteAddress: project.siteAddress },
+    salesperson,
   };
 }

@@ -5,6 +5,9 @@ import type { ProjectStatus, QuotationStatus } from './vocabulary';
 type Dated = Pick<Quotation, 'status' | 'validUntil'>;
 
 const DEFAULT_VALID_DAYS = 15;
+/** How long after its last valid day a quotation still counts as one that the customer may order from, and stays on devices. */
+export const EXPIRED_KEPT_DAYS = 90;
+
 export const OPEN_QUOTATION_STATUSES: readonly QuotationStatus[] = ['draft', 'sent', 'expired'];
 
 /** Expiry is never stored: it is worked out on every read. */
@@ -29,8 +32,10 @@ export const projectStatusAfterShare = (status: ProjectStatus): ProjectStatus =>
 
 export const quotationNumber = (prefix: string, sequence: number): string => prefix + String(sequence).padStart(4, '0');
 
-export function defaultValidUntil(today: string): string {
-  const day = new Date(today);
-  day.setUTCDate(day.getUTCDate() + DEFAULT_VALID_DAYS);
-  return day.toISOString().slice(0, 10);
+export function addDaysTo(day: string, days: number): string {
+  const date = new Date(day);
+  date.setUTCDate(date.getUTCDate() + days);
+  return date.toISOString().slice(0, 10);
 }
+
+export const defaultValidUntil = (today: string): string => addDaysTo(today, DEFAULT_VALID_DAYS);

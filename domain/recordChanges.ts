@@ -34,9 +34,9 @@ export function changedFields<Fields extends object>(before: NoInfer<Fields>, af
   return Object.fromEntries(changed) as Partial<Fields>;
 }
 
-function e164(phone: string, { business }: WriteContext): string {
+function e164(field: 'phone' | 'otherPhone', phone: string, { business }: WriteContext): string {
   const { value, problem } = readPhone(phone, business.country);
-  if (value === undefined) throw new RuleError('phone', problem);
+  if (value === undefined) throw new RuleError(field, problem);
   return value;
 }
 
@@ -46,7 +46,10 @@ export function newCustomer(request: CustomerCreate, context: WriteContext): Cus
     ...stampsOf(context),
     name: request.name,
     phone: request.phone,
-    phoneE164: e164(request.phone, context),
+    phoneE164: e164('phone', request.phone, context),
+    otherPhone: request.otherPhone ?? null,
+    otherPhoneName: request.otherPhoneName ?? null,
+    otherPhoneE164: request.otherPhone ? e164('otherPhone', request.otherPhone, context) : null,
     email: request.email ?? null,
     address: request.address ?? null,
     type: request.type ?? 'walk_in',
@@ -60,7 +63,11 @@ export function newCustomer(request: CustomerCreate, context: WriteContext): Cus
 }
 
 export const patchedCustomer = (customer: Customer, patch: CustomerPatch, context: WriteContext): Customer =>
-  withFields(customer, { ...patch, phoneE164: patch.phone && e164(patch.phone, context) });
+  withFields(customer, {
+    ...patch,
+    phoneE164: patch.phone && e164('phone', patch.phone, context),
+    otherPhoneE164: patch.otherPhone && e164('otherPhone', patch.otherPhone, context),
+  });
 
 export function newProduct(request: ProductCreate, context: WriteContext): Product {
   const { finish = null, imageUrl = null, active = true } = request;

@@ -6,6 +6,7 @@ import {
   CONTACT_RESULTS,
   CUSTOMER_TYPES,
   FOLLOW_UP_STATUSES,
+  LOST_REASONS,
   PROJECT_STATUSES,
   QUOTATION_STATUSES,
   RATE_BASES,
@@ -37,6 +38,12 @@ export const businessSchema = z.object({
   opensAt: text.describe('HH:MM'),
   closesAt: text.describe('HH:MM'),
   closedDays: z.array(z.int()).describe('0 is Sunday, 6 is Saturday'),
+  closedDates: z.array(z.iso.date()),
+  messageTexts: z
+    .object({ thanks: text.nullable(), quotation: text.nullable(), unreachable: text.nullable() })
+    .describe('Null for the built-in text'),
+  taxName: text.nullable(),
+  taxNumber: text.nullable(),
   ...stamps,
 });
 
@@ -62,13 +69,16 @@ export const inviteSchema = z.object({
 /** What the lists need from the history that a device does not keep. A change here leaves `updatedAt` alone. */
 export const inquirySummarySchema = z.object({
   lastResult: z.enum(CONTACT_RESULTS).nullable(),
-  lastNote: text.nullable().describe('The start of the last contact’s note'),
+  lastNote: text.nullable().describe('The start of the last note that has words'),
+  lastNoteAt: instant.nullable(),
   lastContactAt: instant.nullable(),
   noAnswerRun: z.int(),
   closedByOutcome: z.boolean().describe('The last outcome is Ordered or Not interested, and nothing was made since'),
   hasQuotations: z.boolean(),
   lastDecidedAt: instant.nullable().describe('When the newest accepted or rejected quotation was created'),
+  lastUndecidedAt: instant.nullable().describe('When the newest draft, sent or expired quotation was created'),
   openInquiry: z.boolean(),
+  hasUnrecordedOrder: z.boolean().describe('The last outcome is Ordered, but a quotation is still undecided'),
 });
 
 export const customerSchema = z.object({
@@ -76,6 +86,9 @@ export const customerSchema = z.object({
   name: text,
   phone: text,
   phoneE164: text,
+  otherPhone: text.nullable(),
+  otherPhoneName: text.nullable(),
+  otherPhoneE164: text.nullable(),
   email: text.nullable(),
   address: text.nullable(),
   type: z.enum(CUSTOMER_TYPES),
@@ -134,9 +147,20 @@ const quotationLineSchema = z.object({
 });
 
 const quotationPartiesSchema = z.object({
-  business: businessSchema.pick({ name: true, phone: true, address: true, logoUrl: true, terms: true, currency: true }),
+  business: businessSchema.pick({
+    name: true,
+    phone: true,
+    address: true,
+    logoUrl: true,
+    terms: true,
+    currency: true,
+    country: true,
+    taxName: true,
+    taxNumber: true,
+  }),
   customer: customerSchema.pick({ name: true, phone: true, email: true, address: true }),
   project: projectSchema.pick({ name: true, siteAddress: true }).nullable(),
+  salesperson: text.nullable(),
 });
 
 export const quotationSchema = z.object({
@@ -161,6 +185,27 @@ export const quotationSchema = z.object({
   createdBy: id,
   sentAt: instant.nullable(),
   acceptedAt: instant.nullable(),
+  lostReason: z.enum(LOST_REASONS).nullable(),
+  firstCreatedBy: id.describe('Who made version 1, to whom the number belongs'),
+  firstCreatedAt: instant,
+  firstSentAt: instant.nullable().describe('When any version of this number was first shared'),
+  statusBefore: z.enum(QUOTATION_STATUSES).nullable().describe('What a superseded version goes back to if its revision is deleted'),
+});
+
+const completionSchema = z.object({
+  result: z.enum(CONTACT_RESULTS).nullable(),
+  outcome: text.nullable().describe('The note'),
+  lostReason: z.enum(LOST_REASONS).nullable(),
+  completedAt: instant,
+  completedBy: id,
+  undoInfo: z
+    .object({
+      requestedAt: instant.describe('`completedAt` as it was sent, by which an undo may name it'),
+      receivedAt: instant,
+      nextId: id.nullable(),
+      wasCancelled: z.boolean(),
+    })
+    .describe('What it takes to undo this completion alone'),
 });
 
 export const followUpSchema = z.object({
@@ -173,10 +218,19 @@ export const followUpSchema = z.object({
   channel: z.enum(CHANNELS),
   purpose: text.nullable(),
   status: z.enum(FOLLOW_UP_STATUSES),
-  result: z.enum(CONTACT_RESULTS).nullable(),
-  outcome: text.nullable().describe('The note'),
+  ...completionSchema.shape,
   completedAt: instant.nullable(),
   completedBy: id.nullable(),
+  undoInfo: completionSchema.shape.undoInfo.nullable(),
+  otherCompletions: z.array(completionSchema).describe('Completions that arrived earlier and still stand'),
+  scheduledAt: instant.describe('When the user scheduled it. Earlier than `createdAt` if that was offline'),
+  moveCount: z.int().describe('The moves to a later day'),
+  missed: z
+    .object({ dueAt: instant, userId: id })
+    .nullable()
+    .describe('When it was due and whose it was, if it was moved or handed over after that'),
+  withdrawn: z.boolean().describe('A successor that an undo or a second completion took back'),
+  ownerNote: text.nullable().describe('The text that a salesperson sent to the owner'),
   previousId: id.nullable(),
   logged: z.boolean().describe('A contact that was recorded without having been scheduled'),
   createdBy: id,
@@ -194,6 +248,7 @@ export type Product = z.infer<typeof productSchema>;
 export type QuotationLine = z.infer<typeof quotationLineSchema>;
 export type QuotationParties = z.infer<typeof quotationPartiesSchema>;
 export type Quotation = z.infer<typeof quotationSchema>;
+export type Completion = z.infer<typeof completionSchema>;
 export type FollowUp = z.infer<typeof followUpSchema>;
 
 export interface RecordTypes {

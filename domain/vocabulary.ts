@@ -8,6 +8,7 @@ export const QUOTATION_STATUSES = ['draft', 'sent', 'accepted', 'rejected', 'exp
 export const CHANNELS = ['call', 'visit', 'message'] as const;
 export const FOLLOW_UP_STATUSES = ['pending', 'done', 'cancelled'] as const;
 export const CONTACT_RESULTS = ['no_answer', 'interested', 'will_visit', 'needs_time', 'ordered', 'not_interested'] as const;
+export const LOST_REASONS = ['price', 'bought_elsewhere', 'design_or_stock', 'plans_changed', 'wrong_number'] as const;
 
 export type Role = (typeof ROLES)[number];
 export type AreaUnit = (typeof AREA_UNITS)[number];
@@ -19,3 +20,4 @@ export type QuotationStatus = (typeof QUOTATION_STATUSES)[number];
 export type Channel = (typeof CHANNELS)[number];
 export type FollowUpStatus = (typeof FOLLOW_UP_STATUSES)[number];
 export type ContactResult = (typeof CONTACT_RESULTS)[number];
+export type LostReason = (typeof LOST_REASONS)[number];

@@ -2,7 +2,9 @@ import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { SyncAnswer } from '../domain/answers';
 import type { RecordTables } from '../domain/LocalRecords';
+import { upgradedBusiness, upgradedRecord } from '../domain/olderRecords';
 import { noRecords, RecordEditor, recordTablesOf, type AnyRecord, type RecordLists } from '../domain/RecordEditor';
+import type { Product } from '../domain/records';
 import { RECORD_KINDS, type RecordKind } from '../domain/records';
 import { RecordTable } from '../domain/RecordTable';
 import { serialRunner } from '../utils/serialRunner';
@@ -48,6 +50,8 @@ export class RecordCache {
   readonly state = createStore<Cached>(() => ({ account: null, records: noRecords(), settledKeys: new Set() }));
   /** Null when the next sync must start afresh. */
   position: SyncPosition | null = null;
+  /** Those removed since the app started. A form that was open meanwhile can still save a line or a project with one. */
+  readonly deletedProducts = new Map<string, Product>();
   private openedCustomerIds = new Set<string>();
   private storedManifest: string | undefined;
   private readonly shards: RecordShards;
@@ -63,13 +67,18 @@ export class RecordCache {
   async restore(): Promise<void> {
     [this.storedManifest] = await Promise.all([this.namespace.get(MANIFEST), this.shards.restore()]);
     const shards = this.shards.all;
-    const records = recordTablesOf(kind => RecordTable.of(shards.flatMap(shard => (shard.kind === kind ? shard.records : []))));
+    const manifest = this.storedManifest ? (JSON.parse(this.storedManifest) as Manifest) : undefined;
+    const business = manifest?.account.business ?? { country: '' };
+    const storedOf = (kind: RecordKind): AnyRecord[] => shards.flatMap(shard => (shard.kind === kind ? shard.records : []));
+    const records = recordTablesOf(kind => RecordTable.of(storedOf(kind).map(record => upgradedRecord(kind, record, business))));
     this.state.setState({ records });
-    if (!this.storedManifest) return;
-    const manifest = JSON.parse(this.storedManifest) as Manifest;
+    if (!manifest) return;
     this.position = resumePosition(manifest, shards);
     this.openedCustomerIds = new Set(manifest.openedCustomerIds);
-    this.state.setState({ account: manifest.account, settledKeys: new Set(manifest.settledKeys) });
+    this.state.setState({
+      account: { ...manifest.account, business: upgradedBusiness(manifest.account.business) },
+      settledKeys: new Set(manifest.settledKeys),
+    });
   }
 
   /** Shows the changes, and drops the settled writes from view, in one step. `store` then makes it last. */
@@ -85,6 +94,10 @@ export class RecordCache {
     for (const id of this.openedCustomerIds) if (changes.afresh || !editor.get('customers', id)) this.openedCustomerIds.delete(id);
     const isNewDay = changes.syncedAt.slice(0, 10) !== this.position?.syncedAt.slice(0, 10);
     if (isNewDay && !changes.afresh) pruneHistory(editor, changes.syncedAt, this.openedCustomerIds);
+    for (const [id, after] of editor.edits.get('products') ?? []) {
+      const deleted = !after && before.records.products.get(id);
+      if (deleted) this.deletedProducts.set(id, deleted);
+    }
     this.position = position;
     this.shards.update(editor.tables, editor.edits, position);
     if (changes.afresh) this.shards.restamp(position);

@@ -1,18 +1,9 @@
 // The ways that a save or a request can fail. Each `message` is fit to show as it is.
-import type { ErrorAnswer } from '../domain/answers';
+import { Refusal } from '../domain/Refusal';
 import { RuleError } from '../domain/RuleError';
 import { failureText } from '../locales/en/failures';
 
-/** The server said no, or the device can already tell that it would. */
-export class Refusal extends Error {
-  constructor(
-    readonly status: number,
-    readonly answer: ErrorAnswer
-  ) {
-    super(answer.message);
-    this.name = 'Refusal';
-  }
-}
+export { Refusal };
 
 /** No answer came: offline, timed out, or something other than our server replied. */
 export class Unreachable extends Error {

@@ -1,13 +1,11 @@
-// What each step makes of a follow-up. The server stores the result; a device shows it while the write is queued.
+// What each action makes of one follow-up. Its effect on other records is in domain/effects.
 import { stampsOf, type WriteContext } from '../recordChanges';
-import type { Customer, FollowUp } from '../records';
-import type { CompletionRequest, ContactLogRequest, FollowUpCreate, NextStep } from '../requests/followUpRequests';
+import type { Completion, Customer, FollowUp } from '../records';
+import type { CompletionRequest, FollowUpCreate } from '../requests/followUpRequests';
 
-type Assigned = Pick<Customer, 'assignedUserId'>;
+const NOT_DONE = { result: null, outcome: null, lostReason: null, completedAt: null, completedBy: null, undoInfo: null };
 
-const NOT_DONE = { result: null, outcome: null, completedAt: null, completedBy: null };
-
-export function newFollowUp(request: FollowUpCreate, customer: Assigned, context: WriteContext): FollowUp {
+export function newFollowUp(request: FollowUpCreate, customer: Pick<Customer, 'assignedUserId'>, context: WriteContext): FollowUp {
   return {
     id: request.id,
     ...stampsOf(context),
@@ -20,37 +18,66 @@ export function newFollowUp(request: FollowUpCreate, customer: Assigned, context
     purpose: request.purpose ?? null,
     status: 'pending',
     ...NOT_DONE,
+    otherCompletions: [],
+    scheduledAt: request.scheduledAt ?? context.at,
+    moveCount: 0,
+    missed: null,
+    withdrawn: false,
+    ownerNote: null,
     previousId: null,
     logged: false,
     createdBy: context.userId,
   };
 }
 
-/** When the user saved, but never later than the writer's clock. */
-const completionTime = ({ completedAt }: CompletionRequest, { at }: WriteContext): string =>
-  completedAt && completedAt < at ? completedAt : at;
-
-export function completed(followUp: FollowUp, request: CompletionRequest, context: WriteContext): FollowUp {
-  const { result = null, outcome = null } = request;
-  return { ...followUp, status: 'done', result, outcome, completedAt: completionTime(request, context), completedBy: context.userId };
+/** Those that stand, in the order that they arrived. The last is the follow-up's own outcome. */
+export function completionsOf(followUp: FollowUp): Completion[] {
+  const { result, outcome, lostReason, completedAt, completedBy, undoInfo, otherCompletions } = followUp;
+  if (!completedAt || !completedBy || !undoInfo) return [];
+  return [...otherCompletions, { result, outcome, lostReason, completedAt, completedBy, undoInfo }];
 }
 
-export function loggedContact(request: ContactLogRequest, customer: Assigned, context: WriteContext): FollowUp {
-  const scheduled = newFollowUp({ ...request, dueAt: completionTime(request, context) }, customer, context);
-  return completed({ ...scheduled, logged: true }, request, context);
+export const withCompletions = (followUp: FollowUp, completions: Completion[]): FollowUp => ({
+  ...followUp,
+  ...(completions.at(-1) ?? NOT_DONE),
+  otherCompletions: completions.slice(0, -1),
+  status: completions.length ? 'done' : 'pending',
+});
+
+/** `completedAt` is the request's own time once it has been kept within bounds. */
+export function completed(
+  followUp: FollowUp,
+  request: CompletionRequest,
+  context: WriteContext,
+  completedAt = request.completedAt ?? context.at
+): FollowUp {
+  const { result = null, outcome = null, lostReason = null, next } = request;
+  const wasCancelled = followUp.status === 'cancelled' || !!followUp.undoInfo?.wasCancelled;
+  const undoInfo = { requestedAt: request.completedAt ?? completedAt, receivedAt: context.at, nextId: next?.id ?? null, wasCancelled };
+  const completion = {
+    result,
+    outcome,
+    lostReason: result === 'not_interested' ? lostReason : null,
+    completedAt,
+    completedBy: context.userId,
+    undoInfo,
+  };
+  return withCompletions(followUp, [...completionsOf(followUp), completion]);
 }
 
-/** A successor keeps the links, the assignee and, unless it is given its own, the purpose. */
-export function successorOf(followUp: FollowUp, next: NextStep, context: WriteContext): FollowUp {
-  const { customerId, projectId, quotationId } = followUp;
-  const purpose = next.purpose === undefined ? followUp.purpose : next.purpose;
-  return { ...newFollowUp({ ...next, customerId, projectId, quotationId, purpose }, followUp, context), previousId: followUp.id };
-}
+/** By its time as stored or as sent; the last to arrive if none is given. */
+export const namedCompletion = (completions: readonly Completion[], completedAt: string | undefined): Completion | undefined =>
+  completions.findLast(each => !completedAt || each.completedAt === completedAt || each.undoInfo.requestedAt === completedAt);
 
 export const cancelled = (followUp: FollowUp): FollowUp => ({ ...followUp, status: 'cancelled' });
 
-/** Undo. A logged contact was never pending, so it is cancelled instead. */
-export const reopened = (followUp: FollowUp): FollowUp => ({ ...followUp, ...NOT_DONE, status: followUp.logged ? 'cancelled' : 'pending' });
+/** Call before a move or a handover made at `time`. Once its own time has passed, it counts for that day and that person. */
+export function withMissNoted(followUp: FollowUp, time: string): FollowUp {
+  const { dueAt, assignedUserId, missed } = followUp;
+  if (dueAt < time) return { ...followUp, missed: missed ?? { dueAt, userId: assignedUserId } };
+  // A move that was made in time can arrive after a handover that took the follow-up for missed.
+  return missed?.dueAt === dueAt ? { ...followUp, missed: null } : followUp;
+}
 
 export const isUndoable = (followUp: FollowUp, successors: readonly Pick<FollowUp, 'status'>[]): boolean =>
   followUp.status === 'done' && successors.every(successor => successor.status !== 'done');

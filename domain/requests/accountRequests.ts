@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { fieldNames, problems } from '../../locales/en/validation';
 import { LIMITS } from '../limits';
 import { ROLES } from '../vocabulary';
-import { choiceField, emailField, flagField, idField, optionalText, requiredText } from './fields';
+import { choiceField, emailField, flagField, idField, instantField, optionalText, requiredText } from './fields';
 
 // Passwords are never trimmed.
 const passwordField = (field: string): z.ZodString =>
@@ -40,6 +40,7 @@ export const profilePatch = z.object({
 export const inviteRequest = z.object({ id: idField(fieldNames.id), email: emailField, role: choiceField(fieldNames.role, ROLES) });
 
 export const userPatch = z.object({
+  name: requiredText(fieldNames.name).optional(),
   active: flagField(fieldNames.active).optional(),
   role: choiceField(fieldNames.role, ROLES).optional(),
   handoverTo: idField(fieldNames.assignee).optional(),
@@ -47,8 +48,14 @@ export const userPatch = z.object({
 
 export const handoverRequest = z.object({ handoverTo: idField(fieldNames.assignee).optional() });
 
-/** "Send to owner": typed work that the server refused, for the owner's activity log. */
-export const ownerNoteRequest = z.object({ id: idField(fieldNames.id), text: requiredText(fieldNames.note, 500_000) });
+/** "Send to owner": typed work that the server refused, with the customer whom it is about. */
+export const ownerNoteRequest = z.object({
+  id: idField(fieldNames.id),
+  text: requiredText(fieldNames.note, 500_000),
+  phone: optionalText(fieldNames.phone, 60),
+  customerId: idField(fieldNames.customer).nullish(),
+  dueAt: instantField(fieldNames.dueAt).optional(),
+});
 
 export type SignInRequest = z.output<typeof signInRequest>;
 export type AcceptInviteRequest = z.output<typeof acceptInviteRequest>;
@@ -57,3 +64,4 @@ export type ChangePasswordRequest = z.output<typeof changePasswordRequest>;
 export type ProfilePatch = z.output<typeof profilePatch>;
 export type InviteRequest = z.output<typeof inviteRequest>;
 export type UserPatch = z.output<typeof userPatch>;
+export type OwnerNoteRequest = z.output<typeof ownerNoteRequest>;

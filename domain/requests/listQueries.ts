@@ -42,6 +42,7 @@ export const projectQuery = pageQuery.extend({
 export const productQuery = pageQuery.extend({ active: flag(fieldNames.active) });
 
 export const quotationQuery = pageQuery.extend({
+  search: blankableText(queryNames.search).optional(),
   customerId,
   projectId: idField(fieldNames.project).optional(),
   userId,

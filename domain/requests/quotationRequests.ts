@@ -15,6 +15,7 @@ import {
   seenVersion,
   wholeField,
 } from './fields';
+import { lostReasonField, ownTimeField } from './writeFields';
 
 export const wastageField = percentField(fieldNames.wastage, LIMITS.wastagePercent);
 
@@ -47,15 +48,21 @@ const quotationFields = visibilityFields.extend({
 });
 
 export const quotationCreate = quotationFields.extend({ id: idField(fieldNames.id), customerId: idField(fieldNames.customer) });
-export const quotationPatch = quotationFields
-  .partial()
-  .extend({ status: choiceField(fieldNames.status, ['accepted', 'rejected']).optional(), ...seenVersion });
+export const quotationPatch = quotationFields.partial().extend({
+  status: choiceField(fieldNames.status, ['accepted', 'rejected']).optional(),
+  decidedAt: ownTimeField,
+  lostReason: lostReasonField,
+  ...seenVersion,
+});
 
 /** The switches are kept by the first share; on a later one they are for that PDF alone. */
-export const shareRequest = visibilityFields;
+export const shareRequest = visibilityFields.extend(seenVersion);
 export const reviseRequest = z.object({ id: idField(fieldNames.id).optional() });
+
+export const renewalRequest = z.object({ id: idField(fieldNames.id), decidedAt: ownTimeField });
 
 export type LineRequest = z.output<typeof lineRequest>;
 export type QuotationCreate = z.output<typeof quotationCreate>;
 export type QuotationPatch = z.output<typeof quotationPatch>;
 export type ShareRequest = z.output<typeof shareRequest>;
+export type RenewalRequest = z.output<typeof renewalRequest>;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { customerMatcher } from '../../domain/customerSearch';
 import { doneOn, dueLists, pendingFollowUps, type DueLists } from '../../domain/followUps/lists';
 import type { FollowUp } from '../../domain/records';
+import { customerMatcher } from '../../domain/search';
 import type { Channel } from '../../domain/vocabulary';
 import { useDayBounds } from '../app/useClock';
 import { useLocalRecordsAfterPaint } from '../records/useLocalRecords';

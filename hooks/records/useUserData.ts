@@ -2,11 +2,11 @@ import { useState } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Write } from '../../domain/writes';
-import type { Overlay } from '../../services/optimistic/overlaid';
+import type { OptimisticView } from '../../services/optimistic/optimisticView';
 import type { UserData } from '../../services/session/UserData';
 import type { SavedForms } from '../../services/storage/SavedForms';
 
-export type ReadyUserData = UserData & { view: StoreApi<Overlay> };
+export type ReadyUserData = UserData & { view: StoreApi<OptimisticView> };
 
 /** For the data hooks. A screen keeps the user data that it mounted in, so sign-out cannot pull it away mid-render. */
 export function useUserData(): ReadyUserData {

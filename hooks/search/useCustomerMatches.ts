@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { customerMatcher, customerSearchText } from '../../domain/customerSearch';
 import type { Customer } from '../../domain/records';
+import { customerMatcher, customerSearchText } from '../../domain/search';
 import { sortedIndex } from '../../domain/sortedRecords';
 import { useLocalRecords } from '../records/useLocalRecords';
 

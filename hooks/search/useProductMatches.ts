@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { foldText } from '../../domain/customerSearch';
 import type { Product } from '../../domain/records';
+import { foldText } from '../../domain/search';
 import { useLocalRecords } from '../records/useLocalRecords';
 
 const foldSize = (text: string): string => foldText(text).replace(/[×*]/g, 'x');

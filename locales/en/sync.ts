@@ -61,15 +61,6 @@ export const sync = {
     withHeld_other: 'What you typed for {{subject}} will be gone for good, with the {{count}} changes that are waiting on it.',
   },
   kind: { customers: 'customer', projects: 'project', products: 'product', quotations: 'quotation', followUps: 'follow-up' },
-  action: {
-    create: 'New {{kind}}',
-    patch: 'Edited {{kind}}',
-    delete: 'Deleted {{kind}}',
-    complete: 'Completed follow-up',
-    log: 'Logged contact',
-    cancel: 'Cancelled follow-up',
-    reopen: 'Undone follow-up',
-  },
   typed: {
     next: 'Next',
     yes: 'Yes',

@@ -3,6 +3,7 @@ import type { NextStep } from '../../domain/requests/followUpRequests';
 import type { AreaRequest } from '../../domain/requests/projectRequests';
 import type { LineRequest } from '../../domain/requests/quotationRequests';
 import type { Write } from '../../domain/writes';
+import { definitionOf } from '../../domain/writes';
 import type { QueuedWrite, RefusedWrite } from '../../hooks/sync/useUnsentWrites';
 import { common } from '../../locales/en/common';
 import { fieldNames } from '../../locales/en/validation';
@@ -43,9 +44,9 @@ const WORDS: Record<string, string> = {
   ...common.projectStatus,
 };
 
-const bodyOf = (write: Write): Record<string, unknown> => ('body' in write ? write.body : {});
+const bodyOf = (write: Write): Record<string, unknown> => ('body' in write && write.body) || {};
 
-export const writeTitle = ({ action, kind }: Write): string => t(`action.${action}`, { kind: t(`kind.${kind}`) });
+export const writeTitle = (write: Write): string => definitionOf(write).title;
 
 export function typedText(write: Write): [name: TextFieldName, text: string][] {
   const body = bodyOf(write);

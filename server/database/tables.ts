@@ -61,7 +61,14 @@ export interface Tables {
   receipts: { keyHash: string; request: string; customerId: string | null; answer: string };
   images: { id: string; uploadedBy: string; small: Buffer; full: Buffer };
   products: Stored & { sortName: string; active: Flag };
-  customers: Held & { phoneE164: string; searchText: string; archived: Flag; openInquiry: Flag; hasNextStep: Generated<Flag> };
+  customers: Held & {
+    phoneE164: string;
+    searchText: string;
+    archived: Flag;
+    openInquiry: Flag;
+    needsNextStep: Flag;
+    hasNextStep: Generated<Flag>;
+  };
   projects: OfCustomer & { status: ProjectStatus };
   quotations: OfCustomer & {
     projectId: string | null;
@@ -72,8 +79,9 @@ export interface Tables {
     totalMinor: number;
     /** When any version of this number was first shared. */
     firstSentAt: string | null;
-    /** What a superseded version goes back to if its revision is deleted. */
-    statusBefore: QuotationStatus | null;
+    firstCreatedBy: string;
+    firstCreatedAt: string;
+    searchText: string;
   };
   quotedProducts: { quotationId: string; productId: string };
   followUps: OfCustomer & {
@@ -87,19 +95,12 @@ export interface Tables {
     logged: Flag;
     /** It was moved after going overdue. */
     movedLate: Generated<Flag>;
-    /** A successor that an undo or a second completion took back. It is never pending again. */
-    withdrawn: Generated<Flag>;
+    withdrawn: Flag;
   };
-  /** One row for each completion that stands, so two for a follow-up that two devices completed. */
-  contacts: {
-    customerId: string;
-    completedAt: string;
-    stamp: number;
-    followUpId: string;
-    result: ContactResult | null;
-    outcome: string | null;
-  };
-  activities: Stored & Pick<Activity, 'userId' | 'entity' | 'entityId' | 'action'> & { customerId: string | null };
+  /** Kept so that a draft or project made offline meanwhile can bring one back. */
+  deletedProducts: { id: string; businessId: string; doc: string };
+  activities: Stored &
+    Pick<Activity, 'userId' | 'entity' | 'entityId' | 'action'> & { customerId: string | null; recipient: string | null };
   /** A record that was deleted, or taken from its holder. */
   removals: Stamped & { businessId: string; kind: string; holderId: string };
 }

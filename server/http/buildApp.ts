@@ -7,7 +7,6 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { LIMITS } from '../../domain/limits';
 import { accountRoutes } from '../routes/accountRoutes';
 import { authRoutes } from '../routes/authRoutes';
-import { followUpRoutes } from '../routes/followUpRoutes';
 import { overviewRoutes } from '../routes/overviewRoutes';
 import { photoRoutes } from '../routes/photoRoutes';
 import { recordRoutes } from '../routes/recordRoutes';
@@ -66,7 +65,7 @@ export async function buildApp(backend: Backend, settings: ServerSettings): Prom
   });
 
   const api = new Endpoints(app, backend);
-  for (const routes of [authRoutes, accountRoutes, recordRoutes, followUpRoutes, overviewRoutes, writeRunRoutes]) routes(api);
+  for (const routes of [authRoutes, accountRoutes, recordRoutes, overviewRoutes, writeRunRoutes]) routes(api);
   teamRoutes(api, settings.publicUrl);
   await app.register(async uploads => {
     await uploads.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1_024 } });

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ERROR_SOURCE } from '../../domain/answers';
 import { LIMITS } from '../../domain/limits';
+import { Refusal } from '../../domain/Refusal';
 import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
 import { ApiError, invalid, tooLarge } from '../ApiError';
@@ -8,6 +9,7 @@ import { outageOf } from '../database/outages';
 
 function refusalFor(error: FastifyError): ApiError | null {
   if (error instanceof ApiError) return error;
+  if (error instanceof Refusal) return new ApiError(error.status, error.answer);
   if (error instanceof RuleError) return invalid({ [error.field]: error.message });
   if (error.statusCode === 413) return tooLarge(refusals.bodyTooLarge(LIMITS.jsonBytes));
   if (error.statusCode === 415) return new ApiError(415, { code: 'invalid', message: refusals.wrongMediaType });

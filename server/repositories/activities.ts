@@ -1,5 +1,6 @@
 import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import { v7 as timeOrderedId } from 'uuid';
+import { isOwner } from '../../domain/access';
 import type { Activity } from '../../domain/activity';
 import type { ActivityQuery } from '../../domain/requests/listQueries';
 import { precompiledQuery } from '../database/precompiledQuery';
@@ -8,7 +9,10 @@ import type { Ordering } from './paging';
 import { given } from './recordFilters';
 import { activityInScope, ofVisibleCustomer, type ReadScope, type WriteScope } from './scope';
 
-export type ActivityEntry = Pick<Activity, 'entity' | 'entityId' | 'action' | 'detail'> & { customerId?: string };
+export type ActivityEntry = Pick<Activity, 'entity' | 'entityId' | 'action' | 'detail'> & { customerId?: string; recipient?: string };
+
+/** The `recipient` of what every owner is told of. Any other is a user's id. */
+export const OWNERS = 'owners';
 
 const eb = expressionBuilder<Tables, 'activities'>();
 
@@ -17,7 +21,7 @@ export const NEWEST_FIRST: Ordering = { column: 'id', descending: true };
 
 const insertOne = precompiledQuery((sql, row: Tables['activities']) => sql.insertInto('activities').values(row));
 
-export async function logActivity(scope: WriteScope, { customerId, detail, ...subject }: ActivityEntry): Promise<Activity> {
+export async function logActivity(scope: WriteScope, { customerId, recipient, detail, ...subject }: ActivityEntry): Promise<Activity> {
   const { sql, user, business, clock, at } = scope;
   const shared = {
     id: timeOrderedId({ msecs: clock, seq: scope.nextInSequence() }),
@@ -26,7 +30,13 @@ export async function logActivity(scope: WriteScope, { customerId, detail, ...su
     ...subject,
   };
   const activity = { ...shared, userName: user.name, detail, at };
-  await insertOne(sql, { ...shared, customerId: customerId ?? null, stamp: clock, doc: JSON.stringify(activity) });
+  await insertOne(sql, {
+    ...shared,
+    customerId: customerId ?? null,
+    recipient: recipient ?? null,
+    stamp: clock,
+    doc: JSON.stringify(activity),
+  });
   return activity;
 }
 
@@ -39,15 +49,33 @@ export function activitiesQuery(
   return scope.sql.selectFrom('activities').select('doc').where(eb.and(conditions));
 }
 
-/** Newest first: all that happened to follow-ups, and quotations shared, decided or revised. */
-export async function timelineEntries(scope: ReadScope, customerId: string): Promise<Activity[]> {
-  const quotationStep = eb.and([eb('entity', '=', 'quotation'), eb('action', 'in', ['share', 'status'])]);
+/** Newest first. */
+export async function activitiesOfCustomer(scope: ReadScope, customerId: string): Promise<Activity[]> {
   const rows = await scope.sql
     .selectFrom('activities')
     .select('doc')
     .where(ofVisibleCustomer(scope, customerId))
-    .where(eb.or([eb('entity', '=', 'follow_up'), quotationStep]))
     .orderBy('id', 'desc')
     .execute();
   return rows.map(row => JSON.parse(row.doc));
+}
+
+const MOST_NOTICES = 200;
+
+/** What others did between two stamps that the caller should be told of, oldest first. A replaced next step that has come back is left out. */
+export async function noticesFor(scope: ReadScope, since: number, upTo: number): Promise<Activity[]> {
+  const { sql, user } = scope;
+  const isBack = eb.exists(
+    eb.selectFrom('followUps').select('id').whereRef('followUps.id', '=', 'activities.entityId').where('withdrawn', '=', 0)
+  );
+  const rows = await sql
+    .selectFrom('activities')
+    .select('doc')
+    .where('recipient', 'is not', null)
+    .where('recipient', 'in', isOwner(user) ? [user.id, OWNERS] : [user.id])
+    .where(eb.and([activityInScope(scope), eb('stamp', '>', since), eb('stamp', '<=', upTo), eb('userId', '!=', user.id), eb.not(isBack)]))
+    .orderBy('stamp', 'desc')
+    .limit(MOST_NOTICES)
+    .execute();
+  return rows.reverse().map(row => JSON.parse(row.doc));
 }

@@ -1,7 +1,8 @@
 import type { Updateable } from 'kysely';
-import { customerSearchText, foldText } from '../../domain/customerSearch';
+import { needsNextStep } from '../../domain/inquiry';
 import { toMinorUnits } from '../../domain/pricing';
 import type { RecordKind, RecordTypes } from '../../domain/records';
+import { customerSearchText, foldText, quotationSearchText } from '../../domain/search';
 import { flagOf, type Tables } from '../database/tables';
 
 export type Columns<Kind extends RecordKind> = Updateable<Tables[Kind]>;
@@ -15,9 +16,10 @@ export const columnsOf: { [Kind in RecordKind]: (record: RecordTypes[Kind]) => C
     searchText: customerSearchText(customer),
     archived: flagOf(customer.archived),
     openInquiry: flagOf(customer.openInquiry),
+    needsNextStep: flagOf(needsNextStep(customer)),
   }),
   projects: ({ customerId, createdAt, status }) => ({ customerId, createdAt, status }),
-  quotations: ({ customerId, createdAt, status, projectId, validUntil, createdBy, acceptedAt, total }) => ({
+  quotations: ({
     customerId,
     createdAt,
     status,
@@ -25,9 +27,38 @@ export const columnsOf: { [Kind in RecordKind]: (record: RecordTypes[Kind]) => C
     validUntil,
     createdBy,
     acceptedAt,
+    total,
+    number,
+    firstSentAt,
+    firstCreatedBy,
+    firstCreatedAt,
+  }) => ({
+    customerId,
+    createdAt,
+    status,
+    projectId,
+    validUntil,
+    createdBy,
+    acceptedAt,
+    firstSentAt,
+    firstCreatedBy,
+    firstCreatedAt,
+    searchText: quotationSearchText({ number }),
     totalMinor: toMinorUnits(total),
   }),
-  followUps: ({ customerId, createdAt, status, quotationId, previousId, assignedUserId, dueAt, completedAt, result, logged }) => ({
+  followUps: ({
+    customerId,
+    createdAt,
+    status,
+    quotationId,
+    previousId,
+    assignedUserId,
+    dueAt,
+    completedAt,
+    result,
+    logged,
+    withdrawn,
+  }) => ({
     customerId,
     createdAt,
     status,
@@ -38,5 +69,6 @@ export const columnsOf: { [Kind in RecordKind]: (record: RecordTypes[Kind]) => C
     completedAt,
     result,
     logged: flagOf(logged),
+    withdrawn: flagOf(withdrawn),
   }),
 };

@@ -1,9 +1,9 @@
 // A list's filters as SQL. The dashboard counts through the same ones, so each figure equals the length of its list.
 import { expressionBuilder, sql as raw } from 'kysely';
-import { searchNeedles } from '../../domain/customerSearch';
 import { isActiveProject } from '../../domain/inquiry';
 import type { RecordKind } from '../../domain/records';
 import type { CustomerQuery, FollowUpQuery, ProductQuery, ProjectQuery, QuotationQuery } from '../../domain/requests/listQueries';
+import { searchWords } from '../../domain/search';
 import { PROJECT_STATUSES, type QuotationStatus } from '../../domain/vocabulary';
 import { businessDay } from '../calendar';
 import { flagOf, type Condition, type Tables } from '../database/tables';
@@ -26,13 +26,23 @@ export const given = <Value>(value: Value | undefined, condition: (value: Value)
 const within = (scope: ReadScope, kind: ChildKind, customerId?: string): Condition =>
   customerId ? ofVisibleCustomer(scope, customerId) : inScope(scope, kind);
 
-const contains = (needle: string): Condition => raw`"searchText" like ${`%${needle.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+/** `matchesWords` as SQL: each word is in one of the given texts. */
+const hasWords = (search: string, textHas: (pattern: string) => Condition): Condition =>
+  eb.and(searchWords(search).map(spellings => eb.or(spellings.map(spelling => textHas(`%${spelling.replace(/[!%_]/g, '!$&')}%`)))));
+
+const searchTextHas = (pattern: string): Condition => raw`"searchText" like ${pattern} escape '!'`;
+
+const numberOrCustomerHas = (scope: ReadScope, pattern: string): Condition =>
+  eb.or([
+    searchTextHas(pattern),
+    eb('customerId', 'in', eb.selectFrom('customers').select('id').where(inScope(scope, 'customers')).where(searchTextHas(pattern))),
+  ]);
 
 export function customerFilter(scope: ReadScope, query: Partial<CustomerQuery>): RecordFilter<'customers'> {
-  const waiting = eb.and([eb('openInquiry', '=', 1), eb('hasNextStep', '=', 0)]);
+  const waiting = eb.and([eb('needsNextStep', '=', eb.lit(1)), eb('hasNextStep', '=', eb.lit(0))]);
   const conditions = [
     inScope(scope, 'customers'),
-    ...given(query.search || undefined, search => eb.or(searchNeedles(search).map(contains))),
+    ...given(query.search || undefined, search => hasWords(search, searchTextHas)),
     ...given(query.assignedUserId, id => eb('holderId', '=', id)),
     ...given(query.archived, archived => eb('archived', '=', flagOf(archived))),
     ...given(query.openInquiry, open => eb('openInquiry', '=', flagOf(open))),
@@ -67,9 +77,10 @@ export function quotationFilter(scope: ReadScope, query: Partial<QuotationQuery>
   const conditions = [
     within(scope, 'quotations', query.customerId),
     ...given(query.projectId, id => eb('projectId', '=', id)),
-    ...given(query.userId, id => eb('createdBy', '=', id)),
+    ...given(query.search || undefined, search => hasWords(search, pattern => numberOrCustomerHas(scope, pattern))),
+    ...given(query.userId, id => eb('firstCreatedBy', '=', id)),
     ...given(query.status, status => hasStatus(scope, status)),
-    ...given(query.createdFrom, from => eb('createdAt', '>=', from)),
+    ...given(query.createdFrom, from => eb('firstCreatedAt', '>=', from)),
     ...given(query.acceptedFrom, from => eb('acceptedAt', '>=', from)),
   ];
   return { kind: 'quotations', conditions, ordering: { column: 'createdAt', descending: query.order === 'newest' } };

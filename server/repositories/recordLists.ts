@@ -24,3 +24,8 @@ export async function filteredRecords<Kind extends RecordKind>(scope: ReadScope,
   const rows = await docsQuery(scope, filter).orderBy(scope.sql.dynamic.ref(filter.ordering.column)).orderBy('id').execute();
   return rows.map(row => JSON.parse(row.doc));
 }
+
+export async function hasSharedQuotation({ sql, business }: ReadScope): Promise<boolean> {
+  const query = sql.selectFrom('quotations').select('id').where('businessId', '=', business.id).where('firstSentAt', 'is not', null);
+  return Boolean(await query.limit(1).executeTakeFirst());
+}

@@ -1,8 +1,8 @@
 // Reads and writes that are the same for all five kinds of synced record.
 import { expressionBuilder, type Insertable } from 'kysely';
-import type { RecordKind, RecordTypes } from '../../domain/records';
+import type { Quotation, RecordKind, RecordTypes } from '../../domain/records';
 import { precompiledQuery } from '../database/precompiledQuery';
-import type { Tables } from '../database/tables';
+import type { Flag, Tables } from '../database/tables';
 import { columnsOf, type Columns } from './recordColumns';
 import { noteRemovals } from './removals';
 import { CHILD_KINDS, inScope, scopeColumnsOf, type ReadScope, type ScopeColumns, type WriteScope } from './scope';
@@ -39,15 +39,15 @@ export async function findRecords<Kind extends RecordKind>(scope: ReadScope, kin
   return (await query.execute()).map(row => JSON.parse(row.doc));
 }
 
-/** False if the id is taken. `extra` holds the columns that are not derived from the record. */
+/** False if the id is taken. `holderId` is the customer's assignee, for a record that belongs to a customer. */
 export async function insertRecord<Kind extends RecordKind>(
   { sql, clock }: WriteScope,
   kind: Kind,
   record: RecordTypes[Kind],
-  extra?: Columns<Kind>
+  holderId?: string
 ): Promise<boolean> {
   const { id, businessId } = record;
-  const row = { id, businessId, stamp: clock, doc: JSON.stringify(record), ...columnsOf[kind](record), ...extra };
+  const row = { id, businessId, stamp: clock, doc: JSON.stringify(record), ...columnsOf[kind](record), ...(holderId && { holderId }) };
   const { numAffectedRows } = await insertOne(sql, row as Insertable<Tables[RecordKind]>, kind);
   return Boolean(numAffectedRows);
 }
@@ -57,12 +57,11 @@ export async function replaceRecord<Kind extends RecordKind>(
   { sql, clock }: WriteScope,
   kind: Kind,
   before: RecordTypes[Kind],
-  after: RecordTypes[Kind],
-  extra?: Columns<Kind>
+  after: RecordTypes[Kind]
 ): Promise<void> {
   const earlier: Record<string, unknown> = columnsOf[kind](before);
   const changed = Object.entries(columnsOf[kind](after)).filter(([column, value]) => value !== earlier[column]);
-  const columns: Columns<RecordKind> = { stamp: clock, doc: JSON.stringify(after), ...Object.fromEntries(changed), ...extra };
+  const columns: Columns<RecordKind> = { stamp: clock, doc: JSON.stringify(after), ...Object.fromEntries(changed) };
   await updateOne(sql, { ...columns, id: after.id }, kind);
 }
 
@@ -72,9 +71,33 @@ async function noteCustomerRemoval(scope: WriteScope, customerId: string): Promi
 }
 
 /** A customer takes their records along. */
-export async function deleteRecord(scope: WriteScope, kind: RecordKind, id: string): Promise<void> {
+export async function deleteRecord(scope: WriteScope, kind: RecordKind, record: RecordTypes[RecordKind]): Promise<void> {
+  const { id, businessId } = record;
   await (kind === 'customers' ? noteCustomerRemoval(scope, id) : noteRemovals(scope, kind, eb('id', '=', id)));
   await scope.sql.deleteFrom(kind).where('id', '=', id).execute();
+  if (kind !== 'products') return;
+  const row = { id, businessId, doc: JSON.stringify(record) };
+  await scope.sql
+    .insertInto('deletedProducts')
+    .values(row)
+    .onConflict(conflict => conflict.column('id').doUpdateSet(row))
+    .execute();
+}
+
+const updateHasNextStep = precompiledQuery((sql, { customerId }: { customerId: string }) => {
+  const pending = eb.selectFrom('followUps').select('id').where('customerId', '=', customerId).where('status', '=', 'pending');
+  const hasNextStep = eb.case().when(eb.exists(pending)).then(eb.lit<Flag>(1)).else(eb.lit<Flag>(0)).end();
+  return sql.updateTable('customers').set({ hasNextStep }).where('id', '=', customerId);
+});
+
+export async function refreshHasNextStep({ sql }: WriteScope, customerId: string): Promise<void> {
+  await updateHasNextStep(sql, { customerId });
+}
+
+export async function setQuotedProducts({ sql }: WriteScope, { id: quotationId, lines }: Quotation): Promise<void> {
+  await sql.deleteFrom('quotedProducts').where('quotationId', '=', quotationId).execute();
+  const uses = [...new Set(lines.map(line => line.productId))].map(productId => ({ quotationId, productId }));
+  if (uses.length) await sql.insertInto('quotedProducts').values(uses).execute();
 }
 
 /** The former holder's next sync removes the customer and their records; the new holder's brings them all, however old. */

@@ -42,11 +42,11 @@ export const inScope = (scope: ReadScope, kind: RecordKind): Condition => eb.and
 export const ofVisibleCustomer = (scope: ReadScope, customerId: string): Condition =>
   eb('customerId', '=', eb.selectFrom('customers').select('id').where('id', '=', customerId).where(inScope(scope, 'customers')));
 
-/** A salesperson sees what happened to their customers, and their own doings that concern no customer. */
+/** A salesperson sees what happened to their customers, and their own notes and doings that concern no customer. */
 export function activityInScope(scope: ReadScope): Condition {
   const inBusiness = eb('businessId', '=', scope.business.id);
   if (isOwner(scope.user)) return inBusiness;
   const customer = eb.selectFrom('customers').select('id').whereRef('customers.id', '=', 'activities.customerId');
-  const ownDoing = eb.and([eb('customerId', 'is', null), eb('userId', '=', scope.user.id)]);
+  const ownDoing = eb.and([eb.or([eb('customerId', 'is', null), eb('entity', '=', 'user')]), eb('userId', '=', scope.user.id)]);
   return eb.and([inBusiness, eb.or([ownDoing, eb.exists(customer.where(inScope(scope, 'customers')))])]);
 }

@@ -8,8 +8,8 @@ import { readServerState } from '../repositories/serverState';
 import { readDashboard } from '../services/dashboard';
 import { syncPage } from '../services/deviceSync';
 import { listActivities } from '../services/lists';
+import { sendToOwner } from '../services/ownerNotes';
 import { readReport } from '../services/reports';
-import { sendToOwner } from '../services/team';
 import { listAnswerOf, writeAnswer } from './answerSchemas';
 
 export function overviewRoutes(api: Endpoints): void {

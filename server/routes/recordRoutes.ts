@@ -1,67 +1,75 @@
-import { timelineAnswerSchema } from '../../domain/answers';
-import { customerSchema, productSchema, projectSchema, quotationSchema } from '../../domain/records';
-import { customerCreate, customerPatch } from '../../domain/requests/customerRequests';
-import { customerQuery, productQuery, projectQuery, quotationQuery } from '../../domain/requests/listQueries';
-import { productCreate, productPatch } from '../../domain/requests/productRequests';
-import { projectCreate, projectPatch } from '../../domain/requests/projectRequests';
-import { quotationCreate, quotationPatch, reviseRequest, shareRequest } from '../../domain/requests/quotationRequests';
+import type { z } from 'zod';
+import { timelineAnswerSchema, writeAnswerOf } from '../../domain/answers';
+import { reviseQuotation } from '../../domain/effects/draftEffects';
+import { shareQuotation } from '../../domain/effects/quotationEffects';
+import { cancelFollowUp } from '../../domain/effects/schedulingEffects';
+import {
+  customerSchema,
+  followUpSchema,
+  productSchema,
+  projectSchema,
+  quotationSchema,
+  RECORD_KINDS,
+  RECORD_PATHS,
+  type RecordKind,
+} from '../../domain/records';
+import {
+  customerQuery,
+  followUpQuery,
+  productQuery,
+  projectQuery,
+  quotationQuery,
+  type PageQuery,
+} from '../../domain/requests/listQueries';
+import { reviseRequest, shareRequest } from '../../domain/requests/quotationRequests';
+import { WRITE_DEFINITIONS } from '../../domain/writes';
+import { subjects } from '../../locales/en/refusals';
 import type { Endpoints } from '../http/Endpoints';
-import { customerFilter, productFilter, projectFilter, quotationFilter } from '../repositories/recordFilters';
-import { createCustomer, deleteCustomer, editCustomer, readTimeline } from '../services/customers';
-import { createProduct, deleteProduct, editProduct } from '../services/products';
-import { createProject, deleteProject, editProject } from '../services/projects';
-import { createQuotation, deleteDraft, reviseQuotation } from '../services/quotationDrafts';
-import { editQuotation, shareQuotation } from '../services/quotationProgress';
-import { writeAnswer } from './answerSchemas';
-import { resourceRoutes } from './resourceRoutes';
+import { readList, readRecord, readTimeline } from '../services/recordReads';
+import { answerEffect } from '../services/runEffect';
+import { itemAnswer, listAnswerOf } from './answerSchemas';
+
+const SCHEMAS: Record<RecordKind, [record: z.ZodType, query: z.ZodType<PageQuery>]> = {
+  customers: [customerSchema, customerQuery],
+  projects: [projectSchema, projectQuery],
+  products: [productSchema, productQuery],
+  quotations: [quotationSchema, quotationQuery],
+  followUps: [followUpSchema, followUpQuery],
+};
 
 export function recordRoutes(api: Endpoints): void {
-  resourceRoutes(api, {
-    kind: 'customers',
-    record: customerSchema,
-    list: [customerQuery, customerFilter],
-    create: [customerCreate, createCustomer],
-    patch: [customerPatch, editCustomer],
-    remove: deleteCustomer,
-  });
+  for (const kind of RECORD_KINDS) {
+    const [record, query] = SCHEMAS[kind];
+    const [path, subject] = [RECORD_PATHS[kind] as `/${string}`, subjects[kind]];
+    api.read({ route: `GET ${path}`, summary: `List ${subject}s`, query, answer: listAnswerOf(record) }, (scope, call) =>
+      readList(scope, kind, call.query)
+    );
+    api.read({ route: `GET ${path}/:id`, summary: `Read a ${subject}`, answer: itemAnswer(record) }, (scope, { id }) =>
+      readRecord(scope, kind, id)
+    );
+  }
   api.read({ route: 'GET /customers/:id/timeline', summary: 'Read a customer’s history', answer: timelineAnswerSchema }, (scope, { id }) =>
     readTimeline(scope, id)
   );
 
-  resourceRoutes(api, {
-    kind: 'projects',
-    record: projectSchema,
-    list: [projectQuery, projectFilter],
-    create: [projectCreate, createProject],
-    patch: [projectPatch, editProject],
-    remove: deleteProject,
-  });
+  for (const { route, title: summary, schema, answer, ownerOnly, effect } of WRITE_DEFINITIONS) {
+    const body = route.startsWith('DELETE') ? undefined : schema;
+    api.write({ route, summary, body, answer, ownerOnly }, (scope, call) =>
+      answerEffect(scope, context => effect(context, call.id, call.body))
+    );
+  }
 
-  resourceRoutes(api, {
-    kind: 'products',
-    record: productSchema,
-    ownerWrites: true,
-    list: [productQuery, productFilter],
-    create: [productCreate, createProduct],
-    patch: [productPatch, editProduct],
-    remove: deleteProduct,
-  });
-
-  resourceRoutes(api, {
-    kind: 'quotations',
-    record: quotationSchema,
-    list: [quotationQuery, quotationFilter],
-    create: [quotationCreate, createQuotation],
-    patch: [quotationPatch, editQuotation],
-    remove: deleteDraft,
-  });
-  const answer = writeAnswer(quotationSchema);
+  // A device never queues these.
+  const answer = writeAnswerOf(quotationSchema);
   api.write(
     { route: 'POST /quotations/:id/share', summary: 'Mark a quotation shared', body: shareRequest, answer },
-    (scope, { id, body }) => shareQuotation(scope, id, body)
+    (scope, { id, body }) => answerEffect(scope, context => shareQuotation(context, id, body))
   );
   api.write(
     { route: 'POST /quotations/:id/revise', summary: 'Copy a quotation to a new version', body: reviseRequest, answer },
-    (scope, { id, body }) => reviseQuotation(scope, id, body.id)
+    (scope, { id, body }) => answerEffect(scope, context => reviseQuotation(context, id, body.id))
+  );
+  api.write({ route: 'DELETE /follow-ups/:id', summary: 'Cancel a follow-up', answer: writeAnswerOf(followUpSchema) }, (scope, { id }) =>
+    answerEffect(scope, context => cancelFollowUp(context, id, {}))
   );
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { actionOf } from '../../domain/activity';
 import type { WriteAnswer } from '../../domain/answers';
+import { patched, written } from '../../domain/effects/lateWrites';
 import { withFields } from '../../domain/recordChanges';
 import type { Business } from '../../domain/records';
-import { DEFAULT_HOURS, type BusinessCreate, type BusinessPatch } from '../../domain/requests/businessRequests';
+import { BUSINESS_DEFAULTS, type BusinessCreate, type BusinessPatch } from '../../domain/requests/businessRequests';
 import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
 import { problems } from '../../locales/en/validation';
@@ -11,11 +13,11 @@ import { checkTimeZone, instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
 import { logActivity } from '../repositories/activities';
 import { insertBusiness, saveBusiness } from '../repositories/businesses';
+import { hasSharedQuotation } from '../repositories/recordLists';
 import type { ReadScope, WriteScope } from '../repositories/scope';
 import type { Caller } from '../repositories/signIns';
 import { saveUser } from '../repositories/users';
 import { checkImage } from './photos';
-import { actionOf, patched, written } from './recordSteps';
 import { writeScopeFor } from './writes';
 
 async function checkProfile(scope: Pick<ReadScope, 'sql' | 'user'>, business: Business): Promise<void> {
@@ -33,7 +35,7 @@ export async function setUpBusiness(sql: Sql, caller: Caller, request: BusinessC
   if (caller.business) throw conflictError('wrong_status', refusals.alreadySetUp);
   const { user, clock } = caller;
   const at = instantOf(clock);
-  const defaults = { id: randomUUID(), logoUrl: null, terms: '', phone: null, address: null, ...DEFAULT_HOURS };
+  const defaults = { id: randomUUID(), ...BUSINESS_DEFAULTS };
   const business: Business = { ...defaults, ...request, nextQuoteNo: 1, createdAt: at, updatedAt: at };
   await checkProfile({ sql, user }, business);
   if (!(await insertBusiness(sql, business, clock))) throw conflictError('duplicate_id', refusals.idTaken);
@@ -46,6 +48,7 @@ export async function editBusiness(scope: WriteScope, patch: BusinessPatch): Pro
   const before = scope.business;
   const business = { ...withFields(before, patch), updatedAt: scope.at };
   if (business.nextQuoteNo < before.nextQuoteNo) throw new RuleError('nextQuoteNo', refusals.numberLowered(before.nextQuoteNo));
+  if (business.currency !== before.currency && (await hasSharedQuotation(scope))) throw new RuleError('currency', refusals.currencyFixed);
   await checkProfile(scope, business);
   await saveBusiness(scope, business);
   await logBusinessEvent(scope, 'edited');

@@ -1,7 +1,8 @@
 import type { SyncAnswer } from '../../domain/answers';
 import type { RecordKind } from '../../domain/records';
 import type { PageQuery } from '../../domain/requests/listQueries';
-import { dayIn, DAY_MS, instantOf } from '../calendar';
+import { DAY_MS, dayIn, instantOf } from '../calendar';
+import { noticesFor } from '../repositories/activities';
 import { PAGE_CHARACTERS, readPage } from '../repositories/paging';
 import type { ReadScope } from '../repositories/scope';
 import { readServerState } from '../repositories/serverState';
@@ -78,6 +79,7 @@ export async function syncPage(scope: ReadScope, caller: Caller, { updatedSince,
     epoch: await epochFor(scope, caller, since),
     account: hasAccount ? { me: scope.user, business: scope.business, staff: await staffOf(scope) } : null,
     removed,
+    notices: !cursor && since !== null && since < start.clock ? await noticesFor(scope, since, start.clock) : [],
     total: !cursor && (since === null || nextCursor) ? await countAll(sources) : null,
     nextCursor,
     syncedAt: instantOf(start.clock),

@@ -1,5 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
+import { actionOf } from '../../domain/activity';
 import type { WriteAnswer } from '../../domain/answers';
+import { written } from '../../domain/effects/lateWrites';
 import type { Invite, User } from '../../domain/records';
 import type { InviteRequest } from '../../domain/requests/accountRequests';
 import type { PageQuery } from '../../domain/requests/listQueries';
@@ -14,7 +16,6 @@ import { findAccount, hasAnyUser } from '../repositories/users';
 import { requireColleague } from './assignments';
 import type { Backend } from './backend';
 import { listAnswer } from './lists';
-import { actionOf, written } from './recordSteps';
 import { hashOf, randomToken } from './tokens';
 import type { IdempotencyKey } from './writes';
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { WriteAnswer } from '../../domain/answers';
+import { written } from '../../domain/effects/lateWrites';
 import { LIMITS } from '../../domain/limits';
 import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
 import { notFound, tooLarge } from '../ApiError';
 import { findJpeg, hasImage, insertImage, type Jpegs } from '../repositories/images';
 import type { ReadScope } from '../repositories/scope';
-import { written } from './recordSteps';
 
 type Viewer = Pick<ReadScope, 'sql' | 'user'>;
 

@@ -1,6 +1,8 @@
 import { isOwner } from '../../domain/access';
-import type { Activity, ActivityDetail } from '../../domain/activity';
+import type { ActivityDetail } from '../../domain/activity';
+import { actionOf } from '../../domain/activity';
 import type { WriteAnswer } from '../../domain/answers';
+import { written } from '../../domain/effects/lateWrites';
 import { withFields } from '../../domain/recordChanges';
 import type { StaffMember, User } from '../../domain/records';
 import type { ProfilePatch, UserPatch } from '../../domain/requests/accountRequests';
@@ -9,14 +11,13 @@ import { refusals } from '../../locales/en/refusals';
 import { conflictError } from '../ApiError';
 import { instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
-import { activitiesQuery, logActivity } from '../repositories/activities';
+import { logActivity } from '../repositories/activities';
 import { closeLinks, whichLinks } from '../repositories/links';
 import type { ReadScope, WriteScope } from '../repositories/scope';
 import type { Caller } from '../repositories/signIns';
 import { colleaguesQuery, saveUser, staffOf, userOf } from '../repositories/users';
 import { handOver, releaseFollowUps, requireColleague } from './assignments';
 import { listAnswer } from './lists';
-import { actionOf, written } from './recordSteps';
 
 const isActiveOwner = (person: StaffMember): boolean => person.active && isOwner(person);
 
@@ -71,12 +72,4 @@ export async function handOverWork(scope: WriteScope, id: string, newAssigneeId 
   await handOver(scope, user, newAssigneeId);
   await logUserEvent(scope, user, { event: 'reassigned', assigneeName: (await requireColleague(scope, newAssigneeId)).name });
   return written(asColleague(scope.user, user));
-}
-
-/** Puts typed work that could not be saved where an owner will see it. The same note is logged once. */
-export async function sendToOwner(scope: WriteScope, note: { id: string; text: string }): Promise<WriteAnswer<Activity>> {
-  const logged = await activitiesQuery(scope, { entityId: note.id, userId: scope.userId }).execute();
-  const earlier = logged.map((row): Activity => JSON.parse(row.doc)).find(({ detail }) => detail.note === note.text);
-  const detail = { event: 'sent_to_owner', note: note.text } as const;
-  return written(earlier ?? (await logActivity(scope, { entity: 'user', entityId: note.id, action: 'create', detail })));
 }

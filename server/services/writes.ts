@@ -74,10 +74,15 @@ export function writeToAccount(
   });
 }
 
+const BURST_MS = 1_000;
+
+/** The date that a write's records get. It is the stamp, which keeps a burst of writes in order, unless a wrong clock has left that far ahead. */
+export const timeOfWrite = (stamp: number, now: number): string => instantOf(stamp - now < BURST_MS ? stamp : now);
+
 export function writeScopeFor(sql: Sql, caller: Caller, now: number): WriteScope {
   const { user, clock } = caller;
   let sequence = 0;
-  const context = { userId: user.id, at: instantOf(clock), newId: randomUUID, nextInSequence: () => sequence++ };
+  const context = { userId: user.id, at: timeOfWrite(clock, now), newId: randomUUID, nextInSequence: () => sequence++ };
   return { sql, user, business: requireBusiness(caller), clock, now, ...context };
 }
 

@@ -1,8 +1,9 @@
 import { LIMITS } from '../../domain/limits';
 import type { Write } from '../../domain/writes';
+import { requestBodyOf } from '../../domain/writes';
 import type { UserData } from '../session/UserData';
 import type { QueuedWrite } from './QueuedWrite';
-import { linksOf, type RefusedWrite } from './sortQueue';
+import { type RefusedWrite } from './sortQueue';
 
 const withBody = (write: Write, fields: object): Write =>
   'body' in write ? ({ ...write, body: { ...write.body, ...fields } } as Write) : write;
@@ -46,7 +47,7 @@ export class RefusedWrites {
 
     const moved = (entry: QueuedWrite): QueuedWrite | null => {
       if (isAboutDuplicate(entry)) return null;
-      const { customerId, assignedUserId } = linksOf(entry.write);
+      const { customerId, assignedUserId } = requestBodyOf(entry.write);
       if (customerId !== refused.write.id) return entry;
       // The duplicate's assignee need not be the existing customer's.
       const write = withBody(entry.write, { customerId: existingId, assignedUserId: assignedUserId === userId ? userId : undefined });

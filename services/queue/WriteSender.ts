@@ -1,13 +1,13 @@
 import type { CompletionAnswer, WriteAnswer } from '../../domain/answers';
 import { LIMITS } from '../../domain/limits';
 import type { AnyRecord } from '../../domain/RecordEditor';
-import type { Write } from '../../domain/writes';
+import { definitionOf, requestBodyOf } from '../../domain/writes';
 import type { RequestFunction } from '../../repositories/api/callServer';
-import { callFor } from '../../repositories/api/writeCalls';
 import { Refusal, Unreachable } from '../../utils/failures';
 import { isAuthFailure } from '../session/AuthorizedClient';
 import type { SyncNotice } from '../sync/notices';
 import type { QueuedWrite } from './QueuedWrite';
+import { callFor } from './QueuedWrite';
 import { sortQueue } from './sortQueue';
 import type { WriteQueue } from './WriteQueue';
 
@@ -16,12 +16,6 @@ type Answer = WriteAnswer<AnyRecord> & Partial<Pick<CompletionAnswer, 'next' | '
 /** A write that crashes the server this many times running is set aside, so that it cannot stop the rest for ever. */
 const CRASHES_ALLOWED = 5;
 const TRY_AGAIN_STATUSES = [408, 429];
-
-/** The server also changes other records for these, whose new versions the answer does not give. */
-function ripples(write: Write): boolean {
-  if (write.action !== 'patch') return write.action === 'delete' || write.action === 'reopen';
-  return write.kind === 'quotations' ? 'status' in write.body : write.kind === 'customers' && 'assignedUserId' in write.body;
-}
 
 const SHORTEST_RUN = 4;
 /** Small enough to get through on a weak signal before the time-out. */
@@ -76,7 +70,7 @@ export class WriteSender {
 
   /** Resolves to how many succeeded. */
   private async sendRun(run: QueuedWrite[]): Promise<number> {
-    const writes = run.map(({ write, seenVersion, key }) => ({ ...callFor(write, seenVersion), idempotencyKey: key }));
+    const writes = run.map(entry => callFor(entry, entry.seenVersion));
     const answer = await this.request<{ answers?: Answer[] } | null>({ method: 'POST', path: '/sync/writes', body: { writes } }).catch(
       (error: unknown) => {
         if (error instanceof Refusal && !isAuthFailure(error)) return { answers: [] };
@@ -93,8 +87,8 @@ export class WriteSender {
   private async send(entry: QueuedWrite): Promise<boolean> {
     const { key, write, subject } = entry;
     try {
-      const call = callFor(write, entry.seenVersion ?? this.ownVersions.get(write.id));
-      this.hear(entry, await this.request<Answer | null>({ ...call, idempotencyKey: key }));
+      const call = callFor(entry, entry.seenVersion ?? this.ownVersions.get(write.id));
+      this.hear(entry, await this.request<Answer | null>(call));
       return true;
     } catch (error) {
       if (!(error instanceof Refusal && this.isVerdict(error, key))) throw error;
@@ -114,7 +108,7 @@ export class WriteSender {
 
   private hear({ write, subject }: QueuedWrite, answer: Answer | null): void {
     if (!answer?.item) throw new Unreachable();
-    if (ripples(write)) this.ownVersions.clear();
+    if (definitionOf(write).affectsOthers(requestBodyOf(write))) this.ownVersions.clear();
     for (const record of [answer.item, answer.next]) if (record) this.ownVersions.set(record.id, record.updatedAt);
     if (!answer.conflict) return;
     if (write.action === 'complete') this.notify({ about: 'secondCompletion', subject, earlierSuccessor: answer.earlierSuccessor ?? null });

@@ -1,34 +1,12 @@
 import type { Write } from '../../domain/writes';
+import { idsMadeBy, idsNeededBy } from '../../domain/writes';
 import type { QueuedWrite } from './QueuedWrite';
-
-/** The fields by which one record points at another. */
-interface Links {
-  customerId?: string;
-  assignedUserId?: string;
-  projectId?: string | null;
-  quotationId?: string | null;
-  productIds?: string[];
-  lines?: { productId: string }[];
-  next?: { id: string } | null;
-}
-
-export const linksOf = (write: Write): Links => ('body' in write ? (write.body as Links) : {});
-
-const makesRecord = (write: Write): boolean => write.action === 'create' || write.action === 'log';
 
 const UNDO = 'undo:';
 
 /** What a later write could need of this one: the records that it makes, and a completion to undo. */
-function provided(write: Write): string[] {
-  const ids = [makesRecord(write) && write.id, linksOf(write).next?.id, write.action === 'complete' && UNDO + write.id];
-  return ids.filter(id => typeof id === 'string');
-}
-
-function needed(write: Write): string[] {
-  const { customerId, projectId, quotationId, productIds = [], lines = [] } = linksOf(write);
-  const ids = [write.id, customerId, projectId, quotationId, ...productIds, ...lines.map(line => line.productId)];
-  return [...ids, write.action === 'reopen' && UNDO + write.id].filter(id => typeof id === 'string');
-}
+const provided = (write: Write): string[] => [...idsMadeBy(write), ...(write.action === 'complete' ? [UNDO + write.id] : [])];
+const needed = (write: Write): string[] => [...idsNeededBy(write), ...(write.action === 'reopen' ? [UNDO + write.id] : [])];
 
 export interface RefusedWrite {
   refused: QueuedWrite;

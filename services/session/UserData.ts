@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalRecords } from '../../domain/LocalRecords';
 import type { Write } from '../../domain/writes';
+import { idsMadeBy } from '../../domain/writes';
 import type { RequestFunction } from '../../repositories/api/callServer';
 import { ChangeFetcher } from '../../repositories/api/ChangeFetcher';
 import { RecordCache } from '../../repositories/RecordCache';
@@ -10,11 +11,11 @@ import { NamespacedStorage } from '../../repositories/storage/NamespacedStorage'
 import { appLog } from '../../utils/appLog';
 import { Refusal, Unreachable } from '../../utils/failures';
 import type { DeviceAdapters, TabNews } from '../DeviceAdapters';
-import { overlaid, type Overlay } from '../optimistic/overlaid';
+import { optimisticView, type OptimisticView } from '../optimistic/optimisticView';
 import { SummaryMemory } from '../optimistic/SummaryMemory';
 import { prepareEntries } from '../queue/prepareEntries';
 import type { QueuedWrite } from '../queue/QueuedWrite';
-import { linksOf, sortQueue } from '../queue/sortQueue';
+import { sortQueue } from '../queue/sortQueue';
 import { WriteQueue } from '../queue/WriteQueue';
 import { WriteSender } from '../queue/WriteSender';
 import { SavedForms } from '../storage/SavedForms';
@@ -34,7 +35,7 @@ export interface SharedStores {
 /** One user's cache, queue and drafts on this device. */
 export class UserData {
   /** Null until the first sync is done. It keeps its last value after closing, for screens on their way out. */
-  view: StoreApi<Overlay> | null = null;
+  view: StoreApi<OptimisticView> | null = null;
   readonly notices: NoticeStore;
   readonly request: RequestFunction;
   readonly records: RecordCache;
@@ -108,11 +109,17 @@ export class UserData {
   prepare(writes: Write[], batch: string): QueuedWrite[] {
     if (!this.view) throw new Error('Nothing can be saved before the first sync');
     const savedAt = new Date(this.adapters.clock.now()).toISOString();
-    return prepareEntries(writes, { localRecords: this.view.getState().localRecords, summaries: this.summaries, batch, savedAt });
+    return prepareEntries(writes, {
+      localRecords: this.view.getState().localRecords,
+      deletedProducts: this.records.deletedProducts,
+      summaries: this.summaries,
+      batch,
+      savedAt,
+    });
   }
 
   readonly waitUntilSent = async (recordId: string): Promise<void> => {
-    const concerns = ({ write }: QueuedWrite): boolean => write.id === recordId || linksOf(write).next?.id === recordId;
+    const concerns = ({ write }: QueuedWrite): boolean => write.id === recordId || idsMadeBy(write).includes(recordId);
     if (!this.unsettled().some(concerns)) return;
     const failure = await this.sync.run();
     const { moving, stuck } = sortQueue(this.unsettled());
@@ -149,7 +156,10 @@ export class UserData {
     const { moving, stuck } = sortQueue(entries);
     this.report({ unsentCount: entries.length, attentionCount: stuck.length });
     if (!account) return;
-    const overlay = overlaid({ account, records, writes: moving }, this.view?.getState() ?? null);
+    const overlay = optimisticView(
+      { account, records, deletedProducts: this.records.deletedProducts, writes: moving },
+      this.view?.getState() ?? null
+    );
     (this.view ??= createStore(() => overlay)).setState(overlay, true);
     this.stores.localRecords.setState(overlay.localRecords, true);
   }

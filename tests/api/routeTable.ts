@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { PASSWORD } from '../support/Colleague';
 import { BUSINESS, uniqueEmail } from '../support/openShop';
-import { complete, nextStep, picture, upload } from './harness';
+import { complete, DAY, nextStep, picture, START, upload } from './harness';
 
 let phonesUsed = 0;
 const newPhone = () => String(8_000_000_000 + ++phonesUsed);
@@ -25,6 +25,12 @@ export async function stockedShop(api) {
     product: () => owner.addProduct(),
     project: async () => priya.addProject(await customer()),
     sent: async () => priya.share(await draft()),
+    async expired() {
+      api.pass(-20 * DAY);
+      const quotation = await priya.share(await draft());
+      api.pass(20 * DAY);
+      return quotation;
+    },
     done: async () => (await complete(priya, await followUp())).item,
     colleague: async () => shop.rahul,
     image: async () => ({ id: imageUrl.split('/').pop() }),
@@ -66,6 +72,11 @@ export const ROUTES = {
   'GET /customers/{id}': { who: 'holders', of: 'customer' },
   'PATCH /customers/{id}': { who: 'holders', of: 'customer', body: () => ({ name: 'Dev', phone: newPhone(), archived: true }) },
   'DELETE /customers/{id}': { who: 'holders', of: 'customer' },
+  'POST /customers/{id}/settle': {
+    who: 'holders',
+    of: 'customer',
+    body: () => ({ cancelFollowUpIds: [randomUUID()], lostReason: 'price' }),
+  },
   'GET /customers/{id}/timeline': { who: 'holders', of: 'customer' },
   'GET /projects': { who: 'staff' },
   'POST /projects': { who: 'holders', body: ofCustomer(({ tile }) => ({ name: 'Villa', areas, productIds: [tile.id] })) },
@@ -84,6 +95,7 @@ export const ROUTES = {
   'DELETE /quotations/{id}': { who: 'holders', of: 'draft' },
   'POST /quotations/{id}/share': { who: 'holders', of: 'draft', body: () => ({ hideNames: true }) },
   'POST /quotations/{id}/revise': { who: 'holders', of: 'sent', body: () => ({ id: randomUUID() }) },
+  'POST /quotations/{id}/renew-and-accept': { who: 'holders', of: 'expired', body: () => ({ id: randomUUID() }) },
   'GET /follow-ups': { who: 'staff' },
   'POST /follow-ups': { who: 'holders', body: ofCustomer(() => nextStep({ purpose: 'Shade' })) },
   'GET /follow-ups/{id}': { who: 'holders', of: 'followUp' },
@@ -95,7 +107,7 @@ export const ROUTES = {
     body: () => ({ result: 'interested', outcome: 'Likes it', completedAt: '2027-03-09T05:00:00Z', next: nextStep() }),
   },
   'POST /follow-ups/{id}/cancel': { who: 'holders', of: 'followUp', body: () => ({ reason: 'Moved away' }) },
-  'POST /follow-ups/{id}/reopen': { who: 'holders', of: 'done' },
+  'POST /follow-ups/{id}/reopen': { who: 'holders', of: 'done', body: () => ({ completedAt: START }) },
   'POST /follow-ups/log': { who: 'holders', body: ofCustomer(() => ({ channel: 'visit', result: 'ordered', next: nextStep() })) },
   'GET /sync': { who: 'staff' },
   'POST /sync/writes': {

@@ -15,7 +15,7 @@ test('a deactivated user is refused at once, by every door, until reactivated', 
   await expectRefused(priya.call('GET', '/sync'), 403, 'deactivated');
   await expectRefused(api.post('/auth/refresh', { refreshToken }), 403, 'deactivated');
   await expectRefused(api.post('/auth/login', credentials), 403, 'deactivated');
-  await expectInvalid(owner.addCustomer({ assignedUserId: priya.id }), 'assignedUserId');
+  expect(await owner.addCustomer({ assignedUserId: priya.id })).toMatchObject({ assignedUserId: owner.id });
   await editUser(owner, priya, { active: true });
   await api.post('/auth/login', credentials);
   expect((await owner.list('/activities', { entityId: priya.id })).map(({ detail }) => detail.event)).toEqual([

@@ -37,7 +37,9 @@ function traceOf({ kind, action, id, body }: Write): ((activity: Activity) => bo
   if (action === 'complete' || action === 'log') return about(({ detail }) => detail.event !== 'reopened' && detail.note === body.outcome);
   if (kind === 'customers' && body?.name)
     return about(({ detail }) => ['edited', 'archived'].includes(detail.event) && detail.label === body.name);
-  return body?.dueAt ? about(({ detail }) => detail.event === 'moved' && detail.dueAt === body.dueAt) : null;
+  const isMove = ({ event, dueAt, notApplied, changes }) =>
+    notApplied ? changes[0]?.to === body.dueAt : event === 'moved' && dueAt === body.dueAt;
+  return body?.dueAt ? about(({ detail }) => isMove(detail)) : null;
 }
 
 const keyed = records => Object.fromEntries(records.map(record => [record.id, record]));
@@ -81,7 +83,7 @@ export class Simulation {
       const isConfirmed = await device.whileAlive(device.save(...writes));
       this.saved.push(...writes.map(write => ({ player, write, isConfirmed })));
     } catch (error) {
-      if (!(error instanceof Refusal && error.answer.code === 'duplicate_phone')) throw error;
+      if (!(error instanceof Refusal && ['duplicate_phone', 'has_quotations'].includes(error.answer.code))) throw error;
     }
   }
 

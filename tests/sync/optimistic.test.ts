@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { LocalRecords } from '../../domain/LocalRecords';
 import { RECORD_KINDS } from '../../domain/records';
 import { customerTimeline } from '../../services/optimistic/customerTimeline';
-import { overlaid } from '../../services/optimistic/overlaid';
+import { optimisticView } from '../../services/optimistic/optimisticView';
+import { BUSINESS } from '../support/openShop';
+import { setPhoneZone } from '../support/phoneZone';
 import { FOLLOW_UP_SAVES, OTHER_SAVES } from './randomSaves';
 import { withShopServer } from './shopServer';
 import { seeds, Simulation } from './Simulation';
@@ -10,41 +12,72 @@ import { lost, TestDevice } from './TestDevice';
 import { complete, edit, inAnHour, undo } from './writes';
 
 const backend = withShopServer();
+beforeAll(() => setPhoneZone(BUSINESS.timeZone));
 
-/** Leaves out what only the server can know: its own clock, and quotation numbers. */
-function comparable(localRecords: LocalRecords) {
-  const plain = ({ createdAt: _made, updatedAt: _changed, number: _number, acceptedAt, lastDecidedAt, ...record }) => ({
-    ...record,
-    isDecided: Boolean(acceptedAt ?? lastDecidedAt),
-  });
-  return RECORD_KINDS.map(kind => Object.fromEntries(localRecords[kind].all.map(record => [record.id, plain(record)])));
-}
+const SERVER_TIMES = ['createdAt', 'updatedAt', 'receivedAt', 'firstCreatedAt', 'lastDecidedAt', 'lastUndecidedAt'];
+
+/** Leaves out what only the server can know: quotation numbers, and its own clock beyond whether a time is set. */
+const plain = value =>
+  JSON.parse(
+    JSON.stringify(value, (name, field) => (name === 'number' ? undefined : SERVER_TIMES.includes(name) ? Boolean(field) : field))
+  );
+
+const comparable = (localRecords: LocalRecords) =>
+  plain(RECORD_KINDS.map(kind => Object.fromEntries(localRecords[kind].all.map(record => [record.id, record]))));
+
+/** A label can hold a quotation's number. Replaced text is kept only by the server, which alone knows whose it was. */
+const comparableEvent = ({ entityId, detail: { label: _label, changes, ...detail } }) => ({
+  entityId,
+  ...detail,
+  changes: detail.dueAt && changes,
+});
+
+const ROUNDS = 6;
 
 test.each(seeds(8))('seed %i: what a device shows offline is what the server then makes of the same saves', async seed => {
+  let time = Date.now();
+  backend.now = () => time;
   const shop = await backend.openShop();
   const simulation = new Simulation(shop, seed);
   const { dice } = simulation;
   const [product, customer] = [await shop.owner.addProduct({ id: dice.id() }), await shop.priya.addCustomer({ id: dice.id() })];
   const project = await shop.priya.addProject(customer, { id: dice.id() });
   await shop.priya.share(await shop.priya.addQuotation(customer, product, { id: dice.id(), projectId: project.id }));
+  const rejected = await shop.priya.share(await shop.priya.addQuotation(customer, product, { id: dice.id() }));
   const player = { person: shop.owner, device: await TestDevice.of(shop.owner) };
   const { device } = player;
+  device.now = () => time;
+  await shop.priya.call('PATCH', `/quotations/${rejected.id}`, { status: 'rejected' });
+  await shop.priya.call('POST', `/quotations/${rejected.id}/revise`, { id: dice.id() });
+  await device.sync();
 
-  for (let round = 0; round < 6; round++) {
+  let [roundsCompared, eventsCompared] = [0, 0];
+  for (let round = 0; round < ROUNDS; round++) {
     device.online = false;
+    const [newestEntry] = await shop.owner.list('/activities');
     for (let save = 0; save < 8; save++) {
-      await new Promise(resolve => setTimeout(resolve, 2));
+      time += 1_000;
       await simulation.save(player, dice.below(3) ? FOLLOW_UP_SAVES : OTHER_SAVES);
     }
-    const shown = device.localRecords;
-    const { account, records, writes } = device.userData.view.getState();
-    expect(comparable(overlaid({ account, records, writes }, null).localRecords)).toEqual(comparable(shown));
+    const { localRecords: shown, events, ...inputs } = device.userData.view.getState();
+    expect(comparable(optimisticView(inputs, null).localRecords)).toEqual(comparable(shown));
+    time += 1_000;
     await device.reconnect();
-    // What is refused leaves the view, so the round proves nothing more.
-    if (device.stuck.length) return;
+
+    expect([device.stuck, device.notices]).toEqual([[], []]);
     expect(comparable(shown)).toEqual(comparable(device.localRecords));
-    expect(device.notices).toEqual([]);
+    // What was logged about a customer who was then deleted is not kept.
+    const isKept = ({ customerId }) => !customerId || shown.customers.has(customerId);
+    const keptIds = new Set(events.filter(isKept).map(({ id }) => id));
+    const logged = (await shop.owner.list('/activities'))
+      .filter(({ id, entityId }) => id > newestEntry.id && keptIds.has(entityId))
+      .reverse();
+    expect(events.filter(isKept).map(({ id, detail }) => comparableEvent({ entityId: id, detail }))).toEqual(logged.map(comparableEvent));
+    roundsCompared++;
+    eventsCompared += logged.length;
   }
+  expect(roundsCompared).toBe(ROUNDS);
+  expect(eventsCompared).toBeGreaterThan(3 * ROUNDS);
 });
 
 test('a save leaves every other map and record as the same object, and so does its sync', async () => {

@@ -7,10 +7,12 @@ export function withShopServer() {
     server: undefined as Awaited<ReturnType<typeof startTestServer>>,
     /** Moves the server's clock. */
     aheadMs: 0,
+    /** Replaces the server's clock, for one test. */
+    now: undefined as (() => number) | undefined,
     openShop: (): Promise<Shop> => openShop(backend.server),
   };
-  beforeAll(async () => void (backend.server = await startTestServer({ now: () => Date.now() + backend.aheadMs })));
-  afterEach(() => void (backend.aheadMs = 0));
+  beforeAll(async () => void (backend.server = await startTestServer({ now: () => backend.now?.() ?? Date.now() + backend.aheadMs })));
+  afterEach(() => void Object.assign(backend, { aheadMs: 0, now: undefined }));
   afterAll(() => backend.server.stop());
   return backend;
 }

@@ -9,7 +9,7 @@ const nobody: WriteContext = { business: { id: '', country: '', taxPercent: '0' 
 
 const customer: Customer = {
   ...{ id: '', name: '', phone: '', phoneE164: '', assignedUserId: '', createdBy: '', type: 'walk_in', archived: false },
-  ...{ email: null, address: null, source: null, notes: null },
+  ...{ email: null, address: null, source: null, notes: null, otherPhone: null, otherPhoneName: null, otherPhoneE164: null },
   ...stampsOf(nobody),
   ...NEW_INQUIRY_SUMMARY,
 };

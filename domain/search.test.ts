@@ -1,4 +1,4 @@
-import { customerMatcher } from './customerSearch';
+import { customerMatcher } from './search';
 
 const CUSTOMERS = [
   { name: 'Anita Rao', phoneE164: '+919876543210' },

@@ -2,20 +2,19 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { LocalRecords, RecordTables } from '../../domain/LocalRecords';
 import { recordTablesOf, type AnyRecord } from '../../domain/RecordEditor';
 import type { RecordTable } from '../../domain/RecordTable';
+import { Refusal } from '../../domain/Refusal';
 import { RuleError } from '../../domain/RuleError';
 import type { Account } from '../../repositories/RecordCache';
 import type { QueuedWrite } from '../queue/QueuedWrite';
-import { settleInquiry } from './digests';
-import { layWrite, type Writer } from './layWrite';
-import { Ledger, type UnsentEvent } from './Ledger';
+import { OptimisticRecords, type UnsentEvent, type Writer } from './OptimisticRecords';
 
-export interface OverlayInputs {
+export interface ViewInputs extends Pick<Writer, 'deletedProducts'> {
   account: Account;
   records: RecordTables;
   writes: readonly QueuedWrite[];
 }
 
-export interface Overlay extends OverlayInputs {
+export interface OptimisticView extends ViewInputs {
   localRecords: LocalRecords;
   /** What the unsent writes will add to customers' timelines, oldest first. */
   events: UnsentEvent[];
@@ -27,16 +26,16 @@ const reusing = (earlier: RecordTable<AnyRecord>, table: RecordTable<AnyRecord>)
 
 const isSameSet = (a: ReadonlySet<string>, b: ReadonlySet<string>): boolean => a.size === b.size && [...a].every(id => b.has(id));
 
-function localRecordsOf(writer: Writer, ledger: Ledger, earlier: Overlay | null): LocalRecords {
-  if (!earlier) return { ...writer, unsentIds: ledger.unsentIds, ...ledger.tables };
+function localRecordsOf(writer: Omit<Writer, 'deletedProducts'>, applied: OptimisticRecords, earlier: OptimisticView | null): LocalRecords {
+  if (!earlier) return { ...writer, unsentIds: applied.unsentIds, ...applied.tables };
   const before = earlier.localRecords;
-  const unsentIds = isSameSet(before.unsentIds, ledger.unsentIds) ? before.unsentIds : ledger.unsentIds;
-  const localRecords = { ...writer, unsentIds, ...recordTablesOf(kind => reusing(before[kind], ledger.table(kind))) };
+  const unsentIds = isSameSet(before.unsentIds, applied.unsentIds) ? before.unsentIds : applied.unsentIds;
+  const localRecords = { ...writer, unsentIds, ...recordTablesOf(kind => reusing(before[kind], applied.table(kind))) };
   return Object.entries(localRecords).every(([name, value]) => before[name as keyof LocalRecords] === value) ? before : localRecords;
 }
 
-/** Lays the writes over the records. After a plain save, only the new writes are laid, over the earlier result. */
-export function overlaid(inputs: OverlayInputs, earlier: Overlay | null): Overlay {
+/** The records with the queued writes applied. After a plain save, only the new writes are applied, to the earlier result. */
+export function optimisticView(inputs: ViewInputs, earlier: OptimisticView | null): OptimisticView {
   const { account, records, writes } = inputs;
   const hasSameBase = earlier?.account === account && earlier.records === records;
   const start = hasSameBase && earlier.writes.every(({ write }, index) => writes[index]?.write === write) ? earlier : null;
@@ -44,17 +43,16 @@ export function overlaid(inputs: OverlayInputs, earlier: Overlay | null): Overla
 
   const staff = earlier?.account.staff === account.staff ? earlier.localRecords.staff : new Map(account.staff.map(each => [each.id, each]));
   const writer = { ...account, staff };
-  const ledger = new Ledger(start?.localRecords ?? records);
-  for (const id of start?.localRecords.unsentIds ?? []) ledger.unsentIds.add(id);
+  const applied = new OptimisticRecords(start?.localRecords ?? records, { ...writer, deletedProducts: inputs.deletedProducts });
+  for (const id of start?.localRecords.unsentIds ?? []) applied.unsentIds.add(id);
   for (const entry of writes.slice(start?.writes.length ?? 0)) {
     try {
-      layWrite(ledger, entry, writer);
+      applied.applyWrite(entry);
     } catch (error) {
       // It held when it was saved, but the records have moved on. The server will refuse it, and say why.
-      if (!(error instanceof RuleError)) throw error;
+      if (!(error instanceof RuleError || error instanceof Refusal)) throw error;
     }
   }
-  for (const customerId of ledger.stirredCustomerIds) settleInquiry(ledger, customerId);
-  const events = replaceEqualDeep(earlier?.events, [...(start?.events ?? []), ...ledger.events]);
-  return { ...inputs, events, localRecords: localRecordsOf(writer, ledger, earlier) };
+  const events = replaceEqualDeep(earlier?.events, [...(start?.events ?? []), ...applied.events]);
+  return { ...inputs, events, localRecords: localRecordsOf(writer, applied, earlier) };
 }
