@@ -12,7 +12,7 @@ import { lost, TestDevice } from './TestDevice';
 import { complete, edit, inAnHour, undo } from './writes';
 
 const backend = withShopServer();
-beforeAll(() => setPhoneZone(BUSINESS.timeZone));
+beforeEach(() => setPhoneZone(BUSINESS.timeZone));
 
 const SERVER_TIMES = ['createdAt', 'updatedAt', 'receivedAt', 'firstCreatedAt', 'lastDecidedAt', 'lastUndecidedAt'];
 
