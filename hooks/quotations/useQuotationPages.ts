@@ -1,11 +1,12 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import type { ListAnswer } from '../../domain/answers';
 import type { QuotationFilter } from '../../domain/quotationFilter';
 import type { Quotation } from '../../domain/records';
 import { withQuery } from '../../repositories/api/callServer';
 import { useApi } from '../api/useApi';
-import { useServerQuery } from '../api/useServerQuery';
+import { useUserData } from '../records/useUserData';
 
 type Page = Pick<ListAnswer<Quotation>, 'items' | 'nextCursor'>;
 
@@ -15,42 +16,52 @@ export interface QuotationPages {
   error: unknown;
   isFetching: boolean;
   loadMore: () => void;
+  /** Starts again from the first page. */
   reload: () => Promise<unknown>;
 }
 
 const PAGE_SIZE = 30;
+// A save marks the pages stale at once. Without one, coming back to the list need not fetch them all again.
+const FRESH_MS = 60_000;
 
-/** The server's quotations, a page at a time. Only the first page is kept on the device. */
-export function useQuotationPages(filter: QuotationFilter, enabled: boolean): QuotationPages {
-  const api = useApi();
-  const query = { ...filter, order: 'newest', limit: PAGE_SIZE };
-  const first = useServerQuery<Page>('/quotations', query, { enabled });
-  // All that was loaded, so that a record which a newer one pushes off the first page is not lost.
-  const [reached, setReached] = useState<{ filter: QuotationFilter; pages: Page }>();
-  const earlier = enabled && reached?.filter === filter ? reached.pages : undefined;
-  const nextPath = earlier?.nextCursor && withQuery('/quotations', { ...query, cursor: earlier.nextCursor });
-  // As a query, a page that fails is asked for again after the next sync, and not at each redraw.
-  const next = useQuery({ queryKey: ['nextPage', nextPath], queryFn: nextPath ? () => api<Page>('GET', nextPath) : skipToken, gcTime: 0 });
-  const [firstPage, nextPage] = [enabled ? first.data : undefined, next.data];
-  const loaded = useMemo(() => {
-    if (!firstPage || !earlier) return firstPage;
-    return { items: [firstPage, earlier, nextPage].flatMap(page => page?.items ?? []), nextCursor: (nextPage ?? earlier).nextCursor };
-  }, [firstPage, earlier, nextPage]);
+/** The server's quotations, a page at a time, while the screen is in view. The device keeps a filter's first page, but no search. */
+export function useQuotationPages(filter: QuotationFilter, search: string, enabled: boolean): QuotationPages {
+  const [api, queries, { answers }] = [useApi(), useQueryClient(), useUserData()];
+  const query = { ...filter, search: search || undefined, order: 'newest', limit: PAGE_SIZE };
+  const path = withQuery('/quotations', query);
+  const queryKey = search ? ['search', path] : [...answers.remote(path).queryKey, 'pages'];
+  const { data, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => api<Page>('GET', withQuery('/quotations', { ...query, cursor: pageParam || undefined })),
+    initialPageParam: '',
+    getNextPageParam: page => page.nextCursor,
+    enabled: useIsFocused() && enabled,
+    staleTime: FRESH_MS,
+    ...(search && { gcTime: 0 }),
+  });
+  const pages = enabled ? data?.pages : undefined;
+  const loaded = useMemo(
+    () => pages && { items: pages.flatMap(page => page.items), nextCursor: pages.at(-1)?.nextCursor ?? null },
+    [pages]
+  );
 
-  const loadMore = (): void => {
-    if (loaded?.nextCursor && (!earlier || nextPage)) setReached({ filter, pages: loaded });
-  };
+  // A list reports its end once, so an end that is reached during a refresh waits for it.
+  const [isEndReached, setEndReached] = useState(false);
+  useEffect(() => {
+    if (!isEndReached || isFetching) return;
+    setEndReached(false);
+    if (enabled && hasNextPage && !error) void fetchNextPage();
+  }, [isEndReached, isFetching, enabled, hasNextPage, error, fetchNextPage]);
+  const loadMore = (): void => setEndReached(!isFetchingNextPage);
 
   const reload = async (): Promise<unknown> => {
-    setReached(undefined);
-    return enabled && first.refetch();
+    if (!enabled) return undefined;
+    queries.setQueryData<InfiniteData<Page>>(
+      queryKey,
+      all => all && { pages: all.pages.slice(0, 1), pageParams: all.pageParams.slice(0, 1) }
+    );
+    return refetch();
   };
 
-  return {
-    loaded,
-    error: enabled ? (next.error ?? first.error) : null,
-    isFetching: enabled && (first.isFetching || next.isFetching),
-    loadMore,
-    reload,
-  };
+  return { loaded, error: enabled ? error : null, isFetching: enabled && isFetching, loadMore, reload };
 }

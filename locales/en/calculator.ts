@@ -18,5 +18,8 @@ export const calculator = {
   figure: '{{label}}: {{value}}',
   waiting: 'Fill in the fields to see tiles and boxes.',
   addToQuotation: 'Add to quotation',
+  addTo: 'Add to {{reference}}',
+  addToDraft: 'Add to the draft',
+  newQuotation: 'New quotation',
   use: 'Use this quantity',
 } as const;

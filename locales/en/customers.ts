@@ -9,7 +9,12 @@ export const customers = {
   count_one: '{{count, number}} customer',
   count_other: '{{count, number}} customers',
   empty: { title: 'No customers yet', message: 'A name and a phone number are enough to start.' },
-  noMatch: { title: 'No customer found', message: 'Check the spelling, or try another filter.' },
+  noMatch: { title: 'No customer found', message: 'Check the spelling, or add them as a new customer.' },
+  filteredOut: {
+    title_one: 'The filters hide 1 customer',
+    title_other: 'The filters hide {{count, number}} customers',
+    action: 'Clear filters',
+  },
   gone: 'This customer is no longer here',
   goneReason: 'The record was deleted, or now belongs to a colleague.',
   type: { walk_in: 'Walk-in', architect: 'Architect', contractor: 'Contractor', builder: 'Builder', other: 'Other' },

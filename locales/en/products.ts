@@ -6,7 +6,7 @@ export const products = {
   new: 'New product',
   edit: 'Edit product',
   choose: 'Choose a product',
-  fitting: 'Products of {{size}}, {{perBox}} to a box, come first. For any other, the boxes are counted again.',
+  fitting: 'Calculated for {{size}}, {{perBox}} to a box. For any other tile, the boxes are counted again.',
   empty: {
     title: 'No products yet',
     owner: 'Add the tiles you sell, then quote from them.',
@@ -14,6 +14,8 @@ export const products = {
   },
   noMatch: { title: 'No product found', message: 'Check the spelling, or try part of the code.' },
   gone: 'This product is no longer in the catalogue',
+  inProject: 'In this project',
+  sameCode: { title: 'This code is already used', message: '{{name}} also has the code {{code}}.', save: 'Save anyway' },
   inactive: 'Inactive',
   per: 'per {{unit}}',
   size: 'Size',

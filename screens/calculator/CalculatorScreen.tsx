@@ -8,11 +8,13 @@ import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Stack';
 import type { Product } from '../../domain/records';
 import { samePacking } from '../../domain/tiles';
-import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
+import { useScreenParams } from '../../hooks/app/useAppNavigation';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { joinWithDots } from '../../utils/displayFormats';
 import { asTypedPacking, typedPacking } from '../../utils/typedPacking';
 import { ProductPickerSheet } from '../products/ProductPickerSheet';
 import { ProductRow } from '../products/ProductRow';
+import { AddToQuotation } from './AddToQuotation';
 import { useCalculationForm } from './calculation';
 import { MeasurementFields } from './MeasurementFields';
 import { TileResult } from './TileResult';
@@ -21,8 +23,8 @@ const PACKING = ['widthMm', 'heightMm', 'tilesPerBox'] as const;
 
 export function CalculatorScreen(): ReactElement {
   const { t } = useTranslation('calculator');
-  const { open } = useAppNavigation();
-  const { areaLabel = null, customerId, projectId, ...start } = useScreenParams('Calculator') ?? {};
+  const { areaLabel = null, projectId, ...start } = useScreenParams('Calculator') ?? {};
+  const project = useLocalRecords(localRecords => localRecords.projects.get(projectId ?? ''));
   const form = useCalculationForm(start);
   const { control } = form;
   const [picking, setPicking] = useState(false);
@@ -38,10 +40,6 @@ export function CalculatorScreen(): ReactElement {
     setPicked(chosen);
     setPicking(false);
   };
-  const addToQuotation = form.handleSubmit(({ line, count }) => {
-    const calculated = { ...line, boxes: count.boxes, areaLabel, productId: product?.id ?? null };
-    open('QuotationEditor', { customerId, projectId, calculated });
-  });
 
   return (
     <Page
@@ -49,7 +47,7 @@ export function CalculatorScreen(): ReactElement {
       footer={
         <>
           <TileResult control={control} />
-          <ActionButton label={t('addToQuotation')} onPress={addToQuotation} />
+          <AddToQuotation form={form} project={project} productId={product?.id ?? null} areaLabel={areaLabel} />
         </>
       }
     >
@@ -73,7 +71,7 @@ export function CalculatorScreen(): ReactElement {
           <FormText fill control={control} name="wastagePercent" label={t('wastage')} inputMode="decimal" />
         </Row>
       </Panel>
-      <ProductPickerSheet visible={picking} onPick={pick} onClose={() => setPicking(false)} />
+      <ProductPickerSheet visible={picking} selectedIds={project?.productIds} onPick={pick} onClose={() => setPicking(false)} />
     </Page>
   );
 }

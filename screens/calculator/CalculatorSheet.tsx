@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { FormText } from '../../components/forms/FormFields';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
+import type { MeasuredRoom } from '../../domain/lineQuantity';
 import type { Packing } from '../../domain/tiles';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { joinWithDots, showTileSize } from '../../utils/displayFormats';
-import type { CalculatedLine } from '../../utils/screenParams/recordParams';
 import { useCalculationForm } from './calculation';
 import { MeasurementFields } from './MeasurementFields';
 import { TileResult } from './TileResult';
 
 interface CalculatorSheetProps {
   packing: Packing;
-  initial?: { areaSqm: string | null; areaLabel: string | null; wastagePercent: string | null };
-  onUse: (line: CalculatedLine) => void;
+  initial: { areaSqm: string | null; areaLabel: string | null; wastagePercent: string | null };
+  onUse: (room: MeasuredRoom) => void;
   onClose: () => void;
 }
 
@@ -22,8 +23,8 @@ interface CalculatorSheetProps {
 export function CalculatorSheet({ packing, initial, onUse, onClose }: CalculatorSheetProps): ReactElement {
   const { t } = useTranslation('calculator');
   const form = useCalculationForm({ ...initial, packing });
-  const areaLabel = initial?.areaLabel ?? null;
-  const submit = form.handleSubmit(({ line, count }) => onUse({ ...line, boxes: count.boxes, areaLabel, productId: null }));
+  const { areaLabel } = initial;
+  const { submit } = useFormSubmit(form, async ({ line: { areaSqm, wastagePercent } }) => onUse({ areaLabel, areaSqm, wastagePercent }));
   return (
     <BottomSheet
       title={t('title')}

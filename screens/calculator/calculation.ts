@@ -3,7 +3,6 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { wastageField } from '../../domain/requests/quotationRequests';
 import { countTiles, DEFAULT_WASTAGE_PERCENT, type Packing } from '../../domain/tiles';
-import type { AreaUnit } from '../../domain/vocabulary';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
 import { asTypedMeasurement, blankMeasurement, typedMeasurement } from '../../utils/measurement';
@@ -22,13 +21,12 @@ export type CalculationForm = UseFormReturn<z.input<typeof calculation>, unknown
 export interface CalculationStart {
   areaSqm?: string | null;
   wastagePercent?: string | null;
-  unit?: AreaUnit;
   packing?: Packing;
 }
 
 export function useCalculationForm(start: CalculationStart): CalculationForm {
-  const defaultUnit = useLocalRecords(localRecords => localRecords.business.defaultUnit);
-  const { areaSqm, wastagePercent, packing, unit = defaultUnit } = start;
+  const unit = useLocalRecords(localRecords => localRecords.business.defaultUnit);
+  const { areaSqm, wastagePercent, packing } = start;
   return useForm({
     resolver: zodResolver(calculation),
     // A half-typed number is not yet a mistake.

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormPage } from '../../components/FormPage';
 import { FormText } from '../../components/forms/FormFields';
-import { changedFields } from '../../domain/recordChanges';
 import type { Customer } from '../../domain/records';
 import type { CustomerCreate } from '../../domain/requests/customerRequests';
 import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
@@ -16,16 +16,19 @@ import { useSave } from '../../hooks/records/useUserData';
 import { fieldNames } from '../../locales/en/validation';
 import { confirm } from '../../stores/feedback';
 import { Refusal } from '../../utils/failures';
+import { formPatch } from '../../utils/formPatch';
 import { newId } from '../../utils/newId';
 import { FirstFollowUpField } from '../followUps/FirstFollowUpField';
+import { LookingForField } from '../followUps/LookingForField';
 import { CustomerDetailsFields } from './CustomerDetailsFields';
-import { asTypedCustomer, customerForm } from './customerForm';
+import { asTypedCustomer, customerForm, searchedCustomer } from './customerForm';
 
 type Values = Omit<CustomerCreate, 'id'>;
 
 export function CustomerFormScreen(): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
-  const id = useScreenParams('CustomerForm')?.id;
+  const { id, searched, forQuotation } = useScreenParams('CustomerForm') ?? {};
+  const { dispatch } = useNavigation();
   const { back, replace } = useAppNavigation();
   const save = useSave();
   const readLocalRecords = useLocalRecordsReader();
@@ -33,14 +36,15 @@ export function CustomerFormScreen(): ReactElement {
   const country = useLocalRecords(localRecords => localRecords.business.country);
   const [customer] = useState(() => (id ? readLocalRecords().customers.get(id) : undefined));
   const resolver = useMemo(() => zodResolver(customerForm(country)), [country]);
-  const form = useForm({ resolver, defaultValues: asTypedCustomer(customer, myId) });
+  const form = useForm({ resolver, defaultValues: asTypedCustomer(customer ?? searchedCustomer(searched), myId) });
   const { control } = form;
   const firstFollowUp = useFirstFollowUp(useWatch({ control, name: 'assignedUserId' }) ?? myId);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty || firstFollowUp.hasText);
 
   const showCustomer = (customerId: string): void => {
     allowLeaving();
-    replace('CustomerDetail', { id: customerId });
+    if (forQuotation) dispatch(StackActions.popTo('QuotationEditor', { addedCustomer: { id: customerId } }, { merge: true }));
+    else replace('CustomerDetail', { id: customerId });
   };
   const create = async (body: Values): Promise<void> => {
     const madeId = newId();
@@ -48,8 +52,8 @@ export function CustomerFormScreen(): ReactElement {
     showCustomer(madeId);
   };
   const update = async (before: Customer, values: Values): Promise<void> => {
-    const body = changedFields(before, values);
-    if (Object.keys(body).length) await save([{ kind: 'customers', action: 'patch', id: before.id, body }]);
+    const body = formPatch(before, values);
+    if (body) await save([{ kind: 'customers', action: 'patch', id: before.id, body }]);
     allowLeaving();
     back();
   };
@@ -66,7 +70,7 @@ export function CustomerFormScreen(): ReactElement {
   );
 
   return (
-    <FormPage title={t(customer ? 'edit' : 'new')} submit={submit} failure={failure}>
+    <FormPage title={t(customer ? 'edit' : 'new')} submit={submit} disabled={!customer && firstFollowUp.isRefused} failure={failure}>
       <FormText
         control={control}
         name="name"
@@ -78,6 +82,7 @@ export function CustomerFormScreen(): ReactElement {
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormText control={control} name="phone" label={fieldNames.phone} inputMode="tel" />
+      {!customer && <LookingForField {...firstFollowUp.field} />}
       {!customer && <FirstFollowUpField {...firstFollowUp.field} />}
       <CustomerDetailsFields control={control} customer={customer} />
     </FormPage>

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
@@ -6,7 +6,7 @@ import { FloatingAction } from '../../components/FloatingAction';
 import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
 import { SearchField } from '../../components/SearchField';
-import { CUSTOMER_VIEWS, isInCustomerView, type CustomerView } from '../../domain/listFilters';
+import { CUSTOMER_VIEWS, type CustomerView } from '../../domain/listFilters';
 import type { Customer } from '../../domain/records';
 import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
@@ -14,6 +14,7 @@ import { useCustomerMatches } from '../../hooks/search/useCustomerMatches';
 import { ListCount } from '../shared/ListCount';
 import { StaffFilter } from '../shared/StaffFilter';
 import { CustomerRow } from './CustomerRow';
+import { NoCustomerFound } from './NoCustomerFound';
 
 const renderRow = (customer: Customer): ReactElement => <CustomerRow customer={customer} />;
 
@@ -25,9 +26,12 @@ export function CustomerListScreen(): ReactElement {
   const [staffId, setStaffId] = useState(params?.staffId);
   const [search, setSearch] = useState('');
   const hasCustomers = useLocalRecords(localRecords => localRecords.customers.size > 0);
-  const matches = useCustomerMatches(search);
-  const customers = useMemo(() => matches.filter(customer => isInCustomerView(customer, view, staffId)), [matches, view, staffId]);
-  const add = { label: t('add'), onPress: () => open('CustomerForm') };
+  const customers = useCustomerMatches(search, view, staffId);
+  const add = { label: t('add'), onPress: () => open('CustomerForm', customers.length ? undefined : { searched: search }) };
+  const clearFilters = (): void => {
+    setView('all');
+    setStaffId(undefined);
+  };
 
   if (!hasCustomers) {
     return (
@@ -60,7 +64,7 @@ export function CustomerListScreen(): ReactElement {
         listKey={`${view} ${staffId} ${search}`}
         renderRow={renderRow}
         header={customers.length ? <ListCount text={t('count', { count: customers.length })} /> : undefined}
-        empty={<EmptyState icon="search-off" title={t('noMatch.title')} message={t('noMatch.message')} />}
+        empty={<NoCustomerFound search={search} onClearFilters={clearFilters} />}
       />
       <FloatingAction {...add} />
     </Page>

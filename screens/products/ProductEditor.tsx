@@ -7,7 +7,7 @@ import { ActionButton } from '../../components/ActionButton';
 import { FormPage } from '../../components/FormPage';
 import { FormChoice, FormSwitch, FormText } from '../../components/forms/FormFields';
 import { Row } from '../../components/Stack';
-import { changedFields } from '../../domain/recordChanges';
+import { foldText } from '../../domain/search';
 import type { Product } from '../../domain/records';
 import { productCreate } from '../../domain/requests/productRequests';
 import { RATE_BASES } from '../../domain/vocabulary';
@@ -15,10 +15,11 @@ import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
-import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { useLocalRecords, useLocalRecordsReader } from '../../hooks/records/useLocalRecords';
 import { useSave } from '../../hooks/records/useUserData';
 import { fieldNames } from '../../locales/en/validation';
 import { confirm, showToast } from '../../stores/feedback';
+import { formPatch } from '../../utils/formPatch';
 import { newId } from '../../utils/newId';
 import { asTyped, typedDecimal } from '../../utils/typedFields';
 import { asTypedPacking, typedPacking } from '../../utils/typedPacking';
@@ -44,6 +45,7 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
   const { t } = useTranslation(['products', 'common']);
   const { back } = useAppNavigation();
   const save = useSave();
+  const readLocalRecords = useLocalRecordsReader();
   const currency = useLocalRecords(localRecords => localRecords.business.currency);
   const form = useForm({ resolver: zodResolver(productForm), defaultValues: valuesOf(product) });
   const { control } = form;
@@ -52,10 +54,21 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const removal = useAsyncAction();
 
+  // Two shades or sizes can share a maker's code, so this only asks.
+  const confirmCode = async (code: string): Promise<boolean> => {
+    const isSame = (other: Product): boolean => foldText(other.code) === foldText(code);
+    const other =
+      product && isSame(product) ? undefined : readLocalRecords().products.all.find(each => each.id !== product?.id && isSame(each));
+    if (!other) return true;
+    const message = t('sameCode.message', { name: other.name, code: other.code });
+    return confirm({ title: t('sameCode.title'), message, confirmLabel: t('sameCode.save'), cancelLabel: t('common:leave.stay') });
+  };
+
   const { submit, failure } = useFormSubmit(form, async values => {
-    const patch = product && changedFields(product, values);
-    if (!product || !patch) await save([{ kind: 'products', action: 'create', id: newId(), body: values }]);
-    else if (Object.keys(patch).length) await save([{ kind: 'products', action: 'patch', id: product.id, body: patch }]);
+    if (!(await confirmCode(values.code))) return;
+    const patch = product && formPatch(product, values);
+    if (!product) await save([{ kind: 'products', action: 'create', id: newId(), body: values }]);
+    else if (patch) await save([{ kind: 'products', action: 'patch', id: product.id, body: patch }]);
     showToast({ message: t('saved', { name: values.name }) });
     allowLeaving();
     back();

@@ -11,10 +11,12 @@ import { ServerImage } from './ServerImage';
 
 interface ProductRowProps {
   product: Product;
+  /** It is among the selected products of the project being quoted. */
+  isSelected?: boolean;
   onPress?: (product: Product) => void;
 }
 
-export const ProductRow = memo(function ProductRow({ product, onPress }: ProductRowProps): ReactElement {
+export const ProductRow = memo(function ProductRow({ product, isSelected, onPress }: ProductRowProps): ReactElement {
   const { t } = useTranslation(['products', 'common']);
   const amount = useAmountFormat();
   const unsent = useLocalRecords(localRecords => localRecords.unsentIds.has(product.id));
@@ -24,8 +26,9 @@ export const ProductRow = memo(function ProductRow({ product, onPress }: Product
       subtitle={joinWithDots(product.code, showTileSize(product), product.finish)}
       leading={<ServerImage url={product.imageUrl} size={48} />}
       pills={
-        (unsent || !product.active) && (
+        (unsent || isSelected || !product.active) && (
           <>
+            {isSelected && <StatusPill tone="primary" label={t('inProject')} />}
             {!product.active && <StatusPill tone="muted" label={t('inactive')} />}
             {unsent && <UnsentPill />}
           </>

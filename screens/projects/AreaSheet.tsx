@@ -10,6 +10,7 @@ import { Row } from '../../components/Stack';
 import type { ProjectArea } from '../../domain/records';
 import { areaRequest } from '../../domain/requests/projectRequests';
 import { SURFACES } from '../../domain/vocabulary';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
 import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
@@ -41,7 +42,7 @@ export function AreaSheet({ area, onDone, onRemove, onClose }: AreaSheetProps): 
   const { control } = form;
   const { isDirty } = form.formState;
   useUnsavedText(isDirty);
-  const submit = form.handleSubmit(({ label, surface, measurement: { lengthM, widthM, areaSqm } }) =>
+  const { submit } = useFormSubmit(form, async ({ label, surface, measurement: { lengthM, widthM, areaSqm } }) =>
     onDone({ label, surface, lengthM, widthM, areaSqm })
   );
   return (

@@ -6,7 +6,6 @@ import { z } from 'zod';
 import { AppText } from '../../components/AppText';
 import { FormPage } from '../../components/FormPage';
 import { FormChoice, FormText } from '../../components/forms/FormFields';
-import { changedFields } from '../../domain/recordChanges';
 import { projectSchema } from '../../domain/records';
 import { projectCreate } from '../../domain/requests/projectRequests';
 import { PROJECT_STATUSES } from '../../domain/vocabulary';
@@ -17,6 +16,7 @@ import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useLocalRecords, useLocalRecordsReader } from '../../hooks/records/useLocalRecords';
 import { useSave } from '../../hooks/records/useUserData';
 import { fieldNames } from '../../locales/en/validation';
+import { formPatch } from '../../utils/formPatch';
 import { newId } from '../../utils/newId';
 import { AreasField } from './AreasField';
 import { ProductsField } from './ProductsField';
@@ -53,11 +53,11 @@ export function ProjectFormScreen(): ReactElement {
       allowLeaving();
       return replace('ProjectDetail', { id: madeId });
     }
-    const patch = changedFields(project, values);
-    if (Object.keys(patch).length) await save([{ kind: 'projects', action: 'patch', id: project.id, body: patch }]);
+    const patch = formPatch(project, values);
+    if (patch) await save([{ kind: 'projects', action: 'patch', id: project.id, body: patch }]);
     allowLeaving();
     back();
-    if (patch.status === 'lost') offerToCancel({ projectId: project.id });
+    if (patch?.status === 'lost') offerToCancel({ projectId: project.id });
   });
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
@@ -10,11 +10,14 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
 import { Spinner } from '../../components/RemoteStatus';
+import { SearchField } from '../../components/SearchField';
 import { Row } from '../../components/Stack';
+import { isOwner } from '../../domain/access';
 import type { Quotation } from '../../domain/records';
 import { QUOTATION_STATUSES } from '../../domain/vocabulary';
 import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
 import { useQuotationList } from '../../hooks/quotations/useQuotationList';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { useSyncNow } from '../../hooks/sync/useSyncState';
 import { failureMessage, Unreachable } from '../../utils/failures';
 import type { ScreenParams } from '../../utils/screenParams/screens';
@@ -31,13 +34,16 @@ export function QuotationListScreen(): ReactElement {
   // The filters live in the route, so that a dashboard tile can set them.
   const { setParams } = useNavigation<NavigationProp<ScreenParams, 'Quotations'>>();
   const { status, thisMonth, staffId } = useScreenParams('Quotations') ?? {};
-  const { items, isComplete, isFetching, error, loadMore, reload } = useQuotationList({ status, thisMonth, staffId });
+  const [search, setSearch] = useState('');
+  const owner = useLocalRecords(({ me }) => isOwner(me));
+  const { items, isComplete, isFetching, error, loadMore, reload } = useQuotationList({ status, thisMonth, staffId }, search.trim());
   const syncNow = useSyncNow();
   const statuses = QUOTATION_STATUSES.map(value => ({ value, label: t(`common:quotationStatus.${value}`) }));
   const retry = { label: t('common:retry'), onPress: reload };
 
   const filters = (
     <>
+      <SearchField label={t('list.search')} onSearch={setSearch} />
       <ChipGroup
         scrolls
         hideLabel
@@ -48,6 +54,7 @@ export function QuotationListScreen(): ReactElement {
       />
       <Row wrap>
         <Chip icon="event" label={t('list.thisMonth')} chosen={!!thisMonth} onPress={() => setParams({ thisMonth: !thisMonth })} />
+        {!owner && !!staffId && <Chip chosen icon="close" label={t('list.mine')} onPress={() => setParams({ staffId: undefined })} />}
         {isComplete && items.length > 0 && (
           <AppText variant="detail" color="muted">
             {t('list.count', { count: items.length })}
@@ -69,6 +76,8 @@ export function QuotationListScreen(): ReactElement {
         title={t('list.noMatch.title')}
         action={{ label: t('list.noMatch.action'), onPress: () => setParams(NO_FILTERS) }}
       />
+    ) : search.trim() ? (
+      <EmptyState icon="search-off" title={t('list.noMatch.title')} message={t('list.noMatch.message')} />
     ) : (
       <EmptyState icon="request-quote" title={t('list.empty.title')} message={t('list.empty.message')} />
     );
@@ -82,7 +91,7 @@ export function QuotationListScreen(): ReactElement {
       top={filters}
     >
       <RecordList
-        listKey={`${status} ${thisMonth} ${staffId}`}
+        listKey={`${status} ${thisMonth} ${staffId} ${search}`}
         items={items}
         renderRow={renderRow}
         empty={isComplete || error ? nothing : <Spinner alone />}

@@ -1,31 +1,44 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
-import { statusOn } from '../../domain/quotationStatus';
+import { isOwner } from '../../domain/access';
+import { OPEN_QUOTATION_STATUSES, statusOn } from '../../domain/quotationStatus';
 import type { Quotation } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useToday } from '../../hooks/app/useClock';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
-import { showAmount, showDate } from '../../utils/displayFormats';
+import { joinWithDots, showAmount, showDate, showDay } from '../../utils/displayFormats';
 import { quotationReference } from '../../utils/quotationLabels';
+import { NextStepPill } from './NextStepPill';
 import { QuotationPills } from './QuotationPills';
 
 export const QuotationRow = memo(function QuotationRow({ quotation }: { quotation: Quotation }): ReactElement {
-  const { id, customerId, parties, total, createdAt } = quotation;
+  const { t } = useTranslation('quotations');
+  const { id, customerId, parties, total, validUntil, acceptedAt, createdAt } = quotation;
   const navigation = useAppNavigation();
   const status = statusOn(quotation, useToday());
+  const isOpen = OPEN_QUOTATION_STATUSES.includes(status);
   const customerName = useLocalRecords(localRecords => localRecords.customers.get(customerId)?.name);
-  const { currency, country } = useLocalRecords(localRecords => localRecords.business);
+  const salesperson = useLocalRecords(({ me, staff }) => isOwner(me) && staff.get(quotation.createdBy)?.name);
+  const business = useLocalRecords(localRecords => localRecords.business);
   return (
     <ListRow
       title={quotationReference(quotation)}
-      subtitle={customerName}
-      pills={<QuotationPills id={id} status={status} />}
+      subtitle={joinWithDots(customerName, salesperson && t('list.by', { name: salesperson }))}
+      pills={
+        <>
+          <QuotationPills id={id} status={status} />
+          {isOpen && <NextStepPill quotation={quotation} />}
+        </>
+      }
       trailing={
         <>
-          <AppText variant="strong">{showAmount(total, { currency: parties?.business.currency ?? currency, country })}</AppText>
+          <AppText variant="strong">{showAmount(total, { ...business, ...parties?.business })}</AppText>
           <AppText variant="detail" color="muted">
-            {showDate(createdAt)}
+            {isOpen
+              ? t(status === 'expired' ? 'list.ended' : 'list.until', { day: showDay(validUntil) })
+              : showDate(acceptedAt ?? createdAt)}
           </AppText>
         </>
       }

@@ -1,5 +1,5 @@
 import type { Packing } from '../../domain/tiles';
-import type { AreaUnit, QuotationStatus } from '../../domain/vocabulary';
+import type { QuotationStatus } from '../../domain/vocabulary';
 
 /** What the calculator hands to a quotation line. */
 export interface CalculatedLine extends Packing {
@@ -7,20 +7,21 @@ export interface CalculatedLine extends Packing {
   areaLabel: string | null;
   areaSqm: string;
   wastagePercent: string;
-  boxes: number;
 }
 
 export type RecordParams = {
   Customers: { openInquiry?: boolean; staffId?: string } | undefined;
   CustomerDetail: { id: string };
-  CustomerForm: { id?: string } | undefined;
+  /** `searched` found nobody and starts the form. With `forQuotation`, saving goes back to the editor underneath. */
+  CustomerForm: { id?: string; searched?: string; forQuotation?: boolean } | undefined;
   Projects: { staffId?: string } | undefined;
   ProjectDetail: { id: string };
   ProjectForm: { id?: string; customerId: string };
   Products: undefined;
   ProductForm: { id?: string } | undefined;
-  Calculator: { areaSqm?: string; areaLabel?: string; unit?: AreaUnit; customerId?: string; projectId?: string } | undefined;
+  Calculator: { areaSqm?: string; areaLabel?: string; projectId?: string } | undefined;
   Quotations: { status?: QuotationStatus; thisMonth?: boolean; staffId?: string } | undefined;
-  QuotationEditor: { id?: string; customerId?: string; projectId?: string; calculated?: CalculatedLine } | undefined;
+  QuotationEditor:
+    { id?: string; customerId?: string; projectId?: string; calculated?: CalculatedLine; addedCustomer?: { id: string } } | undefined;
   QuotationPreview: { id: string };
 };

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { Notice } from '../../../components/Notice';
@@ -31,7 +31,7 @@ import { useDraftLines } from './useDraftLines';
 
 type DraftEditorProps = Omit<NonNullable<ScreenParams['QuotationEditor']>, 'id'> & { saved: Quotation | undefined };
 
-export function DraftEditor({ saved, customerId = '', projectId, calculated }: DraftEditorProps): ReactElement {
+export function DraftEditor({ saved, customerId = '', projectId, calculated, addedCustomer }: DraftEditorProps): ReactElement {
   const { t } = useTranslation(['quotations', 'common']);
   const [navigation, save, today] = [useAppNavigation(), useSave(), useToday()];
   const business = useLocalRecords(localRecords => localRecords.business);
@@ -41,13 +41,16 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated }: D
     defaultValues: typedDraft(saved ?? { ...draftDefaults(business, today), customerId, projectId: projectId ?? null }),
   });
   const { control } = form;
+  const chosenProjectId = useWatch({ control, name: 'projectId' });
+  const project = useLocalRecords(localRecords => localRecords.projects.get(chosenProjectId ?? ''));
   const { lines, isChanged, unplaced, picking, setPicking, pick, editing, edit, put, remove } = useDraftLines(saved?.lines, calculated);
   const allowLeaving = useLeaveGuard(form.formState.isDirty || isChanged);
 
   const { submit, failure } = useFormSubmit(form, async fields => {
     await save(draftWrites(id, fields, lines, saved));
     allowLeaving();
-    if (saved) navigation.back();
+    // Under an edit lies the preview, unless it came from the calculator.
+    if (saved && !calculated) navigation.back();
     else navigation.replace('QuotationPreview', { id });
   });
 
@@ -57,8 +60,11 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated }: D
       : showToast({ message: problems.tooMany(fieldNames.lines, LIMITS.quotationLines) });
 
   const renderRow = useCallback((line: QuotationLine) => <DraftLineRow line={line} onPress={edit} />, [edit]);
-  const header = useMemo(() => <DraftRecipient form={form} isFixed={!!saved} lineCount={lines.length} />, [form, saved, lines.length]);
-  const terms = useMemo(() => <DraftTerms control={control} lines={lines} />, [control, lines]);
+  const header = useMemo(
+    () => <DraftRecipient form={form} isFixed={!!saved} addedCustomer={addedCustomer} lineCount={lines.length} />,
+    [form, saved, addedCustomer, lines.length]
+  );
+  const terms = useMemo(() => <DraftTerms form={form} lines={lines} isRevision={!!saved?.parentId} />, [form, lines, saved]);
 
   const footer = (
     <>
@@ -74,11 +80,17 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated }: D
   return (
     <Page fixed title={t(saved ? 'editor.editTitle' : 'editor.newTitle')} footer={footer}>
       <RecordList items={lines} renderRow={renderRow} header={header} footer={terms} />
-      <ProductPickerSheet visible={picking} packing={unplaced} onPick={pick} onClose={() => setPicking(false)} />
+      <ProductPickerSheet
+        visible={picking}
+        selectedIds={project?.productIds}
+        packing={unplaced}
+        onPick={pick}
+        onClose={() => setPicking(false)}
+      />
       {editing && (
         <LineSheet
           line={editing}
-          projectId={form.getValues('projectId')}
+          project={project}
           onSave={put}
           onRemove={lines.includes(editing) ? remove : undefined}
           onClose={() => edit(null)}

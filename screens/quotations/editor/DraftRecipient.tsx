@@ -1,5 +1,5 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -7,21 +7,23 @@ import { Avatar } from '../../../components/Avatar';
 import { FormChoice } from '../../../components/forms/FormFields';
 import { ListRow } from '../../../components/ListRow';
 import { Column } from '../../../components/Stack';
-import type { Customer } from '../../../domain/records';
 import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
 import { SPACE } from '../../../utils/designTokens';
 import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
-import type { DraftFields, TypedDraft } from './draftForm';
+import { RefusedChange } from '../../customers/RefusedCustomer';
+import type { DraftForm } from './draftForm';
 
 interface DraftRecipientProps {
-  form: UseFormReturn<TypedDraft, unknown, DraftFields>;
+  form: DraftForm;
   /** A saved quotation keeps its customer. */
   isFixed: boolean;
+  /** Comes back from the customer form. */
+  addedCustomer: { id: string } | undefined;
   lineCount: number;
 }
 
 /** All that stands above the lines: the customer, the project and the lines' heading. */
-export function DraftRecipient({ form, isFixed, lineCount }: DraftRecipientProps): ReactElement {
+export function DraftRecipient({ form, isFixed, addedCustomer, lineCount }: DraftRecipientProps): ReactElement {
   const { t } = useTranslation('quotations');
   const [picking, setPicking] = useState(false);
   const customerId = useWatch({ control: form.control, name: 'customerId' });
@@ -29,11 +31,15 @@ export function DraftRecipient({ form, isFixed, lineCount }: DraftRecipientProps
   const allProjects = useLocalRecords(localRecords => localRecords.projects);
   const projects = useMemo(() => allProjects.all.filter(project => project.customerId === customerId), [allProjects, customerId]);
 
-  const choose = ({ id }: Customer): void => {
-    if (id !== customerId) form.setValue('projectId', null);
-    form.setValue('customerId', id, { shouldDirty: true, shouldValidate: true });
-    setPicking(false);
-  };
+  const choose = useCallback(
+    ({ id }: { id: string }) => {
+      if (id !== form.getValues('customerId')) form.setValue('projectId', null);
+      form.setValue('customerId', id, { shouldDirty: true, shouldValidate: true });
+      setPicking(false);
+    },
+    [form]
+  );
+  useEffect(() => addedCustomer && choose(addedCustomer), [addedCustomer, choose]);
 
   return (
     <Column gap="md" style={styles.block}>
@@ -43,6 +49,7 @@ export function DraftRecipient({ form, isFixed, lineCount }: DraftRecipientProps
         leading={customer ? <Avatar name={customer.name} /> : <Avatar icon="person-search" />}
         onPress={isFixed ? undefined : () => setPicking(true)}
       />
+      {!isFixed && <RefusedChange customerId={customerId} />}
       {projects.length > 0 && (
         <FormChoice
           control={form.control}
@@ -57,7 +64,7 @@ export function DraftRecipient({ form, isFixed, lineCount }: DraftRecipientProps
         </AppText>
         {lineCount === 0 && <AppText color="muted">{t('editor.noLines')}</AppText>}
       </Column>
-      <CustomerPickerSheet visible={picking} onPick={choose} onClose={() => setPicking(false)} />
+      <CustomerPickerSheet forQuotation visible={picking} onPick={choose} onClose={() => setPicking(false)} />
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
@@ -13,13 +13,17 @@ import type { QuotationLine } from '../../../domain/records';
 import { useToday } from '../../../hooks/app/useClock';
 import { fieldNames } from '../../../locales/en/validation';
 import { SPACE } from '../../../utils/designTokens';
-import type { DraftControl } from './draftForm';
+import { asTyped } from '../../../utils/typedFields';
+import { TaxRateNotice } from '../TaxRateNotice';
+import { draftForm, type DraftForm } from './draftForm';
 import { DraftTotals } from './DraftTotals';
 
 /** All that stands below the lines. */
-export function DraftTerms({ control, lines }: { control: DraftControl; lines: QuotationLine[] }): ReactElement {
+export function DraftTerms({ form, lines, isRevision }: { form: DraftForm; lines: QuotationLine[]; isRevision: boolean }): ReactElement {
   const { t } = useTranslation('quotations');
   const today = useToday();
+  const { control, setValue } = form;
+  const taxPercent = draftForm.shape.taxPercent.safeParse(useWatch({ control, name: 'taxPercent' })).data;
   const { field: validUntil, fieldState } = useController({ control, name: 'validUntil' });
   return (
     <Column gap="md" style={styles.block}>
@@ -28,6 +32,9 @@ export function DraftTerms({ control, lines }: { control: DraftControl; lines: Q
           <FormText fill control={control} name="discountPercent" label={t('editor.discount')} inputMode="decimal" placeholder="0" />
           <FormText fill control={control} name="taxPercent" label={t('editor.tax')} inputMode="decimal" placeholder="0" />
         </Row>
+        {isRevision && !!taxPercent && (
+          <TaxRateNotice taxPercent={taxPercent} onChange={current => setValue('taxPercent', asTyped(current), { shouldDirty: true })} />
+        )}
         <DraftTotals control={control} lines={lines} />
       </Panel>
       <Panel>

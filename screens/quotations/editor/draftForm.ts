@@ -1,12 +1,12 @@
 // What the editor's fields hold, and the write that they become.
-import type { Control } from 'react-hook-form';
+import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { lineRequestOf } from '../../../domain/quotationChanges';
-import { changedFields } from '../../../domain/recordChanges';
 import type { Quotation, QuotationLine } from '../../../domain/records';
 import { quotationCreate } from '../../../domain/requests/quotationRequests';
 import type { Write } from '../../../domain/writes';
 import { fieldNames } from '../../../locales/en/validation';
+import { formPatch } from '../../../utils/formPatch';
 import { asTyped, typedPercent } from '../../../utils/typedFields';
 
 const { shape } = quotationCreate;
@@ -30,6 +30,7 @@ export const draftForm = z.object({
 
 export type TypedDraft = z.input<typeof draftForm>;
 export type DraftFields = z.output<typeof draftForm>;
+export type DraftForm = UseFormReturn<TypedDraft, unknown, DraftFields>;
 export type DraftControl = Control<TypedDraft, unknown, DraftFields>;
 
 export function typedDraft(fields: DraftFields): TypedDraft {
@@ -40,7 +41,8 @@ export function typedDraft(fields: DraftFields): TypedDraft {
 
 /** A create, or a patch of what differs from `saved`; nothing when nothing differs. */
 export function draftWrites(id: string, fields: DraftFields, lines: QuotationLine[], saved: Quotation | undefined): Write[] {
-  if (!saved) return [{ kind: 'quotations', action: 'create', id, body: { ...fields, lines: lines.map(lineRequestOf) } }];
-  const body = { ...changedFields(saved, fields), ...(lines !== saved.lines && { lines: lines.map(lineRequestOf) }) };
-  return Object.keys(body).length ? [{ kind: 'quotations', action: 'patch', id, body }] : [];
+  const values = { ...fields, lines: lines.map(lineRequestOf) };
+  if (!saved) return [{ kind: 'quotations', action: 'create', id, body: values }];
+  const body = formPatch({ ...saved, lines: saved.lines.map(lineRequestOf) }, values);
+  return body ? [{ kind: 'quotations', action: 'patch', id, body }] : [];
 }

@@ -1,9 +1,8 @@
-import { useCallback, useState } from 'react';
-import { pricedLine } from '../../../domain/quotationChanges';
+import { useState } from 'react';
 import type { Product, QuotationLine } from '../../../domain/records';
 import { useLocalRecordsReader } from '../../../hooks/records/useLocalRecords';
-import { newId } from '../../../utils/newId';
 import type { CalculatedLine } from '../../../utils/screenParams/recordParams';
+import { lineFor } from './lineForm';
 
 interface DraftLines {
   lines: QuotationLine[];
@@ -16,14 +15,9 @@ interface DraftLines {
   /** The line in the sheet, which may not be among `lines` yet. */
   editing: QuotationLine | null;
   edit: (line: QuotationLine | null) => void;
+  /** Takes the place of the line in the sheet. */
   put: (line: QuotationLine) => void;
-  remove: (line: QuotationLine) => void;
-}
-
-/** The boxes are counted again, in case the product is packed differently from the tile that was calculated. */
-function lineFor(product: Product, calculated?: CalculatedLine): QuotationLine {
-  const { areaLabel, areaSqm, wastagePercent } = calculated ?? {};
-  return pricedLine({ id: newId(), productId: product.id, areaLabel, areaSqm, wastagePercent }, product, 0);
+  remove: () => void;
 }
 
 /** The editor's lines. They are kept out of the form, which would compare all of them on each keystroke. */
@@ -38,12 +32,12 @@ export function useDraftLines(saved: QuotationLine[] | undefined, calculated: Ca
   const [picking, setPicking] = useState(!!unplaced);
   const [editing, edit] = useState<QuotationLine | null>(null);
 
-  const put = useCallback((line: QuotationLine) => {
-    setLines(all => (all.some(({ id }) => id === line.id) ? all.map(other => (other.id === line.id ? line : other)) : [...all, line]));
+  const put = (line: QuotationLine): void => {
+    setLines(editing && lines.includes(editing) ? lines.map(other => (other === editing ? line : other)) : [...lines, line]);
     edit(null);
-  }, []);
-  const remove = (line: QuotationLine): void => {
-    setLines(all => all.filter(({ id }) => id !== line.id));
+  };
+  const remove = (): void => {
+    setLines(lines.filter(line => line !== editing));
     edit(null);
   };
   const pick = (product: Product): void => {

@@ -6,7 +6,7 @@ import { Column, Row } from '../../../components/Stack';
 import { joinWithDots } from '../../../utils/displayFormats';
 import type { DocumentLine } from '../../../utils/quotationDocument';
 import { ServerImage } from '../../products/ServerImage';
-import { Party } from './DocumentPanels';
+import { PartyText } from './PartyText';
 
 export const DocumentLineRow = memo(function DocumentLineRow({ line }: { line: DocumentLine }): ReactElement {
   return (
@@ -14,7 +14,7 @@ export const DocumentLineRow = memo(function DocumentLineRow({ line }: { line: D
       <Row top gap="ms">
         {!!line.imageUrl && <ServerImage url={line.imageUrl} size={56} />}
         <Column fill>
-          <Party party={{ name: line.title, details: line.details }} />
+          <PartyText party={{ name: line.title, details: line.details }} />
         </Column>
       </Row>
       <Row wrap>

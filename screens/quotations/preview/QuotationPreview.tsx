@@ -14,9 +14,11 @@ import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
 import { SPACE } from '../../../utils/designTokens';
 import { quotationDocument, type DocumentLine, type DocumentSources } from '../../../utils/quotationDocument';
 import { quotationReference } from '../../../utils/quotationLabels';
+import { DocumentFoot } from './DocumentFoot';
+import { DocumentHead } from './DocumentHead';
 import { DocumentLineRow } from './DocumentLineRow';
-import { DocumentFoot, DocumentHead } from './DocumentPanels';
 import { QuotationControls } from './QuotationControls';
+import { QuotationLinks } from './QuotationLinks';
 import { useQuotationActions } from './useQuotationActions';
 
 const renderRow = (line: DocumentLine): ReactElement => <DocumentLineRow line={line} />;
@@ -37,6 +39,7 @@ export function QuotationPreview({ quotation, sources }: { quotation: Quotation;
   const header = (
     <Column gap="md" style={styles.header}>
       <QuotationControls quotation={quotation} status={status} total={document.total} actions={actions} />
+      <QuotationLinks quotation={quotation} customer={sources.customer} project={sources.project} />
       <Section title={t('preview.customerView')}>
         <DocumentHead document={document} />
       </Section>

@@ -16,6 +16,7 @@ import type { DocumentSources, Visibility } from '../../../utils/quotationDocume
 export interface QuotationActions {
   visibility: Visibility;
   setVisibility: (change: Partial<Visibility>) => void;
+  setTaxPercent: (taxPercent: string) => void;
   share: () => void;
   revise: () => void;
   decide: (decision: Decision) => void;
@@ -55,6 +56,7 @@ export function useQuotationActions(quotation: Quotation, sources: DocumentSourc
       await save([{ kind: 'quotations', action: 'patch', id, body: change }]).catch(toastFailure);
       setUnsaved(latest => (latest === switched ? {} : latest));
     },
+    setTaxPercent: taxPercent => run(() => save([{ kind: 'quotations', action: 'patch', id, body: { taxPercent } }])),
     share: () =>
       request('share', async () => {
         const shared = await sharePdf(id, visibility, sources);
@@ -67,7 +69,14 @@ export function useQuotationActions(quotation: Quotation, sources: DocumentSourc
         navigation.replace('QuotationPreview', { id: draft.id });
         showToast({ message: t('preview.revised', { version: draft.version }) });
       }),
-    decide: decision => run(async () => (await confirmDecision(quotation, decision)) && followUps.offerToCancel({ quotationId: id })),
+    decide: decision =>
+      run(async () => {
+        const decidedId = await confirmDecision(quotation, decision);
+        if (!decidedId) return;
+        // Renewing accepts a new version.
+        if (decidedId !== id) navigation.replace('QuotationPreview', { id: decidedId });
+        await followUps.offerToCancel({ quotationId: decidedId });
+      }),
     deleteDraft: () =>
       run(async () => {
         const message = version > 1 ? t('remove.restores', { version: version - 1 }) : t('remove.message');

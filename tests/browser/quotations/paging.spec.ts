@@ -39,7 +39,7 @@ for (const [name, recover] of Object.entries(RECOVERIES)) {
     let asked = 0;
     await page.route(pageWith('cursor'), route => (++asked === 1 ? route.abort() : route.continue()));
     await openListAtItsEnd(page, owner);
-    await expect(shown(page, /^No connection\. Some accepted/)).toBeVisible();
+    await expect(shown(page, /^No connection\. Some older/)).toBeVisible();
     await page.waitForTimeout(1000);
     expect(asked).toBe(1);
 

@@ -120,5 +120,5 @@ test('the list pages through closed quotations, and filters by status, month and
   await goOffline(page);
   await button(page, 'Clear filters').click();
   await page.getByRole('checkbox', { name: 'This month' }).click();
-  await expect(shown(page, /^No connection\. Some accepted/)).toBeVisible();
+  await expect(shown(page, /^No connection\. Some older/)).toBeVisible();
 });
