@@ -35,7 +35,9 @@ export function searchWords(typed: string): SearchWord[] {
     .map(word => {
       const dialled = word.replace(PHONE_PUNCTUATION, '');
       // A leading 0 or 00 is a dialling prefix, which E.164 lacks.
-      return /^\+?\d*$/.test(dialled) ? [...new Set([word, mayBePhone ? dialled.replace(/^0+/, '') : dialled])] : [word];
+      return (mayBePhone ? /^\+?\d*$/ : /^\+?\d+$/).test(dialled)
+        ? [...new Set([word, mayBePhone ? dialled.replace(/^0+/, '') : dialled])]
+        : [word];
     })
     .filter(spellings => !spellings.includes(''));
 }
