@@ -5,6 +5,8 @@ export const account = {
     serverHint: 'Your showroom’s own server. An invite link fills this in.',
     badServer: 'Server address must look like https://tiles.example.com',
     noServer: 'Signing in needs a connection, and {{server}} did not answer. Check the address and your signal.',
+    needsHttps:
+      'This phone connects only to a secure address, and {{server}} is not one. Ask your showroom’s owner for the address that starts with https://.',
     action: 'Sign in',
     help: 'New here, or forgot your password? Ask your showroom’s owner for a link.',
   },
@@ -30,6 +32,10 @@ export const account = {
       message: 'You are already signed in. The link is for an account at {{server}}.',
       action: 'Open link',
     },
+  },
+  startFailed: {
+    title: 'Your work could not be opened',
+    message: 'This device’s storage did not answer. Nothing is lost, and you are still signed in. If it goes on, restart the device.',
   },
   removed: {
     title: 'Access removed, contact your admin',
