@@ -4,7 +4,6 @@ import { themedStyles, usePalette } from '../contexts/appearance';
 import { RADIUS, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { steady } from './steady';
 import { Tappable } from './Tappable';
 
 const CONTENT_COLORS = { primary: 'onPrimary', tonal: 'primary', outlined: 'primary', quiet: 'primary', danger: 'danger' } as const;
@@ -24,7 +23,7 @@ export interface ActionButtonProps {
   spokenLabel?: string;
 }
 
-export const ActionButton = steady('onPress', function ActionButton(props: ActionButtonProps): ReactElement {
+export function ActionButton(props: ActionButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, busy, disabled, grow, small, spokenLabel } = props;
   const styles = useStyles();
   const palette = usePalette();
@@ -34,7 +33,7 @@ export const ActionButton = steady('onPress', function ActionButton(props: Actio
       aria-label={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant], !small && styles.large, grow && styles.grow]}
     >
       {busy ? <ActivityIndicator color={palette[color]} aria-hidden /> : icon && <Icon name={icon} size={small ? 18 : 20} color={color} />}
@@ -43,7 +42,7 @@ export const ActionButton = steady('onPress', function ActionButton(props: Actio
       </AppText>
     </Tappable>
   );
-});
+}
 
 const useStyles = themedStyles(palette => ({
   button: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { themedStyles } from '../contexts/appearance';
 import { TYPE, type Tone } from '../utils/designTokens';
@@ -12,6 +12,7 @@ interface AppTextProps extends TextProps {
   /** Marks a heading for screen readers: 1 for the page's title, 2 for a section's. */
   heading?: 1 | 2;
   centered?: boolean;
+  ref?: Ref<Text>;
 }
 
 export function AppText({ variant = 'body', color = 'text', heading, centered, style, ...rest }: AppTextProps): ReactElement {

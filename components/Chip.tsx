@@ -3,7 +3,6 @@ import { themedStyles } from '../contexts/appearance';
 import { RADIUS, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { steady } from './steady';
 import { cardStyle } from './styles/cardStyle';
 import { Tappable } from './Tappable';
 
@@ -18,27 +17,24 @@ interface ChipProps {
   square?: boolean;
 }
 
-export const Chip = steady(
-  'onPress',
-  function Chip({ label, chosen, onPress, role = 'checkbox', icon, grow, square }: ChipProps): ReactElement {
-    const styles = useStyles();
-    const color = chosen ? 'onPrimary' : 'text';
-    return (
-      <Tappable
-        role={role}
-        aria-label={label}
-        aria-checked={role === 'button' ? undefined : chosen}
-        onPress={() => onPress()}
-        style={[styles.chip, chosen && styles.chosen, grow && styles.grow, square && styles.square]}
-      >
-        {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
-          {label}
-        </AppText>
-      </Tappable>
-    );
-  }
-);
+export function Chip({ label, chosen, onPress, role = 'checkbox', icon, grow, square }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = chosen ? 'onPrimary' : 'text';
+  return (
+    <Tappable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : chosen}
+      onPress={onPress}
+      style={[styles.chip, chosen && styles.chosen, grow && styles.grow, square && styles.square]}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
 
 const useStyles = themedStyles(palette => ({
   chip: {

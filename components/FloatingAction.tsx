@@ -9,7 +9,7 @@ import { Tappable } from './Tappable';
 export function FloatingAction({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Tappable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name="add" color="onPrimary" />
       <AppText variant="strong" color="onPrimary" maxFontSizeMultiplier={1.5}>
         {label}

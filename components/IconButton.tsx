@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TextColor } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { steady } from './steady';
 import { Tappable } from './Tappable';
 
 interface IconButtonProps {
@@ -12,12 +11,12 @@ interface IconButtonProps {
   color?: TextColor;
 }
 
-export const IconButton = steady('onPress', function IconButton({ icon, label, onPress, color = 'text' }: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, onPress, color = 'text' }: IconButtonProps): ReactElement {
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Tappable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={24} color={color} />
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({ button: { alignItems: 'center', justifyContent: 'center' } });

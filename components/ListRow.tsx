@@ -47,7 +47,7 @@ export function ListRow({ title, subtitle, leading, trailing, pills, onPress, fl
     </>
   );
   return onPress ? (
-    <Tappable onPress={() => onPress()} style={style}>
+    <Tappable onPress={onPress} style={style}>
       {content}
     </Tappable>
   ) : (

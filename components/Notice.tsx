@@ -4,6 +4,7 @@ import { RADIUS, SPACE, TOUCH_SIZE, type Tone } from '../utils/designTokens';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './internal/useAnnouncement';
 import { Row } from './Stack';
 import { useTints } from './styles/tints';
 
@@ -26,6 +27,7 @@ interface NoticeProps {
 /** A tinted banner for a lasting state or a failed save. */
 export function Notice({ message, tone = 'primary', icon = ICONS[tone], action }: NoticeProps): ReactElement | null {
   const tints = useTints();
+  useAnnouncement(tone === 'danger' && message);
   if (!message) return null;
   return (
     <Row role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, tints[tone]]}>

@@ -1,12 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../contexts/appearance';
 import { READABLE, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { FieldScrollView } from './FieldScrollView';
+import { KeyboardAvoider } from './KeyboardAvoider';
 import { usePullToRefresh } from './internal/usePullToRefresh';
 import { Spinner } from './RemoteStatus';
 import { Column, Row } from './Stack';
@@ -38,7 +40,7 @@ export function Page({ title, children, actions, top, footer, fixed, busy, onRef
   const paddingBottom = navigation ? 0 : bottom;
   const refreshControl = usePullToRefresh(onRefresh);
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop, paddingLeft, paddingRight }]}>
+    <KeyboardAvoider bottomInset={paddingBottom} style={[styles.page, { paddingTop, paddingLeft, paddingRight }]}>
       <Row gap="xs" style={[styles.bar, hasBack && styles.barWithBack]}>
         {hasBack && <IconButton icon="arrow-back" label={t('back')} onPress={() => navigation?.goBack()} />}
         <AppText variant="title" heading={1} numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
@@ -51,16 +53,16 @@ export function Page({ title, children, actions, top, footer, fixed, busy, onRef
       {fixed ? (
         <View style={styles.fixed}>{children}</View>
       ) : (
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <FieldScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FieldScrollView>
       )}
       {!!footer && (
         <View style={[styles.footer, { paddingBottom }]}>
           <Column style={styles.footerContent}>{footer}</Column>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

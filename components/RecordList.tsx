@@ -2,10 +2,10 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ACTION_CLEARANCE, SPACE } from '../utils/designTokens';
-import { ShiftingCell, slideRows } from './internal/rowShift';
+import { slideRowsIntoGap, SlidingCell } from './internal/SlidingCell';
 import { useIncrementalRows } from './internal/useIncrementalRows';
 import { usePullToRefresh } from './internal/usePullToRefresh';
-import { useSteady } from './steady';
+import { useLatestCallback } from './useLatestCallback';
 
 interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
   items: readonly Item[];
@@ -33,10 +33,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   const list = useRef<FlashListRef<Item>>(null);
   const shown = useRef({ listKey, items });
   // This has to come before the commit that moves the rows, so it cannot be an effect.
-  if (listKey !== undefined && listKey === shown.current.listKey && lostItem(shown.current.items, items)) {
-    list.current?.prepareForLayoutAnimationRender();
-    slideRows();
-  }
+  if (listKey !== undefined && listKey === shown.current.listKey && lostItem(shown.current.items, items)) slideRowsIntoGap();
   useLayoutEffect(() => {
     if (listKey !== shown.current.listKey) list.current?.scrollToOffset({ offset: 0, animated: false });
     shown.current = { listKey, items };
@@ -47,14 +44,14 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
     <FlashList
       {...rest}
       ref={list}
-      CellRendererComponent={ShiftingCell}
+      CellRendererComponent={SlidingCell}
       drawDistance={DRAW_DISTANCE}
       data={items}
       keyExtractor={idOf}
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListFooterComponent={extend ? undefined : footer}
-      onEndReached={useSteady(extend ?? onEndReached)}
+      onEndReached={useLatestCallback(extend ?? onEndReached)}
       ListEmptyComponent={items.length ? undefined : empty}
       refreshControl={usePullToRefresh(onRefresh)}
       maintainVisibleContentPosition={STAY_AT_OFFSET}

@@ -5,6 +5,7 @@ import { usePalette } from '../contexts/appearance';
 import { SPACE } from '../utils/designTokens';
 import { failureMessage, Unreachable } from '../utils/failures';
 import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './internal/useAnnouncement';
 import { Notice } from './Notice';
 
 export function Spinner({ alone }: { alone?: boolean }): ReactElement {
@@ -20,6 +21,7 @@ interface RemoteStatusProps {
 /** The loading, offline and error states of data that comes from the server. Draws nothing when all is well. */
 export function RemoteStatus({ data, error, refetch }: RemoteStatusProps): ReactElement | null {
   const { t } = useTranslation();
+  useAnnouncement(!!error && !data && failureMessage(error));
   if (!error) return data ? null : <Spinner alone />;
   const offline = error instanceof Unreachable;
   const icon = offline ? 'cloud-off' : 'error-outline';

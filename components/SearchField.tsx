@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { themedStyles, usePalette } from '../contexts/appearance';
@@ -9,12 +9,12 @@ import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { cardStyle } from './styles/cardStyle';
 
-// Long enough for the typed letter to be painted first.
-const PAUSE_MS = 20;
+// Longer than the gap between two keys of a word.
+const PAUSE_MS = 250;
 
 interface SearchFieldProps {
   label: string;
-  /** Called after a pause in typing. Pass a stable function, such as a state setter. */
+  /** Called at the first key, and then once typing pauses. Pass a stable function, such as a state setter. */
   onSearch: (text: string) => void;
   autoFocus?: boolean;
 }
@@ -24,11 +24,15 @@ export function SearchField({ label, onSearch, autoFocus }: SearchFieldProps): R
   const { t } = useTranslation();
   const styles = useStyles();
   const [text, setText] = useState('');
-  const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch]);
+  const search = useMemo(
+    () => debounce((typed: string) => startTransition(() => onSearch(typed)), PAUSE_MS, { leading: true }),
+    [onSearch]
+  );
   useEffect(() => () => search.cancel(), [search]);
   const change = (typed: string): void => {
     setText(typed);
     search(typed);
+    if (!typed) search.flush();
   };
   return (
     <Row style={styles.field}>
@@ -39,6 +43,7 @@ export function SearchField({ label, onSearch, autoFocus }: SearchFieldProps): R
         placeholderTextColor={usePalette().muted}
         value={text}
         onChangeText={change}
+        onBlur={search.flush}
         autoFocus={autoFocus}
         autoCorrect={false}
         enterKeyHint="search"

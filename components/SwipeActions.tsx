@@ -1,51 +1,68 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, type Tone } from '../utils/designTokens';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { Sliding } from './Sliding';
-import type { SlidingProps, SwipeSide } from './slidingProps';
-import { Row } from './Stack';
-import { useTints } from './styles/tints';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { RADIUS } from '../utils/designTokens';
+import { SwipeLabel, type SwipeLabelProps } from './internal/SwipeLabel';
 
-export interface Swipe {
-  label: string;
-  icon: IconName;
-  tone: Tone;
+export type SwipeSide = 'right' | 'left';
+
+interface SwipeActionsProps extends Record<SwipeSide, Omit<SwipeLabelProps, 'side' | 'width'>> {
+  enabled: boolean;
+  /** Pass a stable function. */
+  onSwipe: (side: SwipeSide) => void;
+  testID?: string;
+  children: ReactNode;
 }
 
-type SwipeActionsProps = Record<SwipeSide, Swipe> & Omit<SlidingProps, 'onPull'>;
+/** Points of travel. */
+const STARTS_AT = 16;
+const ACTS_AT = 72;
+const STOPS_AT = 120;
+const QUICK_RETURN = { mass: 0.5, damping: 40, stiffness: 800 };
 
-function Underlay({ label, icon, tone, side }: Swipe & { side: SwipeSide }): ReactElement {
-  return (
-    <Row aria-hidden style={[styles.underlay, useTints()[tone], side === 'left' && styles.atRight]}>
-      <Icon name={icon} color={tone} />
-      <AppText variant="label" color={tone}>
-        {label}
-      </AppText>
-    </Row>
-  );
-}
+const renderRoom = (): ReactElement => <View style={styles.room} />;
 
 /** Shortcuts for buttons that the row also has. It springs back, so a recycled row holds no state. */
-export function SwipeActions({ right, left, children, ...sliding }: SwipeActionsProps): ReactElement {
-  const [side, setSide] = useState<SwipeSide | null>(null);
-  // Letting go of a swipe must not also press what is under the finger. A flattened view would re-parent the row mid-swipe.
+export function SwipeActions({ right, left, enabled, onSwipe, children }: SwipeActionsProps): ReactElement {
+  const row = useRef<SwipeableMethods>(null);
+  const [isPulled, setIsPulled] = useState(false);
+  const pull = useCallback(() => setIsPulled(true), []);
+  const settle = useCallback(() => setIsPulled(false), []);
+  const act = useCallback(
+    (side: SwipeSide) => {
+      row.current?.close();
+      onSwipe(side);
+    },
+    [onSwipe]
+  );
   return (
-    <View collapsable={false} style={side && styles.frame}>
-      {side && <Underlay {...{ right, left }[side]} side={side} />}
-      <Sliding {...sliding} onPull={setSide}>
-        <View collapsable={false} style={side && styles.untouchable}>
-          {children}
-        </View>
-      </Sliding>
-    </View>
+    <Swipeable
+      ref={row}
+      enabled={enabled}
+      dragOffsetFromLeftEdge={STARTS_AT}
+      dragOffsetFromRightEdge={STARTS_AT}
+      leftThreshold={ACTS_AT}
+      rightThreshold={ACTS_AT}
+      overshootLeft={false}
+      overshootRight={false}
+      animationOptions={QUICK_RETURN}
+      renderLeftActions={isPulled ? () => <SwipeLabel {...right} side="right" width={STOPS_AT} /> : renderRoom}
+      renderRightActions={isPulled ? () => <SwipeLabel {...left} side="left" width={STOPS_AT} /> : renderRoom}
+      onSwipeableOpenStartDrag={pull}
+      onSwipeableWillOpen={act}
+      onSwipeableClose={settle}
+      containerStyle={isPulled && styles.frame}
+    >
+      {/* Letting go must not also press what is under the pointer. A flattened view would re-parent the row mid-swipe. */}
+      <View collapsable={false} style={isPulled && styles.untouchable}>
+        {children}
+      </View>
+    </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADIUS.row, overflow: 'hidden' },
-  underlay: { position: 'absolute', inset: 0, paddingHorizontal: SPACE.md },
-  atRight: { justifyContent: 'flex-end' },
+  room: { width: STOPS_AT },
+  frame: { borderRadius: RADIUS.row },
   untouchable: { pointerEvents: 'none' },
 });

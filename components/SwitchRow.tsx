@@ -4,7 +4,6 @@ import { themedStyles } from '../contexts/appearance';
 import { RADIUS, SPACE } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { Column } from './Stack';
-import { steady } from './steady';
 import { Tappable } from './Tappable';
 
 export interface SwitchRowProps {
@@ -16,7 +15,7 @@ export interface SwitchRowProps {
 }
 
 /** The whole row is the switch, so it is one large target with one name. */
-export const SwitchRow = steady('onChange', function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable role="switch" aria-label={label} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)} style={styles.row}>
@@ -33,7 +32,7 @@ export const SwitchRow = steady('onChange', function SwitchRow({ label, hint, va
       </View>
     </Tappable>
   );
-});
+}
 
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },

@@ -3,8 +3,9 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { themedStyles, usePalette } from '../contexts/appearance';
 import { RADIUS, SPACE, TYPE } from '../utils/designTokens';
 import { AppText } from './AppText';
+import { noteTap } from './internal/doubleTap';
+import { useAnnouncement } from './internal/useAnnouncement';
 import { Column } from './Stack';
-import { steady } from './steady';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -15,35 +16,35 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export const TextField = steady(
-  'onChangeText',
-  function TextField({ label, error, hint, fill, onBlur, ...input }: TextFieldProps): ReactElement {
-    const styles = useStyles();
-    const [focused, setFocused] = useState(false);
-    return (
-      <Column gap="xs" fill={fill}>
-        <AppText variant="label">{label}</AppText>
-        <TextInput
-          aria-label={label}
-          aria-invalid={!!error}
-          placeholderTextColor={usePalette().muted}
-          {...input}
-          onFocus={() => setFocused(true)}
-          onBlur={event => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, input.multiline && styles.multiline, focused && styles.focused, !!error && styles.invalid]}
-        />
-        {!!(error ?? hint) && (
-          <AppText variant="detail" color={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
-            {error ?? hint}
-          </AppText>
-        )}
-      </Column>
-    );
-  }
-);
+export function TextField({ label, error, hint, fill, onBlur, ...input }: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  useAnnouncement(error && `${label}: ${error}`);
+  return (
+    <Column gap="xs" fill={fill}>
+      <AppText variant="label">{label}</AppText>
+      <TextInput
+        aria-label={label}
+        aria-invalid={!!error}
+        accessibilityHint={error ?? hint}
+        placeholderTextColor={usePalette().muted}
+        {...input}
+        onPressIn={noteTap}
+        onFocus={() => setFocused(true)}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, input.multiline && styles.multiline, focused && styles.focused, !!error && styles.invalid]}
+      />
+      {!!(error ?? hint) && (
+        <AppText variant="detail" color={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
+          {error ?? hint}
+        </AppText>
+      )}
+    </Column>
+  );
+}
 
 const useStyles = themedStyles(palette => ({
   input: {

@@ -28,14 +28,6 @@
         display: flex !important;
         visibility: hidden;
       }
-      /* See Tappable.web.tsx. */
-      [data-tappable]:not([aria-disabled='true']) {
-        cursor: pointer;
-        -webkit-tap-highlight-color: transparent;
-      }
-      [data-tappable]:not([aria-disabled='true']):active {
-        opacity: 0.6;
-      }
     </style>
   </head>
 

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { min, startOfDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { showDate, showTime } from '../../utils/displayFormats';
+import { isTwelveHourClock, showDate, showTime } from '../../utils/displayFormats';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Column, Row } from '../Stack';
@@ -23,7 +23,7 @@ export function DateTimeField({ label, mode, value, onChange, earliest }: DateTi
           icon={mode === 'date' ? 'event' : 'schedule'}
           label={shown}
           spokenLabel={`${label}, ${shown}`}
-          onPress={() => DateTimePickerAndroid.open(picker)}
+          onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: !isTwelveHourClock() })}
         />
       ) : (
         <Row>

@@ -3,7 +3,7 @@ import { useState, type CSSProperties, type ReactElement } from 'react';
 import { usePalette } from '../../contexts/appearance';
 import { asDay } from '../../domain/days';
 import { DARK, RADIUS, SPACE, TYPE } from '../../utils/designTokens';
-import { showTime } from '../../utils/displayFormats';
+import { asClockTime } from '../../utils/displayFormats';
 import { AppText } from '../AppText';
 import { Column } from '../Stack';
 import type { DateTimeFieldProps } from './dateTimeFieldProps';
@@ -12,7 +12,7 @@ export function DateTimeField({ label, mode, value, onChange, earliest }: DateTi
   const palette = usePalette();
   // The browser reports a half-typed value as empty; it stays on show until the field is left.
   const [typing, setTyping] = useState<string | null>(null);
-  const [day, time] = [asDay(value), showTime(value)];
+  const [day, time] = [asDay(value), asClockTime(value)];
   const change = (typed: string): void => {
     const picked = parse(mode === 'date' ? `${typed} ${time}` : `${day} ${typed}`, 'yyyy-MM-dd HH:mm', value);
     setTyping(isValid(picked) ? null : typed);

@@ -7,6 +7,7 @@ import { RADIUS, SPACE } from '../../utils/designTokens';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Backdrop } from '../internal/Backdrop';
+import { LayerTitle } from '../internal/LayerTitle';
 import { OWN_LAYER } from '../internal/paintLayers';
 import { Column, Row } from '../Stack';
 import { Layer } from './Layer';
@@ -24,9 +25,7 @@ export const ConfirmDialog = memo(function ConfirmDialog(): ReactElement | null 
         <Backdrop onPress={decline} />
         <Column role="alertdialog" aria-modal aria-label={question.title} gap="md" onAccessibilityEscape={decline} style={styles.dialog}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.text}>
-            <AppText variant="title" heading={1}>
-              {question.title}
-            </AppText>
+            <LayerTitle title={question.title} />
             {!!question.message && <AppText color="muted">{question.message}</AppText>}
           </ScrollView>
           <Row wrap>

@@ -32,7 +32,7 @@ function Layers(): ReactElement[] {
 /** Draws sheets, dialogs and toasts over its children. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const covered = useLayers(state => state.open.size > 0);
-  // KeyboardAvoidingView only hears of a keyboard that opens after it mounts, and a kept sheet's field outlives its closing.
+  // The field that had the keyboard is now covered or closed.
   useEffect(() => useLayers.subscribe((now, before) => now.open.size !== before.open.size && Keyboard.dismiss()), []);
   return (
     <View style={styles.fill}>

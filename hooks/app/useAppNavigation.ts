@@ -22,7 +22,7 @@ export function useAppNavigation(): AppNavigation {
   return useMemo(
     () => ({
       open: (...[name, params]) => {
-        // The new page would never hear of a keyboard that is already up, which would cover its footer.
+        // The field that has the keyboard is about to be covered.
         Keyboard.dismiss();
         navigation.dispatch(StackActions.push(name, params));
       },

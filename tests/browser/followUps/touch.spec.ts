@@ -1,80 +1,90 @@
-// The browser's own handling of fingers and keys. Other specs click with a mouse.
+// Swipes, drags, long presses and keys. Other specs click with a mouse.
+import { openCustomer } from '../catalogue/catalogueSteps';
+import { signIn } from '../support/device';
+import { drag, fingerOn } from '../support/finger';
 import { expect, test } from '../support/fixtures';
-import { at, button, chip, listTab, row, sheet, startMorning, withFollowUp } from './morning';
+import { at, button, chip, listTab, question, row, sheet, startMorning, withFollowUp } from './morning';
 
-async function fingerOn(page, target) {
-  const devTools = await page.context().newCDPSession(page);
-  const box = await target.boundingBox();
-  const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
-  const send = (type, touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await send('touchStart', [start]);
-  return {
-    async move(x, y) {
-      for (let step = 1; step <= 10; step++) await send('touchMove', [{ x: start.x + (x * step) / 10, y: start.y + (y * step) / 10 }]);
-    },
-    addSecond: x =>
-      send('touchStart', [
-        { x: start.x + x, y: start.y, id: 0 },
-        { x: start.x - 150, y: start.y - 60, id: 1 },
-      ]),
-    lift: () => send('touchEnd', []),
-  };
-}
+const placeOf = async target => {
+  const { x, y } = await target.boundingBox();
+  return { x: Math.round(x), y: Math.round(y) };
+};
 
-const clicksHeard = page => page.evaluate(() => window.clicks);
-const listenForClicks = page =>
-  page.evaluate(() => {
-    window.clicks = [];
-    addEventListener('click', ({ isTrusted }) => window.clicks.push(isTrusted ? 'browser' : 'lift'), true);
-  });
-
-test('a tap acts once and ends typing; one that may be stopping a scroll is left to the browser', async ({ page, shop }) => {
+test('L3: a swipe right is Done and a swipe left is Move, and the row springs back', async ({ page, shop }) => {
   await withFollowUp(shop.priya, 'Anita Rao', at(0, '15:00'));
   await startMorning(page, shop.priya);
+  const card = row(page, 'Anita Rao');
+  const before = await placeOf(card);
+  for (const [travel, title] of [
+    [130, 'How did it go?'],
+    [-130, 'Move to'],
+  ]) {
+    await drag(card, travel, 0);
+    await expect(sheet(page)).toHaveAccessibleName(title);
+    await button(sheet(page), 'Close').tap();
+    await expect.poll(() => placeOf(card)).toEqual(before);
+  }
   await button(page, 'Done, Anita Rao').tap();
-  await sheet(page).getByLabel('Note').fill('Rang');
-  await listenForClicks(page);
-  await chip(page, 'Interested').tap();
-  await expect(chip(page, 'Interested')).toBeChecked();
-  await expect(sheet(page).getByLabel('Note')).not.toBeFocused();
-
-  await page.evaluate(() => addEventListener('pointerdown', () => document.dispatchEvent(new Event('scroll')), { once: true }));
-  await chip(page, 'Will visit').tap();
-  await expect(chip(page, 'Will visit')).toBeChecked();
-  expect(await clicksHeard(page)).toEqual(['lift', 'browser']);
+  await expect(sheet(page)).toBeVisible();
 });
 
-test('scrolling or a short pull from a button, even with a second finger, presses nothing, and a long press selects', async ({
-  page,
-  shop,
-}) => {
-  for (let n = 0; n < 8; n++) await withFollowUp(shop.priya, `Customer ${n}`, at(0, `15:0${n}`));
+test('scrolling or a short pull from a button presses nothing, and a long press selects', async ({ page, shop }) => {
+  for (let n = 0; n < 9; n++) await withFollowUp(shop.priya, `Customer ${n}`, at(0, `15:0${n}`));
   await startMorning(page, shop.priya);
-  await listenForClicks(page);
   const card = row(page, 'Customer 2');
-  const before = await card.boundingBox();
-  for (const [x, y] of [
-    [-50, 0],
-    [0, -60],
-  ]) {
-    const finger = await fingerOn(page, button(page, 'Done, Customer 2'));
-    await finger.move(x, y);
-    if (x) await expect.poll(async () => (await card.boundingBox()).x).toBe(before.x + x);
-    if (x) await finger.addSecond(x);
-    await finger.lift();
-    await expect.poll(async () => (await card.boundingBox()).x).toBe(before.x);
-    await expect(card).toHaveCSS('pointer-events', 'auto');
-  }
-  expect((await card.boundingBox()).y).toBeLessThan(before.y);
-  expect(await clicksHeard(page)).toEqual([]);
+  const done = button(page, 'Done, Customer 2');
+  await done.tap({ trial: true });
+  const before = await placeOf(card);
+  const pulling = await fingerOn(done);
+  await pulling.move(-40, 0);
+  await expect.poll(async () => (await placeOf(card)).x).toBeLessThan(before.x);
+  await pulling.lift();
+  await expect.poll(() => placeOf(card)).toEqual(before);
+  await drag(done, 0, -60);
+  await expect.poll(async () => (await placeOf(card)).y).toBeLessThan(before.y);
   await expect(sheet(page)).toHaveCount(0);
 
-  await card.tap({ trial: true });
-  const finger = await fingerOn(page, card.getByText('Customer 2'));
+  const holding = await fingerOn(card.getByText('Customer 2'));
+  await expect(page.getByRole('checkbox', { name: /Customer 3/ })).toBeVisible();
+  await holding.lift();
   await expect(page.getByRole('checkbox', { name: /Customer 2/ })).toBeChecked();
-  await finger.lift();
   await page.getByRole('checkbox', { name: /Customer 3/ }).tap();
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+});
+
+test('a sheet follows a drag down and closes, but not after a short one, nor while it holds typed text', async ({ page, shop }) => {
+  await shop.priya.addCustomer();
+  await signIn(page, shop.priya);
+  await openCustomer(page, 'Anita Rao');
+  await button(page, 'New project').tap();
+  await button(page, 'Add area').tap();
+  const title = sheet(page).getByRole('heading').first();
+  await title.tap({ trial: true });
+  const before = await placeOf(title);
+  const finger = await fingerOn(title);
+  await finger.move(0, 40);
+  await expect.poll(async () => (await placeOf(title)).y).toBeGreaterThan(before.y);
+  await finger.lift();
+  await expect.poll(() => placeOf(title)).toEqual(before);
+  await drag(title, 0, 160);
+  await expect(sheet(page)).toHaveCount(0);
+
+  await button(page, 'Add area').tap();
+  const name = sheet(page).getByRole('textbox').first();
+  await name.fill('Hall');
+  await drag(title, 0, 160);
+  await button(question(page), 'Keep editing').tap();
+  await expect(name).toHaveValue('Hall');
+  await expect.poll(() => placeOf(title)).toEqual(before);
+});
+
+test('the rows below a saved one slide into its place', async ({ page, shop }) => {
+  for (const [n, name] of ['Anita Rao', 'Bela Shah'].entries()) await withFollowUp(shop.priya, name, at(0, `15:0${n}`));
+  await startMorning(page, shop.priya);
+  await button(page, 'Move, Anita Rao').tap();
+  await page.evaluate(() => addEventListener('animationstart', ({ target }) => (window.slid = target.textContent)));
+  await button(sheet(page), /^Tomorrow/).tap();
+  await expect.poll(() => page.evaluate(() => window.slid)).toContain('Bela Shah');
 });
 
 test('the keyboard presses tabs, buttons, chips and switches once each, and stays in the open sheet', async ({ page, shop }) => {
@@ -82,7 +92,7 @@ test('the keyboard presses tabs, buttons, chips and switches once each, and stay
   await startMorning(page, shop.priya);
   await listTab(page, 'Overdue').press('Enter');
   await button(page, 'Done, Anita Rao').press('Enter');
-  await expect(sheet(page)).toBeVisible();
+  await expect(sheet(page).getByRole('heading').first()).toBeFocused();
   await page.keyboard.press('Tab');
   await expect(button(sheet(page), 'Close')).toBeFocused();
   await chip(page, 'Interested').press('Space');

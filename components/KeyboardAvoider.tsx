@@ -1,0 +1,31 @@
+import { useId, type ReactElement, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { create } from 'zustand';
+import { focusedField } from './internal/focusedField';
+
+const useLastTypedIn = create<string | null>(() => null);
+
+// An offset that no keyboard reaches. With `enabled` off, the library would leave its last padding in place.
+const OUT_OF_REACH = -10_000;
+
+interface KeyboardAvoiderProps {
+  /** The padding at its foot for the phone's home bar, which the keyboard may cover. */
+  bottomInset: number;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Ends above the keyboard. Only the one being typed in does, or every list behind it would be laid out again at each frame. */
+export function KeyboardAvoider({ bottomInset, ...props }: KeyboardAvoiderProps): ReactElement {
+  const id = useId();
+  const isTypedIn = useLastTypedIn(last => last === id);
+  return (
+    <KeyboardAvoidingView
+      {...props}
+      behavior="padding"
+      keyboardVerticalOffset={isTypedIn ? -bottomInset : OUT_OF_REACH}
+      onFocus={() => focusedField() && useLastTypedIn.setState(id, true)}
+    />
+  );
+}
