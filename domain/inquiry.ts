@@ -1,4 +1,5 @@
-import type { FollowUp, InquirySummary } from './records';
+import { addDaysTo, EXPIRED_KEPT_DAYS } from './quotationStatus';
+import type { Customer, FollowUp, InquirySummary, Quotation } from './records';
 import type { ContactResult, ProjectStatus } from './vocabulary';
 
 const NOTE_PREVIEW_LENGTH = 120;
@@ -29,13 +30,25 @@ export interface InquiryFacts extends Pick<InquirySummary, 'closedByOutcome' | '
   hasActiveProject: boolean;
 }
 
-export const isNewestUndecided = (facts: Pick<InquirySummary, 'lastDecidedAt' | 'lastUndecidedAt'>): boolean =>
+const isNewestUndecided = (facts: Pick<InquirySummary, 'lastDecidedAt' | 'lastUndecidedAt'>): boolean =>
   (facts.lastUndecidedAt ?? '') > (facts.lastDecidedAt ?? '');
 
 export function isOpenInquiry(facts: InquiryFacts): boolean {
   if (facts.archived || facts.closedByOutcome) return false;
   if (facts.hasActiveProject || isNewestUndecided(facts)) return true;
   return !facts.hasProjects && !facts.hasQuotations;
+}
+
+type OrderFacts = Pick<Customer, 'archived' | 'lastResult' | 'lastContactAt' | 'lastDecidedAt' | 'lastUndecidedAt'>;
+
+/** The customer ordered, but a quotation is still undecided. One that had ended long before the order does not count. */
+export function hasUnrecordedOrder(customer: OrderFacts, quotations: readonly Pick<Quotation, 'status' | 'validUntil'>[]): boolean {
+  if (customer.lastResult !== 'ordered' || customer.archived) return false;
+  const isRecent = (validUntil: string): boolean => addDaysTo(validUntil, EXPIRED_KEPT_DAYS) >= (customer.lastContactAt ?? '');
+  return (
+    isNewestUndecided(customer) ||
+    quotations.some(({ status, validUntil }) => (status === 'sent' || status === 'expired') && isRecent(validUntil))
+  );
 }
 
 /** Without a pending follow-up, such a customer is listed under No next step. */

@@ -4,13 +4,13 @@ import { completionsOf } from '../followUps/transitions';
 import {
   afterContact,
   closesInquiry,
+  hasUnrecordedOrder,
   isActiveProject,
-  isNewestUndecided,
   isOpenInquiry,
   NEW_INQUIRY_SUMMARY,
   type ContactSummary,
 } from '../inquiry';
-import { addDaysTo, EXPIRED_KEPT_DAYS, OPEN_QUOTATION_STATUSES } from '../quotationStatus';
+import { OPEN_QUOTATION_STATUSES } from '../quotationStatus';
 import type { Completion, Customer, InquirySummary } from '../records';
 import { compareText } from '../sortedRecords';
 import type { QuotationStatus } from '../vocabulary';
@@ -30,8 +30,6 @@ export function refreshInquiry({ records, source }: EffectContext, customerId: s
   const lastUndecidedAt = newest(OPEN_QUOTATION_STATUSES, customer.lastUndecidedAt);
   const hasQuotations = !!(known.hasQuotations || quotations.length || lastDecidedAt || lastUndecidedAt);
   const quoted = { lastDecidedAt, lastUndecidedAt, hasQuotations };
-  const isOrderable = ({ status, validUntil }: (typeof quotations)[number]): boolean =>
-    (status === 'sent' || status === 'expired') && addDaysTo(validUntil, EXPIRED_KEPT_DAYS) >= (customer.lastContactAt ?? '');
 
   return records.saveSummary(customerId, {
     ...known,
@@ -42,8 +40,7 @@ export function refreshInquiry({ records, source }: EffectContext, customerId: s
       hasProjects: projects.length > 0,
       hasActiveProject: projects.some(isActiveProject),
     }),
-    hasUnrecordedOrder:
-      customer.lastResult === 'ordered' && !customer.archived && (isNewestUndecided(quoted) || quotations.some(isOrderable)),
+    hasUnrecordedOrder: hasUnrecordedOrder({ ...customer, ...quoted }, quotations),
   });
 }
 

@@ -2,9 +2,8 @@
 // so that a device can work out a write's effect as the server does.
 import { sql, type Kysely } from 'kysely';
 import { completionsOf, withCompletions } from '../../../domain/followUps/transitions';
-import { afterContact, isNewestUndecided, NEW_INQUIRY_SUMMARY, type ContactSummary } from '../../../domain/inquiry';
+import { afterContact, hasUnrecordedOrder, needsNextStep, NEW_INQUIRY_SUMMARY, type ContactSummary } from '../../../domain/inquiry';
 import { upgradedBusiness, upgradedRecord } from '../../../domain/olderRecords';
-import { addDaysTo, EXPIRED_KEPT_DAYS } from '../../../domain/quotationStatus';
 import type { Business, Completion, Customer, FollowUp, Quotation } from '../../../domain/records';
 import { customerSearchText, quotationSearchText } from '../../../domain/search';
 import { compareText } from '../../../domain/sortedRecords';
@@ -92,13 +91,10 @@ async function upgradeCustomer(database: Database, stored: Customer, business: B
     .sort((a, b) => compareText(a.completedAt, b.completedAt))
     .reduce<ContactSummary>(afterContact, NEW_INQUIRY_SUMMARY);
   const lastUndecidedAt = quotations.findLast(({ status }) => status === 'draft' || status === 'sent')?.createdAt ?? null;
-  const isOrderable = ({ status, validUntil }: Quotation): boolean =>
-    status === 'sent' && addDaysTo(validUntil, EXPIRED_KEPT_DAYS) >= (stored.lastContactAt ?? '');
-  const isUndecided = isNewestUndecided({ ...stored, lastUndecidedAt }) || quotations.some(isOrderable);
-  const hasUnrecordedOrder = stored.lastResult === 'ordered' && !stored.archived && isUndecided;
-  const customer = { ...upgradedRecord('customers', stored, business), lastNote, lastNoteAt, lastUndecidedAt, hasUnrecordedOrder };
+  const summed = { ...upgradedRecord('customers', stored, business), lastNote, lastNoteAt, lastUndecidedAt };
+  const customer = { ...summed, hasUnrecordedOrder: hasUnrecordedOrder(summed, quotations) };
   await sql`update customers set doc = ${JSON.stringify(customer)}, "searchText" = ${customerSearchText(customer)},
-    "needsNextStep" = ${Number(customer.openInquiry || hasUnrecordedOrder)} where id = ${customer.id}`.execute(database);
+    "needsNextStep" = ${Number(needsNextStep(customer))} where id = ${customer.id}`.execute(database);
 }
 
 export async function moveFactsIntoRecords(database: Database, types: { key: string }): Promise<void> {
