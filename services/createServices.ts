@@ -13,7 +13,7 @@ export interface Services {
   localRecords: StoreApi<LocalRecords | null>;
   syncState: StoreApi<SyncProgressState>;
   start(): Promise<void>;
-  /** Sends the queue and fetches changes. Never rejects: a failure shows in `syncFacts`. */
+  /** Sends the queue and fetches changes. Never rejects: a failure shows in `syncState`. */
   syncNow(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -36,7 +36,7 @@ export function createServices(adapters: DeviceAdapters): Services {
       listeners = [
         adapters.onConnectivity(connected => session.current?.sync.connectivityChanged(connected)),
         adapters.onForeground(inFront => inFront && session.current?.sync.request()),
-        adapters.tabs.listen(news => void (news.about === 'session' ? session.restore() : session.current?.hear(news))),
+        adapters.tabs.listen(news => void (news.about === 'session' ? session.restore() : session.current?.rereadAfter(news))),
       ];
       return session.restore();
     },

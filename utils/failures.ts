@@ -7,8 +7,8 @@ export { Refusal };
 
 /** No answer came: offline, timed out, or something other than our server replied. */
 export class Unreachable extends Error {
-  constructor(cause?: unknown) {
-    super(failureText.unreachable, { cause });
+  constructor(cause?: unknown, message = failureText.unreachable) {
+    super(message, { cause });
     this.name = 'Unreachable';
   }
 }

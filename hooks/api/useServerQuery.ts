@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { withQuery, type QueryValues } from '../../repositories/api/callServer';
 import { useUserData } from '../records/useUserData';
+import { useIsInView } from './useIsInView';
 
 export interface ServerQuery<Answer> {
   data: Answer | undefined;
@@ -9,7 +10,10 @@ export interface ServerQuery<Answer> {
   refetch: () => Promise<unknown>;
 }
 
-/** A GET whose last answer is kept on the device. It refetches on mount, on reconnect, and after this device's writes land. */
+/**
+ * A GET whose last answer is kept on the device. It is fetched when its screen comes into view and, only while there,
+ * on reconnect and after this device's writes land.
+ */
 export function useServerQuery<Answer>(
   path: string,
   query?: QueryValues,
@@ -17,6 +21,8 @@ export function useServerQuery<Answer>(
 ): ServerQuery<Answer> {
   const { answers } = useUserData();
   const { refetchMs: refetchInterval, enabled } = options;
-  const { data, error, isFetching, refetch } = useQuery({ ...answers.remote<Answer>(withQuery(path, query)), refetchInterval, enabled });
+  const subscribed = useIsInView();
+  const request = answers.remote<Answer>(withQuery(path, query));
+  const { data, error, isFetching, refetch } = useQuery({ ...request, refetchInterval, enabled, subscribed });
   return { data, error, isFetching, refetch };
 }

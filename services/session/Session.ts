@@ -3,11 +3,13 @@ import type { SignInAnswer } from '../../domain/answers';
 import type { AcceptInviteRequest, LinkDetails, SignInRequest } from '../../domain/requests/accountRequests';
 import type { BusinessCreate } from '../../domain/requests/businessRequests';
 import { callServer } from '../../repositories/api/callServer';
+import { IdempotencyKeys } from '../../repositories/api/IdempotencyKeys';
 import { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { appLog } from '../../utils/appLog';
 import { Refusal, StorageFailure } from '../../utils/failures';
 import { serialRunner } from '../../utils/serialRunner';
 import type { DeviceAdapters } from '../DeviceAdapters';
+import { userStorage } from '../storage/userStorage';
 import { AuthorizedClient, isDeactivation, type SignOutReason } from './AuthorizedClient';
 import { UserData, type SharedStores } from './UserData';
 
@@ -16,6 +18,8 @@ export type SessionPhase = 'starting' | SignOutReason | 'needsSetup' | 'firstSyn
 export interface SessionState {
   phase: SessionPhase;
   serverUrl: string | null;
+  /** The storage failed at start-up. The phase stays 'starting' until `restore` gets through or the user signs out. */
+  hasStartFailed: boolean;
 }
 
 interface StoredSession {
@@ -25,12 +29,25 @@ interface StoredSession {
 }
 
 const KEY = 'current';
+const NO_SESSION: StoredSession = { serverUrl: null, user: null };
+
+const logFailure = (error: unknown): void => appLog.warn('What a sign-in left behind could not be cleared', error);
+
+function parsedSession(text: string | undefined): StoredSession {
+  try {
+    return text ? (JSON.parse(text) as StoredSession) : NO_SESSION;
+  } catch (error) {
+    appLog.warn('The stored session is damaged', error);
+    return NO_SESSION;
+  }
+}
 
 /** Who is signed in, and the opening and closing of their data. */
 export class Session {
-  readonly state = createStore<SessionState>(() => ({ phase: 'starting', serverUrl: null }));
+  readonly state = createStore<SessionState>(() => ({ phase: 'starting', serverUrl: null, hasStartFailed: false }));
   current: UserData | null = null;
   private readonly namespace: NamespacedStorage;
+  private readonly keys = new IdempotencyKeys();
   private readonly runInOrder = serialRunner();
 
   constructor(
@@ -45,18 +62,22 @@ export class Session {
     return this.runInOrder(async () => {
       const text = await this.namespace.get(KEY);
       // The keychain outlives an iOS reinstall; the rest of the storage does not.
-      if (!text && !this.adapters.pageOrigin) await this.adapters.tokenStorage.clear();
-      await this.enter(text ? (JSON.parse(text) as StoredSession) : { serverUrl: null, user: null });
+      if (!text && !this.adapters.pageOrigin) await this.clearTokens();
+      await this.enter(parsedSession(text));
     }).catch((error: unknown) => {
       appLog.error('The stored session could not be opened', error);
-      this.state.setState({ phase: 'signedOut', serverUrl: this.adapters.pageOrigin });
+      if (!this.current) this.state.setState({ phase: 'starting', hasStartFailed: true });
     });
   }
 
-  readonly signIn = (serverUrl: string, request: SignInRequest): Promise<void> => this.admit(serverUrl, '/auth/login', request);
+  readonly signIn = (serverUrl: string, request: SignInRequest): Promise<void> =>
+    this.admit(serverUrl, this.post(serverUrl, '/auth/login', request));
 
   readonly acceptInvite = (serverUrl: string, request: AcceptInviteRequest): Promise<void> =>
-    this.admit(serverUrl, '/auth/accept-invite', request);
+    this.admit(
+      serverUrl,
+      this.keys.send({ method: 'POST', path: '/auth/accept-invite', body: request }, call => callServer(this.adapters, serverUrl, call))
+    );
 
   readonly inspectLink = (serverUrl: string, token: string): Promise<LinkDetails> => this.post(serverUrl, '/auth/inspect-link', { token });
 
@@ -76,6 +97,9 @@ export class Session {
       const tokens = await this.adapters.tokenStorage.read().catch(() => null);
       // Signing out works offline too: the token is then gone from the device, though the server has not heard.
       if (tokens) this.post(tokens.serverUrl, '/auth/logout', { refreshToken: tokens.refreshToken }).catch(() => undefined);
+      // After a failed start, nothing is open that would clear its own cache.
+      if (tokens && !this.current) await userStorage(this.adapters.storage, tokens.userId, 'cache').destroy().catch(logFailure);
+      if (tokens) this.state.setState({ serverUrl: this.state.getState().serverUrl ?? tokens.serverUrl });
       await this.dismiss('signedOut');
     });
 
@@ -88,8 +112,8 @@ export class Session {
     return callServer(this.adapters, serverUrl, { method: 'POST', path, body });
   }
 
-  private async admit(serverUrl: string, path: string, body: object): Promise<void> {
-    const { user, accessToken, refreshToken } = await this.post<SignInAnswer>(serverUrl, path, body).catch((error: unknown) => {
+  private async admit(serverUrl: string, answer: Promise<SignInAnswer>): Promise<void> {
+    const { user, accessToken, refreshToken } = await answer.catch((error: unknown) => {
       if (isDeactivation(error) && !this.current) this.state.setState({ phase: 'accessRemoved' });
       throw error;
     });
@@ -101,10 +125,15 @@ export class Session {
   }
 
   private async dismiss(dismissal: SignOutReason): Promise<void> {
-    this.state.setState({ phase: dismissal });
+    this.state.setState({ phase: dismissal, hasStartFailed: false });
     await this.leave({ keepCache: false });
-    await this.adapters.tokenStorage.clear();
+    await this.clearTokens();
     await this.change({ serverUrl: this.state.getState().serverUrl, user: null, dismissal });
+  }
+
+  /** Tokens left behind open nothing, since the stored session names no user. */
+  private clearTokens(): Promise<void> {
+    return this.adapters.tokenStorage.clear().catch(logFailure);
   }
 
   private async change(session: StoredSession): Promise<void> {
@@ -117,18 +146,23 @@ export class Session {
     const serverUrl = this.adapters.pageOrigin ?? stored.serverUrl;
     if (this.current) this.state.setState({ phase: user ? 'starting' : dismissal });
     await this.leave({ keepCache: this.current?.userId === user?.id });
-    if (!user) return this.state.setState({ phase: dismissal, serverUrl });
+    if (!user) return this.state.setState({ phase: dismissal, serverUrl, hasStartFailed: false });
 
     const client = new AuthorizedClient(this.adapters, user.id, reason => {
       const dismissing = this.runInOrder(async () => (this.current === userData ? this.dismiss(reason) : undefined));
       dismissing.catch((error: unknown) => appLog.error('The session could not be cleared', error));
     });
     const userData: UserData = new UserData(user.id, client, this.adapters, this.stores, () => this.state.setState({ phase: 'ready' }));
-    if (user.hasBusiness) await userData.open();
+    try {
+      if (user.hasBusiness) await userData.open({ isRetry: this.state.getState().hasStartFailed });
+    } catch (error) {
+      await userData.close({ keepCache: true });
+      throw error;
+    }
     this.current = userData;
-    if (!user.hasBusiness) return this.state.setState({ phase: 'needsSetup', serverUrl });
-    this.state.setState({ phase: userData.view ? 'ready' : 'firstSync', serverUrl });
-    userData.start();
+    const phase = !user.hasBusiness ? 'needsSetup' : userData.view ? 'ready' : 'firstSync';
+    this.state.setState({ phase, serverUrl, hasStartFailed: false });
+    if (user.hasBusiness) userData.start();
   }
 
   private async leave({ keepCache }: { keepCache: boolean }): Promise<void> {

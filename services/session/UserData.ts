@@ -3,13 +3,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalRecords } from '../../domain/LocalRecords';
 import type { Write } from '../../domain/writes';
 import { idsMadeBy } from '../../domain/writes';
-import type { RequestFunction } from '../../repositories/api/callServer';
+import { failureText } from '../../locales/en/failures';
+import type { RequestFunction, ServerCall } from '../../repositories/api/callServer';
 import { ChangeFetcher } from '../../repositories/api/ChangeFetcher';
+import { IdempotencyKeys } from '../../repositories/api/IdempotencyKeys';
 import { RecordCache } from '../../repositories/RecordCache';
 import { ResponseCache } from '../../repositories/ResponseCache';
-import { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
+import type { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { appLog } from '../../utils/appLog';
-import { Refusal, Unreachable } from '../../utils/failures';
+import { Refusal, StorageFailure, Unreachable } from '../../utils/failures';
 import type { DeviceAdapters, TabNews } from '../DeviceAdapters';
 import { optimisticView, type OptimisticView } from '../optimistic/optimisticView';
 import { SummaryMemory } from '../optimistic/SummaryMemory';
@@ -19,6 +21,7 @@ import { sortQueue } from '../queue/sortQueue';
 import { WriteQueue } from '../queue/WriteQueue';
 import { WriteSender } from '../queue/WriteSender';
 import { SavedForms } from '../storage/SavedForms';
+import { userStorage, type UserStorageName } from '../storage/userStorage';
 import { NoticeStore } from '../sync/NoticeStore';
 import { syncOnce } from '../sync/syncOnce';
 import { IDLE, type ReportSyncState, type SyncProgressState } from '../sync/SyncProgressState';
@@ -45,6 +48,7 @@ export class UserData {
   readonly sync: SyncSchedule;
   private readonly summaries: SummaryMemory;
   private readonly namespaces: Record<'cache' | 'queue' | 'savedForms', NamespacedStorage>;
+  private readonly keys = new IdempotencyKeys();
   private watchers: (() => void)[] = [];
 
   constructor(
@@ -54,7 +58,7 @@ export class UserData {
     private readonly stores: SharedStores,
     private readonly onFirstView: () => void
   ) {
-    const namespace = (name: string): NamespacedStorage => new NamespacedStorage(adapters.storage, `${userId}/${name}`);
+    const namespace = (name: UserStorageName): NamespacedStorage => userStorage(adapters.storage, userId, name);
     const request = (this.request = client.request);
     this.namespaces = { cache: namespace('cache'), queue: namespace('queue'), savedForms: namespace('drafts') };
     const notify = (this.notices = new NoticeStore(this.namespaces.cache)).add;
@@ -72,10 +76,13 @@ export class UserData {
     );
   }
 
-  async open(): Promise<void> {
-    // A cache that cannot be read is fetched again. A queue that cannot be read is not passed over.
+  /** A damaged cache is fetched again, and so is one that the storage has twice failed to give. The queue is never passed over. */
+  async open({ isRetry }: { isRetry: boolean }): Promise<void> {
     const cached = [this.records, this.answers, this.summaries, this.notices].map(part =>
-      part.restore().catch((error: unknown) => appLog.warn('The cache could not be read', error))
+      part.restore().catch((error: unknown) => {
+        if (error instanceof StorageFailure && !isRetry) throw error;
+        appLog.warn('The cache could not be read', error);
+      })
     );
     await Promise.all([...cached, this.queue.restore(), this.savedForms.restore()]);
     this.publish();
@@ -105,6 +112,19 @@ export class UserData {
     this.sync.requestAfterPaint();
   };
 
+  /** For a write that needs a connection. Resolves after a sync, so the local records already show its effect. */
+  async writeNow<Answer>(call: ServerCall): Promise<Answer> {
+    const wasOnline = this.stores.syncState.getState().online;
+    const answer = await this.keys.send<Answer>(call, this.request).catch((error: unknown) => {
+      const mayHaveArrived = wasOnline && error instanceof Unreachable;
+      throw mayHaveArrived ? new Unreachable(error, failureText.unanswered) : error;
+    });
+    void this.answers.refreshRemote();
+    await this.sync.run();
+    void this.answers.refreshTimelines();
+    return answer;
+  }
+
   /** Throws what the device can already tell is wrong with the writes. */
   prepare(writes: Write[], batch: string): QueuedWrite[] {
     if (!this.view) throw new Error('Nothing can be saved before the first sync');
@@ -128,7 +148,7 @@ export class UserData {
     if (moving.some(concerns)) throw failure ?? new Unreachable();
   };
 
-  async hear(news: TabNews): Promise<void> {
+  async rereadAfter(news: TabNews): Promise<void> {
     try {
       await (news.about === 'draft' ? this.savedForms.reread(news.key) : this.queue.restore());
       if (news.about === 'queue' && this.unsettled().some(entry => entry.delivered)) this.sync.request();

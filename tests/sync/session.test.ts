@@ -42,7 +42,11 @@ test('signing out, even offline, clears the cache and keeps unsent work for that
   const scene = await priyaWithUnsentWork();
   await scene.device.services.session.signOut();
   await scene.device.launch();
-  expect(scene.device.services.session.state.getState()).toEqual({ phase: 'signedOut', serverUrl: scene.priya.serverUrl });
+  expect(scene.device.services.session.state.getState()).toEqual({
+    phase: 'signedOut',
+    serverUrl: scene.priya.serverUrl,
+    hasStartFailed: false,
+  });
   await expectWorkAwaitsPriya(scene);
 });
 
