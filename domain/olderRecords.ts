@@ -20,12 +20,13 @@ const customer: Added<
   hasUnrecordedOrder: false,
 });
 
-const quotation: Added<Quotation, 'lostReason' | 'firstCreatedBy' | 'firstCreatedAt' | 'firstSentAt' | 'statusBefore'> = (
+const quotation: Added<Quotation, 'rejectedAt' | 'lostReason' | 'firstCreatedBy' | 'firstCreatedAt' | 'firstSentAt' | 'statusBefore'> = (
   { parties, ...record },
   { country }
 ) => ({
   ...record,
   parties: parties && { ...parties, business: { ...parties.business, country, taxName: null, taxNumber: null }, salesperson: null },
+  rejectedAt: null,
   lostReason: null,
   firstCreatedBy: record.createdBy,
   firstCreatedAt: record.createdAt,
@@ -57,6 +58,7 @@ export function upgradedRecord<Kind extends RecordKind>(
 ): RecordTypes[Kind] {
   const stored: object = record;
   if (kind === 'customers' && !('otherPhone' in stored)) return customer(stored as Customer, business) as RecordTypes[Kind];
+  if (kind === 'projects' && !('createdBy' in stored)) return { ...record, createdBy: null };
   if (kind === 'quotations' && !('firstCreatedAt' in stored)) return quotation(stored as Quotation, business) as RecordTypes[Kind];
   if (kind === 'followUps' && !('moveCount' in stored)) return followUp(stored as FollowUp, business) as RecordTypes[Kind];
   return record;

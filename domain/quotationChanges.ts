@@ -87,6 +87,7 @@ export function newDraft(request: QuotationCreate, context: QuotingContext): Quo
     createdBy: context.userId,
     sentAt: null,
     acceptedAt: null,
+    rejectedAt: null,
     lostReason: null,
     firstCreatedBy: context.userId,
     firstCreatedAt: context.at,

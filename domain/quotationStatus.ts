@@ -8,6 +8,9 @@ const DEFAULT_VALID_DAYS = 15;
 /** How long after its last valid day a quotation still counts as one that the customer may order from, and stays on devices. */
 export const EXPIRED_KEPT_DAYS = 90;
 
+/** How long an accepted quotation stays on devices, so that they can count this month's in any time zone. */
+export const ACCEPTED_KEPT_DAYS = 32;
+
 export const OPEN_QUOTATION_STATUSES: readonly QuotationStatus[] = ['draft', 'sent', 'expired'];
 
 /** Expiry is never stored: it is worked out on every read. */

@@ -89,6 +89,16 @@ export const patchedProject = (project: Project, patch: ProjectPatch, context: W
 
 export function newProject(request: ProjectCreate, context: WriteContext): Project {
   const { id, customerId, name } = request;
-  const bare: Project = { id, ...stampsOf(context), customerId, name, siteAddress: null, status: 'inquiry', productIds: [], areas: [] };
+  const bare: Project = {
+    id,
+    ...stampsOf(context),
+    customerId,
+    name,
+    siteAddress: null,
+    status: 'inquiry',
+    productIds: [],
+    areas: [],
+    createdBy: context.userId,
+  };
   return patchedProject(bare, request, context);
 }

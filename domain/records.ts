@@ -117,6 +117,7 @@ export const projectSchema = z.object({
   status: z.enum(PROJECT_STATUSES),
   productIds: z.array(id),
   areas: z.array(projectAreaSchema),
+  createdBy: id.nullable().describe('Null if that is not known'),
 });
 
 const productFacts = {
@@ -185,6 +186,7 @@ export const quotationSchema = z.object({
   createdBy: id,
   sentAt: instant.nullable(),
   acceptedAt: instant.nullable(),
+  rejectedAt: instant.nullable(),
   lostReason: z.enum(LOST_REASONS).nullable(),
   firstCreatedBy: id.describe('Who made version 1, to whom the number belongs'),
   firstCreatedAt: instant,

@@ -60,6 +60,7 @@ export function addNextVersion(context: EffectContext, earlier: Quotation, id: s
     parties: null,
     createdBy: context.userId,
     sentAt: null,
+    rejectedAt: null,
     lostReason: null,
     ...fields,
   });

@@ -68,8 +68,8 @@ export function decide(context: EffectContext, before: Quotation, decision: Deci
   if (!isDecidable(statusThen) && !(decision.evenIfExpired && statusThen === 'expired')) {
     throw conflictError('wrong_status', refusals.notDecidable(statusThen));
   }
-  const [acceptedAt, lostReason] = status === 'accepted' ? [time, null] : [null, decision.lostReason ?? null];
-  const decided = context.records.save('quotations', { ...before, status, acceptedAt, lostReason });
+  const [acceptedAt, rejectedAt, lostReason] = status === 'accepted' ? [time, null, null] : [null, time, decision.lostReason ?? null];
+  const decided = context.records.save('quotations', { ...before, status, acceptedAt, rejectedAt, lostReason });
   const project = acceptedAt && context.records.get('projects', decided.projectId);
   if (project) moveProject(context, project, 'won');
   logQuotationEvent(context, decided, { event: status, ...(lostReason && { lostReason }) });
