@@ -17,3 +17,6 @@ export function useUnsentWrites(): SortedQueue {
   const entries = useStore(useUserData().queue.state, state => state.entries);
   return useMemo(() => sortQueue(entries.filter(entry => !entry.delivered)), [entries]);
 }
+
+export const useRefusedWrite = (recordId: string): RefusedWrite | undefined =>
+  useUnsentWrites().stuck.find(({ refused }) => refused.write.id === recordId);
