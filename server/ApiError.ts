@@ -2,7 +2,7 @@ import type { ErrorAnswer } from '../domain/answers';
 import { Refusal } from '../domain/Refusal';
 import { refusals } from '../locales/en/refusals';
 
-export { conflictError, forbidden, notFound } from '../domain/Refusal';
+export { notFound } from '../domain/Refusal';
 
 /** A refusal with headers for its answer. */
 export class ApiError extends Refusal {

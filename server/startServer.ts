@@ -1,7 +1,10 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
+import { unlessOutage } from './database/outages';
 import { buildApp } from './http/buildApp';
 import { openBackend, type Backend } from './services/backend';
+import { scheduleHousekeeping } from './services/housekeeping';
+import { noteUnusedStamps } from './services/lostWrites';
 import type { ServerSettings } from './settings';
 
 const GRACE_MS = 20_000;
@@ -28,9 +31,11 @@ export async function startServer(settings: ServerSettings, now?: () => number):
   const backend = await openBackend(settings, now);
   try {
     const app = await buildApp(backend, settings);
+    await unlessOutage(noteUnusedStamps(backend));
     await app.listen({ host: settings.host, port: settings.port });
     const url = originOf(settings.host, (app.server.address() as AddressInfo).port);
-    return { url, backend, stop: () => drain(app).then(backend.store.close) };
+    const stopHousekeeping = scheduleHousekeeping(backend, ({ stack }) => app.log.error({ stack }, 'housekeeping failed'));
+    return { url, backend, stop: () => Promise.all([drain(app), stopHousekeeping()]).then(backend.store.close) };
   } catch (error) {
     await backend.store.close();
     throw error;

@@ -70,7 +70,9 @@ export const refusals = {
   alreadyDone: 'This follow-up is already done, so it cannot be cancelled',
   nothingToUndo: 'This follow-up was cancelled, so there is no completion to undo',
   successorDone: 'The next follow-up is already done, so this one cannot be reopened',
-  numberLowered: (next: number): string => `Next quotation number cannot be below ${next}, since numbers are never reused`,
+  numberGiven: (first: number, last: number): string =>
+    `Next quotation number cannot be ${first > 1 ? `from ${first} to ${last}` : `below ${last + 1}`}, since numbers are never reused`,
+  answerDropped: 'This request has been carried out already, and its answer is no longer kept',
   rangeBackwards: 'To cannot be before From',
   badCursor: 'Cursor must be the nextCursor of the page before',
   notJsonObject: 'The body must be a JSON object',
@@ -81,6 +83,8 @@ export const refusals = {
   notPhoto: 'Photo must be a JPEG, PNG, WebP, GIF or AVIF image',
   photoTooLarge: (bytes: number): string => `Photo can be at most ${megabytes(bytes)}`,
   photoTooManyPixels: (pixels: number): string => `Photo can have at most ${pixels / 1e6} megapixels`,
+  photoTooLargeForFormat: (megapixels: number): string =>
+    `Photo can have at most ${megapixels} megapixels in this format. Shrink it, or save it as a JPEG that is not progressive`,
   diskFull: 'The server’s disk is full, so nothing was saved. Try again once space has been freed',
   databaseDown: 'The server cannot use its database just now. Try again in a moment',
   unexpected: 'The server could not do this. Its log has the cause',

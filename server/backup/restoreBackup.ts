@@ -3,11 +3,13 @@ import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, statSync } from
 import { join } from 'node:path';
 import type { Business } from '../../domain/records';
 import { openSqlite, sqliteFile } from '../database/sqlite';
-import { renewEpoch } from '../repositories/serverState';
+import type { NumberRange } from '../repositories/givenNumbers';
+import { prepareRestoredData, type RestoredBusiness } from '../services/afterRestore';
+import type { ReplacedNumbering } from '../services/quotationNumbers';
 import { copyDatabase } from './takeBackup';
 
 export interface Restored {
-  businesses: Business[];
+  businesses: RestoredBusiness[];
   /** Where the data that was replaced now is, if there was any. */
   replacedFile: string | null;
 }
@@ -30,12 +32,30 @@ function copyIfSound(file: string, target: string): void {
   }
 }
 
-/** Opening it migrates an older release's data, and refuses a newer one's. */
-async function makeCurrent(dataDir: string): Promise<Business[]> {
-  const store = await openSqlite(dataDir);
+/** By business id. Empty if the data is missing or damaged. */
+function readNumbering(file: string): Map<string, ReplacedNumbering> {
+  if (!existsSync(file)) return new Map();
+  requireUnused(file);
+  const database = new Sqlite(file, { readonly: true });
   try {
-    await store.write(renewEpoch);
-    return (await store.sql.selectFrom('businesses').select('doc').execute()).map(row => JSON.parse(row.doc));
+    const hasRanges = database.prepare(`select 1 from sqlite_master where name = 'givenNumbers'`).get();
+    const ranges = hasRanges ? database.prepare<[string], NumberRange>('select first, last from givenNumbers where businessId = ?') : null;
+    const businesses = database.prepare<[], string>('select doc from businesses').pluck().all();
+    return new Map(
+      businesses.map((doc): Business => JSON.parse(doc)).map(({ id, nextQuoteNo }) => [id, { nextQuoteNo, given: ranges?.all(id) }])
+    );
+  } catch {
+    return new Map();
+  } finally {
+    database.close();
+  }
+}
+
+/** Opening it migrates an older release's data, and refuses a newer one's. */
+async function prepareStaged(staging: string, live: string): Promise<RestoredBusiness[]> {
+  const store = await openSqlite(staging);
+  try {
+    return await prepareRestoredData(store, readNumbering(live));
   } finally {
     await store.close();
   }
@@ -67,8 +87,8 @@ export async function restoreBackup(dataDir: string, file: string): Promise<Rest
   const staging = mkdtempSync(join(dataDir, 'restoring-'));
   try {
     copyIfSound(file, sqliteFile(staging));
-    const businesses = await makeCurrent(staging);
     const live = sqliteFile(dataDir);
+    const businesses = await prepareStaged(staging, live);
     const replacedFile = existsSync(live) ? setAside(live) : null;
     // A log left by a deleted database would be replayed into this one.
     for (const suffix of ['-shm', '-wal']) rmSync(live + suffix, { force: true });

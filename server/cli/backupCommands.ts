@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import { quotationNumber } from '../../domain/quotationStatus';
-import type { Business } from '../../domain/records';
+import { openDatabase } from '../database/openDatabase';
+import { prepareRestoredData, type RestoredBusiness } from '../services/afterRestore';
+import { RESTORE_GAP } from '../services/quotationNumbers';
 import type { ServerSettings } from '../settings';
 
 function embeddedDataDir({ databaseUrl, dataDir }: ServerSettings): string {
@@ -8,8 +10,10 @@ function embeddedDataDir({ databaseUrl, dataDir }: ServerSettings): string {
   return dataDir;
 }
 
-function lastQuotation({ name, quotePrefix, nextQuoteNo }: Business): string {
-  return `  ${name}: ${nextQuoteNo > 1 ? `the last quotation number is ${quotationNumber(quotePrefix, nextQuoteNo - 1)}` : 'no quotations yet'}`;
+function describeNumbering({ business: { name, quotePrefix, nextQuoteNo: before }, nextQuoteNo, isExact }: RestoredBusiness): string {
+  const last = before > 1 ? `the last quotation number is ${quotationNumber(quotePrefix, before - 1)}` : 'there are no quotations';
+  const reason = isExact ? '' : `, which skips ${RESTORE_GAP} that may have been given out since`;
+  return `  ${name}: ${last} in the backup. The next will be ${quotationNumber(quotePrefix, nextQuoteNo)}${reason}.`;
 }
 
 // The imports are late so that a server on PostgreSQL never loads SQLite.
@@ -22,7 +26,13 @@ export async function backUp(settings: ServerSettings, file: string): Promise<vo
 export async function restore(settings: ServerSettings, file: string): Promise<void> {
   const dataDir = embeddedDataDir(settings);
   const { businesses, replacedFile } = await (await import('../backup/restoreBackup')).restoreBackup(dataDir, resolve(file));
-  console.log([`Restored ${resolve(file)} into ${dataDir}`, ...businesses.map(lastQuotation)].join('\n'));
-  console.log('If a customer holds a later quotation, raise the next number in Settings, so that no number is used twice.');
+  console.log([`Restored ${resolve(file)} into ${dataDir}`, ...businesses.map(describeNumbering)].join('\n'));
   if (replacedFile) console.log(`The data that this replaced is kept as ${replacedFile}`);
+}
+
+/** For data that another tool has put back, such as pg_restore. */
+export async function afterRestore(settings: ServerSettings): Promise<void> {
+  const store = await openDatabase(settings);
+  const businesses = await prepareRestoredData(store, new Map()).finally(store.close);
+  console.log(['Devices will sync afresh.', ...businesses.map(describeNumbering)].join('\n'));
 }

@@ -1,5 +1,5 @@
 import { readSettings, type ServerSettings } from '../settings';
-import { backUp, restore } from './backupCommands';
+import { afterRestore, backUp, restore } from './backupCommands';
 import { printOwnerInvite, printResetLink } from './linkCommands';
 import { serve } from './serve';
 
@@ -16,6 +16,7 @@ const COMMANDS: Command[] = [
   { name: 'reset-password', argument: 'EMAIL', summary: 'Print a link that sets a new password', run: printResetLink },
   { name: 'backup', argument: 'FILE', summary: 'Copy all data to a new file, even while serving', run: backUp },
   { name: 'restore', argument: 'FILE', summary: 'Replace all data with a backup, while not serving', run: restore },
+  { name: 'after-restore', summary: 'Make data restored by another tool safe to serve', run: afterRestore },
 ];
 
 const USAGE = [

@@ -10,3 +10,7 @@ export function outageOf({ code = '', message }: { code?: string; message: strin
   if (DISK_FULL.test(code)) return 'diskFull';
   return UNUSABLE.test(code) || DISCONNECTED.test(message) ? 'databaseDown' : null;
 }
+
+/** For a write that can be done without. Resolves to null if the database takes none just now. */
+export const unlessOutage = <Result>(write: Promise<Result>): Promise<Result | null> =>
+  write.catch((error: Error) => (outageOf(error) ? null : Promise.reject(error)));

@@ -2,8 +2,11 @@ import type { Socket } from 'node:net';
 import { Kysely, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types, type Client, type PoolClient, type PoolConfig } from 'pg';
 import { taskQueues } from '../taskQueues';
+import type { Dialect } from './Dialect';
 import { migrate } from './migrate';
 import type { Sql, Store, Tables } from './tables';
+
+export const POSTGRES: Dialect = { key: 'text collate "C"', bytes: 'bytea', keyedTable: '' };
 
 /** PostgreSQL cancels a slow statement a little before we would take its silence for a lost connection. */
 const STATEMENT_SHARE = 0.8;
@@ -44,7 +47,7 @@ export async function openPostgres(connectionString: string, timeoutMs: number):
   const connection = { connectionString, connectionTimeoutMillis: timeoutMs };
   // A migration may take longer than any request.
   const unlimited = queryBuilderOn(openPool(connection));
-  await migrate(unlimited, { key: 'text collate "C"', bytes: 'bytea' }).finally(() => unlimited.destroy());
+  await migrate(unlimited, POSTGRES).finally(() => unlimited.destroy());
 
   const pool = openPool({
     ...connection,
@@ -58,7 +61,7 @@ export async function openPostgres(connectionString: string, timeoutMs: number):
   return {
     sql,
     // A business's writes take turns anyway. Waiting here, they leave the connections to other businesses.
-    write(work, businessId?: string) {
+    write(work, businessId) {
       const transact = (): ReturnType<typeof work> => sql.transaction().execute(work);
       return businessId ? runInQueue(businessId, transact) : transact();
     },

@@ -8,6 +8,7 @@ import type { Store, Tables } from './tables';
 import { YieldingSqliteDialect } from './YieldingSqliteDialect';
 
 const CACHED_STATEMENTS = 500;
+const BUSY_TIMEOUT_MS = 5_000;
 const PRAGMAS = [
   'journal_mode = WAL',
   'synchronous = FULL',
@@ -34,18 +35,29 @@ function statementCache(connection: Sqlite.Database): (text: string) => Sqlite.S
   };
 }
 
+/** Gives up at once if another process is reading, as a backup does for minutes. */
+function truncateLog(connection: Sqlite.Database): void {
+  connection.pragma('busy_timeout = 0');
+  try {
+    connection.pragma('wal_checkpoint(truncate)');
+  } finally {
+    connection.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  }
+}
+
 export async function openSqlite(dataDir: string): Promise<Store> {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const connection = new Sqlite(sqliteFile(dataDir));
+  const connection = new Sqlite(sqliteFile(dataDir), { timeout: BUSY_TIMEOUT_MS });
   const prepare = statementCache(connection);
   const sql = new Kysely<Tables>({ dialect: new YieldingSqliteDialect({ database: { prepare, close: () => connection.close() } }) });
   const write = groupCommit(sql, { execute: statement => prepare(statement).run(), isOpen: () => connection.inTransaction });
   try {
     for (const pragma of PRAGMAS) connection.pragma(pragma);
-    await write(transaction => migrate(transaction, { key: 'text', bytes: 'blob' }));
+    await write(transaction => migrate(transaction, { key: 'text', bytes: 'blob', keyedTable: 'without rowid' }));
   } catch (error) {
     connection.close();
     throw error;
   }
-  return { sql, write, close: () => sql.destroy() };
+  const emptyLog = (): Promise<void> => sql.connection().execute(async () => truncateLog(connection));
+  return { sql, write, emptyLog, close: () => sql.destroy() };
 }

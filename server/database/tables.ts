@@ -30,7 +30,7 @@ interface OfCustomer extends Held {
 }
 
 export interface Tables {
-  serverFacts: { name: 'secret' | 'epoch'; value: string };
+  serverFacts: { name: 'secret' | 'epoch' | 'healthCheck'; value: string };
   businesses: { id: string; clock: number; accountStamp: number; doc: string };
   users: Stamped & {
     businessId: string | null;
@@ -41,6 +41,8 @@ export interface Tables {
     pushToken: string | null;
     passwordHash: string;
     roleChanges: Generated<number>;
+    /** Counts the times that their sign-ins were ended, which voids those that have no row. */
+    signInsEnded: Generated<number>;
     createdAt: string;
     updatedAt: string;
   };
@@ -57,9 +59,16 @@ export interface Tables {
     createdBy: string | null;
     createdAt: string;
     expiresAt: string;
+    /** Of the Idempotency-Key that it was accepted with. */
+    acceptKeyHash: string | null;
   };
-  receipts: { keyHash: string; request: string; customerId: string | null; answer: string };
-  images: { id: string; uploadedBy: string; small: Buffer; full: Buffer };
+  receipts: { keyHash: string; request: string; customerId: string | null; answer: string; createdAt: string };
+  usedKeys: { keyHash: string; requestHash: string; recordId: string | null };
+  images: { id: string; uploadedBy: string; small: Buffer; full: Buffer; createdAt: string };
+  /** The record is a product, a quotation or a business. */
+  imageUses: { recordId: string; imageId: string };
+  givenNumbers: { businessId: string; first: number; last: number };
+  staleStamps: { businessId: string; after: number; before: number };
   products: Stored & { sortName: string; active: Flag };
   customers: Held & {
     phoneE164: string;
@@ -111,7 +120,12 @@ export type Condition = Expression<SqlBool>;
 export interface Store {
   /** For reads. Inside `write`, use the handle that it passes. */
   sql: Sql;
-  /** All of `work` or none of it. Resolves once it is on disk. */
-  write<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /**
+   * All of `work` or none of it. Resolves once it is on disk. `work` may be run again after a rollback.
+   * Give `businessId` if it takes that business's clock.
+   */
+  write<Result>(work: (sql: Sql) => Promise<Result>, businessId?: string | null): Promise<Result>;
+  /** SQLite only. Its log can hold earlier copies of deleted rows. */
+  emptyLog?: () => Promise<void>;
   close(): Promise<void>;
 }

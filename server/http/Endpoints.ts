@@ -5,11 +5,10 @@ import { idField } from '../../domain/requests/fields';
 import type { WriteRunRequest } from '../../domain/requests/writeRun';
 import { fieldNames } from '../../locales/en/validation';
 import { unauthenticated } from '../ApiError';
-import type { ReadScope, WriteScope } from '../repositories/scope';
-import type { Caller } from '../repositories/signIns';
 import type { Backend } from '../services/backend';
-import { identify, readScopeFor, requireBusiness, requireOwner } from '../services/callers';
-import { writeAs, type IdempotencyKey } from '../services/writes';
+import { identify, readScopeFor, requireBusiness, requireOwner, type Caller, type ReadScope, type WriteScope } from '../services/callers';
+import type { IdempotencyKey } from '../services/repeatedWrites';
+import { writeAs } from '../services/writes';
 import { validate } from './validation';
 
 declare module 'fastify' {

@@ -38,9 +38,22 @@ export async function insertBusiness(sql: Sql, business: Business, clock: number
   return Boolean(numInsertedOrUpdatedRows);
 }
 
+/** Holds the clock as `advanceClock` does, and reads it. */
+export async function lockClock(sql: Sql, id: string): Promise<number> {
+  const query = sql.updateTable('businesses').set(eb => ({ clock: eb.ref('clock') }));
+  return (await query.where('id', '=', id).returning('clock').executeTakeFirstOrThrow()).clock;
+}
+
+export async function updateBusiness(sql: Sql, business: Business): Promise<void> {
+  await sql
+    .updateTable('businesses')
+    .set(eb => ({ accountStamp: eb.ref('clock'), doc: JSON.stringify(business) }))
+    .where('id', '=', business.id)
+    .execute();
+}
+
 export async function saveBusiness(scope: WriteScope, business: Business): Promise<void> {
-  const columns = { accountStamp: scope.clock, doc: JSON.stringify(business) };
-  await scope.sql.updateTable('businesses').set(columns).where('id', '=', business.id).execute();
+  await updateBusiness(scope.sql, business);
   scope.business = business;
 }
 
@@ -55,4 +68,8 @@ export async function markAccountChanged(sql: Sql, id: string): Promise<void> {
 
 export async function findBusiness(sql: Sql, id: string): Promise<Business> {
   return JSON.parse((await sql.selectFrom('businesses').select('doc').where('id', '=', id).executeTakeFirstOrThrow()).doc);
+}
+
+export async function allBusinesses(sql: Sql): Promise<Business[]> {
+  return (await sql.selectFrom('businesses').select('doc').orderBy('id').execute()).map(row => JSON.parse(row.doc));
 }

@@ -1,6 +1,6 @@
 // What a write's effect may ask of the database. See `RecordSource`.
 import type { Outlines } from '../../domain/effects/EffectContext';
-import type { Customer, Product, Project } from '../../domain/records';
+import type { Customer, FollowUp, Product, Project } from '../../domain/records';
 import { precompiledQuery } from '../database/precompiledQuery';
 import { inScope, type ReadScope } from './scope';
 
@@ -66,4 +66,8 @@ export async function projectsSelecting(scope: ReadScope, productId: string): Pr
   const query = scope.sql.selectFrom('projects').select('doc').where(inScope(scope, 'projects')).where('doc', 'like', `%${productId}%`);
   const projects = (await query.execute()).map((row): Project => JSON.parse(row.doc));
   return projects.filter(project => project.productIds.includes(productId));
+}
+
+export async function followUpsOfCustomers({ sql }: ReadScope, customerIds: string[]): Promise<FollowUp[]> {
+  return (await sql.selectFrom('followUps').select('doc').where('customerId', 'in', customerIds).execute()).map(row => JSON.parse(row.doc));
 }

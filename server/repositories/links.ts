@@ -11,6 +11,8 @@ const eb = expressionBuilder<Tables, 'links'>();
 export const whichLinks = {
   withId: (id: string): Condition => eb('id', '=', id),
   resetting: (userId: string): Condition => eb('userId', '=', userId),
+  inviting: (businessId: string | null, email: string): Condition =>
+    eb.and([eb('businessId', businessId ? '=' : 'is', businessId), eb('email', '=', email), eb('userId', 'is', null)]),
   madeBy: (userId: string): Condition => eb('createdBy', '=', userId),
   printedAtStart: eb('email', 'is', null) as Condition,
 };
@@ -21,14 +23,20 @@ export async function insertLink(sql: Sql, link: Link): Promise<boolean> {
   return Boolean((await query.onConflict(conflict => conflict.doNothing()).executeTakeFirstOrThrow()).numInsertedOrUpdatedRows);
 }
 
-export const findLiveLink = (sql: Sql, tokenHash: string, now: string): Promise<Link | undefined> =>
-  sql
-    .selectFrom('links')
-    .selectAll()
-    .where('tokenHash', '=', tokenHash)
-    .where('status', '=', 'pending')
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+/** Whatever its status. */
+export const findUnexpiredLink = (sql: Sql, tokenHash: string, now: string): Promise<Link | undefined> =>
+  sql.selectFrom('links').selectAll().where('tokenHash', '=', tokenHash).where('expiresAt', '>', now).executeTakeFirst();
+
+export async function setAcceptKey(sql: Sql, id: string, acceptKeyHash: string): Promise<void> {
+  await sql.updateTable('links').set({ acceptKeyHash }).where('id', '=', id).execute();
+}
+
+/** Makes the links that expire after `latest` expire at `expiresAt`, and says how many there were. */
+export async function shortenLinks(sql: Sql, latest: string, expiresAt: string): Promise<number> {
+  return Number(
+    (await sql.updateTable('links').set({ expiresAt }).where('expiresAt', '>', latest).executeTakeFirstOrThrow()).numUpdatedRows
+  );
+}
 
 /** Ends the links that are still pending, and says whether there were any. */
 export async function closeLinks(sql: Sql, which: Condition, status: 'accepted' | 'revoked', stamp: number): Promise<boolean> {

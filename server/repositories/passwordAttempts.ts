@@ -1,13 +1,25 @@
 import type { Sql, Tables } from '../database/tables';
 
-type Attempts = Tables['passwordAttempts'];
+export type PasswordAttempts = Tables['passwordAttempts'];
 
-export async function deleteLapsedAttempts(sql: Sql, now: string): Promise<void> {
-  await sql.deleteFrom('passwordAttempts').where('expiresAt', '<=', now).execute();
+/** One that expires after `latest` was counted while the server's clock was fast. */
+export async function deleteLapsedAttempts(sql: Sql, now: string, latest: string): Promise<void> {
+  await sql
+    .deleteFrom('passwordAttempts')
+    .where(eb => eb.or([eb('expiresAt', '<=', now), eb('expiresAt', '>', latest)]))
+    .execute();
 }
 
+export const findAttempts = (sql: Sql, email: string, address: string, now: string): Promise<PasswordAttempts | undefined> =>
+  sql
+    .selectFrom('passwordAttempts')
+    .selectAll()
+    .where(eb => eb.and({ email, address }))
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+
 /** `expiresAt` is set by the first attempt only. */
-export const countAttempt = (sql: Sql, attempt: Omit<Attempts, 'attempts'>): Promise<Attempts> =>
+export const countAttempt = (sql: Sql, attempt: Omit<PasswordAttempts, 'attempts'>): Promise<PasswordAttempts> =>
   sql
     .insertInto('passwordAttempts')
     .values({ ...attempt, attempts: 1 })

@@ -96,13 +96,3 @@ export function followUpFilter(scope: ReadScope, query: Partial<FollowUpQuery>):
   ];
   return { kind: 'followUps', conditions, ordering: { column: 'dueAt' } };
 }
-
-/** What a device's first sync brings. */
-export function workingSet(scope: ReadScope, kind: RecordKind, doneSince: string): Condition[] {
-  const visible = inScope(scope, kind);
-  const pending = eb('status', '=', 'pending');
-  if (kind === 'followUps') return [visible, eb.or([pending, eb('completedAt', '>=', doneSince)])];
-  if (kind !== 'quotations') return [visible];
-  const followedUp = eb.selectFrom('followUps').select('quotationId').where(inScope(scope, 'followUps')).where(pending);
-  return [visible, eb.or([eb('status', 'in', ['draft', 'sent']), eb('id', 'in', followedUp.$castTo<{ quotationId: string }>())])];
-}

@@ -29,3 +29,10 @@ export async function hasSharedQuotation({ sql, business }: ReadScope): Promise<
   const query = sql.selectFrom('quotations').select('id').where('businessId', '=', business.id).where('firstSentAt', 'is not', null);
   return Boolean(await query.limit(1).executeTakeFirst());
 }
+
+/** The customers that the records are, or belong to. */
+export async function filteredCustomerIds({ sql }: ReadScope, { kind, conditions }: Selection): Promise<string[]> {
+  const column = kind === 'customers' ? 'id' : 'customerId';
+  const rows = await sql.selectFrom(kind).select(eb.ref(column).as('id')).where(eb.and(conditions)).execute();
+  return [...new Set(rows.map(row => row.id))];
+}

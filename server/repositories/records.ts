@@ -1,11 +1,12 @@
 // Reads and writes that are the same for all five kinds of synced record.
 import { expressionBuilder, type Insertable } from 'kysely';
-import type { Quotation, RecordKind, RecordTypes } from '../../domain/records';
+import type { Project, Quotation, RecordKind, RecordTypes } from '../../domain/records';
 import { precompiledQuery } from '../database/precompiledQuery';
 import type { Flag, Tables } from '../database/tables';
+import { forgetDeletedText } from './deletedText';
 import { columnsOf, type Columns } from './recordColumns';
 import { noteRemovals } from './removals';
-import { CHILD_KINDS, inScope, scopeColumnsOf, type ReadScope, type ScopeColumns, type WriteScope } from './scope';
+import { CHILD_KINDS, scopeColumnsOf, type ReadScope, type ScopeColumns, type WriteScope } from './scope';
 
 const eb = expressionBuilder<Tables, RecordKind>();
 
@@ -35,8 +36,10 @@ export async function findRecord<Kind extends RecordKind>(
 
 export async function findRecords<Kind extends RecordKind>(scope: ReadScope, kind: Kind, ids: string[]): Promise<RecordTypes[Kind][]> {
   if (!ids.length) return [];
-  const query = scope.sql.selectFrom<RecordKind>(kind).select('doc').where('id', 'in', ids).where(inScope(scope, kind));
-  return (await query.execute()).map(row => JSON.parse(row.doc));
+  // The scope is checked on the rows, since SQLite would rather walk the business's index than look up many ids.
+  const rows = await scope.sql.selectFrom<RecordKind>(kind).selectAll().where('id', 'in', ids).execute();
+  const wanted = Object.entries(scopeColumnsOf(scope, kind));
+  return rows.filter(row => wanted.every(([column, value]) => row[column as keyof typeof row] === value)).map(row => JSON.parse(row.doc));
 }
 
 /** False if the id is taken. `holderId` is the customer's assignee, for a record that belongs to a customer. */
@@ -65,18 +68,20 @@ export async function replaceRecord<Kind extends RecordKind>(
   await updateOne(sql, { ...columns, id: after.id }, kind);
 }
 
-async function noteCustomerRemoval(scope: WriteScope, customerId: string): Promise<void> {
-  await noteRemovals(scope, 'customers', eb('id', '=', customerId));
-  for (const kind of CHILD_KINDS) await noteRemovals(scope, kind, eb('customerId', '=', customerId));
+async function noteCustomerRemovals(scope: WriteScope, customerIds: string[]): Promise<void> {
+  await noteRemovals(scope, 'customers', eb('id', 'in', customerIds));
+  for (const kind of CHILD_KINDS) await noteRemovals(scope, kind, eb('customerId', 'in', customerIds));
 }
 
 /** A customer takes their records along. */
 export async function deleteRecord(scope: WriteScope, kind: RecordKind, record: RecordTypes[RecordKind]): Promise<void> {
   const { id, businessId } = record;
-  await (kind === 'customers' ? noteCustomerRemoval(scope, id) : noteRemovals(scope, kind, eb('id', '=', id)));
+  await (kind === 'customers' ? noteCustomerRemovals(scope, [id]) : noteRemovals(scope, kind, eb('id', '=', id)));
   await scope.sql.deleteFrom(kind).where('id', '=', id).execute();
+  if (kind === 'customers') await forgetDeletedText(scope, id);
+  if (kind === 'projects') await forgetDeletedText(scope, (record as Project).customerId, id);
   if (kind !== 'products') return;
-  const row = { id, businessId, doc: JSON.stringify(record) };
+  const row = { id, businessId, doc: JSON.stringify({ ...record, imageUrl: null }) };
   await scope.sql
     .insertInto('deletedProducts')
     .values(row)
@@ -100,10 +105,10 @@ export async function setQuotedProducts({ sql }: WriteScope, { id: quotationId, 
   if (uses.length) await sql.insertInto('quotedProducts').values(uses).execute();
 }
 
-/** The former holder's next sync removes the customer and their records; the new holder's brings them all, however old. */
-export async function moveCustomerRecords(scope: WriteScope, customerId: string, holderId: string): Promise<void> {
-  await noteCustomerRemoval(scope, customerId);
+/** The former holder's next sync removes the customers and their records; the new holder's brings them all, however old. */
+export async function moveCustomerRecords(scope: WriteScope, customerIds: string[], holderId: string): Promise<void> {
+  await noteCustomerRemovals(scope, customerIds);
   for (const kind of CHILD_KINDS) {
-    await scope.sql.updateTable(kind).set({ holderId, stamp: scope.clock }).where('customerId', '=', customerId).execute();
+    await scope.sql.updateTable(kind).set({ holderId, stamp: scope.clock }).where('customerId', 'in', customerIds).execute();
   }
 }

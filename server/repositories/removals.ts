@@ -1,6 +1,6 @@
 import { expressionBuilder, sql as raw, type SelectQueryBuilder } from 'kysely';
-import type { RecordKind } from '../../domain/records';
-import type { Condition, Tables } from '../database/tables';
+import { RECORD_KINDS, type RecordKind } from '../../domain/records';
+import type { Condition, Sql, Tables } from '../database/tables';
 import { inScope, type ReadScope, type WriteScope } from './scope';
 
 const eb = expressionBuilder<Tables, RecordKind | 'removals'>();
@@ -28,4 +28,19 @@ export function removalsQuery(scope: ReadScope, kind: RecordKind): SelectQueryBu
     .where(inScope(scope, kind))
     .where('kind', '=', kind)
     .where(eb.not(eb.exists(present)));
+}
+
+/** Deletes some of those stamped before `before`, and gives their stamps. */
+export async function deleteRemovals(sql: Sql, businessId: string, before: number, limit: number): Promise<number[]> {
+  const isOld = eb.and([eb('businessId', '=', businessId), eb('kind', 'in', RECORD_KINDS), eb('stamp', '<', before)]);
+  const some = eb.selectFrom('removals').select(['id', 'kind', 'businessId', 'holderId']).where(isOld).limit(limit);
+  const deleted = await sql
+    .deleteFrom('removals')
+    .where(raw<boolean>`(id, kind, "businessId", "holderId") in ${some}`)
+    .returning(['id', 'kind', 'stamp'])
+    .execute();
+  const productIds = deleted.flatMap(({ id, kind }) => (kind === 'products' ? id : []));
+  if (productIds.length)
+    await sql.deleteFrom('deletedProducts').where('id', 'in', productIds).where('businessId', '=', businessId).execute();
+  return deleted.map(({ stamp }) => stamp);
 }

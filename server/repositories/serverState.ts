@@ -21,11 +21,13 @@ export async function readServerState(sql: Sql, name: FactName): Promise<string>
   return (await sql.selectFrom('serverFacts').select('value').where('name', '=', name).executeTakeFirstOrThrow()).value;
 }
 
-/** Makes every device sync afresh. */
-export async function renewEpoch(sql: Sql): Promise<void> {
+export async function writeServerState(sql: Sql, name: FactName, value: string): Promise<void> {
   await sql
-    .updateTable('serverFacts')
-    .set({ value: randomText(9) })
-    .where('name', '=', 'epoch')
+    .insertInto('serverFacts')
+    .values({ name, value })
+    .onConflict(conflict => conflict.column('name').doUpdateSet({ value }))
     .execute();
 }
+
+/** Makes every device sync afresh. */
+export const renewEpoch = (sql: Sql): Promise<void> => writeServerState(sql, 'epoch', randomText(9));

@@ -14,17 +14,26 @@ export interface Caller {
   roleChanges: number;
 }
 
-const selectCaller = precompiledQuery((sql, { signInId }: { signInId: string }) =>
+const callers = (sql: Sql) =>
   sql
-    .selectFrom('signIns')
-    .innerJoin('users', 'users.id', 'signIns.userId')
+    .selectFrom('users')
     .leftJoin('businesses', 'businesses.id', 'users.businessId')
-    .select([...USER_COLUMNS, 'roleChanges', 'clock', 'accountStamp', 'doc'])
-    .where('signIns.id', '=', signInId)
+    .select([...USER_COLUMNS, 'roleChanges', 'clock', 'accountStamp', 'doc']);
+
+const selectCaller = precompiledQuery((sql, { signInId }: { signInId: string }) =>
+  callers(sql).innerJoin('signIns', 'signIns.userId', 'users.id').where('signIns.id', '=', signInId)
 );
 
-export async function findCaller(sql: Sql, signInId: string): Promise<Caller | undefined> {
-  const [row] = (await selectCaller(sql, { signInId })).rows;
+/** `unsaved` names the user of a sign-in that may have no row. */
+export async function findCaller(
+  sql: Sql,
+  signInId: string,
+  unsaved: { userId: string; signInsEnded: number } | null
+): Promise<Caller | undefined> {
+  const row =
+    (await selectCaller(sql, { signInId })).rows[0] ??
+    (unsaved &&
+      (await callers(sql).where('users.id', '=', unsaved.userId).where('signInsEnded', '=', unsaved.signInsEnded).executeTakeFirst()));
   if (!row) return undefined;
   const business = row.doc ? JSON.parse(row.doc) : null;
   return {
@@ -39,7 +48,11 @@ export async function findCaller(sql: Sql, signInId: string): Promise<Caller | u
 
 export async function insertSignIn(sql: Sql, signIn: Tables['signIns'], now: string): Promise<void> {
   await sql.deleteFrom('signIns').where('userId', '=', signIn.userId).where('expiresAt', '<', now).execute();
-  await sql.insertInto('signIns').values(signIn).execute();
+  await sql
+    .insertInto('signIns')
+    .values(signIn)
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
 }
 
 export const findSignIn = (sql: Sql, tokenHash: string): Promise<Tables['signIns'] | undefined> =>
@@ -53,6 +66,15 @@ export async function deleteSignIn(sql: Sql, tokenHash: string): Promise<void> {
   await sql.deleteFrom('signIns').where('tokenHash', '=', tokenHash).execute();
 }
 
-export async function deleteOtherSignIns(sql: Sql, userId: string, keptId: string): Promise<void> {
+export async function endUnsavedSignIns(sql: Sql, userId: string): Promise<void> {
+  await sql
+    .updateTable('users')
+    .set(eb => ({ signInsEnded: eb('signInsEnded', '+', 1) }))
+    .where('id', '=', userId)
+    .execute();
+}
+
+export async function endSignIns(sql: Sql, userId: string, keptId = ''): Promise<void> {
+  await endUnsavedSignIns(sql, userId);
   await sql.deleteFrom('signIns').where('userId', '=', userId).where('id', '!=', keptId).execute();
 }

@@ -22,11 +22,18 @@ export function userOf({ id, businessId, name, email, role, active, pushToken, c
   return { id, businessId, name, email, role, active: Boolean(active), pushToken, createdAt, updatedAt };
 }
 
-const rowOf = (user: User): UserRow & { stamp: number } => ({ ...user, active: flagOf(user.active), stamp: Date.parse(user.updatedAt) });
+const rowOf = (user: User): UserRow => ({ ...user, active: flagOf(user.active) });
 
-export async function findAccount(sql: Sql, by: 'id' | 'email', value: string): Promise<{ user: User; passwordHash: string } | undefined> {
-  const row = await sql.selectFrom('users').select(USER_COLUMNS).select('passwordHash').where(by, '=', value).executeTakeFirst();
-  return row && { user: userOf(row), passwordHash: row.passwordHash };
+export interface Account {
+  user: User;
+  passwordHash: string;
+  signInsEnded: number;
+}
+
+export async function findAccount(sql: Sql, by: 'id' | 'email', value: string): Promise<Account | undefined> {
+  const query = sql.selectFrom('users').select([...USER_COLUMNS, 'passwordHash', 'signInsEnded']);
+  const row = await query.where(by, '=', value).executeTakeFirst();
+  return row && { user: userOf(row), passwordHash: row.passwordHash, signInsEnded: row.signInsEnded };
 }
 
 export const hasAnyUser = async (sql: Sql): Promise<boolean> =>
@@ -46,18 +53,18 @@ export async function staffOf({ sql, business }: ReadScope): Promise<StaffMember
 }
 
 /** False if the e-mail is taken. */
-export async function insertUser(sql: Sql, user: User, passwordHash: string): Promise<boolean> {
+export async function insertUser(sql: Sql, user: User, passwordHash: string, stamp: number): Promise<boolean> {
   const { numInsertedOrUpdatedRows } = await sql
     .insertInto('users')
-    .values({ ...rowOf(user), passwordHash })
-    .onConflict(conflict => conflict.column('email').doNothing())
+    .values({ ...rowOf(user), passwordHash, stamp })
+    .onConflict(conflict => conflict.doNothing())
     .executeTakeFirstOrThrow();
   if (user.businessId) await markAccountChanged(sql, user.businessId);
   return Boolean(numInsertedOrUpdatedRows);
 }
 
-export async function saveUser(sql: Sql, user: User): Promise<void> {
-  const { businessId, name, role, active, pushToken, updatedAt, stamp } = rowOf(user);
+export async function saveUser(sql: Sql, user: User, stamp: number): Promise<void> {
+  const { businessId, name, role, active, pushToken, updatedAt } = rowOf(user);
   await sql
     .updateTable('users')
     .set({ businessId, name, role, active, pushToken, updatedAt, stamp })
@@ -71,7 +78,7 @@ export async function setPasswordHash(sql: Sql, id: string, passwordHash: string
   await sql.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
 }
 
-/** Makes a user's writes take turns while they have no business clock to wait for. */
+/** Makes writes that concern one user take turns, where they hold no business's clock. */
 export async function lockUser(sql: Sql, id: string): Promise<void> {
   await sql
     .updateTable('users')

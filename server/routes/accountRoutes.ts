@@ -1,3 +1,4 @@
+import { writeAnswerOf } from '../../domain/answers';
 import { businessSchema, userSchema } from '../../domain/records';
 import { profilePatch } from '../../domain/requests/accountRequests';
 import { businessCreate, businessPatch } from '../../domain/requests/businessRequests';
@@ -5,19 +6,19 @@ import { idempotencyKeyOf, type Endpoints } from '../http/Endpoints';
 import { editBusiness, setUpBusiness } from '../services/businessProfile';
 import { editProfile } from '../services/team';
 import { writeToAccount } from '../services/writes';
-import { itemAnswer, writeAnswer } from './answerSchemas';
+import { itemAnswer } from './answerSchemas';
 
 export function accountRoutes(api: Endpoints): void {
   api.account({ route: 'GET /me', summary: 'Read the signed-in user', answer: itemAnswer(userSchema) }, async ({ user }) => ({
     item: user,
   }));
   api.account(
-    { route: 'PATCH /me', summary: 'Change one’s own name or push token', body: profilePatch, answer: writeAnswer(userSchema) },
+    { route: 'PATCH /me', summary: 'Change one’s own name or push token', body: profilePatch, answer: writeAnswerOf(userSchema) },
     (seen, { request, body }) =>
-      writeToAccount(api.backend, seen, idempotencyKeyOf(request), (sql, caller) => editProfile(sql, caller, body))
+      writeToAccount(api.backend, seen, idempotencyKeyOf(request), (sql, caller) => editProfile(sql, caller, api.backend.now(), body))
   );
 
-  const change = { ownerOnly: true, answer: writeAnswer(businessSchema) };
+  const change = { ownerOnly: true, answer: writeAnswerOf(businessSchema) };
   api.account({ route: 'POST /business', summary: 'Set up the business', body: businessCreate, ...change }, (seen, { request, body }) =>
     writeToAccount(api.backend, seen, idempotencyKeyOf(request), (sql, caller) => setUpBusiness(sql, caller, body))
   );

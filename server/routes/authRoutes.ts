@@ -31,7 +31,10 @@ export function authRoutes(api: Endpoints): void {
   );
   api.open(
     { route: 'POST /auth/accept-invite', summary: 'Use an invite or reset link, and sign in', body: acceptInviteRequest, answer },
-    async ({ request, body }) => withAccessToken(request, await acceptLink(backend, body))
+    async ({ request, body }) => {
+      const idempotencyKey = request.headers['idempotency-key']?.toString() ?? null;
+      return withAccessToken(request, await acceptLink(backend, { ...body, address: request.ip, idempotencyKey }));
+    }
   );
   api.open({ route: 'POST /auth/refresh', summary: 'Get a new access token', body: refreshRequest, answer }, async ({ request, body }) =>
     withAccessToken(request, await renewSignIn(backend, body.refreshToken))

@@ -1,24 +1,21 @@
 import { z } from 'zod';
 import { activitySchema } from '../../domain/activity';
-import { dashboardAnswerSchema, reportAnswerSchema, syncAnswerSchema } from '../../domain/answers';
+import { dashboardAnswerSchema, reportAnswerSchema, syncAnswerSchema, writeAnswerOf } from '../../domain/answers';
 import { ownerNoteRequest } from '../../domain/requests/accountRequests';
 import { activityQuery, dashboardQuery, reportQuery, syncQuery } from '../../domain/requests/listQueries';
 import type { Endpoints } from '../http/Endpoints';
-import { readServerState } from '../repositories/serverState';
 import { readDashboard } from '../services/dashboard';
 import { syncPage } from '../services/deviceSync';
+import { checkHealth } from '../services/health';
 import { listActivities } from '../services/lists';
 import { sendToOwner } from '../services/ownerNotes';
 import { readReport } from '../services/reports';
-import { listAnswerOf, writeAnswer } from './answerSchemas';
+import { listAnswerOf } from './answerSchemas';
 
 export function overviewRoutes(api: Endpoints): void {
   api.open(
-    { route: 'GET /health', summary: 'Check the server and its database', answer: z.object({ status: z.literal('ok') }) },
-    async () => {
-      await readServerState(api.backend.store.sql, 'epoch');
-      return { status: 'ok' };
-    }
+    { route: 'GET /health', summary: 'Check that the server can read and save', answer: z.object({ status: z.literal('ok') }) },
+    () => checkHealth(api.backend)
   );
   api.read({ route: 'GET /sync', summary: 'Read all that a device keeps', query: syncQuery, answer: syncAnswerSchema }, (scope, call) =>
     syncPage(scope, call.request.caller, call.query)
@@ -40,7 +37,7 @@ export function overviewRoutes(api: Endpoints): void {
       route: 'POST /activities/owner-note',
       summary: 'Send refused work to the owner',
       body: ownerNoteRequest,
-      answer: writeAnswer(activitySchema),
+      answer: writeAnswerOf(activitySchema),
     },
     (scope, { body }) => sendToOwner(scope, body)
   );

@@ -1,18 +1,19 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { writeAnswerOf } from '../../domain/answers';
 import { inviteSchema, userSchema } from '../../domain/records';
 import { handoverRequest, inviteRequest, userPatch } from '../../domain/requests/accountRequests';
 import { pageQuery } from '../../domain/requests/listQueries';
 import { idempotencyKeyOf, type Endpoints } from '../http/Endpoints';
-import type { WriteScope } from '../repositories/scope';
+import type { WriteScope } from '../services/callers';
 import { inviteColleague, issueResetLink, linkTo, linkToken, listInvites, revokeInvite } from '../services/issuingLinks';
 import { editUser, handOverWork, listUsers } from '../services/team';
 import { writeAs } from '../services/writes';
-import { listAnswerOf, writeAnswer } from './answerSchemas';
+import { listAnswerOf } from './answerSchemas';
 
 export function teamRoutes(api: Endpoints, publicUrl: string | undefined): void {
   const ownerOnly = true;
-  const [user, invite] = [writeAnswer(userSchema), writeAnswer(inviteSchema)];
+  const [user, invite] = [writeAnswerOf(userSchema), writeAnswerOf(inviteSchema)];
   const linked = { link: z.url() };
 
   /** The link joins the answer after the write, so that it is not stored with the idempotency key. */

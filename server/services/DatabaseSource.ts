@@ -1,5 +1,5 @@
 import type { Outlines, RecordSource } from '../../domain/effects/EffectContext';
-import type { Customer, Product, Project, RecordKind, RecordTypes, StaffMember } from '../../domain/records';
+import type { Customer, FollowUp, Product, Project, RecordKind, RecordTypes, StaffMember } from '../../domain/records';
 import * as queries from '../repositories/effectQueries';
 import { hasImage } from '../repositories/images';
 import { findRecord, findRecords } from '../repositories/records';
@@ -68,6 +68,17 @@ export class DatabaseSource implements RecordSource {
 
   staffMember(id: string): StaffMember | undefined {
     return id === this.scope.user.id ? this.scope.user : this.read(`user ${id}`, () => findColleague(this.scope, id));
+  }
+
+  /** Reads many customers and their follow-ups at once, which effects would otherwise ask for one by one. */
+  async loadCustomers(ids: string[]): Promise<Customer[]> {
+    const customers = this.remember('customers', await findRecords(this.scope, 'customers', ids));
+    const followUpsOf = new Map(ids.map((id): [string, FollowUp[]] => [id, []]));
+    for (const followUp of this.remember('followUps', await queries.followUpsOfCustomers(this.scope, ids))) {
+      followUpsOf.get(followUp.customerId)?.push(followUp);
+    }
+    for (const [id, followUps] of followUpsOf) this.loaded.set(`followUps of ${id}`, followUps);
+    return customers;
   }
 
   private remember<Item extends { id: string }>(kind: RecordKind, records: Item[]): Item[] {

@@ -1,11 +1,15 @@
 import { isOwner } from '../../domain/access';
 import type { Business, User } from '../../domain/records';
+import { conflictError, forbidden } from '../../domain/Refusal';
 import { refusals } from '../../locales/en/refusals';
-import { ApiError, conflictError, forbidden, unauthenticated } from '../ApiError';
+import { ApiError, unauthenticated } from '../ApiError';
 import type { Sql } from '../database/tables';
-import type { ReadScope } from '../repositories/scope';
+import type { ReadScope, WriteScope } from '../repositories/scope';
 import { findCaller, type Caller } from '../repositories/signIns';
 import type { Backend } from './backend';
+import { readUnsavedSignInId } from './unsavedSignIns';
+
+export type { Caller, ReadScope, WriteScope };
 
 export function requireActive(user: User): void {
   if (!user.active) throw new ApiError(403, { code: 'deactivated', message: refusals.deactivated });
@@ -21,12 +25,18 @@ export function requireBusiness({ business }: Caller): Business {
 }
 
 export async function identify(sql: Sql, signInId: string): Promise<Caller> {
-  const caller = await findCaller(sql, signInId);
+  const caller = await findCaller(sql, signInId, readUnsavedSignInId(signInId));
   if (!caller) throw unauthenticated();
   requireActive(caller.user);
   return caller;
 }
 
-export function readScopeFor({ store, now }: Backend, caller: Caller): ReadScope {
-  return { sql: store.sql, user: caller.user, business: requireBusiness(caller), clock: caller.clock, now: now() };
-}
+export const scopeOf = (sql: Sql, caller: Caller, now: number): ReadScope => ({
+  sql,
+  user: caller.user,
+  business: requireBusiness(caller),
+  clock: caller.clock,
+  now,
+});
+
+export const readScopeFor = ({ store, now }: Backend, caller: Caller): ReadScope => scopeOf(store.sql, caller, now());

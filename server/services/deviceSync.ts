@@ -1,12 +1,14 @@
 import type { SyncAnswer } from '../../domain/answers';
+import { addDaysTo, EXPIRED_KEPT_DAYS } from '../../domain/quotationStatus';
 import type { RecordKind } from '../../domain/records';
 import type { PageQuery } from '../../domain/requests/listQueries';
-import { DAY_MS, dayIn, instantOf } from '../calendar';
+import { businessDay, DAY_MS, instantOf } from '../calendar';
 import { noticesFor } from '../repositories/activities';
 import { PAGE_CHARACTERS, readPage } from '../repositories/paging';
 import type { ReadScope } from '../repositories/scope';
 import { readServerState } from '../repositories/serverState';
 import type { Caller } from '../repositories/signIns';
+import { isStaleStamp } from '../repositories/staleStamps';
 import { changeSources, countRows, firstSyncSources, rowsUpTo, type SyncSource } from '../repositories/syncSources';
 import { staffOf } from '../repositories/users';
 import { decodeCursor, encodeCursor, type Cursor } from './cursors';
@@ -14,7 +16,6 @@ import { answeredDoc } from './expiry';
 import { answerWithLists } from './lists';
 
 const RECENTLY_DONE_MS = 2 * DAY_MS;
-const EXPIRED_KEPT_DAYS = 90;
 
 interface SyncPage extends Pick<SyncAnswer, 'removed' | 'nextCursor'> {
   docs: Record<RecordKind, string[]>;
@@ -23,7 +24,7 @@ interface SyncPage extends Pick<SyncAnswer, 'removed' | 'nextCursor'> {
 function sourcesFor(scope: ReadScope, since: number | null): SyncSource[] {
   const limits = {
     doneSince: instantOf(scope.now - RECENTLY_DONE_MS),
-    validSince: dayIn(scope.business.timeZone, scope.now - EXPIRED_KEPT_DAYS * DAY_MS),
+    validSince: addDaysTo(businessDay(scope), -EXPIRED_KEPT_DAYS),
   };
   return since === null ? firstSyncSources(scope, limits) : changeSources(scope, limits, since);
 }
@@ -62,7 +63,7 @@ async function countAll(sources: SyncSource[]): Promise<number> {
 async function epochFor(scope: ReadScope, caller: Caller, since: number | null): Promise<string> {
   // A new role is a new scope, which only a fresh sync can bring.
   const epoch = `${await readServerState(scope.sql, 'epoch')}.${caller.roleChanges}`;
-  return since === null || since <= scope.clock ? epoch : `${epoch}.stale`;
+  return since !== null && (await isStaleStamp(scope, since)) ? `${epoch}.stale` : epoch;
 }
 
 /** A SyncAnswer, as JSON. */

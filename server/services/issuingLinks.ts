@@ -1,35 +1,39 @@
-import { createHmac, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { actionOf } from '../../domain/activity';
 import type { WriteAnswer } from '../../domain/answers';
 import { written } from '../../domain/effects/lateWrites';
 import type { Invite, User } from '../../domain/records';
+import { conflictError, notFound } from '../../domain/Refusal';
 import type { InviteRequest } from '../../domain/requests/accountRequests';
 import type { PageQuery } from '../../domain/requests/listQueries';
 import { refusals } from '../../locales/en/refusals';
-import { conflictError, notFound } from '../ApiError';
-import { instantOf } from '../calendar';
+import { DAY_MS, instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
 import { logActivity } from '../repositories/activities';
 import { closeLinks, findInvite, insertLink, invitesQuery, whichLinks, type Link } from '../repositories/links';
 import type { ReadScope, WriteScope } from '../repositories/scope';
 import { findAccount, hasAnyUser } from '../repositories/users';
+import { logUserEvent, secretChange } from './accountEvents';
 import { requireColleague } from './assignments';
 import type { Backend } from './backend';
 import { listAnswer } from './lists';
-import { hashOf, randomToken } from './tokens';
-import type { IdempotencyKey } from './writes';
+import type { IdempotencyKey } from './repeatedWrites';
+import { hashOf, randomToken, signatureOf } from './tokens';
 
-const LINK_LIFE_MS = 7 * 86_400_000;
+export const LINK_LIFE_MS = 7 * DAY_MS;
+
+/** `clock` orders the link among its business's changes, and `now` dates it. */
+type LinkContext = Pick<WriteScope, 'sql' | 'clock' | 'now'>;
 
 export const linkTo = (origin: string, token: string): string => `${origin}/app/invite?token=${token}`;
 
 /** A repeat must give the same link though no token is stored, so it is derived from the idempotency key, of which only a hash is. */
 export const linkToken = ({ secret }: Backend, idempotency: IdempotencyKey | null): string =>
-  idempotency ? createHmac('sha256', secret).update(`link ${idempotency.key}`).digest('base64url') : randomToken();
+  idempotency ? signatureOf(secret, `link ${idempotency.key}`) : randomToken();
 
-async function addLink(sql: Sql, token: string, stamp: number, fields: Partial<Link>): Promise<void> {
-  const times = { stamp, createdAt: instantOf(stamp), expiresAt: instantOf(stamp + LINK_LIFE_MS) };
-  const unbound = { businessId: null, userId: null, email: null, createdBy: null };
+async function addLink({ sql, clock, now }: LinkContext, token: string, fields: Partial<Link>): Promise<void> {
+  const times = { stamp: clock, createdAt: instantOf(now), expiresAt: instantOf(now + LINK_LIFE_MS) };
+  const unbound = { businessId: null, userId: null, email: null, createdBy: null, acceptKeyHash: null };
   const link: Link = { id: randomUUID(), tokenHash: hashOf(token), role: 'owner', status: 'pending', ...times, ...unbound, ...fields };
   if (!(await insertLink(sql, link))) throw conflictError('duplicate_id', refusals.idTaken);
 }
@@ -38,9 +42,9 @@ async function checkEmailIsFree(sql: Sql, email: string): Promise<void> {
   if (await findAccount(sql, 'email', email)) throw conflictError('email_taken', refusals.emailTaken);
 }
 
-async function addResetLink(sql: Sql, token: string, stamp: number, user: User, createdBy: string | null): Promise<void> {
-  await closeLinks(sql, whichLinks.resetting(user.id), 'revoked', stamp);
-  await addLink(sql, token, stamp, { userId: user.id, businessId: user.businessId, email: user.email, role: user.role, createdBy });
+async function addResetLink(context: LinkContext, token: string, user: User, createdBy: string | null): Promise<void> {
+  await closeLinks(context.sql, whichLinks.resetting(user.id), 'revoked', context.clock);
+  await addLink(context, token, { userId: user.id, businessId: user.businessId, email: user.email, role: user.role, createdBy });
 }
 
 async function requireInvite(scope: ReadScope, id: string): Promise<Invite> {
@@ -57,7 +61,9 @@ async function logInvite(scope: WriteScope, id: string, event: 'created' | 'canc
 
 export async function inviteColleague(scope: WriteScope, request: InviteRequest, token: string): Promise<WriteAnswer<Invite>> {
   await checkEmailIsFree(scope.sql, request.email);
-  await addLink(scope.sql, token, scope.clock, { ...request, businessId: scope.business.id, createdBy: scope.userId });
+  // A link is shown only once, so inviting again is how a lost one is replaced.
+  await closeLinks(scope.sql, whichLinks.inviting(scope.business.id, request.email), 'revoked', scope.clock);
+  await addLink(scope, token, { ...request, businessId: scope.business.id, createdBy: scope.userId });
   return logInvite(scope, request.id, 'created');
 }
 
@@ -74,7 +80,9 @@ export function listInvites(scope: ReadScope, page: PageQuery): Promise<string> 
 }
 
 export async function issueResetLink(scope: WriteScope, userId: string, token: string): Promise<object> {
-  await addResetLink(scope.sql, token, scope.clock, await requireColleague(scope, userId), scope.userId);
+  const user = await requireColleague(scope, userId);
+  await addResetLink(scope, token, user, scope.userId);
+  await logUserEvent(scope, user, secretChange('resetLink'));
   return {};
 }
 
@@ -83,7 +91,7 @@ export async function inviteOwner({ store, now }: Backend, email: string | null)
   const token = randomToken();
   await store.write(async sql => {
     if (email) await checkEmailIsFree(sql, email);
-    await addLink(sql, token, now(), { email });
+    await addLink({ sql, clock: now(), now: now() }, token, { email });
   });
   return token;
 }
@@ -95,6 +103,6 @@ export async function resetTokenFor({ store, now }: Backend, email: string): Pro
   const account = await findAccount(store.sql, 'email', email);
   if (!account) throw new Error(refusals.noSuchAccount(email));
   const token = randomToken();
-  await store.write(sql => addResetLink(sql, token, now(), account.user, null));
+  await store.write(sql => addResetLink({ sql, clock: now(), now: now() }, token, account.user, null));
   return token;
 }

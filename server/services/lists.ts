@@ -9,6 +9,7 @@ import type { RecordFilter } from '../repositories/recordFilters';
 import { docsQuery } from '../repositories/recordLists';
 import { removalsQuery } from '../repositories/removals';
 import type { ReadScope } from '../repositories/scope';
+import { isStaleStamp } from '../repositories/staleStamps';
 import { decodeCursor, encodeCursor } from './cursors';
 import { answeredDoc } from './expiry';
 
@@ -48,6 +49,7 @@ export async function listAnswer<Table extends keyof Tables, Row>(
       nextCursor: next && encodeCursor({ clock, after: next }),
       removedIds: kind && since !== null && !next ? await removedIds(scope, kind, since, clock) : [],
       syncedAt: instantOf(clock),
+      ...(kind && since !== null && (await isStaleStamp(scope, since)) && { isStale: true }),
     }
   );
 }

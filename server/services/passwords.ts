@@ -2,7 +2,8 @@ import { hash, verify } from '@node-rs/argon2';
 import { refusals } from '../../locales/en/refusals';
 import { ApiError } from '../ApiError';
 import { instantOf } from '../calendar';
-import { clearAttempts, countAttempt, deleteLapsedAttempts } from '../repositories/passwordAttempts';
+import { unlessOutage } from '../database/outages';
+import { clearAttempts, countAttempt, deleteLapsedAttempts, findAttempts, type PasswordAttempts } from '../repositories/passwordAttempts';
 import type { Backend } from './backend';
 
 const WINDOW_MS = 15 * 60_000;
@@ -22,16 +23,27 @@ const composed = (password: string): string => password.normalize('NFKC');
 /** Argon2id, the library's default. */
 export const hashPassword = (password: string): Promise<string> => hash(composed(password));
 
-/** Limits are per account, so a colleague on the same network is never locked out. Counting first stops parallel guesses too. */
-async function spendAttempt({ store, now }: Backend, { email, address }: PasswordAttempt): Promise<void> {
-  const lockedUntil = await store.write(async sql => {
-    await deleteLapsedAttempts(sql, instantOf(now()));
-    const expiresAt = instantOf(now() + WINDOW_MS);
-    const here = await countAttempt(sql, { email, address, expiresAt });
-    if (here.attempts > ATTEMPTS_FROM_ONE_ADDRESS) return here.expiresAt;
-    const anywhere = await countAttempt(sql, { email, address: ANYWHERE, expiresAt });
-    return anywhere.attempts > ATTEMPTS_FROM_ANYWHERE ? anywhere.expiresAt : null;
+/** Limits are per account, so a colleague on the same network is never locked out. */
+async function countAgainstLimits(
+  address: string,
+  count: (address: string) => Promise<PasswordAttempts>
+): Promise<{ lockedUntil?: string }> {
+  const here = await count(address);
+  if (here.attempts > ATTEMPTS_FROM_ONE_ADDRESS) return { lockedUntil: here.expiresAt };
+  const anywhere = await count(ANYWHERE);
+  return anywhere.attempts > ATTEMPTS_FROM_ANYWHERE ? { lockedUntil: anywhere.expiresAt } : {};
+}
+
+/** Counting before the password is checked stops parallel guesses too. */
+async function spendAttempt({ store, now, unsavedAttempts }: Backend, { email, address: from }: PasswordAttempt): Promise<void> {
+  const [at, expiresAt] = [instantOf(now()), instantOf(now() + WINDOW_MS)];
+  const saving = store.write(async sql => {
+    await deleteLapsedAttempts(sql, at, instantOf(now() + 2 * WINDOW_MS));
+    return countAgainstLimits(from, address => countAttempt(sql, { email, address, expiresAt }));
   });
+  const countUnsaved = async (address: string): Promise<PasswordAttempts> =>
+    unsavedAttempts.count({ email, address, expiresAt }, await findAttempts(store.sql, email, address, at), at);
+  const { lockedUntil } = (await unlessOutage(saving)) ?? (await countAgainstLimits(from, countUnsaved));
   if (!lockedUntil) return;
   const seconds = Math.max(1, Math.ceil((Date.parse(lockedUntil) - now()) / 1000));
   throw new ApiError(
@@ -45,6 +57,9 @@ export async function isRightPassword(backend: Backend, attempt: PasswordAttempt
   await spendAttempt(backend, attempt);
   // An unknown e-mail takes as long to refuse as a wrong password.
   const isRight = passwordHash ? await verify(passwordHash, composed(attempt.password)) : !(await hashPassword(attempt.password));
-  if (isRight) await backend.store.write(sql => clearAttempts(sql, attempt.email, [attempt.address, ANYWHERE]));
-  return isRight;
+  if (!isRight) return false;
+  const addresses = [attempt.address, ANYWHERE];
+  backend.unsavedAttempts.clear(attempt.email, addresses);
+  await unlessOutage(backend.store.write(sql => clearAttempts(sql, attempt.email, addresses)));
+  return true;
 }

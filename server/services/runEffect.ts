@@ -10,7 +10,7 @@ import { conflictError } from '../../domain/Refusal';
 import { refusals } from '../../locales/en/refusals';
 import { dayIn, instantOf } from '../calendar';
 import { logActivity } from '../repositories/activities';
-import { saveBusiness } from '../repositories/businesses';
+import { setImageUses } from '../repositories/images';
 import {
   deleteRecord,
   insertRecord,
@@ -22,6 +22,7 @@ import {
 import type { WriteScope } from '../repositories/scope';
 import { DatabaseSource, NotLoaded } from './DatabaseSource';
 import { asOfToday } from './expiry';
+import { advanceQuotationNumber } from './quotationNumbers';
 
 /** Each version of a record has its own `updatedAt`, even if the clock stands still or is set back. */
 const versionAfter = (at: string, { updatedAt }: AnyRecord): string => (at > updatedAt ? at : instantOf(Date.parse(updatedAt) + 1));
@@ -29,12 +30,12 @@ const versionAfter = (at: string, { updatedAt }: AnyRecord): string => (at > upd
 interface Outcome<Result> {
   result: Result;
   context: EffectContext;
-  numbersTaken: number;
+  isNumberTaken: boolean;
 }
 
 function attempt<Result>(scope: WriteScope, source: DatabaseSource, effect: (context: EffectContext) => Result): Outcome<Result> {
   const { business, user, userId, at, newId } = scope;
-  let numbersTaken = 0;
+  let isNumberTaken = false;
   const context: EffectContext = {
     business,
     user,
@@ -43,28 +44,39 @@ function attempt<Result>(scope: WriteScope, source: DatabaseSource, effect: (con
     newId,
     now: instantOf(scope.now),
     dayOf: instant => dayIn(business.timeZone, Date.parse(instant)),
-    takeQuotationNumber: () => quotationNumber(business.quotePrefix, business.nextQuoteNo + numbersTaken++),
+    takeQuotationNumber: () => {
+      if (isNumberTaken) throw new Error('An effect takes at most one quotation number');
+      isNumberTaken = true;
+      return quotationNumber(business.quotePrefix, business.nextQuoteNo);
+    },
     source,
     records: new StagedChanges(source, before => versionAfter(at, before)),
     events: [],
     remarks: new Set(),
   };
   const result = effect(context);
-  return { result, context, numbersTaken };
+  return { result, context, isNumberTaken };
 }
 
 async function storeChange(scope: WriteScope, { records }: EffectContext, { kind, id, before, after }: StagedChange): Promise<void> {
-  if (!after) return deleteRecord(scope, kind, before as AnyRecord);
-  if (!before) {
+  if (!after) await deleteRecord(scope, kind, before as AnyRecord);
+  else if (before) await replaceRecord(scope, kind, before, after);
+  else {
     const holder = 'customerId' in after ? records.require('customers', after.customerId) : undefined;
     if (!(await insertRecord(scope, kind, after, holder?.assignedUserId))) throw conflictError('duplicate_id', refusals.idTaken);
-  } else {
-    const { assignedUserId } = after as Customer;
-    if (kind === 'customers' && assignedUserId !== (before as Customer).assignedUserId)
-      await moveCustomerRecords(scope, id, assignedUserId);
-    await replaceRecord(scope, kind, before, after);
   }
-  if ('lines' in after && after.lines !== (before as Quotation | undefined)?.lines) await setQuotedProducts(scope, after);
+  if (after && 'lines' in after && after.lines !== (before as Quotation | undefined)?.lines) await setQuotedProducts(scope, after);
+  if (kind === 'products' || kind === 'quotations') await setImageUses(scope.sql, id, after ? JSON.stringify(after) : '');
+}
+
+/** The ids of reassigned customers, by their new assignee. */
+function reassignedCustomers(changes: StagedChange[]): Map<string, string[]> {
+  const byAssignee = new Map<string, string[]>();
+  for (const { before, after } of changes.filter(({ kind }) => kind === 'customers') as { before?: Customer; after?: Customer }[]) {
+    if (!before || !after || before.assignedUserId === after.assignedUserId) continue;
+    byAssignee.set(after.assignedUserId, [...(byAssignee.get(after.assignedUserId) ?? []), after.id]);
+  }
+  return byAssignee;
 }
 
 /** The customers who gained or lost a pending follow-up. One that gives way to its successor changes nothing. */
@@ -77,30 +89,58 @@ function withChangedPending(changes: StagedChange[]): string[] {
   return [...gained].flatMap(([customerId, gain]) => (gain ? customerId : []));
 }
 
-async function store(scope: WriteScope, { context, numbersTaken }: Outcome<unknown>): Promise<void> {
-  const { changes } = context.records;
-  for (const change of changes) await storeChange(scope, context, change);
-  for (const customerId of withChangedPending(changes)) await refreshHasNextStep(scope, customerId);
-  if (numbersTaken) await saveBusiness(scope, { ...scope.business, nextQuoteNo: scope.business.nextQuoteNo + numbersTaken });
-  for (const { kind, id, customerId, detail, recipientId } of context.events) {
-    const subject = { entity: ENTITY_OF_KIND[kind], entityId: id, customerId };
-    await logActivity(scope, { ...subject, action: actionOf(detail.event), detail, recipient: recipientId });
+async function store(scope: WriteScope, outcomes: Outcome<unknown>[]): Promise<void> {
+  const reassigned = reassignedCustomers(outcomes.flatMap(({ context }) => context.records.changes));
+  for (const [assigneeId, customerIds] of reassigned) await moveCustomerRecords(scope, customerIds, assigneeId);
+  for (const { context, isNumberTaken } of outcomes) {
+    const { changes } = context.records;
+    for (const change of changes) await storeChange(scope, context, change);
+    for (const customerId of withChangedPending(changes)) await refreshHasNextStep(scope, customerId);
+    if (isNumberTaken) await advanceQuotationNumber(scope);
+    for (const { kind, id, customerId, detail, recipientId } of context.events) {
+      const subject = { entity: ENTITY_OF_KIND[kind], entityId: id, customerId };
+      await logActivity(scope, { ...subject, action: actionOf(detail.event), detail, recipient: recipientId });
+    }
   }
 }
 
-async function runAndStore<Result>(scope: WriteScope, effect: (context: EffectContext) => Result): Promise<Outcome<Result>> {
-  const source = new DatabaseSource(scope);
-  let outcome: Outcome<Result> | undefined;
-  while (!outcome) {
+async function run<Result>(
+  scope: WriteScope,
+  source: DatabaseSource,
+  effect: (context: EffectContext) => Result
+): Promise<Outcome<Result>> {
+  for (;;) {
     try {
-      outcome = attempt(scope, source, effect);
+      return attempt(scope, source, effect);
     } catch (thrown) {
       if (!(thrown instanceof NotLoaded)) throw thrown;
       await thrown.load();
     }
   }
-  await store(scope, outcome);
+}
+
+async function runAndStore<Result>(scope: WriteScope, effect: (context: EffectContext) => Result): Promise<Outcome<Result>> {
+  const outcome = await run(scope, new DatabaseSource(scope), effect);
+  await store(scope, [outcome]);
   return outcome;
+}
+
+const CUSTOMERS_AT_ONCE = 250;
+
+/** Reads and stores in batches. The effect must keep to its own customer's records. */
+export async function runEffectOnCustomers(
+  scope: WriteScope,
+  ids: string[],
+  effect: (context: EffectContext, customer: Customer) => unknown
+): Promise<void> {
+  for (let from = 0; from < ids.length; from += CUSTOMERS_AT_ONCE) {
+    const source = new DatabaseSource(scope);
+    const outcomes = [];
+    for (const customer of await source.loadCustomers(ids.slice(from, from + CUSTOMERS_AT_ONCE))) {
+      outcomes.push(await run(scope, source, context => effect(context, customer)));
+    }
+    await store(scope, outcomes);
+  }
 }
 
 export const runEffect = async <Result>(scope: WriteScope, effect: (context: EffectContext) => Result): Promise<Result> =>

@@ -1,37 +1,26 @@
 import { isOwner } from '../../domain/access';
-import type { ActivityDetail } from '../../domain/activity';
-import { actionOf } from '../../domain/activity';
 import type { WriteAnswer } from '../../domain/answers';
 import { written } from '../../domain/effects/lateWrites';
 import { withFields } from '../../domain/recordChanges';
 import type { StaffMember, User } from '../../domain/records';
+import { conflictError } from '../../domain/Refusal';
 import type { ProfilePatch, UserPatch } from '../../domain/requests/accountRequests';
 import type { PageQuery } from '../../domain/requests/listQueries';
 import { refusals } from '../../locales/en/refusals';
-import { conflictError } from '../ApiError';
-import { instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
-import { logActivity } from '../repositories/activities';
 import { closeLinks, whichLinks } from '../repositories/links';
 import type { ReadScope, WriteScope } from '../repositories/scope';
-import type { Caller } from '../repositories/signIns';
+import { endSignIns, type Caller } from '../repositories/signIns';
 import { colleaguesQuery, saveUser, staffOf, userOf } from '../repositories/users';
+import { changedFields, logUserEvent } from './accountEvents';
 import { handOver, releaseFollowUps, requireColleague } from './assignments';
 import { listAnswer } from './lists';
+import { timeOfWrite } from './writes';
 
 const isActiveOwner = (person: StaffMember): boolean => person.active && isOwner(person);
 
 /** A push token is for its own user's eyes. */
 const asColleague = (viewer: User, user: User): User => (user.id === viewer.id ? user : { ...user, pushToken: null });
-
-async function logUserEvent(scope: WriteScope, user: User, detail: ActivityDetail): Promise<void> {
-  await logActivity(scope, {
-    entity: 'user',
-    entityId: user.id,
-    action: actionOf(detail.event),
-    detail: { label: user.name, ...detail },
-  });
-}
 
 export function listUsers(scope: ReadScope, page: PageQuery): Promise<string> {
   const query = colleaguesQuery(scope);
@@ -42,10 +31,16 @@ export function listUsers(scope: ReadScope, page: PageQuery): Promise<string> {
   );
 }
 
-export async function editProfile(sql: Sql, caller: Caller, patch: ProfilePatch): Promise<WriteAnswer<User>> {
-  const user = { ...withFields(caller.user, patch), updatedAt: instantOf(caller.clock) };
-  await saveUser(sql, user);
+export async function editProfile(sql: Sql, caller: Caller, now: number, patch: ProfilePatch): Promise<WriteAnswer<User>> {
+  const user = { ...withFields(caller.user, patch), updatedAt: timeOfWrite(caller.clock, now) };
+  await saveUser(sql, user, caller.clock);
   return written(user);
+}
+
+/** Deactivation ends links and sign-ins for good. The sign-ins stay until a reactivation, so that a phone is told why it is refused. */
+async function endAccess({ sql, clock }: WriteScope, user: User): Promise<void> {
+  if (user.active) await endSignIns(sql, user.id);
+  else await closeLinks(sql, whichLinks.resetting(user.id), 'revoked', clock);
 }
 
 export async function editUser(scope: WriteScope, id: string, { handoverTo, ...changes }: UserPatch): Promise<WriteAnswer<User>> {
@@ -61,9 +56,14 @@ export async function editUser(scope: WriteScope, id: string, { handoverTo, ...c
   }
   if (before.active && !user.active) await handOver(scope, before, handoverTo ?? defaultAssigneeId);
   else if (isOwner(before) && !isOwner(user)) await releaseFollowUps(scope, before);
-  await saveUser(scope.sql, user);
+  if (before.active !== user.active) await endAccess(scope, user);
+  await saveUser(scope.sql, user, scope.clock);
   const switched = user.active ? 'reactivated' : 'deactivated';
-  await logUserEvent(scope, user, { event: user.active === before.active ? 'edited' : switched });
+  const edits = changedFields(before, { ...user, active: before.active });
+  await logUserEvent(scope, user, {
+    event: user.active === before.active ? 'edited' : switched,
+    ...(edits.length > 0 && { changes: edits }),
+  });
   return written(asColleague(scope.user, user));
 }
 

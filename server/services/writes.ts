@@ -1,39 +1,15 @@
 // The one path of every signed-in write: take the clock, make sure of the caller, do the work once.
 import { randomUUID } from 'node:crypto';
-import { isOwner, maySeeCustomer } from '../../domain/access';
-import type { User } from '../../domain/records';
-import { refusals } from '../../locales/en/refusals';
-import { conflictError, notFound } from '../ApiError';
+import { isOwner } from '../../domain/access';
 import { instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
 import { advanceClock } from '../repositories/businesses';
-import { findReceipt, insertReceipt } from '../repositories/receipts';
 import type { WriteScope } from '../repositories/scope';
 import type { Caller } from '../repositories/signIns';
 import { lockUser } from '../repositories/users';
 import type { Backend } from './backend';
-import { identify, requireBusiness, requireOwner } from './callers';
-import { hashOf } from './tokens';
-
-export interface IdempotencyKey {
-  /** The user's id and their Idempotency-Key. */
-  key: string;
-  /** Names what was asked, so that the key cannot fetch another write's answer. */
-  request: string;
-}
-
-function customerIdOf({ item }: { item?: { id: string; customerId?: string; phoneE164?: string } }): string | null {
-  return (item?.phoneE164 ? item.id : item?.customerId) ?? null;
-}
-
-export async function earlierAnswer(sql: Sql, user: User, idempotency: IdempotencyKey | null): Promise<string | undefined> {
-  const receipt = idempotency && (await findReceipt(sql, hashOf(idempotency.key)));
-  if (!receipt) return undefined;
-  const { request, assignedUserId, answer } = receipt;
-  if (request !== idempotency.request) throw conflictError('key_reused', refusals.keyReused);
-  if (assignedUserId && !maySeeCustomer(user, { assignedUserId })) throw notFound('customers');
-  return answer;
-}
+import { identify, requireOwner, scopeOf } from './callers';
+import { earlierAnswer, keepAnswer, type IdempotencyKey } from './repeatedWrites';
 
 /** Resolves to the answer as JSON. `caller.clock` is the write's stamp. */
 export function writeToAccount(
@@ -58,20 +34,9 @@ export function writeToAccount(
 
   return store.write(async sql => {
     const caller = await takeTurn(sql);
-    const earlier = await earlierAnswer(sql, caller.user, idempotency);
-    if (earlier) return earlier;
-    const result = await work(sql, caller);
-    const answer = JSON.stringify(result);
-    if (idempotency) {
-      await insertReceipt(sql, {
-        keyHash: hashOf(idempotency.key),
-        request: idempotency.request,
-        customerId: customerIdOf(result),
-        answer,
-      });
-    }
-    return answer;
-  });
+    const earlier = await earlierAnswer(sql, caller, now(), idempotency);
+    return earlier ?? keepAnswer(sql, now(), idempotency, await work(sql, caller));
+  }, seen.business?.id);
 }
 
 const BURST_MS = 1_000;
@@ -83,7 +48,7 @@ export function writeScopeFor(sql: Sql, caller: Caller, now: number): WriteScope
   const { user, clock } = caller;
   let sequence = 0;
   const context = { userId: user.id, at: timeOfWrite(clock, now), newId: randomUUID, nextInSequence: () => sequence++ };
-  return { sql, user, business: requireBusiness(caller), clock, now, ...context };
+  return { ...scopeOf(sql, caller, now), ...context };
 }
 
 /** Resolves to the answer as JSON. */

@@ -57,6 +57,37 @@ test('an invite dies when revoked, or after 7 days', async () => {
   await expectInvalid(accept(kept.link), 'token');
 });
 
+test('inviting an e-mail again replaces its invite, so that no one is both a person and invited', async () => {
+  const { owner } = await api.openShop();
+  const email = uniqueEmail('twice');
+  const statuses = async () => (await owner.list('/invites')).filter(each => each.email === email).map(({ status }) => status);
+  const [first, second] = [await invite(owner, email), await invite(owner, email.toUpperCase())];
+  expect((await statuses()).sort()).toEqual(['pending', 'revoked']);
+  await expectInvalid(accept(first.link), 'token');
+  await accept(second.link);
+  expect((await statuses()).sort()).toEqual(['accepted', 'revoked']);
+});
+
+test.each(['invite', 'reset'])('accepting a link to %s can be repeated with its key and password, and in no other way', async purpose => {
+  const { owner, priya } = await api.openShop();
+  const { link } = await (purpose === 'invite' ? invite(owner) : owner.call('POST', `/users/${priya.id}/reset-link`));
+  const attempt = (key, password = 'a-new-password') =>
+    api.post('/auth/accept-invite', { token: tokenOf(link), name: 'Dev', password }, key ? { 'idempotency-key': key } : {});
+  const answers = [...(await Promise.all([attempt('one'), attempt('one')])), await attempt('one')];
+  for (const answer of answers) expect(await new Colleague(api.server.url, answer).item('GET', '/me')).toEqual(answers[0].user);
+  await expectRefused(attempt('one', 'another-password'), 401, 'unauthenticated');
+  await expectInvalid(attempt('two'), 'token');
+  await expectInvalid(attempt(null), 'token');
+});
+
+test('a password change that is sent twice with one key succeeds both times', async () => {
+  const { priya } = await api.openShop();
+  const change = () =>
+    priya.call('POST', '/auth/password', { currentPassword: PASSWORD, password: 'a-new-one' }, { 'idempotency-key': 'k' });
+  expect([...(await Promise.all([change(), change()])), await change()]).toEqual([{}, {}, {}]);
+  await login(priya.email, 'a-new-one');
+});
+
 test('an invite never changes an existing account', async () => {
   const [one, other] = [await api.openShop(), await api.openShop()];
   await expectRefused(invite(other.owner, one.priya.email.toUpperCase()), 409, 'email_taken');

@@ -68,6 +68,20 @@ test('a photo over 15 MB or 100 megapixels is refused', async () => {
   });
 });
 
+test('a photo that must be decoded whole has a lower limit, which the refusal names', async () => {
+  const wide = () => picture(5_000, 4_000);
+  await owner.uploadImage(await wide().jpeg().toBuffer());
+  await owner.uploadImage(await picture(4_000, 3_000).jpeg({ progressive: true }).toBuffer());
+  for (const photo of [wide().jpeg({ progressive: true }), wide().png({ progressive: true }), picture(20_000, 1_000).png()]) {
+    const refused = await refusal(owner.uploadImage(await photo.toBuffer()));
+    expect(refused).toMatchObject({
+      status: 413,
+      code: 'too_large',
+      message: expect.stringContaining('at most 17 megapixels in this format'),
+    });
+  }
+});
+
 test('the longest name that search can expand is stored and found', async () => {
   const name = Array.from({ length: 200 }, (_, n) => String.fromCharCode(0x3300 + ((n * n * 7 + n) % 87))).join('');
   await owner.addCustomer({ name });

@@ -21,7 +21,62 @@ test('a deactivated user is refused at once, by every door, until reactivated', 
   expect((await owner.list('/activities', { entityId: priya.id })).map(({ detail }) => detail.event)).toEqual([
     'reactivated',
     'deactivated',
+    'created',
   ]);
+});
+
+test('reactivation brings back neither a lost phone’s sign-in nor an old reset link', async () => {
+  const { owner, priya } = await api.openShop();
+  const { refreshToken } = await api.post('/auth/login', { email: priya.email, password: PASSWORD });
+  const { link } = await owner.call('POST', `/users/${priya.id}/reset-link`);
+  await editUser(owner, priya, { active: false });
+  await editUser(owner, priya, { active: true });
+  await expectRefused(priya.call('GET', '/sync'), 401, 'unauthenticated');
+  await expectRefused(api.post('/auth/refresh', { refreshToken }), 401, 'unauthenticated');
+  await expectInvalid(api.post('/auth/accept-invite', { token: tokenOf(link), password: 'a-new-password' }), 'token');
+  await priya.signInAgain();
+  await editUser(owner, priya, { active: true, name: 'Priya N' });
+  await priya.call('GET', '/sync');
+});
+
+test('the log has joins, reset links, password changes, and what was changed of a person or the business', async () => {
+  const { owner, priya } = await api.openShop();
+  await priya.call('POST', '/auth/password', { currentPassword: PASSWORD, password: 'a-new-password' });
+  const { link } = await owner.call('POST', `/users/${priya.id}/reset-link`);
+  await api.post('/auth/accept-invite', { token: tokenOf(link), password: 'a-third-password' });
+  await editUser(owner, priya, { name: 'Priya N', role: 'owner' });
+  const secret = field => ({ event: 'edited', label: 'Priya Nair', changes: [{ field, from: null, to: null }] });
+  const edits = [
+    { field: 'name', from: 'Priya Nair', to: 'Priya N' },
+    { field: 'role', from: 'sales', to: 'owner' },
+  ];
+  expect((await owner.list('/activities', { entityId: priya.id })).map(({ userId, detail }) => [userId, detail])).toEqual([
+    [owner.id, { event: 'edited', label: 'Priya N', changes: edits }],
+    [priya.id, secret('password')],
+    [owner.id, secret('resetLink')],
+    [priya.id, secret('password')],
+    [priya.id, { event: 'created', label: 'Priya Nair' }],
+  ]);
+
+  for (const _time of [1, 2]) await owner.call('PATCH', '/business', { name: 'Kaveri Tiles', taxPercent: 12, closedDays: [0] });
+  const [newest, second] = await owner.list('/activities');
+  expect(second.entity).toBe('user');
+  expect(newest.detail.changes).toHaveLength(2);
+  expect(newest.detail.changes).toContainEqual({ field: 'taxPercent', from: '18', to: '12' });
+  expect(newest.detail.changes).toContainEqual({ field: 'closedDays', from: '[]', to: '[0]' });
+});
+
+test('N5: a handover of more customers than one batch moves every record, and tells the former assignee’s device', async () => {
+  const { owner, priya, rahul } = await api.openShop();
+  const customers = await Promise.all(Array.from({ length: 260 }, () => priya.addCustomer()));
+  const followUps = await Promise.all(customers.map(customer => priya.addFollowUp(customer)));
+  const { syncedAt } = await priya.call('GET', '/sync');
+  await owner.call('POST', `/users/${priya.id}/handover`, { handoverTo: rahul.id });
+  const everyId = idsOf([...customers, ...followUps]).sort();
+  const [gained, lost] = await Promise.all([rahul, priya].map(person => person.call('GET', `/sync?updatedSince=${syncedAt}`)));
+  expect(idsOf([...gained.customers, ...gained.followUps].filter(each => each.assignedUserId === rahul.id)).sort()).toEqual(everyId);
+  expect(idsOf(lost.removed).sort()).toEqual(everyId);
+  expect((await owner.list('/activities')).filter(({ detail }) => detail.event === 'reassigned')).toHaveLength(521);
 });
 
 test('N4: a follow-up goes to the customer’s assignee or an owner, and moves along with the customer', async () => {
@@ -116,6 +171,9 @@ test('“Send to owner” reaches the owner’s log once, and no colleague’s',
   const note = { id: randomUUID(), text: 'Anita Rao, wants <b>grey</b>' };
   await priya.call('POST', '/activities/owner-note', note);
   await priya.call('POST', '/activities/owner-note', note);
-  expect(await owner.list('/activities', { userId: priya.id })).toMatchObject([{ detail: { event: 'sent_to_owner', note: note.text } }]);
-  expect(await rahul.list('/activities')).toEqual([]);
+  expect(await owner.list('/activities', { userId: priya.id })).toMatchObject([
+    { detail: { event: 'sent_to_owner', note: note.text } },
+    { detail: { event: 'created' } },
+  ]);
+  expect(await rahul.list('/activities')).toMatchObject([{ entityId: rahul.id, detail: { event: 'created' } }]);
 });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import sharp from 'sharp';
 import { sqliteFile } from '../../server/database/sqlite';
-import { openShop, signInByApi } from '../support/openShop';
+import { hire, openShop, signInByApi } from '../support/openShop';
 import { ServerProcess } from '../support/serverProcess';
 
 const folder = mkdtempSync(join(tmpdir(), 'tile-sales-backups-'));
@@ -42,7 +42,9 @@ afterAll(async () => {
 });
 
 test('a backup taken during writes brings back records, photos and sign-ins on another machine', async () => {
-  expect(await spare.cli('restore', backup)).toContain('Kaveri Tiles: the last quotation number is Q-0002');
+  expect(await spare.cli('restore', backup)).toContain(
+    'Kaveri Tiles: the last quotation number is Q-0002 in the backup. The next will be Q-1003, which skips 1000'
+  );
   await spare.start();
 
   const priya = await signInByApi(spare.url, shop.priya);
@@ -50,6 +52,7 @@ test('a backup taken during writes brings back records, photos and sign-ins on a
   expect(await priya.item('GET', `/quotations/${quotation.id}`)).toEqual(quotation);
   expect(Buffer.from(await photoOn(spare))).toEqual(Buffer.from(await photoOn(original)));
   expect((await priya.call('GET', '/sync')).epoch).not.toBe(epoch);
+  expect(await priya.addQuotation({ id: quotation.customerId }, { id: quotation.lines[0].productId })).toMatchObject({ number: 'Q-1003' });
 });
 
 test('a backup is private, and never replaces a file or invents a database', async () => {
@@ -96,4 +99,18 @@ test('a restore replaces a database that no longer opens', async () => {
   writeFileSync(sqliteFile(original.dataDir), 'x'.repeat(8_192));
   await original.cli('restore', backup);
   expect(await namesOn(await original.start())).toEqual(['Anita Rao']);
+});
+
+test('after a restore no number is given twice, and someone hired again is the user that their phone knows', async () => {
+  const quote = async () => (await shop.priya.addQuotation({ id: quotation.customerId }, { id: quotation.lines[0].productId })).number;
+  const hireDev = async () => (await hire(shop.owner, 'Dev', 'dev@example.com')).id;
+  const devId = await hireDev();
+  await shop.owner.call('PATCH', '/business', { nextQuoteNo: 2_000 });
+  expect(await quote()).toBe('Q-2000');
+  await original.stop();
+  for (const _time of [1, 2]) expect(await original.cli('restore', backup)).toContain('The next will be Q-2001.');
+  await original.start();
+  expect(await quote()).toBe('Q-2001');
+  await expect(shop.owner.call('PATCH', '/business', { nextQuoteNo: 2_000 })).rejects.toThrow('from 2000 to 2001');
+  expect(await hireDev()).toBe(devId);
 });

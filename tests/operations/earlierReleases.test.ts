@@ -1,32 +1,29 @@
-// releases/ holds each release's sample showroom (`npm run demo`, then `backup` and gzip). Every later release must open them.
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
-import Sqlite from 'better-sqlite3';
 import { z } from 'zod';
 import { timelineAnswerSchema } from '../../domain/answers';
 import { customerSchema, followUpSchema, productSchema, projectSchema, quotationSchema } from '../../domain/records';
-import { sqliteFile } from '../../server/database/sqlite';
+import { openBackend } from '../../server/services/backend';
+import { runHousekeeping } from '../../server/services/housekeeping';
+import { readSettings } from '../../server/settings';
+import { everythingStored } from '../support/everythingStored';
 import { signInByApi } from '../support/openShop';
 import { ServerProcess } from '../support/serverProcess';
+import { releasedDatabase, RELEASES } from './releasedDatabase';
 
-const RELEASES = join(__dirname, 'releases');
+describe.each(RELEASES)('the database in %s', name => {
+  let database, server;
 
-describe.each(readdirSync(RELEASES))('the database in %s', name => {
-  let server;
-
-  beforeEach(() => {
-    server = new ServerProcess({ env: { DATA_DIR: mkdtempSync(join(tmpdir(), 'tile-sales-')) } });
-    writeFileSync(sqliteFile(server.dataDir), gunzipSync(readFileSync(join(RELEASES, name))));
-  });
+  async function openAsOwner(statements) {
+    database = await releasedDatabase(name, statements);
+    server = new ServerProcess({ env: database.env });
+    return signInByApi((await server.start()).url, { email: 'meera@example.com', password: 'kaveri-demo' });
+  }
   afterEach(async () => {
     await server.dispose();
-    rmSync(server.dataDir, { recursive: true });
+    await database.remove();
   });
 
   test('opens with every record readable, and takes new work', async () => {
-    const owner = await signInByApi((await server.start()).url, { email: 'meera@example.com', password: 'kaveri-demo' });
+    const owner = await openAsOwner();
     const read = async (path, schema) => z.array(schema).parse(await owner.list(path));
     const [customers, projects, products, quotations, followUps] = await Promise.all([
       read('/customers', customerSchema),
@@ -49,8 +46,29 @@ describe.each(readdirSync(RELEASES))('the database in %s', name => {
     expect(await owner.addQuotation(anita, products[0])).toMatchObject({ number: 'Q-0036' });
   });
 
+  test('forgets a customer who was deleted, and keeps every photo in use', async () => {
+    const anita = `(select id from customers where searchText like 'anitarao%')`;
+    const owner = await openAsOwner(`
+      insert into receipts values ('key', 'POST /customers', ${anita}, '{"item":{"notes":"carpenter to fix"}}');
+      update activities set action = 'delete' where entityId = ${anita};
+      delete from customers where id = ${anita}`);
+    const backend = await openBackend(readSettings(database.env), () => Date.now());
+    await runHousekeeping(backend);
+    expect(await everythingStored(backend.store.sql)).not.toContain('carpenter to fix');
+    await runHousekeeping({ ...backend, now: () => Date.now() + 31 * 86_400_000 }).finally(backend.store.close);
+
+    const urls = new Set(JSON.stringify([await owner.list('/products'), await owner.list('/quotations')]).match(/\/images\/[\w-]+/g));
+    const headers = { authorization: `Bearer ${owner.accessToken}` };
+    expect(await Promise.all([...urls].map(async url => (await fetch(server.url + url, { headers })).status))).toEqual(Array(13).fill(200));
+  });
+
+  test('lets a mistyped next number be lowered, to an unused one only', async () => {
+    const owner = await openAsOwner(`update businesses set doc = json_set(doc, '$.nextQuoteNo', 999999999)`);
+    await expect(owner.call('PATCH', '/business', { nextQuoteNo: 35 })).rejects.toThrow('below 36');
+    await owner.call('PATCH', '/business', { nextQuoteNo: 36 });
+  });
+
   test('is refused once a newer release has changed it', async () => {
-    new Sqlite(sqliteFile(server.dataDir)).exec(`insert into kysely_migration values ('999-future', '2099-01-01')`).close();
-    await expect(server.start()).rejects.toThrow('written by a newer release');
+    await expect(openAsOwner(`insert into kysely_migration values ('999-future', '2099-01-01')`)).rejects.toThrow('newer release');
   });
 });

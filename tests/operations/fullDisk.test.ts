@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { findProgram } from '../../scripts/lib/findProgram';
+import { callApi } from '../support/Colleague';
+import { signInByApi } from '../support/openShop';
 import { runningShop } from './runningShop';
 
 // A limit on file size makes the server's own writes fail, with no need to be root or to fill a real disk.
@@ -9,6 +11,7 @@ const onLinux = findProgram('prlimit') ? describe : describe.skip;
 onLinux('a disk with no room', () => {
   const run = runningShop('sqlite');
   const limitFiles = bytes => execFileSync('prlimit', ['--pid', String(run.server.pid), `--fsize=${bytes}:`]);
+  const health = () => callApi(`${run.server.url}/health`, 'GET');
 
   test('refuses a save with a clear error, keeps reading, and recovers without a restart', async () => {
     const { priya } = run;
@@ -18,7 +21,11 @@ onLinux('a disk with no room', () => {
     await expect(priya.addCustomer({ name: 'Refused' })).rejects.toMatchObject({ status: 503, answer: { code: 'unavailable' } });
     expect(await priya.list('/customers')).toMatchObject([{ name: 'Before' }]);
 
+    await expect(health()).rejects.toMatchObject({ status: 503, answer: { code: 'unavailable' } });
+    await (await signInByApi(run.server.url, priya)).call('GET', '/sync');
+
     limitFiles('unlimited');
+    expect(await health()).toEqual({ status: 'ok' });
     await priya.addCustomer({ name: 'After' });
     expect((await priya.list('/customers')).map(({ name }) => name).sort()).toEqual(['After', 'Before']);
   });

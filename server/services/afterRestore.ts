@@ -1,0 +1,26 @@
+import type { Business } from '../../domain/records';
+import type { Store } from '../database/tables';
+import { allBusinesses, updateBusiness } from '../repositories/businesses';
+import { renewEpoch } from '../repositories/serverState';
+import { skipNumbersSinceBackup, type ReplacedNumbering } from './quotationNumbers';
+
+export interface RestoredBusiness {
+  /** As the backup had it. */
+  business: Business;
+  nextQuoteNo: number;
+  /** Whether the replaced data told which numbers had been given out. */
+  isExact: boolean;
+}
+
+/** Makes restored data safe to serve: devices sync afresh, and no quotation number is given twice. `replaced` is by business id. */
+export const prepareRestoredData = (store: Store, replaced: Map<string, ReplacedNumbering>): Promise<RestoredBusiness[]> =>
+  store.write(async sql => {
+    await renewEpoch(sql);
+    const restored: RestoredBusiness[] = [];
+    for (const business of await allBusinesses(sql)) {
+      const nextQuoteNo = await skipNumbersSinceBackup(sql, business, replaced.get(business.id));
+      await updateBusiness(sql, { ...business, nextQuoteNo });
+      restored.push({ business, nextQuoteNo, isExact: replaced.has(business.id) });
+    }
+    return restored;
+  });
