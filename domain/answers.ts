@@ -22,8 +22,13 @@ export interface ItemAnswer<Item> {
 export const WRITE_REMARKS = ['product_restored', 'link_dropped', 'assigned_to_other', 'not_applied'] as const;
 export type WriteRemark = (typeof WRITE_REMARKS)[number];
 
+const versionsSchema = z
+  .array(z.object({ id: z.guid(), from: z.iso.datetime(), to: z.iso.datetime() }))
+  .optional()
+  .describe('The `updatedAt` of each record that the write changed, before and after');
+
 export const writeAnswerOf = (item: z.ZodType): z.ZodObject =>
-  z.object({ item, conflict: z.boolean(), remarks: z.array(z.enum(WRITE_REMARKS)).optional() });
+  z.object({ item, conflict: z.boolean(), remarks: z.array(z.enum(WRITE_REMARKS)).optional(), versions: versionsSchema });
 
 export interface WriteAnswer<Item> extends ItemAnswer<Item> {
   conflict: boolean;
@@ -58,6 +63,7 @@ export const completionAnswerSchema = z.object({
   next: followUpSchema.nullable(),
   conflict: z.boolean(),
   remarks: z.array(z.enum(WRITE_REMARKS)).optional(),
+  versions: versionsSchema,
   earlierSuccessor: z.enum(['replaced', 'kept']).nullable().describe('What a second completion did with the first one’s successor'),
 });
 

@@ -13,7 +13,10 @@ export function isInCustomerView(customer: Customer, view: CustomerView, staffId
 }
 
 export const activeProjectsOf = ({ projects, customers }: Pick<LocalRecords, 'projects' | 'customers'>, staffId?: string): Project[] =>
-  projects.all.filter(project => isActiveProject(project) && (!staffId || customers.get(project.customerId)?.assignedUserId === staffId));
+  projects.all.filter(project => {
+    const customer = isActiveProject(project) && customers.get(project.customerId);
+    return customer && isInCustomerView(customer, 'all', staffId);
+  });
 
 export const newestFirst = (one: { createdAt: string }, other: { createdAt: string }): number =>
   compareText(other.createdAt, one.createdAt);

@@ -16,9 +16,7 @@ export interface Tally {
   value: string;
 }
 
-export type ReportedFollowUp = Pick<Tables['followUps'], 'assignedUserId' | 'status' | 'dueAt' | 'completedAt' | 'result'> & {
-  movedLate: number;
-};
+export type ReportedFollowUp = Pick<Tables['followUps'], 'assignedUserId' | 'status' | 'dueAt' | 'completedAt' | 'result'>;
 
 const eb = expressionBuilder<Tables, 'quotations' | 'followUps'>();
 
@@ -44,5 +42,5 @@ export const reportedFollowUpsQuery = (
 ): SelectQueryBuilder<Tables, 'followUps', ReportedFollowUp> =>
   sql
     .selectFrom('followUps')
-    .select(['assignedUserId', 'status', 'dueAt', 'completedAt', 'result', 'movedLate'])
+    .select(['assignedUserId', 'status', 'dueAt', 'completedAt', 'result'])
     .where(eb.and([...conditions, eb('logged', '=', 0), eb.or([eb('withdrawn', '=', 0), eb('status', '=', 'done')])]));

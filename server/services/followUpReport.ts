@@ -20,10 +20,10 @@ function noFigures(): FollowUpFigures {
   return { due: 0, doneOnTime: 0, doneLate: 0, open: 0, cancelled: 0, completionPercent: null, results };
 }
 
-function standingOf({ status, dueAt, completedAt, movedLate }: ReportedFollowUp, timeZone: string): Standing {
+function standingOf({ status, dueAt, completedAt }: ReportedFollowUp, timeZone: string): Standing {
   if (!completedAt) return status === 'pending' ? 'open' : 'cancelled';
   const isPastItsDay = completedAt > dueAt && dayIn(timeZone, Date.parse(completedAt)) > dayIn(timeZone, Date.parse(dueAt));
-  return movedLate || isPastItsDay ? 'doneLate' : 'doneOnTime';
+  return isPastItsDay ? 'doneLate' : 'doneOnTime';
 }
 
 function add(figures: FollowUpFigures, standing: Standing, { result }: ReportedFollowUp): void {
