@@ -39,7 +39,8 @@ export const refusals = {
   ownerAssigns: 'Only an owner can choose the assignee',
   noBusiness: 'Set up the business first',
   alreadySetUp: 'The business is already set up',
-  deadLink: 'This link has expired, was withdrawn or has been used. Ask for a new one',
+  deadLink:
+    'This link has expired, was withdrawn or has been used. If you have already chosen a password, sign in with it. Otherwise ask for a new one',
   emailTaken: 'This e-mail already has an account',
   noSuchAccount: (email: string): string => `No account has the e-mail ${email}`,
   inviteAccepted: 'This invite has been accepted. Deactivate the user instead',

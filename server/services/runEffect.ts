@@ -153,5 +153,9 @@ export async function answerEffect(
 ): Promise<WriteAnswer<AnyRecord>> {
   const { result, context } = await runAndStore(scope, effect);
   const item = 'lines' in result.item ? asOfToday(scope, result.item) : result.item;
-  return { ...result, item, ...(context.remarks.size > 0 && { remarks: [...context.remarks] }) };
+  // By these a device tells the changes that its own write made from a colleague's.
+  const versions = context.records.changes.flatMap(({ id, before, after }) =>
+    before && after && before.updatedAt !== after.updatedAt ? { id, from: before.updatedAt, to: after.updatedAt } : []
+  );
+  return { ...result, item, ...(context.remarks.size > 0 && { remarks: [...context.remarks] }), ...(versions.length > 0 && { versions }) };
 }
