@@ -28,10 +28,8 @@ function withdraw(context: EffectContext, successor: FollowUp, withdrawnBy: 'und
 function addSuccessor(context: EffectContext, done: FollowUp, customer: Customer, next: NextStep): FollowUp {
   const { customerId, projectId, quotationId, completedAt } = done;
   const { purpose = done.purpose, assignedUserId: wantedId = done.assignedUserId } = next;
-  const isSameAssignee = wantedId === done.assignedUserId || (wantedId === context.userId && !isOwner(context.user));
-  const assignedUserId = isSameAssignee
-    ? presentAssigneeId(context, done, customer)
-    : chooseFollowUpAssignee(context, wantedId, customer).id;
+  const assignedUserId =
+    wantedId === done.assignedUserId ? presentAssigneeId(context, done, customer) : chooseFollowUpAssignee(context, wantedId, customer).id;
   const request = { ...next, customerId, projectId, quotationId, purpose, assignedUserId, scheduledAt: completedAt ?? context.now };
   const successor = context.records.add('followUps', { ...newFollowUp(request, customer, context), previousId: done.id });
   logFollowUpEvent(context, successor, { event: 'scheduled' });

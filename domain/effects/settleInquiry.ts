@@ -28,7 +28,8 @@ export function settleInquiry(context: EffectContext, customerId: string, reques
   if (accept) {
     const quotation = theirQuotation(accept.quotationId);
     const hadEnded = statusAt(context, quotation, ownTime(context, decidedAt, quotation.sentAt)) === 'expired';
-    if (hadEnded || quotation.status === 'superseded') renewAndAccept(context, quotation.id, { id: accept.renewedId, decidedAt });
+    const isRepeat = !!records.get('quotations', accept.renewedId);
+    if (hadEnded || isRepeat) renewAndAccept(context, quotation.id, { id: accept.renewedId, decidedAt });
     else decide(context, quotation, { status: 'accepted', decidedAt });
   }
   for (const id of rejectQuotationIds)
