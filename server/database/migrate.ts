@@ -2,12 +2,14 @@ import { Migrator, type Migration } from 'kysely';
 import type { Dialect } from './Dialect';
 import { createFirstSchema } from './migrations/001-first-release';
 import { moveFactsIntoRecords } from './migrations/002-follow-up-facts';
+import { addFigureFacts } from './migrations/003-figure-facts';
 import { addRetention } from './migrations/004-retention';
 import type { Sql } from './tables';
 
 export const migrationsFor = (types: Dialect): Record<string, Migration> => ({
   '001-first-release': { up: database => createFirstSchema(database, types) },
   '002-follow-up-facts': { up: database => moveFactsIntoRecords(database, types) },
+  '003-figure-facts': { up: database => addFigureFacts(database, types) },
   '004-retention': { up: database => addRetention(database, types) },
 });
 

@@ -2,7 +2,7 @@
 import type { Expression, Generated, Kysely, SqlBool } from 'kysely';
 import type { Activity } from '../../domain/activity';
 import type { Invite } from '../../domain/records';
-import type { ContactResult, FollowUpStatus, ProjectStatus, QuotationStatus, Role } from '../../domain/vocabulary';
+import type { ContactResult, FollowUpStatus, LostReason, ProjectStatus, QuotationStatus, Role } from '../../domain/vocabulary';
 
 /** SQLite has no booleans. */
 export type Flag = 0 | 1;
@@ -77,14 +77,18 @@ export interface Tables {
     openInquiry: Flag;
     needsNextStep: Flag;
     hasNextStep: Generated<Flag>;
+    createdAt: string;
+    createdBy: string;
   };
-  projects: OfCustomer & { status: ProjectStatus };
+  projects: OfCustomer & { status: ProjectStatus; createdBy: string | null };
   quotations: OfCustomer & {
     projectId: string | null;
     status: QuotationStatus;
     validUntil: string;
     createdBy: string;
     acceptedAt: string | null;
+    rejectedAt: string | null;
+    lostReason: LostReason | null;
     totalMinor: number;
     /** When any version of this number was first shared. */
     firstSentAt: string | null;
@@ -102,8 +106,11 @@ export interface Tables {
     completedAt: string | null;
     result: ContactResult | null;
     logged: Flag;
-    /** It was moved after going overdue. */
-    movedLate: Generated<Flag>;
+    /** The record's `missed`. */
+    missedAt: string | null;
+    missedBy: string | null;
+    moveCount: number;
+    lostReason: LostReason | null;
     withdrawn: Flag;
   };
   /** Kept so that a draft or project made offline meanwhile can bring one back. */

@@ -1,12 +1,12 @@
-// A list's filters as SQL. The dashboard counts through the same ones, so each figure equals the length of its list.
+// A list's filters as SQL.
 import { expressionBuilder, sql as raw } from 'kysely';
-import { isActiveProject } from '../../domain/inquiry';
 import type { RecordKind } from '../../domain/records';
 import type { CustomerQuery, FollowUpQuery, ProductQuery, ProjectQuery, QuotationQuery } from '../../domain/requests/listQueries';
 import { searchWords } from '../../domain/search';
-import { PROJECT_STATUSES, type QuotationStatus } from '../../domain/vocabulary';
+import type { QuotationStatus } from '../../domain/vocabulary';
 import { businessDay } from '../calendar';
 import { flagOf, type Condition, type Tables } from '../database/tables';
+import { isActiveProjectOf } from './figures/dashboardCounts';
 import type { Ordering } from './paging';
 import { inScope, ofVisibleCustomer, type ChildKind, type ReadScope } from './scope';
 
@@ -52,12 +52,12 @@ export function customerFilter(scope: ReadScope, query: Partial<CustomerQuery>):
 }
 
 export function projectFilter(scope: ReadScope, query: Partial<ProjectQuery>): RecordFilter<'projects'> {
-  const statusesWhere = (active: boolean): string[] => PROJECT_STATUSES.filter(status => isActiveProject({ status }) === active);
+  const isActive = isActiveProjectOf(scope.business.id);
   const conditions = [
     within(scope, 'projects', query.customerId),
     ...given(query.assignedUserId, id => eb('holderId', '=', id)),
     ...given(query.status, status => eb('status', '=', status)),
-    ...given(query.active, active => eb(raw.ref<string>('status'), 'in', statusesWhere(active))),
+    ...given(query.active, active => (active ? isActive : eb.not(isActive))),
   ];
   return { kind: 'projects', conditions, ordering: { column: 'createdAt' } };
 }

@@ -22,6 +22,8 @@ export interface WorkingSetLimits {
   doneSince: string;
   /** A day. Quotations whose last valid day is earlier are left out. */
   validSince: string;
+  /** An instant. */
+  acceptedSince: string;
 }
 
 const eb = expressionBuilder<Tables, RecordKind>();
@@ -50,14 +52,16 @@ function linkedQuotations(followUps: SyncSource, arrivesAnyway: Condition): Sync
   return { ...followUps, name: 'linkedQuotations', kind: 'quotations', query: query.$castTo() };
 }
 
-export function firstSyncSources(scope: ReadScope, { doneSince, validSince }: WorkingSetLimits): SyncSource[] {
+export function firstSyncSources(scope: ReadScope, { doneSince, validSince, acceptedSince }: WorkingSetLimits): SyncSource[] {
   const pending = records(scope, 'pendingFollowUps', 'followUps', BY_DUE_TIME, isPending);
+  const isAcceptedLately = eb('acceptedAt', '>=', acceptedSince);
   const doneLately = [stampedAfter(Date.parse(doneSince) - 1), eb('completedAt', '>=', doneSince)];
   return [
     ...(['products', 'customers', 'projects'] as const).map(kind => records(scope, kind, kind, BY_STAMP)),
     records(scope, 'draftQuotations', 'quotations', BY_CREATION, isDraft),
     records(scope, 'sentQuotations', 'quotations', BY_CREATION, isSentAndValidSince(validSince)),
-    linkedQuotations(pending, eb.or([isDraft, isSentAndValidSince(validSince)])),
+    records(scope, 'acceptedQuotations', 'quotations', { column: 'acceptedAt' }, isAcceptedLately),
+    linkedQuotations(pending, eb.or([isDraft, isSentAndValidSince(validSince), eb.and([eb('status', '=', 'accepted'), isAcceptedLately])])),
     pending,
     records(scope, 'doneFollowUps', 'followUps', BY_STAMP, ...doneLately),
   ];

@@ -1,5 +1,5 @@
 import type { SyncAnswer } from '../../domain/answers';
-import { addDaysTo, EXPIRED_KEPT_DAYS } from '../../domain/quotationStatus';
+import { ACCEPTED_KEPT_DAYS, addDaysTo, EXPIRED_KEPT_DAYS } from '../../domain/quotationStatus';
 import type { RecordKind } from '../../domain/records';
 import type { PageQuery } from '../../domain/requests/listQueries';
 import { businessDay, DAY_MS, instantOf } from '../calendar';
@@ -25,6 +25,7 @@ function sourcesFor(scope: ReadScope, since: number | null): SyncSource[] {
   const limits = {
     doneSince: instantOf(scope.now - RECENTLY_DONE_MS),
     validSince: addDaysTo(businessDay(scope), -EXPIRED_KEPT_DAYS),
+    acceptedSince: instantOf(scope.now - ACCEPTED_KEPT_DAYS * DAY_MS),
   };
   return since === null ? firstSyncSources(scope, limits) : changeSources(scope, limits, since);
 }

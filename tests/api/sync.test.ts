@@ -35,17 +35,19 @@ test('a first sync brings the working set, counted, and the same in pages of any
   const accepted = async () => decide(priya, await priya.share(await priya.addQuotation(customer, tile)), 'accepted');
   const done = async hoursAgo =>
     (await complete(priya, await priya.addFollowUp(customer), { completedAt: api.fromNow(-hoursAgo * HOUR) })).item;
-  await Promise.all([accepted(), done(49), owner.addCustomer()]);
-  const [linked, draft, recent] = [await accepted(), await priya.addQuotation(customer, tile), await done(47)];
+  const [linked] = [await accepted(), await accepted()];
+  api.pass(33 * DAY);
+  await Promise.all([done(49), owner.addCustomer()]);
+  const [lately, draft, recent] = [await accepted(), await priya.addQuotation(customer, tile), await done(47)];
   const pending = await priya.addFollowUp(customer, { quotationId: linked.id });
-  const expected = idsOf([tile, customer, linked, draft, recent, pending]).sort();
+  const expected = idsOf([tile, customer, linked, lately, draft, recent, pending]).sort();
   for (const limit of [1, 2, 1000]) {
     const mirror = mirrorOf(priya, limit);
     await mirror.pull();
     expect([...mirror.records.keys()].sort()).toEqual(expected);
   }
   const { total, account } = await priya.call('GET', '/sync?limit=1');
-  expect([total, account.me.id, account.business.id, account.staff.length]).toEqual([6, priya.id, business.id, 3]);
+  expect([total, account.me.id, account.business.id, account.staff.length]).toEqual([7, priya.id, business.id, 3]);
 });
 
 test('a quotation expired over 90 days ago reaches a device only with a pending follow-up that links to it', async () => {
