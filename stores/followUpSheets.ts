@@ -1,23 +1,51 @@
 // Which follow-up sheets are open. A sheet holds the records as they were when it opened, so a sync never takes it away mid-sentence.
 import { create } from 'zustand';
-import type { Customer, FollowUp } from '../domain/records';
-
-export interface Links {
-  projectId?: string | null;
-  quotationId?: string | null;
-}
+import type { ContactOrigin } from '../domain/followUps/contacts';
+import type { Links } from '../domain/followUps/inquiryWork';
+import type { FinalResult } from '../domain/followUps/settlement';
+import type { Customer, FollowUp, Quotation } from '../domain/records';
+import type { LostReason } from '../domain/vocabulary';
 
 export interface Subject {
   followUp: FollowUp;
   customer: Customer;
 }
 
+export interface SettleQuestion {
+  customer: Customer;
+  result: FinalResult;
+  links: Links;
+  lostReason?: LostReason | null;
+  /** The contact that raised the question. Undoing it withdraws the question, and its own next step is not offered for cancelling. */
+  contactId?: string;
+}
+
+export interface MoveManyRequest {
+  followUps: readonly FollowUp[];
+  /** YYYY-MM-DD */
+  proposedDay?: string;
+  onMoved?: () => void;
+}
+
+export interface NoteToCorrect {
+  followUpId: string;
+  completedAt: string;
+  note: string;
+}
+
+/** As typed, and as dialled. */
+export type PhoneChoice = { phone: string; e164: string };
+
 export type FollowUpSheet =
   | { kind: 'pickCustomer' }
-  | { kind: 'schedule'; customer: Customer; links: Links; afterSharing?: boolean }
-  | { kind: 'log'; customer: Customer }
-  | { kind: 'moveMany'; followUps: readonly FollowUp[]; onMoved: () => void }
-  | ({ kind: 'detail' | 'edit' | 'move' | 'complete' | 'cancel' } & Subject);
+  | { kind: 'schedule'; customer: Customer; links: Partial<Links>; afterSharing?: boolean }
+  | { kind: 'pickNumber'; customer: Customer; isCall: boolean; onPick: (number: PhoneChoice) => void }
+  | { kind: 'reject'; quotation: Quotation; onAnswer: (isRejected: boolean) => void }
+  | ({ kind: 'complete' } & ContactOrigin)
+  | ({ kind: 'settle' } & SettleQuestion)
+  | ({ kind: 'moveMany' } & MoveManyRequest)
+  | ({ kind: 'correctNote' } & NoteToCorrect)
+  | ({ kind: 'detail' | 'edit' | 'move' | 'cancel' } & Subject);
 
 export interface PlacedSheet {
   key: string;
@@ -26,11 +54,17 @@ export interface PlacedSheet {
   isFirstOfKind: boolean;
 }
 
+export interface JustSaved {
+  followUp: FollowUp;
+  completedAt: string;
+  message: string;
+}
+
 interface OpenSheets {
   /** A reminder can open one over another. */
   sheets: readonly PlacedSheet[];
   /** The completion just saved, while the next one due is on offer. */
-  justSaved: { followUp: FollowUp; message: string } | null;
+  justSaved: JustSaved | null;
 }
 
 const NOTHING_OPEN: OpenSheets = { sheets: [], justSaved: null };
@@ -38,7 +72,7 @@ const NOTHING_OPEN: OpenSheets = { sheets: [], justSaved: null };
 export const useOpenSheets = create<OpenSheets>(() => NOTHING_OPEN);
 
 export function openSheet(sheet: FollowUpSheet): void {
-  const key = [sheet.kind, 'followUp' in sheet && sheet.followUp.id, 'customer' in sheet && sheet.customer.id].join();
+  const key = [sheet.kind, 'followUp' in sheet && sheet.followUp?.id, 'customer' in sheet && sheet.customer.id].join();
   const { sheets } = useOpenSheets.getState();
   if (sheets.some(open => open.key === key)) return;
   const isFirstOfKind = sheets.every(open => open.sheet.kind !== sheet.kind);
@@ -47,6 +81,11 @@ export function openSheet(sheet: FollowUpSheet): void {
 
 export const closeSheet = (key: string): void =>
   useOpenSheets.setState(({ sheets }) => ({ sheets: sheets.filter(open => open.key !== key) }));
+
+export const withdrawSettleQuestion = (contactId: string): void =>
+  useOpenSheets.setState(({ sheets }) => ({
+    sheets: sheets.filter(({ sheet }) => sheet.kind !== 'settle' || sheet.contactId !== contactId),
+  }));
 
 export const setJustSaved = (justSaved: OpenSheets['justSaved']): void => useOpenSheets.setState({ justSaved });
 

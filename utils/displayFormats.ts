@@ -19,6 +19,8 @@ export const showTime = (moment: Moment): string => format(toDate(moment), twelv
 export const showHour = (moment: Moment): string => format(toDate(moment), twelveHours ? 'h aaa' : 'HH:00');
 /** 17:15 on every phone, as the API and a browser's time field want it. */
 export const asClockTime = (moment: Moment): string => format(toDate(moment), 'HH:mm');
+/** On a day when no zone changed its clocks, so that every time exists. */
+export const fromClockTime = (clockTime: string): Date => parseISO(`2025-01-15T${clockTime}`);
 /** Thu 7 Jan, with the year if it is not this one. */
 export const showDay = (moment: Moment): string => format(toDate(moment), isThisYear(toDate(moment)) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 /** 7 Jan 2027 */

@@ -1,10 +1,13 @@
 // The phrases that rows, sheets and toasts share.
+import type { Links } from '../domain/followUps/inquiryWork';
 import { daysSince } from '../domain/followUps/lists';
+import type { RecordTables } from '../domain/LocalRecords';
 import { statusOn } from '../domain/quotationStatus';
 import type { Customer, FollowUp, Quotation } from '../domain/records';
 import type { Channel } from '../domain/vocabulary';
 import { i18next } from '../locales/i18n';
 import { joinWithDots, showDay, showDayAndTime } from './displayFormats';
+import { quotationReference } from './quotationLabels';
 
 export const channelName = (channel: Channel): string => i18next.t(`channel.${channel}`);
 
@@ -17,15 +20,20 @@ export function agoText(moment: string, now: Date): string {
   return count > 0 ? i18next.t('followUps:ago.days', { count }) : i18next.t('followUps:ago.today');
 }
 
-/** Last: Needs time, 4 days ago */
-export function lastContactText({ lastResult, lastContactAt, noAnswerRun }: Customer, now: Date): string | null {
-  if (!lastContactAt) return null;
-  const result = lastResult ? i18next.t(`result.${lastResult}`) : i18next.t('followUps:row.contacted');
-  const what = noAnswerRun > 1 ? i18next.t('followUps:row.noAnswerRun', { count: noAnswerRun }) : result;
-  return i18next.t('followUps:row.last', { what, when: agoText(lastContactAt, now) });
+/** Needs time, or No answer ×2 */
+export function lastOutcomeText({ lastResult, noAnswerRun }: Customer): string {
+  if (noAnswerRun > 1) return i18next.t('followUps:row.noAnswerRun', { count: noAnswerRun });
+  return lastResult ? i18next.t(`result.${lastResult}`) : i18next.t('followUps:row.contacted');
 }
 
-function validityText(quotation: Quotation, today: string): string {
+/** Last: Needs time, 4 days ago */
+export const lastContactText = (customer: Customer, now: Date): string | null =>
+  customer.lastContactAt &&
+  i18next.t('followUps:row.last', { what: lastOutcomeText(customer), when: agoText(customer.lastContactAt, now) });
+
+export const quoted = (note: string): string => i18next.t('followUps:row.note', { note });
+
+export function validityText(quotation: Quotation, today: string): string {
   const status = statusOn(quotation, today);
   const day = showDay(quotation.validUntil);
   if (status === 'expired') return i18next.t('followUps:row.ended', { day });
@@ -35,4 +43,10 @@ function validityText(quotation: Quotation, today: string): string {
 
 /** Q-0042 · ₹16,992.00 · ends Fri 8 Jan */
 export const quotationText = (quotation: Quotation, today: string, showMoney: (amount: string) => string): string =>
-  joinWithDots(quotation.number, showMoney(quotation.total), validityText(quotation, today));
+  joinWithDots(quotationReference(quotation), showMoney(quotation.total), validityText(quotation, today));
+
+/** Q-0042 · Kitchen */
+export function linksText({ quotations, projects }: RecordTables, { projectId, quotationId }: Links): string {
+  const quotation = quotations.get(quotationId ?? '');
+  return joinWithDots(quotation && quotationReference(quotation), projects.get(projectId ?? '')?.name);
+}

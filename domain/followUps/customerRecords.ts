@@ -1,8 +1,9 @@
 // One customer's records, found without going through everyone's.
 import type { RecordTables } from '../LocalRecords';
-import type { FollowUp, Project, Quotation } from '../records';
+import type { Completion, Customer, FollowUp, Project, Quotation } from '../records';
 import type { RecordTable } from '../RecordTable';
-import { partitionPoint, sortedIndex } from '../sortedRecords';
+import { compareText, partitionPoint, sortedIndex } from '../sortedRecords';
+import { completionsOf } from './transitions';
 
 type Owned = { id: string; customerId: string };
 
@@ -29,4 +30,25 @@ export const pendingOf = (followUps: RecordTables['followUps'], customerId: stri
 export function nextFollowUpFor(followUps: RecordTables['followUps'], quotation: Owned): FollowUp | undefined {
   const pending = pendingOf(followUps, quotation.customerId);
   return pending.find(({ quotationId }) => quotationId === quotation.id) ?? pending.find(({ quotationId }) => !quotationId);
+}
+
+const CONTACTS_RECALLED = 3;
+
+export type PastContact = Pick<Completion, 'completedAt' | 'result' | 'outcome'> & Partial<Pick<FollowUp, 'channel'>>;
+
+/** Newest first. Where the device lacks the history, the customer's own summary gives the last contact and the last note. */
+export function recentContacts(followUps: RecordTables['followUps'], customer: Customer): PastContact[] {
+  const { lastContactAt, lastResult, lastNoteAt, lastNote } = customer;
+  const contacts: PastContact[] = followUpsOf(followUps, customer.id).flatMap(followUp =>
+    completionsOf(followUp).map(completion => ({ ...completion, channel: followUp.channel }))
+  );
+  for (const completedAt of new Set([lastContactAt, lastNoteAt])) {
+    if (!completedAt || contacts.some(contact => contact.completedAt === completedAt)) continue;
+    contacts.push({
+      completedAt,
+      result: completedAt === lastContactAt ? lastResult : null,
+      outcome: completedAt === lastNoteAt ? lastNote : null,
+    });
+  }
+  return contacts.sort((a, b) => compareText(b.completedAt, a.completedAt)).slice(0, CONTACTS_RECALLED);
 }

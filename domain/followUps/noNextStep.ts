@@ -1,3 +1,4 @@
+import { needsNextStep } from '../inquiry';
 import type { RecordTables } from '../LocalRecords';
 import { statusOn } from '../quotationStatus';
 import type { Customer, Quotation } from '../records';
@@ -18,7 +19,7 @@ export function withNoNextStep({ customers, followUps }: Pick<RecordTables, 'cus
   const known = answers.get(followUps);
   if (known?.customers === customers) return known.found;
   const attended = new Set(pendingFollowUps(followUps).map(({ customerId }) => customerId));
-  const found = customers.all.filter(({ id, openInquiry }) => openInquiry && !attended.has(id));
+  const found = customers.all.filter(customer => needsNextStep(customer) && !attended.has(customer.id));
   answers.set(followUps, { customers, found });
   return found;
 }

@@ -4,10 +4,18 @@ import type { Channel, ContactResult } from '../vocabulary';
 import { dayAfter } from './lists';
 import { atClockTime, firstOpenDay, inOneHour, isOpenOn, spreadOver, type Calendar, type OpeningHours } from './slots';
 
-/** A proposed day gives way to a quotation's end; one that the user chose does not. */
-export type When = { kind: 'hour' } | { kind: 'days'; days: number; proposed?: boolean } | { kind: 'picked'; at: string };
+export type When =
+  /** An hour from now. */
+  | { kind: 'hour' }
+  /** A proposed day gives way to a quotation's end; one that the user chose does not. */
+  | { kind: 'days'; days: number; proposed?: boolean }
+  /** From the strip of days, with one of the opening hours if the user chose that too. */
+  | { kind: 'day'; day: string; hour?: number }
+  | { kind: 'picked'; at: string }
+  /** The time that a follow-up already has, which may have passed. */
+  | { kind: 'unchanged'; at: string };
 
-export const DAY_CHIPS = { tomorrow: 1, threeDays: 3, week: 7 } as const;
+export const DAYS_AHEAD = { tomorrow: 1, threeDays: 3, week: 7 } as const;
 
 export interface FollowUpPlan {
   when: When;
@@ -44,9 +52,9 @@ export function openDayFor(wanted: Date, hours: OpeningHours): Appointment {
   return { at, closedDay: isSameDay(at, wanted) ? undefined : wanted };
 }
 
-function freeSlotOn(day: Date, calendar: Calendar): Date {
-  // Tomorrow has no slot only when the shop opens for a few minutes around midnight or between two quarter-hours.
-  return spreadOver(day, 1, calendar)[0] ?? atClockTime(day, calendar.hours.opensAt);
+function freeSlotOn(day: Date, calendar: Calendar, hour?: number): Date {
+  // A day with no slot left gets its opening time, which the sheet refuses if it has passed.
+  return spreadOver(day, 1, calendar, hour)[0] ?? spreadOver(day, 1, calendar)[0] ?? atClockTime(day, calendar.hours.opensAt);
 }
 
 function lastValidDay(validUntil: string, { now, hours }: Calendar): Date | undefined {
@@ -54,9 +62,13 @@ function lastValidDay(validUntil: string, { now, hours }: Calendar): Date | unde
   return start > end ? undefined : eachDayOfInterval({ start, end }).findLast(day => isOpenOn(day, hours));
 }
 
-/** The time that a step would be saved with. `validUntil` is the last day of a linked sent quotation. */
+/** The time that a plan would be saved with. `validUntil` is the last day of a linked sent quotation. */
 export function appointmentFor({ when, channel }: FollowUpPlan, calendar: Calendar, validUntil?: string): Appointment {
-  if (when.kind === 'picked') return { at: new Date(when.at) };
+  if (when.kind === 'picked' || when.kind === 'unchanged') return { at: new Date(when.at) };
+  if (when.kind === 'day') {
+    const { at, closedDay } = openDayFor(parseISO(when.day), calendar.hours);
+    return { at: freeSlotOn(at, calendar, when.hour), closedDay };
+  }
   const wanted = when.kind === 'hour' ? inOneHour(calendar.now) : dayAfter(calendar.now, when.days);
   const { at: day, closedDay } = openDayFor(wanted, calendar.hours);
   if (when.kind === 'hour') return { at: closedDay ? freeSlotOn(day, calendar) : wanted, closedDay };

@@ -1,57 +1,46 @@
+import { followUpsOf } from '../../domain/followUps/customerRecords';
+import { linksOf, type Links } from '../../domain/followUps/inquiryWork';
 import { dayBounds, nextDueFollowUp } from '../../domain/followUps/lists';
-import { closesInquiry, isActiveProject } from '../../domain/inquiry';
-import { isDecidable, statusOn } from '../../domain/quotationStatus';
-import type { FollowUp, Project } from '../../domain/records';
-import type { NextStep } from '../../domain/requests/followUpRequests';
+import { hasAnythingToSettle, workToSettle } from '../../domain/followUps/settlement';
 import { i18next } from '../../locales/i18n';
-import { confirm, showToast, toastFailure } from '../../stores/feedback';
-import { setJustSaved } from '../../stores/followUpSheets';
+import { showToast } from '../../stores/feedback';
+import { openSheet, setJustSaved } from '../../stores/followUpSheets';
 import { planText } from '../../utils/followUpText';
-import { useToday } from '../app/useClock';
-import { useQuotationDecision } from '../quotations/useQuotationDecision';
 import { useLocalRecordsReader } from '../records/useLocalRecords';
-import { useSave } from '../records/useUserData';
-import { useFollowUpSaves } from './useFollowUpSaves';
-import { useFollowUpSheets } from './useFollowUpSheets';
+import { useUndoCompletion } from './useUndoCompletion';
 
-/** What follows a saved completion: Undo, the next one due, and the offers that Ordered and Not interested make. */
-export function useAfterCompletion(): (followUpId: string, next: NextStep | null) => void {
+interface SavedContact {
+  id: string;
+  customerName: string;
+  completedAt: string;
+  wantedNext: boolean;
+  /** It was opened from its own follow-up, as one of the day's calls is. */
+  wasPlanned: boolean;
+  /** The quotation whose page the contact was made from. */
+  viewed?: Partial<Links>;
+}
+
+/** What follows a saved contact: word of what was stored, Undo, the next one due, and the question of Ordered and Not interested. */
+export function useAfterCompletion(): (saved: SavedContact) => void {
   const read = useLocalRecordsReader();
-  const save = useSave();
-  const today = useToday();
-  const decide = useQuotationDecision();
-  const { undoCompletion } = useFollowUpSaves();
-  const { offerToCancel } = useFollowUpSheets();
+  const undo = useUndoCompletion();
+  return ({ id, customerName, completedAt, wantedNext, wasPlanned, viewed }) => {
+    const records = read();
+    const followUp = records.followUps.get(id);
+    const customer = followUp && records.customers.get(followUp.customerId);
+    if (!customer) return showToast({ message: i18next.t('followUps:completion.notShown', { name: customerName }) });
 
-  async function offerToLose({ id, name }: Project): Promise<boolean> {
-    const confirmed = await confirm({
-      title: i18next.t('followUps:lose.title', { name }),
-      message: i18next.t('followUps:lose.message'),
-      confirmLabel: i18next.t('followUps:lose.confirm'),
-      cancelLabel: i18next.t('followUps:lose.keep'),
-    });
-    if (confirmed) await save([{ kind: 'projects', action: 'patch', id, body: { status: 'lost' } }]);
-    return confirmed;
-  }
-
-  async function offerToClose({ result, quotationId, projectId }: FollowUp): Promise<void> {
-    const quotation = read().quotations.get(quotationId ?? '');
-    const project = read().projects.get(projectId ?? quotation?.projectId ?? '');
-    const ordered = result === 'ordered';
-    const decided = !!quotation && isDecidable(statusOn(quotation, today)) && (await decide(quotation, ordered ? 'accepted' : 'rejected'));
-    const lost = !ordered && !!project && isActiveProject(project) && (await offerToLose(project));
-    await offerToCancel({ quotationId: decided ? quotationId : null, projectId: lost ? project.id : null });
-  }
-
-  return (id, next) => {
-    const followUp = read().followUps.get(id);
-    if (!followUp) return;
-    const message = next
-      ? i18next.t('followUps:completion.savedWithNext', { what: planText(next) })
-      : i18next.t('followUps:completion.saved');
-    const goesOn = !followUp.logged && nextDueFollowUp(read().followUps, followUp, dayBounds(new Date()));
-    setJustSaved(goesOn ? { followUp, message } : null);
-    if (!goesOn) showToast({ message, action: { label: i18next.t('undo'), onPress: () => undoCompletion(id) } });
-    if (closesInquiry(followUp.result)) offerToClose(followUp).catch(toastFailure);
+    const next = followUpsOf(records.followUps, customer.id).find(other => other.id === followUp.undoInfo?.nextId);
+    const withoutNext = i18next.t(wantedNext ? 'followUps:completion.savedWithoutNext' : 'followUps:completion.saved');
+    const message = next ? i18next.t('followUps:completion.savedWithNext', { what: planText(next) }) : withoutNext;
+    const { result, lostReason } = followUp;
+    const isFinal = result === 'ordered' || result === 'not_interested';
+    const asks = isFinal && hasAnythingToSettle(workToSettle(records, customer.id, id));
+    const goesOn = wasPlanned && !!nextDueFollowUp(records.followUps, followUp, dayBounds(new Date()));
+    setJustSaved(goesOn ? { followUp, completedAt, message } : null);
+    // The question covers the bar and its Undo.
+    if (asks || !goesOn) showToast({ message, action: { label: i18next.t('undo'), onPress: () => undo(id, completedAt) } });
+    if (asks)
+      openSheet({ kind: 'settle', customer, result, lostReason, contactId: id, links: linksOf(viewed?.quotationId ? viewed : followUp) });
   };
 }

@@ -1,13 +1,15 @@
 import { useMemo, useState } from 'react';
+import { asDay } from '../../domain/days';
+import { inquiryWorkOf, isUndecided, type InquiryWork } from '../../domain/followUps/inquiryWork';
 import { pendingFollowUps } from '../../domain/followUps/lists';
 import { appointmentFor, type Appointment, type FollowUpPlan } from '../../domain/followUps/proposals';
-import { bookingsOf, clashesAt, isOpenOn, type Calendar } from '../../domain/followUps/slots';
-import { statusOn } from '../../domain/quotationStatus';
-import type { FollowUp } from '../../domain/records';
+import { bookingsOf, clashesAt, isOpenOn, isWithinHours, type Calendar } from '../../domain/followUps/slots';
+import type { FollowUp, Quotation } from '../../domain/records';
 import { RuleError } from '../../domain/RuleError';
 import { i18next } from '../../locales/i18n';
 import { showDay, showTime, showWeekday } from '../../utils/displayFormats';
-import { useNow, useToday } from '../app/useClock';
+import { quotationReference } from '../../utils/quotationLabels';
+import { useNow } from '../app/useClock';
 import { useLocalRecords, useLocalRecordsReader } from '../records/useLocalRecords';
 
 /** The pending follow-ups when a sheet or form opened. Its proposed time then holds still, and its own save does not redraw it. */
@@ -16,40 +18,67 @@ export function usePendingAtOpening(): readonly FollowUp[] {
   return useState(() => pendingFollowUps(read().followUps))[0];
 }
 
-/** `exceptId` is the follow-up being moved or completed, which no longer takes up its slot. */
-export function useCalendar(assigneeId: string, exceptId?: string): Calendar {
+/** What was open with a customer when a sheet opened, so that a sync changes nothing under the user's finger. */
+export function useWorkAtOpening(customerId: string): InquiryWork {
+  const read = useLocalRecordsReader();
+  return useState(() => inquiryWorkOf(read(), customerId))[0];
+}
+
+/** The diary of one person or several. `exceptId` is the follow-up being moved or completed, which no longer takes up its slot. */
+export function useCalendar(assignees: string | ReadonlySet<string>, exceptId?: string): Calendar {
   const pending = usePendingAtOpening();
   const hours = useLocalRecords(({ business }) => business);
-  const bookings = useMemo(() => bookingsOf(pending, assigneeId, new Set(exceptId ? [exceptId] : [])), [pending, assigneeId, exceptId]);
-  return { now: useNow(), hours, bookings };
+  const now = useNow();
+  const bookings = useMemo(() => bookingsOf(pending, assignees, new Set(exceptId ? [exceptId] : [])), [pending, assignees, exceptId]);
+  return useMemo(() => ({ now, hours, bookings }), [now, hours, bookings]);
 }
 
 export const closedDayRemark = ({ at, closedDay }: Appointment): string | undefined =>
   closedDay && i18next.t('followUps:when.closed', { closed: showWeekday(closedDay), open: showWeekday(at) });
 
+function hoursRemark(at: Date, { hours }: Calendar): string | undefined {
+  if (!isOpenOn(at, hours)) return i18next.t('followUps:when.closedAnyway', { day: showWeekday(at) });
+  return isWithinHours(at, hours) ? undefined : i18next.t('followUps:when.outsideHours');
+}
+
+function quotationRemark({ at, broughtForward }: Appointment, quotation: Quotation, now: Date): string | undefined {
+  const words = { quotation: quotationReference(quotation), day: showDay(quotation.validUntil) };
+  if (broughtForward) return i18next.t('followUps:when.broughtForward', words);
+  if (asDay(at) <= quotation.validUntil) return undefined;
+  return i18next.t(quotation.validUntil < asDay(now) ? 'followUps:when.ended' : 'followUps:when.afterEnd', words);
+}
+
+/** What the line that spells out a time adds to it: why it is not the one asked for, or what it runs into. */
+export function timeRemarks(appointment: Appointment, calendar: Calendar, quotation?: Quotation): string[] {
+  const remarks = [
+    closedDayRemark(appointment),
+    quotation && quotationRemark(appointment, quotation, calendar.now),
+    hoursRemark(appointment.at, calendar),
+  ];
+  return remarks.filter(remark => remark !== undefined);
+}
+
 export interface ExplainedAppointment extends Appointment {
-  /** Why the time is not the one asked for, or what it runs into. */
+  calendar: Calendar;
+  /** The linked quotation, while it is undecided. */
+  quotation: Quotation | undefined;
   remarks: string[];
   isPast: boolean;
 }
 
 export function useAppointment(plan: FollowUpPlan, calendar: Calendar, quotationId?: string | null): ExplainedAppointment {
-  const read = useLocalRecordsReader();
-  const today = useToday();
-  const quotation = useLocalRecords(({ quotations }) => quotations.get(quotationId ?? ''));
-  const validUntil = quotation && statusOn(quotation, today) === 'sent' ? quotation.validUntil : undefined;
-  const appointment = appointmentFor(plan, calendar, validUntil);
-  const { at, broughtForward } = appointment;
-  const clashes = plan.when.kind === 'days' ? [] : clashesAt(at, calendar.bookings);
+  const linked = useLocalRecords(({ quotations }) => quotations.get(quotationId ?? ''));
+  const quotation = linked && isUndecided(linked) ? linked : undefined;
+  const appointment = appointmentFor(plan, calendar, quotation?.validUntil);
+  // A day's own slot is the best that it has, so only a time that the user named can be said to clash.
+  const { when } = plan;
+  const isNamed = when.kind === 'hour' || when.kind === 'picked' || (when.kind === 'day' && when.hour !== undefined);
+  const clashes = isNamed ? clashesAt(appointment.at, calendar.bookings) : [];
   const [clash] = clashes;
-  const name = read().customers.get(clash?.customerId ?? '')?.name ?? '';
-  const remarks = [
-    closedDayRemark(appointment),
-    broughtForward && validUntil && i18next.t('followUps:when.broughtForward', { day: showDay(validUntil) }),
-    !isOpenOn(at, calendar.hours) && i18next.t('followUps:when.closedAnyway', { day: showWeekday(at) }),
-    clash && i18next.t('followUps:when.clash', { count: clashes.length, name, time: showTime(clash.dueAt) }),
-  ];
-  return { ...appointment, remarks: remarks.filter(remark => typeof remark === 'string'), isPast: at <= calendar.now };
+  const name = useLocalRecords(({ customers }) => customers.get(clash?.customerId ?? '')?.name ?? '');
+  const remarks = timeRemarks(appointment, calendar, quotation);
+  if (clash) remarks.push(i18next.t('followUps:when.clash', { count: clashes.length, name, time: showTime(clash.dueAt) }));
+  return { ...appointment, calendar, quotation, remarks, isPast: when.kind !== 'unchanged' && appointment.at <= calendar.now };
 }
 
 /** Checked again on saving, since the minute may have turned. */

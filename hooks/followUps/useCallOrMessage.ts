@@ -1,72 +1,57 @@
-import { openURL } from 'expo-linking';
-import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
+import { canOpenURL, openURL } from 'expo-linking';
+import { useMemo } from 'react';
+import { Platform } from 'react-native';
+import type { Customer } from '../../domain/records';
 import { i18next } from '../../locales/i18n';
 import { showToast } from '../../stores/feedback';
+import { openSheet, type PhoneChoice } from '../../stores/followUpSheets';
+import { callLink, messageLink, type MessageApp } from '../../utils/contactLinks';
 import { useLocalRecordsReader } from '../records/useLocalRecords';
 import { useSavedForms } from '../records/useUserData';
-import { useFollowUpSheets } from './useFollowUpSheets';
-
-const LINKS = {
-  call: (phoneE164: string) => `tel:${phoneE164}`,
-  sms: (phoneE164: string) => `sms:${phoneE164}`,
-  whatsapp: (phoneE164: string) => `whatsapp://send?phone=${phoneE164.slice(1)}`,
-};
+import { useMessageText } from './useMessageText';
+import { ONGOING_CONTACT_KEY, type OngoingContact } from './useReturnFromContact';
 
 export interface ContactTarget {
   customerId: string;
   followUpId?: string;
+  /** Given on the quotation's own page. */
   quotationId?: string;
 }
 
-type ContactWay = keyof typeof LINKS;
+/** 'message' is whichever app was chosen last. */
+type ContactWay = 'call' | 'message' | MessageApp;
 
-/** Kept as a draft, because the system may end the app during the call. */
-interface OngoingContact {
-  followUpId: string;
-  startedAt: number;
-  left: boolean;
-}
+const MESSAGE_APP_KEY = 'message-app';
 
-const ONGOING_CONTACT_KEY = 'contact-errand';
-// iOS asks before it dials. If the app is still in view after this long, the user said no.
-const LEAVE_WITHIN_MS = 60_000;
-const RETURN_WITHIN_MS = 4 * 3_600_000;
+// A browser says yes to every link, so it starts with the app that every phone has.
+const firstMessageApp = async (): Promise<MessageApp> =>
+  Platform.OS !== 'web' && (await canOpenURL('whatsapp://send').catch(() => false)) ? 'whatsapp' : 'sms';
 
+/** Opens the phone's own app, after asking which number where there are two. */
 export function useCallOrMessage(): (target: ContactTarget, way: ContactWay) => void {
   const read = useLocalRecordsReader();
   const savedForms = useSavedForms();
-  return useCallback(
-    ({ customerId, followUpId }, way) => {
-      const customer = read().customers.get(customerId);
-      if (!customer) return;
-      if (followUpId) savedForms.write(ONGOING_CONTACT_KEY, { followUpId, startedAt: Date.now(), left: false } satisfies OngoingContact);
-      openURL(LINKS[way](customer.phoneE164)).catch(() => {
+  const textFor = useMessageText();
+  return useMemo(() => {
+    async function reach(target: ContactTarget, customer: Customer, number: PhoneChoice, way: ContactWay): Promise<void> {
+      const app = way === 'message' ? (savedForms.read<MessageApp>(MESSAGE_APP_KEY) ?? (await firstMessageApp())) : way;
+      const channel = app === 'call' ? 'call' : 'message';
+      savedForms.write(ONGOING_CONTACT_KEY, { ...target, channel, startedAt: Date.now(), left: false } satisfies OngoingContact);
+      try {
+        await openURL(app === 'call' ? callLink(number.e164) : messageLink(app, number.e164, textFor(customer, target)));
+        if (app !== 'call') savedForms.write(MESSAGE_APP_KEY, app);
+      } catch {
         savedForms.clear(ONGOING_CONTACT_KEY);
-        showToast({ message: i18next.t('followUps:contact.failed', { phone: customer.phone }) });
-      });
-    },
-    [read, savedForms]
-  );
-}
-
-/** Mounted once. Opens the completion sheet when the user comes back from a call or message. */
-export function useReturnFromContact(): void {
-  const read = useLocalRecordsReader();
-  const savedForms = useSavedForms();
-  const { complete } = useFollowUpSheets();
-  useEffect(() => {
-    const onChange = (state: string): void => {
-      const ongoing = savedForms.read<OngoingContact>(ONGOING_CONTACT_KEY);
-      if (!ongoing) return;
-      const age = Date.now() - ongoing.startedAt;
-      if (state === 'background' && age < LEAVE_WITHIN_MS) savedForms.write(ONGOING_CONTACT_KEY, { ...ongoing, left: true });
-      if (state !== 'active' || !ongoing.left) return;
-      savedForms.clear(ONGOING_CONTACT_KEY);
-      if (age < RETURN_WITHIN_MS && read().followUps.get(ongoing.followUpId)?.status === 'pending') complete(ongoing.followUpId);
+        const bySms = { label: i18next.t('followUps:contact.bySms'), onPress: () => void reach(target, customer, number, 'sms') };
+        showToast({ message: i18next.t('followUps:contact.failed', number), action: app === 'whatsapp' ? bySms : undefined });
+      }
+    }
+    return (target, way) => {
+      const customer = read().customers.get(target.customerId);
+      if (!customer) return;
+      const onPick = (number: PhoneChoice): void => void reach(target, customer, number, way);
+      if (customer.otherPhoneE164) openSheet({ kind: 'pickNumber', customer, isCall: way === 'call', onPick });
+      else onPick({ phone: customer.phone, e164: customer.phoneE164 });
     };
-    onChange('active');
-    const subscription = AppState.addEventListener('change', onChange);
-    return () => subscription.remove();
-  }, [read, savedForms, complete]);
+  }, [read, savedForms, textFor]);
 }

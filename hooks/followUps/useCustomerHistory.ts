@@ -23,3 +23,10 @@ export function useCustomerHistory(customerId: string): CustomerHistory {
   const entries = useMemo(() => customerTimeline(overlay, customerId, data ?? [], isFresh), [overlay, customerId, data, isFresh]);
   return { entries, isFetching, isPartial: isError };
 }
+
+/** Brings a customer's done follow-ups into the local records, where there is a connection. */
+export function useFetchHistory(customerId: string): void {
+  const { answers, view } = useUserData();
+  const isOnServer = useStore(view, ({ records }) => records.customers.has(customerId));
+  useQuery({ ...answers.timeline(customerId), enabled: isOnServer, notifyOnChangeProps: [] });
+}

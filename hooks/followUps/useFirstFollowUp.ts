@@ -12,7 +12,7 @@ export interface FirstFollowUp {
   lookingForError: string | undefined;
   onLookingFor: (text: string) => void;
   plan: FollowUpPlan;
-  onPlan: (plan: FollowUpPlan) => void;
+  onPlan: (changed: Partial<FollowUpPlan>) => void;
   appointment: ExplainedAppointment;
 }
 
@@ -28,7 +28,8 @@ interface FirstFollowUpState {
 export function useFirstFollowUp(assigneeId: string): FirstFollowUpState {
   const [wanted, onWanted] = useState(true);
   const [lookingFor, onLookingFor] = useState('');
-  const [plan, onPlan] = useState(DEFAULT_PLAN);
+  const [plan, setPlan] = useState(DEFAULT_PLAN);
+  const onPlan = (changed: Partial<FollowUpPlan>): void => setPlan({ ...plan, ...changed });
   const appointment = useAppointment(plan, useCalendar(assigneeId));
   const { data: purpose, error } = followUpCreate.shape.purpose.safeParse(lookingFor);
   const writesFor = (customerId: string): Write[] => {

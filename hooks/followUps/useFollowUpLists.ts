@@ -10,6 +10,8 @@ interface ListFilter {
   search: string;
   channel?: Channel;
   staffId?: string;
+  /** Today shows what was done in place of what is due. */
+  onlyDone: boolean;
 }
 
 export interface FilteredLists extends DueLists {
@@ -17,7 +19,7 @@ export interface FilteredLists extends DueLists {
   filter: ListFilter;
 }
 
-export function useFollowUpLists({ search, channel, staffId }: ListFilter): FilteredLists {
+export function useFollowUpLists({ search, channel, staffId, onlyDone }: ListFilter): FilteredLists {
   const followUps = useLocalRecordsAfterPaint(localRecords => localRecords.followUps);
   const customers = useLocalRecordsAfterPaint(localRecords => (search ? localRecords.customers : null));
   const day = useDayBounds();
@@ -30,6 +32,6 @@ export function useFollowUpLists({ search, channel, staffId }: ListFilter): Filt
     };
     const pending = pendingFollowUps(followUps);
     const lists = dueLists(search || channel || staffId ? pending.filter(passes) : pending, day);
-    return { ...lists, done: doneOn(followUps, day).filter(passes), filter: { search, channel, staffId } };
-  }, [followUps, customers, search, channel, staffId, day]);
+    return { ...lists, done: doneOn(followUps, day).filter(passes), filter: { search, channel, staffId, onlyDone } };
+  }, [followUps, customers, search, channel, staffId, onlyDone, day]);
 }

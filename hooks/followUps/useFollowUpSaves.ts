@@ -1,63 +1,78 @@
-import { useMemo } from 'react';
-import type { Move } from '../../domain/followUps/moves';
-import { isUndoable } from '../../domain/followUps/transitions';
+import { useCallback, useMemo } from 'react';
+import { changesAnything, moveWrite, staleReason, undoMoveWrite, type Move } from '../../domain/followUps/moves';
 import type { LocalRecords } from '../../domain/LocalRecords';
 import type { FollowUp } from '../../domain/records';
-import type { FollowUpPatch } from '../../domain/requests/followUpRequests';
+import { RuleError } from '../../domain/RuleError';
 import type { Write } from '../../domain/writes';
 import { i18next } from '../../locales/i18n';
 import { showToast, toastFailure } from '../../stores/feedback';
 import { showDay, showDayAndTime } from '../../utils/displayFormats';
+import { playSaveHaptic } from '../../utils/haptics';
 import { useLocalRecordsReader } from '../records/useLocalRecords';
 import { useSave } from '../records/useUserData';
 
-function canUndo({ followUps }: Pick<LocalRecords, 'followUps'>, id: string): boolean {
-  const followUp = followUps.get(id);
-  const successors = followUps.all.filter(({ previousId }) => previousId === id);
-  return !!followUp && isUndoable(followUp, successors);
+/** `useSave`, with the light tap that tells a hand it worked. */
+export function useSaveWithHaptic(): (writes: Write[]) => Promise<void> {
+  const save = useSave();
+  return useCallback(writes => save(writes).then(playSaveHaptic), [save]);
 }
 
-const patchWrite = (id: string, body: FollowUpPatch): Write => ({ kind: 'followUps', action: 'patch', id, body });
+/** Those of the follow-ups that can still be changed, as they are now. Throws, saying why, if there are none. */
+export function stillPending({ followUps }: LocalRecords, seen: readonly FollowUp[]): Map<string, FollowUp> {
+  const reasons = seen.map(followUp => staleReason(followUp, followUps.get(followUp.id)));
+  const [first] = reasons;
+  if (first && reasons.every(Boolean)) throw new RuleError('status', i18next.t(`followUps:stale.${seen.length > 1 ? 'many' : first}`));
+  return new Map(seen.flatMap((followUp, index) => (reasons[index] ? [] : [[followUp.id, followUps.get(followUp.id) ?? followUp]])));
+}
+
+const withSkipped = (message: string, count: number): string =>
+  count ? `${message}. ${i18next.t('followUps:moving.skipped', { count })}` : message;
+
+function movedBackText(count: number, total: number): string {
+  if (!count) return i18next.t('followUps:completion.tooLateToUndo');
+  return count < total ? i18next.t('followUps:moving.partlyUndone', { count, total }) : i18next.t('followUps:moving.undone');
+}
 
 interface FollowUpSaves {
-  move: (moves: readonly Move[], alsoSet?: FollowUpPatch) => Promise<void>;
+  /** A `pinned` Undo outlasts later ones. */
+  move: (moves: readonly Move[], options?: { pinned: boolean }) => Promise<void>;
   cancel: (followUps: readonly FollowUp[], reason: string | null) => Promise<void>;
-  undoCompletion: (id: string) => void;
 }
 
-/** Saves that several screens make, each with its toast. */
+/** Saves that several screens make, each with its toast. Both reject, saying why, if nothing is left to change. */
 export function useFollowUpSaves(): FollowUpSaves {
-  const save = useSave();
+  const save = useSaveWithHaptic();
   const read = useLocalRecordsReader();
   return useMemo(() => {
-    const moveBack = (moves: readonly Move[]): void => {
-      const untouched = moves.filter(({ followUp, dueAt }) => {
-        const current = read().followUps.get(followUp.id);
-        return current?.status === 'pending' && current.dueAt === dueAt;
-      });
-      const message = i18next.t(untouched.length ? 'followUps:moving.undone' : 'followUps:completion.tooLateToUndo');
-      save(untouched.map(({ followUp }) => patchWrite(followUp.id, { dueAt: followUp.dueAt }))).then(
-        () => showToast({ message }),
-        toastFailure
-      );
-    };
+    async function moveBack(moves: readonly Move[]): Promise<void> {
+      const writes = moves.flatMap(move => undoMoveWrite(move, read().followUps.get(move.followUp.id)) ?? []);
+      if (writes.length) await save(writes);
+      showToast({ message: movedBackText(writes.length, moves.length) });
+    }
     return {
-      async move(moves, alsoSet) {
+      async move(wanted, options) {
+        const current = stillPending(
+          read(),
+          wanted.map(({ followUp }) => followUp)
+        );
+        // Undo goes back to how each stood just before, which a colleague may have changed since the sheet opened.
+        const moves = wanted.flatMap(move => {
+          const followUp = current.get(move.followUp.id);
+          return followUp ? [{ ...move, followUp }] : [];
+        });
         const [first] = moves;
         if (!first) return;
-        await save(moves.map(({ followUp, dueAt }) => patchWrite(followUp.id, { ...alsoSet, dueAt })));
+        const changing = moves.filter(changesAnything);
+        if (changing.length) await save(changing.map(moveWrite));
         const when = moves.length > 1 ? showDay(first.dueAt) : showDayAndTime(first.dueAt);
-        const action = { label: i18next.t('undo'), onPress: () => moveBack(moves) };
-        showToast({ message: i18next.t('followUps:moving.moved', { count: moves.length, when }), action });
+        const message = withSkipped(i18next.t('followUps:moving.moved', { count: moves.length, when }), wanted.length - moves.length);
+        const undo = { label: i18next.t('undo'), onPress: () => void moveBack(changing).catch(toastFailure) };
+        showToast({ message, action: changing.length ? undo : undefined, ...options });
       },
       async cancel(followUps, reason) {
-        await save(followUps.map(({ id }) => ({ kind: 'followUps', action: 'cancel', id, body: { reason } })));
-        showToast({ message: i18next.t('followUps:cancelling.done', { count: followUps.length }) });
-      },
-      undoCompletion(id) {
-        if (!canUndo(read(), id)) return showToast({ message: i18next.t('followUps:completion.tooLateToUndo') });
-        const message = i18next.t('followUps:completion.undone');
-        save([{ kind: 'followUps', action: 'reopen', id }]).then(() => showToast({ message }), toastFailure);
+        const ids = [...stillPending(read(), followUps).keys()];
+        await save(ids.map(id => ({ kind: 'followUps', action: 'cancel', id, body: { reason } })));
+        showToast({ message: withSkipped(i18next.t('followUps:cancelling.done', { count: ids.length }), followUps.length - ids.length) });
       },
     };
   }, [save, read]);

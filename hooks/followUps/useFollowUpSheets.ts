@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
+import { NO_LINKS, type Links } from '../../domain/followUps/inquiryWork';
 import { pendingFollowUps } from '../../domain/followUps/lists';
 import type { FollowUp } from '../../domain/records';
 import { i18next } from '../../locales/i18n';
 import { confirm, showToast, toastFailure } from '../../stores/feedback';
-import { openSheet, type Links } from '../../stores/followUpSheets';
+import { openSheet } from '../../stores/followUpSheets';
 import { joinWithDots } from '../../utils/displayFormats';
 import { planText } from '../../utils/followUpText';
 import { useLocalRecordsReader } from '../records/useLocalRecords';
@@ -11,13 +12,15 @@ import { useFollowUpSaves } from './useFollowUpSaves';
 
 const LISTED_IN_OFFER = 10;
 
-type About = Links & { customerId?: string };
+type About = Partial<Links> & { customerId?: string };
 
 interface FollowUpSheets extends Record<'show' | 'edit' | 'move' | 'complete' | 'cancel', (followUpId: string) => void> {
   /** Asks for the customer first when none is given. */
   schedule: (about?: About) => void;
-  logContact: (customerId: string) => void;
-  /** Offers to cancel the pending follow-ups linked to any of these. */
+  logContact: (customerId: string, links?: Partial<Links>) => void;
+  /** Asks again which quotation a customer ordered. */
+  recordOrder: (customerId: string) => void;
+  /** Offers to cancel the pending follow-ups linked to any of these, or to the project that an accepted quotation won. */
   offerToCancel: (about: About) => Promise<void>;
   /** Proposes a follow-up, unless one is already about this quotation. */
   offerAfterShare: (quotationId: string) => void;
@@ -54,12 +57,17 @@ export function useFollowUpSheets(): FollowUpSheets {
       complete: forPending('complete'),
       cancel: forPending('cancel'),
       schedule: about => schedule(about),
-      logContact(customerId) {
+      logContact(customerId, links) {
         const customer = read().customers.get(customerId);
-        if (customer) openSheet({ kind: 'log', customer });
+        if (customer) openSheet({ kind: 'complete', customer, links });
+      },
+      recordOrder(customerId) {
+        const customer = read().customers.get(customerId);
+        if (customer) openSheet({ kind: 'settle', customer, result: 'ordered', links: NO_LINKS });
       },
       async offerToCancel(about) {
-        const concerned = linkedTo(about);
+        const quotation = read().quotations.get(about.quotationId ?? '');
+        const concerned = linkedTo(quotation?.status === 'accepted' ? { projectId: quotation.projectId, ...about } : about);
         const count = concerned.length;
         if (!count) return;
         const lines = concerned.slice(0, LISTED_IN_OFFER).map(followUp => joinWithDots(planText(followUp), followUp.purpose));

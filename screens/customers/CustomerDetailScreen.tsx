@@ -1,13 +1,12 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '../../components/ActionButton';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
-import { useCallOrMessage } from '../../hooks/followUps/useCallOrMessage';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { ContactButtons } from '../followUps/ContactButtons';
 import { CustomerFollowUps } from '../followUps/CustomerFollowUps';
-import { CustomerTimeline } from '../followUps/CustomerTimeline';
+import { CustomerTimeline } from '../followUps/timeline/CustomerTimeline';
 import { CustomerProjects } from './CustomerProjects';
 import { CustomerQuotations } from './CustomerQuotations';
 import { CustomerRemoval } from './CustomerRemoval';
@@ -18,7 +17,6 @@ export function CustomerDetailScreen(): ReactElement {
   const { t } = useTranslation('customers');
   const { id } = useScreenParams('CustomerDetail');
   const { open } = useAppNavigation();
-  const contact = useCallOrMessage();
   const customer = useLocalRecords(localRecords => localRecords.customers.get(id));
   // What lies below the fold waits for the first frame.
   const isPainted = useDeferredValue(true, false);
@@ -27,11 +25,11 @@ export function CustomerDetailScreen(): ReactElement {
     <Page
       title={t('one')}
       actions={<IconButton icon="edit" label={t('edit')} onPress={() => open('CustomerForm', { id })} />}
-      footer={<ActionButton icon="call" label={t('call')} onPress={() => contact({ customerId: id }, 'call')} />}
+      footer={<ContactButtons prominent customerId={id} />}
     >
       <RefusedChange customerId={id} />
       <CustomerSummary customer={customer} />
-      <CustomerFollowUps customerId={id} />
+      <CustomerFollowUps customer={customer} />
       {isPainted && (
         <>
           <CustomerProjects customerId={id} />

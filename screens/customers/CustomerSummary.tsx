@@ -10,6 +10,7 @@ import { isOwner } from '../../domain/access';
 import type { Customer } from '../../domain/records';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
+import { writeFieldNames } from '../../locales/en/writes';
 
 export function CustomerSummary({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation('customers');
@@ -31,6 +32,7 @@ export function CustomerSummary({ customer }: { customer: Customer }): ReactElem
         </Column>
       </Row>
       <DetailRow label={fieldNames.phone} value={customer.phone} />
+      <DetailRow label={customer.otherPhoneName ?? writeFieldNames.otherPhone} value={customer.otherPhone} />
       <DetailRow label={fieldNames.email} value={customer.email} />
       <DetailRow label={fieldNames.address} value={customer.address} />
       <DetailRow label={fieldNames.source} value={customer.source} />

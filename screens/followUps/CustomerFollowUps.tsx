@@ -1,20 +1,28 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Panel';
 import { Row } from '../../components/Stack';
-import { usePending } from '../../hooks/followUps/useFollowUpCounts';
+import { pendingOf } from '../../domain/followUps/customerRecords';
+import type { Customer } from '../../domain/records';
 import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
+import { useCanRecordOrder } from '../../hooks/followUps/useSettlement';
+import { useLocalRecordsAfterPaint } from '../../hooks/records/useLocalRecords';
 import { FollowUpRow } from './list/FollowUpRow';
 
 /** What is planned with one customer, and the ways to plan more. */
-export function CustomerFollowUps({ customerId }: { customerId: string }): ReactElement {
+export function CustomerFollowUps({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation('followUps');
-  const { schedule, logContact } = useFollowUpSheets();
-  const pending = usePending().filter(followUp => followUp.customerId === customerId);
+  const customerId = customer.id;
+  const { schedule, logContact, recordOrder } = useFollowUpSheets();
+  const followUps = useLocalRecordsAfterPaint(localRecords => localRecords.followUps);
+  const pending = useMemo(() => pendingOf(followUps, customerId), [followUps, customerId]);
+  const record = useCanRecordOrder(customer) ? { label: t('settle.record'), onPress: () => recordOrder(customerId) } : undefined;
   return (
     <Section title={t('title')}>
+      {customer.hasUnrecordedOrder && <Notice tone="warning" message={t('settle.unrecorded')} action={record} />}
       {pending.map(followUp => (
         <FollowUpRow dated key={followUp.id} followUp={followUp} />
       ))}

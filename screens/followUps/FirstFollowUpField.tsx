@@ -1,17 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/Panel';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { FirstFollowUp } from '../../hooks/followUps/useFirstFollowUp';
-import { PlanFields, PlanSummary } from './sheets/PlanFields';
+import { ChannelChips } from './plan/ChannelChips';
+import { PlanSummary } from './plan/PlanSummary';
+import { TimeControl } from './plan/TimeControl';
 
 export function FirstFollowUpField({ wanted, onWanted, plan, onPlan, appointment }: FirstFollowUp): ReactElement {
   const { t } = useTranslation('followUps');
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <Panel>
       <SwitchRow label={t('first.label')} value={wanted} onChange={onWanted} />
-      {wanted && <PlanSummary plan={plan} appointment={appointment} />}
-      {wanted && <PlanFields plan={plan} appointment={appointment} onChange={onPlan} />}
+      {wanted && (
+        <>
+          <TimeControl when={plan.when} appointment={appointment} onChange={when => onPlan({ when })} />
+          <PlanSummary channel={plan.channel} appointment={appointment} fold={{ isOpen, onToggle: () => setIsOpen(!isOpen) }} />
+          {isOpen && <ChannelChips label={t('plan.channel')} value={plan.channel} onChange={channel => onPlan({ channel })} />}
+        </>
+      )}
     </Panel>
   );
 }

@@ -1,44 +1,47 @@
-import { memo, useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { FloatingAction } from '../../components/FloatingAction';
-import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Row } from '../../components/Stack';
-import { useAfterPaint } from '../../components/useAfterPaint';
+import { isOwner } from '../../domain/access';
 import { LIST_NAMES, type ListName } from '../../domain/followUps/lists';
 import type { FollowUp } from '../../domain/records';
 import type { Channel } from '../../domain/vocabulary';
 import { useScreenParams } from '../../hooks/app/useAppNavigation';
 import { useFollowUpLists } from '../../hooks/followUps/useFollowUpLists';
-import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
-import { openSheet, useOpenSheets } from '../../stores/followUpSheets';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { openSheet } from '../../stores/followUpSheets';
 import { StaffFilter } from '../shared/StaffFilter';
+import { ClosedDayOffer } from './list/ClosedDayOffer';
 import { FollowUpList } from './list/FollowUpList';
+import { ListActions } from './list/ListActions';
 import { ListFilters } from './list/ListFilters';
 
-/** Gives way to the bar that offers the next one due. */
-const ScheduleAction = memo(function ScheduleAction(): ReactElement | null {
-  const { t } = useTranslation('followUps');
-  const { schedule } = useFollowUpSheets();
-  return useOpenSheets(state => !!state.justSaved) ? null : <FloatingAction label={t('schedule')} onPress={schedule} />;
-});
+/** Below this width, the title leaves no room for an owner's staff filter. */
+const ROOMY_HEADER = 380;
 
 export function FollowUpsScreen(): ReactElement {
   const { t } = useTranslation('followUps');
   const params = useScreenParams('FollowUps');
   const [list, setList] = useState<ListName>(params?.list ?? 'today');
   const [staffId, setStaffId] = useState(params?.staffId);
+  const [onlyDone, setOnlyDone] = useState(!!params?.done);
   const [filtering, setFiltering] = useState(false);
   const [search, setSearch] = useState('');
   const [channel, setChannel] = useState<Channel>();
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
-  const lists = useFollowUpLists({ search, channel: useAfterPaint(channel), staffId: useAfterPaint(staffId) });
+  const lists = useFollowUpLists({ search, channel: useDeferredValue(channel), staffId: useDeferredValue(staffId), onlyDone });
+  const isSalesperson = useLocalRecords(({ me }) => !isOwner(me));
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= ROOMY_HEADER;
   const selected = selection ? lists[list].filter(({ id }) => selection.has(id)) : [];
 
   const openList = useCallback((name: ListName) => {
     setSelection(null);
+    setOnlyDone(false);
     setList(name);
   }, []);
   const showFilters = useCallback((shown: boolean) => {
@@ -51,6 +54,7 @@ export function FollowUpsScreen(): ReactElement {
     if (!params) return;
     openList(params.list ?? 'today');
     setStaffId(params.staffId);
+    setOnlyDone(!!params.done);
     showFilters(false);
   }, [params, openList, showFilters]);
   const toggle = useCallback((id: string) => {
@@ -63,31 +67,23 @@ export function FollowUpsScreen(): ReactElement {
     (followUps: readonly FollowUp[]) => openSheet({ kind: 'moveMany', followUps, onMoved: () => setSelection(null) }),
     []
   );
-  const selecting = !!selection;
-  const actions = useMemo(
-    () => (
-      <Row gap="none">
-        <StaffFilter value={staffId} onChange={setStaffId} />
-        <IconButton
-          icon={filtering ? 'search-off' : 'search'}
-          label={t(filtering ? 'filter.close' : 'filter.open')}
-          onPress={() => showFilters(!filtering)}
-        />
-        <IconButton
-          icon={selecting ? 'close' : 'checklist'}
-          label={t(selecting ? 'selection.stop' : 'selection.start')}
-          onPress={() => setSelection(selecting ? null : new Set())}
-        />
-      </Row>
-    ),
-    [t, staffId, filtering, selecting, showFilters]
-  );
+  const select = useCallback((isOn: boolean) => {
+    setOnlyDone(false);
+    setSelection(isOn ? new Set() : null);
+  }, []);
+  const staffFilter = <StaffFilter value={staffId} onChange={setStaffId} />;
+  const showAll = (clear: () => void): { label: string; onPress: () => void } => ({ label: t('filter.showAll'), onPress: clear });
 
   return (
     <Page
       fixed
       title={t('title')}
-      actions={actions}
+      actions={
+        <Row gap="none">
+          {isRoomy && staffFilter}
+          <ListActions filtering={filtering} selecting={!!selection} onFiltering={showFilters} onSelecting={select} />
+        </Row>
+      }
       top={
         <>
           <SegmentedTabs
@@ -101,7 +97,13 @@ export function FollowUpsScreen(): ReactElement {
             value={list}
             onChange={openList}
           />
+          {!isRoomy && staffFilter}
           {filtering && <ListFilters channel={channel} onChannel={setChannel} onSearch={setSearch} />}
+          {onlyDone && <Notice icon="filter-list" message={t('filter.onlyDone')} action={showAll(() => setOnlyDone(false))} />}
+          {isSalesperson && !!staffId && !onlyDone && (
+            <Notice icon="filter-list" message={t('filter.onlyOwn')} action={showAll(() => setStaffId(undefined))} />
+          )}
+          <ClosedDayOffer />
         </>
       }
       footer={
@@ -135,7 +137,6 @@ export function FollowUpsScreen(): ReactElement {
           onMoveAll={moveMany}
         />
       ))}
-      {!selection && <ScheduleAction />}
     </Page>
   );
 }

@@ -1,81 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActionButton } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Stack';
-import { Tappable } from '../../components/Tappable';
-import { themedStyles } from '../../contexts/appearance';
-import { nextDueFollowUp } from '../../domain/followUps/lists';
-import type { FollowUp } from '../../domain/records';
-import { useDayBounds } from '../../hooks/app/useClock';
-import { useFollowUpSaves } from '../../hooks/followUps/useFollowUpSaves';
-import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
-import { useRowContactButton } from '../../hooks/followUps/useRowContactButton';
-import { useLocalRecords, useLocalRecordsAfterPaint } from '../../hooks/records/useLocalRecords';
-import { setJustSaved, useOpenSheets } from '../../stores/followUpSheets';
-import { READABLE, SPACE } from '../../utils/designTokens';
-import { joinWithDots } from '../../utils/displayFormats';
-import { channelName } from '../../utils/followUpText';
-import { CHANNEL_ICONS } from './channelIcons';
-
-const dismiss = (): void => setJustSaved(null);
-
-function Offer({ followUp: finished, message }: { followUp: FollowUp; message: string }): ReactElement | null {
-  const { t } = useTranslation(['followUps', 'common']);
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const { undoCompletion } = useFollowUpSaves();
-  const { show } = useFollowUpSheets();
-  const reachOut = useRowContactButton();
-  const day = useDayBounds();
-  const followUps = useLocalRecordsAfterPaint(localRecords => localRecords.followUps);
-  const next = useMemo(() => nextDueFollowUp(followUps, finished, day), [followUps, finished, day]);
-  const name = useLocalRecords(({ customers }) => customers.get(next?.followUp.customerId ?? '')?.name);
-  // Going to another screen ends the pass.
-  useEffect(() => navigation.addListener('state', dismiss), [navigation]);
-  if (!next) return null;
-  const { followUp, position, total } = next;
-  const reach = followUp.channel === 'message' ? 'message' : 'call';
-  const undo = (): void => {
-    dismiss();
-    undoCompletion(finished.id);
-  };
-  return (
-    <View role="region" aria-label={t('pass.label')} style={styles.bar}>
-      <Row gap="none" style={styles.line}>
-        <AppText variant="detail" color="muted" aria-live="polite" numberOfLines={2} style={styles.fill}>
-          {message}
-        </AppText>
-        <ActionButton small variant="quiet" label={t('common:undo')} onPress={undo} />
-        <IconButton icon="close" color="muted" label={t('pass.close')} onPress={dismiss} />
-      </Row>
-      <Row style={[styles.line, styles.next]}>
-        <Tappable onPress={() => show(followUp.id)} style={styles.fill}>
-          <AppText variant="strong" numberOfLines={1}>
-            {name}
-          </AppText>
-          <AppText variant="detail" numberOfLines={1}>
-            {joinWithDots(t('pass.progress', { position, total }), followUp.purpose ?? channelName(followUp.channel))}
-          </AppText>
-        </Tappable>
-        <ActionButton icon={CHANNEL_ICONS[reach]} label={t(`contact.${reach}`)} onPress={() => reachOut(followUp)} />
-      </Row>
-    </View>
-  );
-}
+import type { ReactElement } from 'react';
+import { useOpenSheets } from '../../stores/followUpSheets';
+import { NextUpOffer } from './NextUpOffer';
 
 /** After a completion: Undo, and the next one due, so that the day's calls run as one pass. */
 export function NextUpBar(): ReactElement | null {
   const justSaved = useOpenSheets(state => state.justSaved);
-  return justSaved && <Offer {...justSaved} />;
+  return justSaved && <NextUpOffer {...justSaved} />;
 }
-
-const useStyles = themedStyles(palette => ({
-  bar: { borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.primaryTint },
-  line: { ...READABLE, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
-  next: { paddingRight: SPACE.md, paddingBottom: SPACE.ms },
-  fill: { flex: 1, justifyContent: 'center' },
-}));

@@ -1,5 +1,6 @@
-import { parse } from 'date-fns';
-import { useState, type ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
@@ -7,51 +8,68 @@ import { FormPage } from '../../components/FormPage';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Stack';
+import { businessPatch } from '../../domain/requests/businessRequests';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
-import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
+import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useBusinessEdit } from '../../hooks/team/useBusinessEdit';
 import { fieldNames } from '../../locales/en/validation';
-import { asClockTime } from '../../utils/displayFormats';
+import { asClockTime, fromClockTime } from '../../utils/displayFormats';
+import { ClosedDatesPanel } from './ClosedDatesPanel';
 import { WEEK } from './week';
 
-/** A day on which no zone changed its clocks, so that every time exists. */
-const PLAIN_DAY = new Date(2025, 0, 15);
+const resolver = zodResolver(businessPatch.pick({ opensAt: true, closesAt: true, closedDays: true, closedDates: true }).required());
+const EDITED = { shouldDirty: true, shouldValidate: true };
 
 export function OpeningHoursScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { back } = useAppNavigation();
   const { seen, saveChanges } = useBusinessEdit();
-  const saved = { opensAt: seen.opensAt, closesAt: seen.closesAt, closedDays: seen.closedDays };
-  const [hours, setHours] = useState(saved);
-  const allowLeaving = useLeaveGuard(JSON.stringify(hours) !== JSON.stringify(saved));
-  const { run, ...saving } = useAsyncAction();
+  const form = useForm({
+    resolver,
+    defaultValues: { opensAt: seen.opensAt, closesAt: seen.closesAt, closedDays: seen.closedDays, closedDates: seen.closedDates },
+  });
+  const [opensAt, closesAt, closedDays, closedDates] = useWatch({
+    control: form.control,
+    name: ['opensAt', 'closesAt', 'closedDays', 'closedDates'],
+  });
+  const { isDirty, errors } = form.formState;
+  const allowLeaving = useLeaveGuard(isDirty);
+  const { failure, ...saving } = useFormSubmit(form, values => saveChanges(values).then(allowLeaving).then(back));
   const toggle = (day: number): void => {
-    const others = hours.closedDays.filter(other => other !== day);
-    setHours({ ...hours, closedDays: hours.closedDays.includes(day) ? others : [...others, day].sort() });
+    const others = closedDays.filter(other => other !== day);
+    form.setValue('closedDays', closedDays.includes(day) ? others : [...others, day].sort(), EDITED);
+  };
+  const setTime = (field: 'opensAt' | 'closesAt', time: Date): void => {
+    form.clearErrors(['opensAt', 'closesAt']);
+    form.setValue(field, asClockTime(time), EDITED);
   };
   return (
-    <FormPage title={t('hours.title')} {...saving} submit={() => run(() => saveChanges(hours).then(allowLeaving).then(back))}>
+    <FormPage title={t('hours.title')} {...saving} failure={Object.values(errors)[0]?.message ?? failure}>
       <AppText color="muted">{t('hours.message')}</AppText>
       <Panel>
         <Row top gap="ms">
-          {(['opensAt', 'closesAt'] as const).map(field => (
-            <DateTimeField
-              key={field}
-              mode="time"
-              label={fieldNames[field]}
-              value={parse(hours[field], 'HH:mm', PLAIN_DAY)}
-              onChange={time => setHours({ ...hours, [field]: asClockTime(time) })}
-            />
-          ))}
+          <DateTimeField
+            mode="time"
+            label={fieldNames.opensAt}
+            value={fromClockTime(opensAt)}
+            onChange={time => setTime('opensAt', time)}
+          />
+          <DateTimeField
+            mode="time"
+            label={fieldNames.closesAt}
+            value={fromClockTime(closesAt)}
+            onChange={time => setTime('closesAt', time)}
+          />
         </Row>
         <AppText variant="label">{fieldNames.closedDays}</AppText>
         <Row wrap role="group" aria-label={fieldNames.closedDays}>
           {WEEK.map(({ day, name }) => (
-            <Chip key={day} label={name} chosen={hours.closedDays.includes(day)} onPress={() => toggle(day)} />
+            <Chip key={day} label={name} chosen={closedDays.includes(day)} onPress={() => toggle(day)} />
           ))}
         </Row>
       </Panel>
+      <ClosedDatesPanel value={closedDates} onChange={dates => form.setValue('closedDates', dates, EDITED)} />
     </FormPage>
   );
 }

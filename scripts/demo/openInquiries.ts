@@ -4,13 +4,13 @@ import type { Inquiry } from './Inquiry';
 // prettier-ignore
 export const OPEN_INQUIRIES: Inquiry[] = [
   // Due today.
-  { name: 'Anita Rao', with: 'priya', cameIn: -12, locality: '4th Block, Jayanagar', source: 'Instagram', notes: 'Prefers a call before noon.',
+  { name: 'Anita Rao', with: 'priya', cameIn: -12, locality: '4th Block, Jayanagar', source: 'Instagram', notes: 'Prefers a call before noon.', otherPhoneName: 'Husband, Manoj',
     project: ['Kitchen and dining', ['Kitchen', 140, 'GV-6012'], ['Dining', 180, 'GV-1201'], ['Backsplash wall', 45, 'DC-3011']],
-    history: [[-11, 'will_visit', 'Coming with her husband to see the samples.'], [-10, 'quote'], [-7, 'no_answer'], [-4, 'needs_time', 'Waiting for the carpenter to fix the cabinet colour.']],
+    history: [[-11, 'will_visit', 'Coming with her husband to see the samples.'], [-10, 'quote'], [-4, 'needs_time', 'Husband decides, once the cabinets are in.'], [-1, 'no_answer']],
     next: [0, '10:30', 'call', 'Confirm kitchen shade'] },
   { name: 'Farhan Sheikh', with: 'priya', cameIn: -15, locality: 'Frazer Town', type: 'architect', source: 'Referral',
     project: ['Café on Mosque Road', ['Seating area', 860, 'TZ-6001'], ['Counter wall', 120, 'WL-1003']],
-    history: [[-14, 'quote'], [-9, 'interested', 'His client likes the terrazzo. Wants a better rate.'], [-3, 'interested', 'Will decide this week.']],
+    history: [[-14, 'quote'], [-9, 'interested', 'His client likes the terrazzo. Wants a better rate.'], [-8, 'alternative'], [-3, 'interested', 'Will decide this week.']],
     next: [0, '11:45', 'call', 'Agree the final rate'] },
   { name: 'Lakshmi Narayanan', with: 'priya', cameIn: -3, locality: 'Malleshwaram', source: 'Passing by',
     project: ['Pooja room', ['Pooja room', 64, 'DC-2014']], history: [[-2, 'will_visit', 'Bringing her mother to choose.']],
@@ -29,9 +29,12 @@ export const OPEN_INQUIRIES: Inquiry[] = [
   // Overdue.
   { name: 'Deepak Agarwal', with: 'priya', cameIn: -10, locality: 'BTM Layout', source: 'Passing by',
     project: ['Two bathrooms', ['Bathroom floors', 90, 'MT-3008'], ['Bathroom walls', 380, 'GV-1201']],
-    history: [[-8, 'quote'], [-5, 'needs_time', 'The plumbing finishes on Saturday.']], next: [-1, '16:00', 'call', 'Ask about the quotation'] },
+    history: [[-8, 'quote'], [-5, 'needs_time', 'The plumbing finishes on Saturday.']], next: [-1, '16:00', 'call', 'Ask about the quotation'], putOff: 2 },
   { name: 'Kavya Hegde', with: 'priya', cameIn: -6, locality: 'Banashankari', source: 'Referral',
     history: [[-5, 'interested', 'Likes the wood planks for her study.']], next: [-3, '11:00', 'call', 'Get the measurements'] },
+  { name: 'Mahesh Rathi', with: 'priya', cameIn: -24, locality: 'Rajajinagar', source: 'Old customer',
+    project: ['Shop front', ['Shop floor', 310, 'TZ-6001']], history: [[-20, 'quote'], [-9, 'needs_time', 'Waiting for his loan.']],
+    next: [-2, '12:00', 'call', 'Ask about the loan'] },
   { name: 'Imran Pasha', with: 'rahul', cameIn: -8, locality: 'RT Nagar', type: 'contractor', source: 'Referral',
     history: [[-6, 'no_answer']], next: [-2, '10:15', 'call', 'Parking tiles for two sites'] },
   { name: 'Ritu Bansal', with: 'meera', cameIn: -11, locality: 'Indiranagar', type: 'architect', source: 'Trade fair',
@@ -54,6 +57,8 @@ export const OPEN_INQUIRIES: Inquiry[] = [
   // No next step.
   { name: 'Meenakshi Iyer', with: 'priya', cameIn: -14, locality: 'Basavanagudi', source: 'Referral',
     project: ['Courtyard', ['Courtyard', 260, 'DC-2014']], history: [[-13, 'quote'], [-9, 'needs_time', 'Travelling until the weekend.']] },
+  { name: 'Shreya Pai', with: 'priya', cameIn: -8, locality: 'Hebbal', source: 'Instagram',
+    project: ['Balcony', ['Balcony', 110, 'WD-2005']], history: [[-6, 'quote'], [-1, 'ordered', 'Will pay the advance by UPI.']] },
   { name: 'Tarun Joshi', with: 'priya', cameIn: -19, locality: 'Bellandur', source: 'Passing by' },
   { name: 'Zoya Khan', with: 'rahul', cameIn: -26, locality: 'Richmond Town', source: 'Instagram',
     project: ['Boutique', ['Shop floor', 420, 'GV-1207']], history: [[-23, 'quote'], [-17, 'no_answer']] },

@@ -1,5 +1,6 @@
 // Fills a data folder with the sample showroom, by living its six months through the real API.
 import { TZDate } from '@date-fns/tz';
+import { addDays, format } from 'date-fns';
 import { inviteOwner } from '../../server/services/issuingLinks';
 import { readSettings } from '../../server/settings';
 import { startServer, type RunningServer } from '../../server/startServer';
@@ -8,7 +9,7 @@ import { acceptLink, BUSINESS, hire, signInByApi } from '../../tests/support/ope
 import type { StaffKey } from './Inquiry';
 import { OPEN_INQUIRIES } from './openInquiries';
 import { pastInquiries } from './pastInquiries';
-import { scenesOf } from './playInquiry';
+import { callsFor } from './inquiryCalls';
 import { SAMPLE_TILES, type TileCode } from './sampleTiles';
 import { asPng, MONOGRAM } from './tilePictures';
 
@@ -31,6 +32,7 @@ const PROFILE = {
   ].join('\n'),
 };
 const OPENING_DAY = -185;
+const HOLIDAY = 4;
 
 async function openShowroom(server: RunningServer, timeZone: string): Promise<Map<TileCode, string>> {
   // Drawn first: the server switches SVG off for the whole process at its first upload.
@@ -66,14 +68,15 @@ export async function seedDemo(dataDir: string, timeZone: string): Promise<void>
     const productIds = await openShowroom(server, timeZone);
     const signIn = (key: StaffKey): Promise<Colleague> => signInByApi(server.url, DEMO_STAFF[key]);
     const staff = { meera: await signIn('meera'), priya: await signIn('priya'), rahul: await signIn('rahul') };
-    const scenes = [...pastInquiries(), ...OPEN_INQUIRIES]
-      .flatMap((inquiry, serial) => scenesOf(inquiry, serial, { seller: staff[inquiry.with], productIds, timeOn }))
+    const calls = [...pastInquiries(), ...OPEN_INQUIRIES]
+      .flatMap((inquiry, serial) => callsFor(inquiry, serial, { seller: staff[inquiry.with], productIds, timeOn }))
       .sort((a, b) => +a.at - +b.at);
-    for (const { at, play } of scenes) {
+    for (const { at, run } of calls) {
       // Something set for later today happens now instead.
       lag = Math.max(0, Date.now() - +at);
-      await play();
+      await run();
     }
+    await staff.meera.call('PATCH', '/business', { closedDates: [format(addDays(now, HOLIDAY), 'yyyy-MM-dd')] });
   } finally {
     await server.stop();
   }

@@ -23,8 +23,9 @@ function underDayHeadings(followUps: readonly FollowUp[]): ListItem[] {
 
 /** A list's rows, with its headings, its empty state and, for Today, what was done. */
 export function listItems(list: ListName, lists: FilteredLists, showsDone: boolean): readonly ListItem[] {
-  const rows = list === 'upcoming' ? underDayHeadings(lists.upcoming) : lists[list];
+  const isOnlyDone = list === 'today' && lists.filter.onlyDone;
+  const rows = isOnlyDone ? lists.done : list === 'upcoming' ? underDayHeadings(lists.upcoming) : lists[list];
   const body: ListItem[] = rows.length ? rows : [{ id: 'empty', status: 'empty', lists }];
-  if (list !== 'today' || !lists.done.length) return body;
+  if (list !== 'today' || isOnlyDone || !lists.done.length) return body;
   return [...body, { id: 'fold', status: 'fold', count: lists.done.length }, ...(showsDone ? lists.done : [])];
 }

@@ -7,20 +7,17 @@ import { Row } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
 import { cancellationRequest } from '../../../domain/requests/followUpRequests';
 import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
-import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
-import { usePersistedForm } from '../../../hooks/forms/usePersistedForm';
+import { useSheetForm } from '../../../hooks/followUps/useSheetForm';
+import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
 import type { Subject } from '../../../stores/followUpSheets';
 import { joinWithDots } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
-import { checkedText } from './checkedText';
 
 export function CancelSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { cancel } = useFollowUpSaves();
-  const { run, failure } = useLocalAction();
-  const [typed, type, forget] = usePersistedForm(`cancellation:${followUp.id}`, { reason: '' });
-  const reason = checkedText(cancellationRequest.shape.reason, typed.reason);
-  const confirm = (): Promise<void> => run(() => cancel([followUp], reason.value).then(forget).then(onClose));
+  const { form, text, hasErrors, forget } = useSheetForm(cancellationRequest, { reason: '' }, { key: `cancellation:${followUp.id}` });
+  const { submit, failure } = useFormSubmit(form, ({ reason }) => cancel([followUp], reason).then(forget).then(onClose));
   return (
     <BottomSheet
       title={t('cancelling.title')}
@@ -29,18 +26,12 @@ export function CancelSheet({ followUp, customer, onClose }: Subject & { onClose
       footer={
         <Row wrap>
           <ActionButton grow variant="outlined" label={t('cancelling.keep')} onPress={onClose} />
-          <ActionButton grow variant="danger" label={t('cancelling.open')} disabled={!!reason.error} onPress={confirm} />
+          <ActionButton grow variant="danger" label={t('cancelling.open')} disabled={hasErrors} onPress={submit} />
         </Row>
       }
     >
       <Notice tone="danger" message={failure} />
-      <TextField
-        multiline
-        label={t('cancelling.reason')}
-        value={typed.reason}
-        error={reason.error}
-        onChangeText={text => type({ reason: text })}
-      />
+      <TextField multiline label={t('cancelling.reason')} {...text('reason')} />
     </BottomSheet>
   );
 }

@@ -1,116 +1,103 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { ChipGroup, type ChipGroupProps } from '../../../components/ChipGroup';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
-import { steady } from '../../../components/steady';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { TextField } from '../../../components/TextField';
-import { DEFAULT_PLAN, planAfter, type FollowUpPlan } from '../../../domain/followUps/proposals';
-import type { Customer, FollowUp } from '../../../domain/records';
-import { completionRequest, followUpCreate } from '../../../domain/requests/followUpRequests';
-import { CONTACT_RESULTS, type Channel, type ContactResult } from '../../../domain/vocabulary';
-import { useAfterCompletion } from '../../../hooks/followUps/useAfterCompletion';
-import { futureDueAt, useAppointment, useCalendar } from '../../../hooks/followUps/useAppointment';
-import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
-import { usePersistedForm } from '../../../hooks/forms/usePersistedForm';
-import { useSave } from '../../../hooks/records/useUserData';
-import { afterPaint } from '../../../utils/afterPaint';
+import type { ContactOrigin } from '../../../domain/followUps/contacts';
+import type { FollowUpPlan } from '../../../domain/followUps/proposals';
+import { useContactForm } from '../../../hooks/followUps/useContactForm';
+import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpWords';
 import { joinWithDots } from '../../../utils/displayFormats';
-import { channelName } from '../../../utils/followUpText';
-import { newId } from '../../../utils/newId';
-import { checkedText } from './checkedText';
-import { ChannelChips, PlanFields, PlanSummary } from './PlanFields';
-import { useLinkNames } from './useLinkNames';
+import { agoText, channelName, planText, quoted } from '../../../utils/followUpText';
+import { ChannelChips } from '../plan/ChannelChips';
+import { PlanDetails } from '../plan/PlanDetails';
+import { PlanSummary } from '../plan/PlanSummary';
+import { TimeControl } from '../plan/TimeControl';
+import { ChoiceRow } from './ChoiceRow';
+import { ContactNote } from './ContactNote';
+import { LostReasonChips } from './LostReasonChips';
+import { OutcomeTiles } from './OutcomeTiles';
 
-interface CompletionForm {
-  result: ContactResult | null;
-  note: string;
-  /** How a logged contact was made. */
-  channel: Channel;
-  purpose: string;
-  /** These two are null until the user sets them; till then the outcome decides. */
-  wantsNext: boolean | null;
-  plan: FollowUpPlan | null;
-}
-
-const OutcomeChips = steady('onChange', function OutcomeChips(props: Omit<ChipGroupProps<ContactResult>, 'options'>): ReactElement {
-  const { t } = useTranslation();
-  return <ChipGroup grow options={CONTACT_RESULTS.map(value => ({ value, label: t(`result.${value}`) }))} {...props} />;
-});
-
-interface CompletionSheetProps {
-  customer: Customer;
-  /** Without one, the sheet logs a contact that was never scheduled. */
-  followUp?: FollowUp;
-  onClose: () => void;
-}
-
-export function CompletionSheet({ customer, followUp, onClose }: CompletionSheetProps): ReactElement {
+/** Records any contact: a follow-up that is done, or a call or visit that nobody planned. */
+export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['followUps', 'common']);
-  const save = useSave();
-  const afterCompletion = useAfterCompletion();
-  const { run, failure } = useLocalAction();
-  const blank: CompletionForm = { result: null, note: '', channel: 'call', purpose: followUp?.purpose ?? '', wantsNext: null, plan: null };
-  const [draft, change, forget] = usePersistedForm(`completion:${(followUp ?? customer).id}`, blank);
-  const proposed = planAfter(draft.result, customer.noAnswerRun);
-  const plan = draft.plan ?? proposed ?? DEFAULT_PLAN;
-  const wantsNext = draft.wantsNext ?? !!(draft.plan ?? proposed);
-  const appointment = useAppointment(plan, useCalendar((followUp ?? customer).assignedUserId, followUp?.id), followUp?.quotationId);
-  const note = checkedText(completionRequest.shape.outcome, draft.note);
-  const purpose = checkedText(followUpCreate.shape.purpose, draft.purpose);
-  const refused = !!note.error || (wantsNext && (appointment.isPast || !!purpose.error));
+  const { customer, followUp } = origin;
+  const { values, change, text, hasErrors, work, contact, appointment, submit, failure } = useContactForm(origin, onClose);
+  const { planned, completes, plan, wantsNext, links, assignedUserId } = contact;
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const assignee = useAssigneeText(assignedUserId);
+  const plannedFor = useAssigneeText(planned?.assignedUserId);
+  const plannedText = planned && joinWithDots(planText(planned), plannedFor);
+  const purpose = { ...text('purpose'), value: contact.purpose };
+  const showsDetails = (wantsNext && isUnfolded) || !!purpose.error;
+  const changePlan = (changed: Partial<FollowUpPlan>): void => change({ plan: { ...plan, ...changed } });
 
-  const saveCompletion = async (): Promise<void> => {
-    const id = followUp?.id ?? newId();
-    const next = wantsNext ? { id: newId(), dueAt: futureDueAt(appointment), channel: plan.channel, purpose: purpose.value } : null;
-    const body = { result: draft.result, outcome: note.value, completedAt: new Date().toISOString(), next };
-    if (followUp) await save([{ kind: 'followUps', action: 'complete', id, body }]);
-    else await save([{ kind: 'followUps', action: 'log', id, body: { ...body, customerId: customer.id, channel: draft.channel } }]);
-    forget();
-    onClose();
-    afterPaint(() => afterCompletion(id, next));
-  };
-
-  const switchesToMessage = !draft.plan && proposed?.channel === 'message';
-  const remarks = switchesToMessage ? [t('completion.thirdUnanswered', { count: customer.noAnswerRun + 1 })] : [];
+  const switchesToMessage = !values.plan && plan.channel === 'message';
+  const remarks = [
+    ...(switchesToMessage ? [t('completion.thirdUnanswered', { count: customer.noAnswerRun + 1 })] : []),
+    ...appointment.remarks,
+  ];
+  const { lastNote, lastNoteAt } = customer;
   return (
     <BottomSheet
-      title={t(followUp ? 'completion.title' : 'logContact')}
-      subtitle={joinWithDots(customer.name, followUp && channelName(followUp.channel), useLinkNames(followUp ?? {}))}
+      title={t(followUp || origin.channel ? 'completion.title' : 'logContact')}
+      subtitle={joinWithDots(customer.name, followUp && channelName(contact.channel), useLinksText(links))}
       onClose={onClose}
+      showsEnd={showsDetails}
       footer={
         <>
           <Notice tone="danger" message={failure} />
           {wantsNext ? (
-            <PlanSummary plan={plan} appointment={{ ...appointment, remarks: [...remarks, ...appointment.remarks] }} />
+            <PlanSummary
+              channel={plan.channel}
+              appointment={{ ...appointment, remarks }}
+              details={joinWithDots(assignee, contact.purpose)}
+              fold={{ isOpen: showsDetails, onToggle: () => setIsUnfolded(!showsDetails) }}
+            />
           ) : (
-            <AppText color="muted">{t('completion.noNext')}</AppText>
+            <AppText color="muted">
+              {plannedText && !completes ? t('completion.stillPlanned', { what: plannedText }) : t('completion.noNext')}
+            </AppText>
           )}
-          <ActionButton label={t('common:save')} disabled={refused} onPress={() => run(saveCompletion)} />
+          <ActionButton label={t('common:save')} disabled={hasErrors || (wantsNext && appointment.isPast)} onPress={submit} />
         </>
       }
     >
-      {!followUp && <ChannelChips label={t('completion.how')} value={draft.channel} onChange={channel => change({ channel })} />}
-      <OutcomeChips
-        hideLabel={!!followUp}
-        label={t('completion.outcome')}
-        value={draft.result}
-        onChange={result => change({ result: result === draft.result ? null : result })}
+      {!!lastNote && !!lastNoteAt && (
+        <AppText variant="detail" numberOfLines={2}>
+          {t('completion.lastNote', { note: quoted(lastNote), when: agoText(lastNoteAt, appointment.calendar.now) })}
+        </AppText>
+      )}
+      <OutcomeTiles value={values.result} onChange={result => change({ result })} />
+      {values.result === 'not_interested' && <LostReasonChips value={values.lostReason} onChange={lostReason => change({ lostReason })} />}
+      <ContactNote
+        customerId={customer.id}
+        note={text('note')}
+        hasOtherPhone={!!customer.otherPhone}
+        otherPhone={text('otherPhone', true)}
+        otherPhoneName={text('otherPhoneName')}
       />
-      <TextField
-        multiline
-        label={t('completion.note')}
-        value={draft.note}
-        error={note.error}
-        onChangeText={text => change({ note: text })}
-      />
+      {!followUp && <ChannelChips label={t('completion.how')} value={contact.channel} onChange={channel => change({ channel })} />}
+      {planned && (
+        <ChoiceRow
+          role="checkbox"
+          label={t('completion.alsoComplete')}
+          hint={joinWithDots(plannedText, planned.purpose)}
+          chosen={!!completes}
+          onPress={() => change({ completesPlanned: !completes })}
+        />
+      )}
       <SwitchRow label={t('completion.next')} value={wantsNext} onChange={value => change({ wantsNext: value })} />
-      {wantsNext && <PlanFields plan={plan} appointment={appointment} onChange={chosen => change({ plan: chosen })} />}
-      {wantsNext && (
-        <TextField label={t('plan.purpose')} value={draft.purpose} error={purpose.error} onChangeText={text => change({ purpose: text })} />
+      {wantsNext && <TimeControl when={plan.when} appointment={appointment} onChange={when => changePlan({ when })} />}
+      {showsDetails && (
+        <PlanDetails
+          {...{ customer, work, purpose, links, assignedUserId }}
+          channel={plan.channel}
+          onChannel={channel => changePlan({ channel })}
+          onChange={change}
+        />
       )}
     </BottomSheet>
   );

@@ -1,59 +1,54 @@
+import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { DetailRow } from '../../../components/DetailRow';
+import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Panel } from '../../../components/Panel';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
 import { useToday } from '../../../hooks/app/useClock';
-import { useCallOrMessage } from '../../../hooks/followUps/useCallOrMessage';
+import { useFetchHistory } from '../../../hooks/followUps/useCustomerHistory';
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
-import { useHasWhatsApp } from '../../../hooks/followUps/useRowContactButton';
+import { useAssigneeText } from '../../../hooks/followUps/useFollowUpWords';
 import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
-import { useLocalRecordsReader } from '../../../hooks/records/useLocalRecords';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
+import { showToast } from '../../../stores/feedback';
 import type { Subject } from '../../../stores/followUpSheets';
-import { lastContactText, planText, quotationText } from '../../../utils/followUpText';
+import { directionsLink } from '../../../utils/contactLinks';
+import { joinWithDots } from '../../../utils/displayFormats';
+import { planText, quotationText } from '../../../utils/followUpText';
+import { ContactButtons } from '../ContactButtons';
+import { BriefingLine } from './BriefingLine';
+import { RecentContacts } from './RecentContacts';
 
-const WAY_ICONS = { call: 'call', sms: 'sms', whatsapp: 'chat' } as const;
-
-/** Everything about one pending follow-up, and all that can be done with it. A tapped reminder opens this. */
+/** Briefs whoever is about to call or visit, with all that can be done. A tapped reminder opens this. */
 export function DetailSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['followUps', 'common']);
   const sheets = useFollowUpSheets();
-  const contact = useCallOrMessage();
   const { open } = useAppNavigation();
-  const today = useToday();
-  const showMoney = useAmountFormat();
-  const { projects, quotations, staff, me } = useLocalRecordsReader()();
-  const quotation = quotations.get(followUp.quotationId ?? '');
-  const ways = useHasWhatsApp() ? (['call', 'sms', 'whatsapp'] as const) : (['call', 'sms'] as const);
-  const lastContact = lastContactText(customer, new Date());
-  const { id, assignedUserId } = followUp;
+  const [today, showMoney] = [useToday(), useAmountFormat()];
+  const { id, purpose, ownerNote } = followUp;
+  const quotation = useLocalRecords(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
+  const project = useLocalRecords(({ projects }) => projects.get(followUp.projectId ?? quotation?.projectId ?? ''));
+  useFetchHistory(customer.id);
+  const address = followUp.channel === 'visit' && (project?.siteAddress ?? customer.address);
+  const otherNumber = customer.otherPhone && joinWithDots(customer.otherPhone, customer.otherPhoneName);
   const leaveFor = (next: () => void) => (): void => {
     onClose();
     next();
   };
+  const showDirections = (to: string): Promise<unknown> =>
+    openURL(directionsLink(to)).catch(() => showToast({ message: t('detail.noMap') }));
   return (
     <BottomSheet
       title={customer.name}
-      subtitle={planText(followUp)}
+      subtitle={joinWithDots(planText(followUp), useAssigneeText(followUp.assignedUserId))}
       onClose={onClose}
       footer={
         <>
-          <Row wrap>
-            {ways.map(way => (
-              <ActionButton
-                grow
-                key={way}
-                variant="tonal"
-                icon={WAY_ICONS[way]}
-                label={t(`contact.${way}`)}
-                onPress={leaveFor(() => contact({ customerId: customer.id, followUpId: id }, way))}
-              />
-            ))}
-          </Row>
+          <ContactButtons customerId={customer.id} followUpId={id} onChosen={onClose} />
           <Row wrap>
             <ActionButton grow variant="outlined" icon="update" label={t('move')} onPress={leaveFor(() => sheets.move(id))} />
             <ActionButton grow icon="check" label={t('done')} onPress={leaveFor(() => sheets.complete(id))} />
@@ -61,24 +56,67 @@ export function DetailSheet({ followUp, customer, onClose }: Subject & { onClose
         </>
       }
     >
-      <Panel>
-        <DetailRow label={t('detail.purpose')} value={followUp.purpose} />
-        <DetailRow label={t('detail.phone')} value={customer.phone} />
-        <DetailRow label={t('detail.project')} value={projects.get(followUp.projectId ?? '')?.name} />
-        <DetailRow label={t('plan.assignee')} value={assignedUserId === me.id ? null : staff.get(assignedUserId)?.name} />
-        {quotation && <AppText>{quotationText(quotation, today, showMoney)}</AppText>}
-        {!!lastContact && <AppText color="muted">{[lastContact, customer.lastNote].filter(Boolean).join('\n')}</AppText>}
-      </Panel>
-      <Row wrap gap="none">
+      {!!purpose && <AppText variant="strong">{purpose}</AppText>}
+      <Notice icon="forward-to-inbox" message={ownerNote} />
+      {(!!customer.notes || !!customer.lastContactAt) && (
+        <Panel>
+          <RecentContacts customer={customer} />
+          {!!customer.notes && <BriefingLine icon="sticky-note-2" text={customer.notes} />}
+        </Panel>
+      )}
+      <Column gap="none">
+        {!!address && (
+          <BriefingLine
+            icon="place"
+            text={address}
+            trailing={
+              <ActionButton
+                small
+                variant="tonal"
+                icon="directions"
+                label={t('detail.directions')}
+                onPress={() => showDirections(address)}
+              />
+            }
+          />
+        )}
+        {quotation && (
+          <BriefingLine
+            icon="request-quote"
+            text={quotationText(quotation, today, showMoney)}
+            onPress={leaveFor(() => open('QuotationPreview', { id: quotation.id }))}
+          />
+        )}
+        {project && (
+          <BriefingLine
+            icon="home-work"
+            text={joinWithDots(project.name, t(`common:projectStatus.${project.status}`))}
+            onPress={leaveFor(() => open('ProjectDetail', { id: project.id }))}
+          />
+        )}
+        <BriefingLine
+          icon="person-outline"
+          text={[customer.phone, otherNumber].filter(Boolean).join('\n')}
+          trailing={
+            <ActionButton
+              small
+              variant="quiet"
+              label={t('detail.openCustomer')}
+              onPress={leaveFor(() => open('CustomerDetail', { id: customer.id }))}
+            />
+          }
+        />
+      </Column>
+      <Row wrap>
+        <ActionButton small grow variant="quiet" icon="edit" label={t('common:edit')} onPress={leaveFor(() => sheets.edit(id))} />
         <ActionButton
           small
           grow
           variant="quiet"
-          label={t('detail.openCustomer')}
-          onPress={leaveFor(() => open('CustomerDetail', { id: customer.id }))}
+          icon="event-busy"
+          label={t('cancelling.open')}
+          onPress={leaveFor(() => sheets.cancel(id))}
         />
-        <ActionButton small grow variant="quiet" label={t('common:edit')} onPress={leaveFor(() => sheets.edit(id))} />
-        <ActionButton small grow variant="quiet" label={t('cancelling.open')} onPress={leaveFor(() => sheets.cancel(id))} />
       </Row>
     </BottomSheet>
   );

@@ -2,52 +2,13 @@ import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { KeptLayer } from '../../../components/overlays/Layer';
 import { useAfterPaint } from '../../../components/useAfterPaint';
-import { useReturnFromContact } from '../../../hooks/followUps/useCallOrMessage';
-import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
+import { useReturnFromContact } from '../../../hooks/followUps/useReturnFromContact';
 import { closeAllSheets, closeSheet, useOpenSheets, type FollowUpSheet, type PlacedSheet } from '../../../stores/followUpSheets';
-import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
+import { AnySheet } from './AnySheet';
 import { BLANK_SUBJECT } from './blankSubject';
-import { CancelSheet } from './CancelSheet';
-import { CompletionSheet } from './CompletionSheet';
-import { DetailSheet } from './DetailSheet';
-import { MoveManySheet } from './MoveManySheet';
-import { MoveSheet } from './MoveSheet';
-import { ScheduleSheet } from './ScheduleSheet';
-
-function OpenSheet({ sheet, onClose }: { sheet: FollowUpSheet; onClose: () => void }): ReactElement {
-  const { schedule } = useFollowUpSheets();
-  switch (sheet.kind) {
-    case 'pickCustomer':
-      return (
-        <CustomerPickerSheet
-          visible
-          onClose={onClose}
-          onPick={({ id }) => {
-            onClose();
-            schedule({ customerId: id });
-          }}
-        />
-      );
-    case 'schedule':
-      return <ScheduleSheet {...sheet} onClose={onClose} />;
-    case 'edit':
-      return <ScheduleSheet customer={sheet.customer} links={sheet.followUp} editing={sheet.followUp} onClose={onClose} />;
-    case 'complete':
-    case 'log':
-      return <CompletionSheet {...sheet} onClose={onClose} />;
-    case 'move':
-      return <MoveSheet {...sheet} onClose={onClose} />;
-    case 'moveMany':
-      return <MoveManySheet {...sheet} onClose={onClose} />;
-    case 'cancel':
-      return <CancelSheet {...sheet} onClose={onClose} />;
-    case 'detail':
-      return <DetailSheet {...sheet} onClose={onClose} />;
-  }
-}
 
 const Placed = memo(function Placed({ placed: { key, sheet } }: { placed: PlacedSheet }): ReactElement {
-  return <OpenSheet key={key} sheet={sheet} onClose={() => closeSheet(key)} />;
+  return <AnySheet key={key} sheet={sheet} onClose={() => closeSheet(key)} />;
 });
 
 /** The sheets of a day's calls, as they are drawn while they wait. */
@@ -65,7 +26,7 @@ const KeptSheet = memo(function KeptSheet({ blank }: { blank: FollowUpSheet }): 
   const placed = useOpenSheets(({ sheets }) => sheets.find(({ sheet, isFirstOfKind }) => isFirstOfKind && sheet.kind === blank.kind));
   const hasTime = useDeferredValue(useAfterPaint(!placed), false);
   return (
-    <KeptLayer isOpen={!!placed}>{placed ? <Placed placed={placed} /> : hasTime && <OpenSheet sheet={blank} onClose={ignore} />}</KeptLayer>
+    <KeptLayer isOpen={!!placed}>{placed ? <Placed placed={placed} /> : hasTime && <AnySheet sheet={blank} onClose={ignore} />}</KeptLayer>
   );
 });
 

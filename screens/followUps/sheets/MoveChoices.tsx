@@ -1,47 +1,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/Avatar';
-import type { IconName } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { Panel } from '../../../components/Panel';
-import { steady } from '../../../components/steady';
+import { useWindowDimensions } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/Stack';
+import { Tappable } from '../../../components/Tappable';
+import { themedStyles } from '../../../contexts/appearance';
+import { RADIUS, SPACE } from '../../../utils/designTokens';
 
-const ICONS = {
-  hour: 'schedule',
-  restOfToday: 'today',
-  tomorrow: 'wb-sunny',
-  threeDays: 'date-range',
-  week: 'next-week',
-  pick: 'edit-calendar',
-} satisfies Record<string, IconName>;
+const NARROWEST_CHOICE = 136;
 
 export interface MoveChoice {
-  name: keyof typeof ICONS;
+  name: 'hour' | 'restOfToday' | 'tomorrow' | 'threeDays' | 'week';
   /** The time that a tap will save. */
-  spelledOut?: string;
+  spelledOut: string | undefined;
+  remark?: string;
   onPress: () => void;
 }
 
-const Choice = steady('onPress', function Choice({ name, spelledOut, onPress }: MoveChoice): ReactElement {
-  const { t } = useTranslation('followUps');
-  return (
-    <ListRow
-      flat
-      title={t(`when.${name}`)}
-      subtitle={spelledOut}
-      leading={<Avatar icon={ICONS[name]} />}
-      trailing={null}
-      onPress={onPress}
-    />
-  );
-});
-
+/** Each saves on one tap. */
 export function MoveChoices({ choices }: { choices: readonly MoveChoice[] }): ReactElement {
+  const { t } = useTranslation('followUps');
+  const styles = useStyles();
+  const size = { minWidth: NARROWEST_CHOICE * Math.min(2, useWindowDimensions().fontScale) };
   return (
-    <Panel flush>
-      {choices.map(choice => (
-        <Choice key={choice.name} {...choice} />
+    <Row wrap style={styles.choices}>
+      {choices.map(({ name, spelledOut, remark, onPress }) => (
+        <Tappable key={name} onPress={onPress} style={[styles.choice, size]}>
+          <AppText variant="strong" color="primary">
+            {t(`when.${name}`)}
+          </AppText>
+          <AppText variant="detail">{spelledOut}</AppText>
+          {!!remark && (
+            <AppText variant="caption" color="warning">
+              {remark}
+            </AppText>
+          )}
+        </Tappable>
       ))}
-    </Panel>
+    </Row>
   );
 }
+
+const useStyles = themedStyles(palette => ({
+  choices: { alignItems: 'stretch' },
+  choice: { flexGrow: 1, flexBasis: '45%', padding: SPACE.ms, borderRadius: RADIUS.row, backgroundColor: palette.primaryTint },
+}));

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { parseISO } from 'date-fns';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
@@ -6,80 +7,92 @@ import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
+import { asDay } from '../../../domain/days';
+import { isStillOpenToday } from '../../../domain/followUps/dayStrip';
 import { dayAfter } from '../../../domain/followUps/lists';
 import { movesTo, type Move } from '../../../domain/followUps/moves';
-import { DAY_CHIPS, openDayFor } from '../../../domain/followUps/proposals';
-import { firstOpenDay, isOpenOn } from '../../../domain/followUps/slots';
-import type { FollowUp } from '../../../domain/records';
-import { useNow } from '../../../hooks/app/useClock';
-import { closedDayRemark, usePendingAtOpening } from '../../../hooks/followUps/useAppointment';
+import { DAYS_AHEAD, openDayFor, type Appointment } from '../../../domain/followUps/proposals';
+import { isOpenOn } from '../../../domain/followUps/slots';
+import { closedDayRemark, useCalendar, usePendingAtOpening } from '../../../hooks/followUps/useAppointment';
 import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
+import { useWhoseText } from '../../../hooks/followUps/useFollowUpWords';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
-import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
-import { joinWithDots, showDay, showDayAndTime, showTime, showWeekday } from '../../../utils/displayFormats';
+import { i18next } from '../../../locales/i18n';
+import type { MoveManyRequest } from '../../../stores/followUpSheets';
+import { showDay, showDayAndTime, showTime, showWeekday } from '../../../utils/displayFormats';
+import { DayStrip } from '../plan/DayStrip';
 import { MoveChoices, type MoveChoice } from './MoveChoices';
 
-interface MoveManySheetProps {
-  followUps: readonly FollowUp[];
-  onMoved: () => void;
-  onClose: () => void;
+function spanOf(moves: readonly Move[]): string | undefined {
+  const times = [...new Set(moves.map(({ dueAt }) => dueAt))].sort();
+  const [first, last] = [times[0], times.at(-1)];
+  if (!first || !last) return undefined;
+  if (first === last) return showDayAndTime(first);
+  return i18next.t('followUps:when.span', { day: showDay(first), from: showTime(first), to: showTime(last) });
 }
 
-export function MoveManySheet({ followUps, onMoved, onClose }: MoveManySheetProps): ReactElement {
+export function MoveManySheet({ followUps, proposedDay, onMoved, onClose }: MoveManyRequest & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { move } = useFollowUpSaves();
   const { run, failure } = useLocalAction();
-  const now = useNow();
-  const hours = useLocalRecords(({ business }) => business);
+  const calendar = useCalendar(useMemo(() => new Set(followUps.map(({ assignedUserId }) => assignedUserId)), [followUps]));
+  const { now, hours } = calendar;
   const pending = usePendingAtOpening();
-  const [pickedDay, setPickedDay] = useState<Date | null>(null);
-  const movesOn = (day: Date): Move[] => movesTo(day, followUps, pending, { now, hours });
+  const [chosen, setChosen] = useState({ day: proposedDay ?? asDay(dayAfter(now, 1)), isPicked: false });
+  const chooseDay = useCallback((day: string) => setChosen({ day, isPicked: false }), []);
+  const pickDay = (day: Date): void => setChosen({ day: asDay(day), isPicked: true });
+  const apply = (moves: readonly Move[]): Promise<void> => run(() => move(moves, { pinned: true }).then(onMoved).then(onClose));
 
-  const spanOf = (moves: readonly Move[]): string | undefined => {
-    const times = [...new Set(moves.map(({ dueAt }) => dueAt))].sort();
-    const [first, last] = [times[0], times.at(-1)];
-    if (!first || !last) return undefined;
-    return first === last ? showDayAndTime(first) : t('when.span', { day: showDay(first), from: showTime(first), to: showTime(last) });
-  };
-  const apply = (moves: readonly Move[]): Promise<void> => run(() => move(moves).then(onMoved).then(onClose));
-  const choice = (name: MoveChoice['name'], day: Date, remark?: string): MoveChoice[] => {
-    const moves = movesOn(day);
-    return moves.length ? [{ name, spelledOut: joinWithDots(spanOf(moves), remark), onPress: () => apply(moves) }] : [];
-  };
-  const choices = (): MoveChoice[] => [
-    ...(isOpenOn(now, hours) ? choice('restOfToday', now) : []),
-    ...(['tomorrow', 'threeDays', 'week'] as const).flatMap(name => {
-      const day = openDayFor(dayAfter(now, DAY_CHIPS[name]), hours);
-      return choice(name, day.at, closedDayRemark(day));
-    }),
-    { name: 'pick', onPress: () => setPickedDay(firstOpenDay(dayAfter(now, 1), hours)) },
-  ];
+  const quickMoves = useMemo(() => {
+    const later = (['tomorrow', 'threeDays', 'week'] as const).map(name => ({
+      name,
+      ...openDayFor(dayAfter(now, DAYS_AHEAD[name]), hours),
+    }));
+    const days: (Appointment & Pick<MoveChoice, 'name'>)[] = isStillOpenToday(calendar)
+      ? [{ name: 'restOfToday', at: now }, ...later]
+      : later;
+    return days.map(day => ({ ...day, moves: movesTo(day.at, followUps, pending, calendar) })).filter(({ moves }) => moves.length);
+  }, [calendar, now, hours, followUps, pending]);
+  const choices = quickMoves.map(({ name, moves, ...day }) => ({
+    name,
+    spelledOut: spanOf(moves),
+    remark: closedDayRemark(day),
+    onPress: () => apply(moves),
+  }));
 
-  const picked = pickedDay && movesOn(pickedDay);
-  const closedRemark = pickedDay && !isOpenOn(pickedDay, hours) && t('when.closedAnyway', { day: showWeekday(pickedDay) });
+  const target = chosen.isPicked ? { at: parseISO(chosen.day) } : openDayFor(parseISO(chosen.day), hours);
+  const moves = movesTo(target.at, followUps, pending, calendar);
+  const remark = isOpenOn(target.at, hours) ? closedDayRemark(target) : t('when.closedAnyway', { day: showWeekday(target.at) });
   return (
     <BottomSheet
       title={t('moving.title')}
       subtitle={t('moving.count', { count: followUps.length })}
       onClose={onClose}
       footer={
-        picked && (
-          <>
-            <AppText variant="strong" color={picked.length ? 'text' : 'danger'}>
-              {picked.length ? joinWithDots(spanOf(picked), closedRemark) : t('when.noSlot')}
+        <>
+          <Notice tone="danger" message={failure} />
+          <AppText variant="strong" color={moves.length ? 'text' : 'danger'} aria-live="polite">
+            {spanOf(moves) ?? t('when.noSlot')}
+          </AppText>
+          {!!remark && (
+            <AppText variant="detail" color="warning">
+              {remark}
             </AppText>
-            <ActionButton label={t('moving.confirm')} disabled={!picked.length} onPress={() => apply(picked)} />
-          </>
-        )
+          )}
+          <ActionButton label={t('moving.confirm')} disabled={!moves.length} onPress={() => apply(moves)} />
+        </>
       }
     >
-      <Notice tone="danger" message={failure} />
-      {pickedDay ? (
+      <Notice tone="warning" icon="groups" message={useWhoseText(followUps)} />
+      <MoveChoices choices={choices} />
+      <AppText variant="label" color="muted">
+        {t('moving.orChoose')}
+      </AppText>
+      <DayStrip calendar={calendar} chosenDay={asDay(target.at)} onChoose={chooseDay} onPick={() => pickDay(target.at)} />
+      {chosen.isPicked && (
         <Row>
-          <DateTimeField label={t('when.date')} mode="date" value={pickedDay} earliest={now} onChange={setPickedDay} />
+          <DateTimeField label={t('when.date')} mode="date" value={target.at} earliest={now} onChange={pickDay} />
         </Row>
-      ) : (
-        <MoveChoices choices={choices()} />
       )}
     </BottomSheet>
   );

@@ -1,34 +1,47 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
-import { appointmentFor, type Appointment, type When } from '../../../domain/followUps/proposals';
-import { closedDayRemark, futureDueAt, useAppointment, useCalendar } from '../../../hooks/followUps/useAppointment';
+import { appointmentFor, DAYS_AHEAD, type Appointment, type When } from '../../../domain/followUps/proposals';
+import { futureDueAt, timeRemarks, useAppointment, useCalendar } from '../../../hooks/followUps/useAppointment';
 import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
+import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
 import type { Subject } from '../../../stores/followUpSheets';
 import { joinWithDots, showDayAndTime } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
+import { PlanSummary } from '../plan/PlanSummary';
+import { TimeControl } from '../plan/TimeControl';
 import { MoveChoices, type MoveChoice } from './MoveChoices';
-import { DateTimeFields, PlanSummary, whenOf } from './PlanFields';
 
-/** Each choice spells out its time and saves on one tap. */
+const ONE_TAP = ['hour', 'tomorrow', 'threeDays', 'week'] as const;
+
+const whenOf = (name: (typeof ONE_TAP)[number]): When => (name === 'hour' ? { kind: 'hour' } : { kind: 'days', days: DAYS_AHEAD[name] });
+
 export function MoveSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { move } = useFollowUpSaves();
+  const { schedule } = useFollowUpSheets();
   const { run, failure } = useLocalAction();
-  const calendar = useCalendar(followUp.assignedUserId, followUp.id);
-  const [picked, setPicked] = useState<When | null>(null);
-  const plan = { channel: followUp.channel, when: picked ?? whenOf('tomorrow') };
-  const appointment = useAppointment(plan, calendar);
+  const { id, channel, customerId, projectId, quotationId } = followUp;
+  const calendar = useCalendar(followUp.assignedUserId, id);
+  const [when, setWhen] = useState(whenOf('tomorrow'));
+  const appointment = useAppointment({ channel, when }, calendar, quotationId);
+  const isFinished = useLocalRecords(({ followUps }) => followUps.has(id) && followUps.get(id)?.status !== 'pending');
   const moveTo = (target: Appointment): Promise<void> => run(async () => move([{ followUp, dueAt: futureDueAt(target) }]).then(onClose));
+  const scheduleAnew = (): void => {
+    onClose();
+    schedule({ customerId, projectId, quotationId });
+  };
 
-  const choices = (['hour', 'tomorrow', 'threeDays', 'week'] as const).map((name): MoveChoice => {
-    const target = appointmentFor({ ...plan, when: whenOf(name) }, calendar);
-    return { name, spelledOut: joinWithDots(showDayAndTime(target.at), closedDayRemark(target)), onPress: () => moveTo(target) };
+  const choices = ONE_TAP.map((name): MoveChoice => {
+    const target = appointmentFor({ channel, when: whenOf(name) }, calendar);
+    const remark = timeRemarks(target, calendar, appointment.quotation).join(' ');
+    return { name, spelledOut: showDayAndTime(target.at), remark, onPress: () => moveTo(target) };
   });
-  const pick: MoveChoice = { name: 'pick', onPress: () => setPicked({ kind: 'picked', at: appointment.at.toISOString() }) };
 
   return (
     <BottomSheet
@@ -36,16 +49,22 @@ export function MoveSheet({ followUp, customer, onClose }: Subject & { onClose: 
       subtitle={joinWithDots(customer.name, planText(followUp))}
       onClose={onClose}
       footer={
-        picked && (
-          <>
-            <PlanSummary plan={plan} appointment={appointment} />
-            <ActionButton label={t('moving.confirm')} disabled={appointment.isPast} onPress={() => moveTo(appointment)} />
-          </>
-        )
+        <>
+          <Notice
+            tone="danger"
+            message={failure}
+            action={isFinished ? { label: t('scheduling.anew'), onPress: scheduleAnew } : undefined}
+          />
+          <PlanSummary channel={channel} appointment={appointment} />
+          <ActionButton label={t('moving.confirm')} disabled={appointment.isPast} onPress={() => moveTo(appointment)} />
+        </>
       }
     >
-      <Notice tone="danger" message={failure} />
-      {picked ? <DateTimeFields at={appointment.at} onChange={setPicked} /> : <MoveChoices choices={[...choices, pick]} />}
+      <MoveChoices choices={choices} />
+      <AppText variant="label" color="muted">
+        {t('moving.orChoose')}
+      </AppText>
+      <TimeControl offersOneHour={false} when={when} appointment={appointment} onChange={setWhen} />
     </BottomSheet>
   );
 }

@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import {
+  useForm,
+  useFormState,
+  useWatch,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { useSavedForms } from '../records/useUserData';
+
+export interface TextBinding {
+  value: string;
+  error: string | undefined;
+  onChangeText: (typed: string) => void;
+}
+
+export interface SheetForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  values: Values;
+  change: (changed: Partial<Values>) => void;
+  /** Props for a TextField. A `lenient` one, which is wrong until it is complete, is first checked on saving. */
+  text: (name: Path<Values>, lenient?: boolean) => TextBinding;
+  hasErrors: boolean;
+  /** Call after a save. */
+  forget: () => void;
+}
+
+/** Where what the user sets is kept, so that it survives closing the sheet and restarting the app. The key must not change. */
+interface Keeping {
+  key: string;
+  /** Every field, unless given. */
+  only?: readonly string[];
+}
+
+/** A sheet's form. `texts` checks the typed fields. */
+export function useSheetForm<Values extends FieldValues>(texts: z.ZodType, initial: Values, kept?: Keeping): SheetForm<Values> {
+  const savedForms = useSavedForms();
+  const [defaultValues] = useState(() => ({ ...initial, ...(kept && savedForms.read<Partial<Values>>(kept.key)) }));
+  const resolver = zodResolver(texts as z.ZodType<Values, Values>, undefined, { raw: true });
+  const form = useForm<Values>({ resolver, defaultValues: defaultValues as DefaultValues<Values> });
+  const { control, setValue, trigger } = form;
+  const values = useWatch({ control }) as Values;
+  const { errors } = useFormState({ control });
+  const isForgotten = useRef(false);
+
+  function change(changed: Partial<Values>): void {
+    // An iPhone applies a pending autocorrection as the keyboard closes, which is after the save.
+    if (isForgotten.current) return;
+    for (const [name, value] of Object.entries(changed)) setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>);
+    // Only what the user set is kept, so the rest follows the record.
+    const keeping = Object.entries(changed).filter(([name]) => kept?.only?.includes(name) ?? true);
+    if (kept && keeping.length)
+      savedForms.write(kept.key, { ...savedForms.read<Partial<Values>>(kept.key), ...Object.fromEntries(keeping) });
+  }
+
+  return {
+    form,
+    values,
+    change,
+    text: (name, lenient) => ({
+      value: values[name] ?? '',
+      error: errors[name]?.message as string | undefined,
+      onChangeText(typed) {
+        change({ [name]: typed } as Partial<Values>);
+        if (!lenient || errors[name]) void trigger(name);
+      },
+    }),
+    hasErrors: Object.keys(errors).length > 0,
+    forget() {
+      isForgotten.current = true;
+      if (kept) savedForms.clear(kept.key);
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../../components/ActionButton';
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Stack';
+import { cardStyle } from '../../components/styles/cardStyle';
+import { Tappable } from '../../components/Tappable';
+import { themedStyles } from '../../contexts/appearance';
+import { isOwner } from '../../domain/access';
+import type { UnattendedInquiry } from '../../domain/followUps/noNextStep';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useToday } from '../../hooks/app/useClock';
+import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
+import { useCanRecordOrder } from '../../hooks/followUps/useSettlement';
+import { useAmountFormat } from '../../hooks/quotations/useAmountFormat';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
+import { SPACE } from '../../utils/designTokens';
+import { agoText, lastContactText, quotationText } from '../../utils/followUpText';
+
+export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotation }: UnattendedInquiry): ReactElement {
+  const { t } = useTranslation('followUps');
+  const styles = useStyles();
+  const { open } = useAppNavigation();
+  const { schedule, recordOrder } = useFollowUpSheets();
+  const [today, showMoney, canRecordOrder] = [useToday(), useAmountFormat(), useCanRecordOrder(customer)];
+  const assignee = useLocalRecords(({ me, staff }) => (isOwner(me) ? staff.get(customer.assignedUserId)?.name : undefined));
+  const { name } = customer;
+  const now = new Date();
+  return (
+    <View style={styles.card}>
+      <Tappable onPress={() => open('CustomerDetail', { id })} style={styles.summary}>
+        <AppText variant="strong" numberOfLines={2}>
+          {name}
+        </AppText>
+        {customer.hasUnrecordedOrder && (
+          <AppText variant="label" color="warning">
+            {t('settle.unrecorded')}
+          </AppText>
+        )}
+        {quotation && <AppText variant="detail">{quotationText(quotation, today, showMoney)}</AppText>}
+        <AppText variant="detail" color="muted">
+          {lastContactText(customer, now) ?? t('noNextStep.neverContacted', { when: agoText(customer.createdAt, now) })}
+        </AppText>
+        {!!assignee && (
+          <AppText variant="detail" color="muted" numberOfLines={1}>
+            {t('noNextStep.whose', { name: assignee })}
+          </AppText>
+        )}
+      </Tappable>
+      <Column gap="xs" style={styles.buttons}>
+        {canRecordOrder && (
+          <ActionButton
+            small
+            variant="tonal"
+            label={t('settle.record')}
+            spokenLabel={t('settle.recordFor', { name })}
+            onPress={() => recordOrder(id)}
+          />
+        )}
+        <ActionButton
+          small
+          variant={canRecordOrder ? 'quiet' : 'tonal'}
+          label={t('schedule')}
+          spokenLabel={t('scheduleFor', { name })}
+          onPress={() => schedule({ customerId: id, quotationId: quotation?.id })}
+        />
+      </Column>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(palette => ({
+  card: { flexDirection: 'row', alignItems: 'center', ...cardStyle(palette) },
+  summary: { flex: 1, padding: SPACE.ms },
+  buttons: { maxWidth: '45%', paddingVertical: SPACE.sm, paddingRight: SPACE.ms },
+}));

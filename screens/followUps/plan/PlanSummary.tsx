@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Stack';
+import { Tappable } from '../../../components/Tappable';
+import type { Channel } from '../../../domain/vocabulary';
+import type { ExplainedAppointment } from '../../../hooks/followUps/useAppointment';
+import { SPACE } from '../../../utils/designTokens';
+import { planText } from '../../../utils/followUpText';
+import { CHANNEL_ICONS } from '../channelIcons';
+
+interface PlanSummaryProps {
+  channel: Channel;
+  appointment: Pick<ExplainedAppointment, 'at' | 'remarks' | 'isPast'>;
+  /** Whatever else will be saved, such as the purpose. */
+  details?: string;
+  /** Makes the line the handle of the fields that are folded away. */
+  fold?: { isOpen: boolean; onToggle: () => void };
+}
+
+/** Spells out what will be saved. */
+export function PlanSummary({ channel, appointment: { at, remarks, isPast }, details, fold }: PlanSummaryProps): ReactElement {
+  const { t } = useTranslation('followUps');
+  const content = (
+    <>
+      <Icon name={CHANNEL_ICONS[channel]} color={isPast ? 'danger' : 'primary'} />
+      <Column fill gap="none" aria-live="polite">
+        <AppText variant="strong">{planText({ channel, dueAt: at.toISOString() })}</AppText>
+        {!!details && (
+          <AppText variant="detail" color="muted" numberOfLines={1}>
+            {details}
+          </AppText>
+        )}
+        {(isPast ? [t('when.past')] : remarks).map(remark => (
+          <AppText key={remark} variant="detail" color={isPast ? 'danger' : 'warning'} numberOfLines={3}>
+            {remark}
+          </AppText>
+        ))}
+      </Column>
+    </>
+  );
+  if (!fold) return <Row style={styles.line}>{content}</Row>;
+  return (
+    <Tappable aria-expanded={fold.isOpen} onPress={fold.onToggle} style={styles.line}>
+      {content}
+      <AppText variant="label" color="primary" maxFontSizeMultiplier={1.3}>
+        {t(fold.isOpen ? 'plan.fold' : 'plan.change')}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.ms } });

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateTimeField } from '../../../components/forms/DateTimeField';
+import { Column, Row } from '../../../components/Stack';
+import { useLatestCallback } from '../../../components/useLatestCallback';
+import { asDay } from '../../../domain/days';
+import { notInThePast } from '../../../domain/followUps/dayStrip';
+import type { When } from '../../../domain/followUps/proposals';
+import type { ExplainedAppointment } from '../../../hooks/followUps/useAppointment';
+import { DayStrip } from './DayStrip';
+import { HourStrip } from './HourStrip';
+
+interface TimeControlProps {
+  when: When;
+  appointment: ExplainedAppointment;
+  offersOneHour?: boolean;
+  onChange: (when: When) => void;
+}
+
+/** The one way to choose a follow-up's time: a day, then an hour if it matters. */
+export function TimeControl({
+  when,
+  appointment: { at, calendar, quotation },
+  offersOneHour = true,
+  onChange,
+}: TimeControlProps): ReactElement {
+  const { t } = useTranslation('followUps');
+  // An hour that the user chose goes along to another day.
+  const chooseDay = useLatestCallback((day: string) => onChange({ kind: 'day', day, hour: when.kind === 'day' ? when.hour : undefined }));
+  const pick = (picked: Date): void => onChange({ kind: 'picked', at: picked.toISOString() });
+  const startPicking = (): void => pick(notInThePast(at, calendar.now));
+  const pickDate = (picked: Date): void => pick(asDay(picked) === asDay(calendar.now) ? notInThePast(picked, calendar.now) : picked);
+  return (
+    <Column gap="xs">
+      <DayStrip calendar={calendar} chosenDay={asDay(at)} lastDay={quotation?.validUntil} onChoose={chooseDay} onPick={startPicking} />
+      <HourStrip when={when} at={at} calendar={calendar} offersOneHour={offersOneHour} onChange={onChange} onPick={startPicking} />
+      {when.kind === 'picked' && (
+        <Row top>
+          <DateTimeField label={t('when.date')} mode="date" value={at} earliest={calendar.now} onChange={pickDate} />
+          <DateTimeField label={t('when.time')} mode="time" value={at} onChange={pick} />
+        </Row>
+      )}
+    </Column>
+  );
+}

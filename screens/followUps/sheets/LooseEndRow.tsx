@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { linksOf } from '../../../domain/followUps/inquiryWork';
+import type { LooseEnd } from '../../../domain/followUps/settlement';
+import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpWords';
+import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
+import { joinWithDots, showDay } from '../../../utils/displayFormats';
+import { quotationReference } from '../../../utils/quotationLabels';
+import { ChoiceRow } from './ChoiceRow';
+
+export function LooseEndRow({ end, onPress }: { end: LooseEnd; onPress: () => void }): ReactElement {
+  const { t } = useTranslation('followUps');
+  const showMoney = useAmountFormat();
+  const about = useLinksText(linksOf('projectId' in end.record ? end.record : {}));
+  const assignee = useAssigneeText(end.action === 'cancel' ? end.record.assignedUserId : undefined);
+  const words = (): { label: string; hint?: string } => {
+    const { action, record } = end;
+    if (action === 'reject')
+      return { label: t('settle.reject', { quotation: quotationReference(record) }), hint: joinWithDots(showMoney(record.total), about) };
+    if (action === 'cancel')
+      return {
+        label: t(`settle.cancel.${record.channel}`, { day: showDay(record.dueAt) }),
+        hint: joinWithDots(record.purpose, about, assignee),
+      };
+    return { label: t(`settle.${action}`, { project: record.name }) };
+  };
+  return <ChoiceRow role="checkbox" {...words()} chosen={end.ticked} onPress={onPress} />;
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { Notice } from '../../../components/Notice';
+import { BottomSheet } from '../../../components/overlays/BottomSheet';
+import { Column, Row } from '../../../components/Stack';
+import { orderableQuotations, unquotedProjects } from '../../../domain/followUps/settlement';
+import { useToday } from '../../../hooks/app/useClock';
+import { useSettlement } from '../../../hooks/followUps/useSettlement';
+import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
+import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
+import type { SettleQuestion } from '../../../stores/followUpSheets';
+import { joinWithDots } from '../../../utils/displayFormats';
+import { validityText } from '../../../utils/followUpText';
+import { quotationReference } from '../../../utils/quotationLabels';
+import { ChoiceRow } from './ChoiceRow';
+import { LooseEndRow } from './LooseEndRow';
+
+/** Lists all that follows from Ordered or Not interested, and saves it as one. */
+export function SettleSheet({ onClose, ...question }: SettleQuestion & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('followUps');
+  const { customer, result, links, lostReason } = question;
+  const { work, accepted, renews, ends, accept, toggle, submit, failure } = useSettlement(question, onClose);
+  const [today, showMoney, projects] = [useToday(), useAmountFormat(), useLocalRecords(localRecords => localRecords.projects)];
+  const quotations = result === 'ordered' ? orderableQuotations(work, links) : [];
+  const won = projects.get(accepted?.projectId ?? '');
+  const consequences = [
+    accepted && renews && t('settle.renews', { quotation: quotationReference(accepted), version: accepted.version + 1 }),
+    won && won.status !== 'won' && t('settle.becomesWon', { project: won.name }),
+    work.quotations.length > 0 && t('settle.final'),
+  ].filter(Boolean);
+  const acceptLabel = t(renews ? 'settle.renew' : 'settle.accept');
+  return (
+    <BottomSheet
+      title={t(`settle.title.${result}`, { name: customer.name })}
+      subtitle={lostReason ? t(`lostReason.${lostReason}`) : undefined}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice tone="danger" message={failure} />
+          <Row wrap>
+            <ActionButton grow variant="outlined" label={t('settle.notNow')} onPress={onClose} />
+            <ActionButton
+              grow
+              label={accepted ? acceptLabel : t('settle.confirm')}
+              disabled={!accepted && !ends.some(({ ticked }) => ticked)}
+              onPress={submit}
+            />
+          </Row>
+        </>
+      }
+    >
+      {quotations.length > 0 && (
+        <Column gap="none" role="radiogroup" aria-label={t('settle.which')}>
+          <AppText variant="label">{t('settle.which')}</AppText>
+          {quotations.map(quotation => (
+            <ChoiceRow
+              key={quotation.id}
+              role="radio"
+              label={joinWithDots(quotationReference(quotation), showMoney(quotation.total))}
+              hint={joinWithDots(projects.get(quotation.projectId ?? '')?.name, validityText(quotation, today))}
+              chosen={quotation === accepted}
+              onPress={() => accept(quotation)}
+            />
+          ))}
+          {unquotedProjects(work).length > 0 && (
+            <ChoiceRow role="radio" label={t('settle.none')} chosen={!accepted} onPress={() => accept(undefined)} />
+          )}
+        </Column>
+      )}
+      {ends.length > 0 && (
+        <Column gap="none">
+          {quotations.length > 0 && <AppText variant="label">{t('settle.rest')}</AppText>}
+          {ends.map(end => (
+            <LooseEndRow key={end.record.id} end={end} onPress={() => toggle(end)} />
+          ))}
+        </Column>
+      )}
+      {consequences.length > 0 && <Notice tone="muted" message={consequences.join(' ')} />}
+    </BottomSheet>
+  );
+}
