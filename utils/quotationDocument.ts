@@ -2,6 +2,7 @@
 import { printedQuantity } from '../domain/pricing';
 import { partiesOf } from '../domain/quotationChanges';
 import type { Business, Customer, Project, Quotation, QuotationLine } from '../domain/records';
+import { fieldNames } from '../locales/en/validation';
 import { i18next } from '../locales/i18n';
 import { joinWithDots, showAmount, showDate, showTileSize } from './displayFormats';
 import { showArea } from './measurement';
@@ -47,6 +48,8 @@ export interface DocumentSources {
   business: Business;
   customer: Customer;
   project: Project | null;
+  /** The name of whoever made the first version. */
+  salesperson: string | null;
   today: string;
 }
 
@@ -77,9 +80,11 @@ function documentLine(line: QuotationLine, position: number, visibility: Visibil
 }
 
 export function quotationDocument(quotation: Quotation, visibility: Visibility, sources: DocumentSources): QuotationDocument {
-  const { business, customer, project } = quotation.parties ?? partiesOf(sources.business, sources.customer, sources.project);
-  const show = (amount: string): string => showAmount(amount, { currency: business.currency, country: sources.business.country });
+  const { business, customer, project, salesperson } =
+    quotation.parties ?? partiesOf(sources.business, sources.customer, sources.project, sources.salesperson);
+  const show = (amount: string): string => showAmount(amount, business);
   const lines = quotation.lines.map((line, index) => documentLine(line, index + 1, visibility, show));
+  const taxNumber = business.taxNumber && t('taxNumber', { taxName: business.taxName ?? fieldNames.tax, number: business.taxNumber });
   return {
     title: `${t('heading')} ${quotationReference(quotation)}`,
     facts: [
@@ -87,14 +92,15 @@ export function quotationDocument(quotation: Quotation, visibility: Visibility, 
       { label: t('version'), value: String(quotation.version) },
       { label: t('date'), value: showDate(quotation.sentAt ?? sources.today) },
       { label: t('validUntil'), value: showDate(quotation.validUntil) },
+      ...(salesperson ? [{ label: t('salesperson'), value: salesperson }] : []),
     ],
     logoUrl: business.logoUrl,
-    business: { name: business.name, details: present(business.address, business.phone) },
+    business: { name: business.name, details: present(business.address, business.phone, taxNumber) },
     customer: { name: customer.name, details: present(customer.address, customer.phone, customer.email) },
     project: project && { name: project.name, details: present(project.siteAddress) },
     hasPhotos: lines.some(line => line.imageUrl),
     lines,
-    sums: sumRows(quotation, show),
+    sums: sumRows(quotation, business.taxName, show),
     total: show(quotation.total),
     terms: business.terms,
   };

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { Totals } from '../domain/pricing';
 import type { Quotation } from '../domain/records';
+import { fieldNames } from '../locales/en/validation';
 import { i18next } from '../locales/i18n';
 
 export interface LabelledValue {
@@ -22,6 +23,7 @@ export const showBoxes = (count: number): string => i18next.t('quotations:boxes'
 /** The rows above the total. A discount or tax of 0% is left out. */
 export function sumRows(
   sums: Totals & Pick<Quotation, 'discountPercent' | 'taxPercent'>,
+  taxName: string | null,
   show: (amount: string) => string
 ): LabelledValue[] {
   const rows = [{ label: i18next.t('quotations:document.subtotal') as string, value: show(sums.subtotal) }];
@@ -29,7 +31,10 @@ export function sumRows(
     rows.push({ label: i18next.t('quotations:document.discount', { percent: sums.discountPercent }), value: `−${show(sums.discount)}` });
   }
   if (new Big(sums.taxPercent).gt(0)) {
-    rows.push({ label: i18next.t('quotations:document.tax', { percent: sums.taxPercent }), value: show(sums.tax) });
+    rows.push({
+      label: i18next.t('quotations:document.tax', { taxName: taxName ?? fieldNames.tax, percent: sums.taxPercent }),
+      value: show(sums.tax),
+    });
   }
   return rows;
 }

@@ -1,25 +1,62 @@
+import { useRef } from 'react';
 import type { ItemAnswer } from '../../domain/answers';
+import { isEditable } from '../../domain/quotationStatus';
 import type { Quotation } from '../../domain/records';
+import { conflictError, Refusal } from '../../domain/Refusal';
+import type { ShareRequest } from '../../domain/requests/quotationRequests';
+import { refusals } from '../../locales/en/refusals';
 import { prepareQuotationPdf } from '../../services/pdf/quotationPdf';
 import { quotationDocument, type DocumentSources, type Visibility } from '../../utils/quotationDocument';
 import { useApi } from '../api/useApi';
 import { useImageData } from '../photos/useImageData';
 import { useWaitUntilSent } from '../records/useUserData';
+import { useSyncNow } from '../sync/useSyncState';
 
-/** Finishes syncing, renders the PDF, marks the quotation Sent and opens the share sheet. Resolves with the quotation as shared. */
-export function useQuotationShare(): (id: string, visibility: Visibility, sources: DocumentSources) => Promise<Quotation> {
-  const [api, deliver, imageData] = [useApi(), useWaitUntilSent(), useImageData()];
-  return async (id, visibility, sources) => {
-    for (const recordId of [sources.customer.id, sources.project?.id, id]) if (recordId) await deliver(recordId);
-    const { item: synced } = await api<ItemAnswer<Quotation>>('GET', `/quotations/${id}`);
-    const rendered = quotationDocument(synced, visibility, sources);
+type Share = (previewed: Quotation, visibility: Visibility, sources: DocumentSources) => Promise<Quotation>;
+
+/** All that the customer would read of the quotation itself. Its number may only just have been given. */
+function contentOf(quotation: Quotation, visibility: Visibility, sources: DocumentSources): string {
+  const { lines, sums, total } = quotationDocument(quotation, visibility, sources);
+  return JSON.stringify([lines, sums, total, quotation.validUntil, quotation.projectId]);
+}
+
+/**
+ * Finishes syncing, renders the PDF, marks the quotation Sent and opens the share sheet. Resolves with the quotation as
+ * shared. If it is no longer what the preview showed, the preview is brought up to date and nothing is shared.
+ */
+export function useQuotationShare(): Share {
+  const [api, waitUntilSent, syncNow, imageData] = [useApi(), useWaitUntilSent(), useSyncNow(), useImageData()];
+  // Repeating the request whose answer was lost gets that answer, and logs no second share.
+  const unanswered = useRef<ShareRequest>(null);
+
+  const share: Share = async (previewed, switches, sources) => {
+    const { id } = previewed;
+    for (const recordId of [sources.customer.id, sources.project?.id, id]) if (recordId) await waitUntilSent(recordId);
+    const { item: current } = await api<ItemAnswer<Quotation>>('GET', `/quotations/${id}`);
+    const visibility = isEditable(previewed.status) ? current : switches;
+    if (contentOf(current, visibility, sources) !== contentOf(previewed, switches, sources)) {
+      throw conflictError('changed', refusals.changedSincePreview);
+    }
+    const rendered = quotationDocument(current, visibility, sources);
     const shareRendered = await prepareQuotationPdf(rendered, imageData);
 
-    const { item: shared } = await api<ItemAnswer<Quotation>>('POST', `/quotations/${id}/share`, visibility);
-    // A colleague may have changed something meanwhile, and the customer must get what the server froze.
+    // The request for a draft names no switches, since they would be saved.
+    const request = isEditable(current.status) ? { updatedAt: current.updatedAt } : (unanswered.current ?? switches);
+    unanswered.current = request;
+    const { item: shared } = await api<ItemAnswer<Quotation>>('POST', `/quotations/${id}/share`, request);
+    unanswered.current = null;
+    // The customer's or the business's details may have changed meanwhile, and the PDF must hold those that were frozen.
     const frozen = quotationDocument(shared, visibility, sources);
-    const share = JSON.stringify(frozen) === JSON.stringify(rendered) ? shareRendered : await prepareQuotationPdf(frozen, imageData);
-    await share();
+    await (JSON.stringify(frozen) === JSON.stringify(rendered) ? shareRendered : await prepareQuotationPdf(frozen, imageData))();
     return shared;
   };
+
+  return (...given) =>
+    share(...given).catch(async (error: unknown) => {
+      if (error instanceof Refusal) {
+        unanswered.current = null;
+        await syncNow();
+      }
+      throw error;
+    });
 }

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import type { Product } from '../../domain/records';
-import { foldText } from '../../domain/search';
+import { foldText, matchesWords, searchWords } from '../../domain/search';
 import { useLocalRecords } from '../records/useLocalRecords';
 
-const foldSize = (text: string): string => foldText(text).replace(/[×*]/g, 'x');
+const withPlainTimes = (text: string): string => text.replace(/[×*]/g, 'x');
 
 /** The catalogue by name, inactive products last. Each word typed must be in the name, code, finish or size. */
 export function useProductMatches(typed: string): Product[] {
@@ -13,13 +13,13 @@ export function useProductMatches(typed: string): Product[] {
       products.all
         .map(product => {
           const { name, code, finish, widthMm, heightMm } = product;
-          return { product, text: [name, code, finish ?? '', `${widthMm}x${heightMm}`].map(foldSize).join(' ') };
+          return { product, text: [name, code, finish ?? '', `${widthMm}x${heightMm}`].map(withPlainTimes).map(foldText).join(' ') };
         })
         .sort((one, other) => Number(other.product.active) - Number(one.product.active) || (one.text < other.text ? -1 : 1)),
     [products]
   );
   return useMemo(() => {
-    const words = typed.split(/\s+/).map(foldSize);
-    return sorted.filter(({ text }) => words.every(word => text.includes(word))).map(({ product }) => product);
+    const words = searchWords(withPlainTimes(typed));
+    return sorted.filter(({ text }) => matchesWords(text, words)).map(({ product }) => product);
   }, [sorted, typed]);
 }

@@ -19,6 +19,7 @@ export const customers = {
   goneReason: 'The record was deleted, or now belongs to a colleague.',
   type: { walk_in: 'Walk-in', architect: 'Architect', contractor: 'Contractor', builder: 'Builder', other: 'Other' },
   assignedTo: 'Assigned to',
+  otherPhoneExample: 'Husband, Manoj',
   sourceHint: 'How they heard of you.',
   reassignHint: 'Their projects, quotations and pending follow-ups go along.',
   call: 'Call',
@@ -35,6 +36,9 @@ export const customers = {
     field: 'Phone already belongs to {{name}}',
     message: '{{name}} has this number. What you typed here will not be saved.',
     open: 'Open existing',
+    main: '{{phone}} is the phone of {{name}}.',
+    second: '{{phone}} is the second number of {{name}}.',
+    saveAnyway: 'Save anyway',
   },
   archive: { action: 'Archive', restore: 'Restore', done: '{{name}} archived', restored: '{{name}} restored', pill: 'Archived' },
   remove: {

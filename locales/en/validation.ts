@@ -106,6 +106,7 @@ export const problems = {
   areaOrSides: 'Area needs a length and a width, or the area itself',
   unknownProduct: 'Product is no longer in the catalogue',
   boxesOrArea: 'Boxes or an area is required',
+  threePhones: 'Phone holds two numbers, and there is already a second number. Keep one here',
   phone: {
     NOT_A_NUMBER: 'Phone can only hold digits, spaces, dashes, brackets and a leading +',
     INVALID_COUNTRY: 'Phone has a country code that does not exist',

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { FormChoice, FormText } from '../../components/forms/FormFields';
-import { Column } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { isOwner } from '../../domain/access';
 import type { Customer } from '../../domain/records';
 import { compareText } from '../../domain/sortedRecords';
 import { CUSTOMER_TYPES } from '../../domain/vocabulary';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
+import { writeFieldNames } from '../../locales/en/writes';
 import type { CustomerControl } from './customerForm';
 
 /** Everything in the customer form that a walk-in can do without. */
@@ -21,6 +22,16 @@ export function CustomerDetailsFields({ control, customer }: { control: Customer
     .sort((one, other) => compareText(one.name, other.name));
   return (
     <>
+      <Row top>
+        <FormText fill control={control} name="otherPhone" label={writeFieldNames.otherPhone} inputMode="tel" />
+        <FormText
+          fill
+          control={control}
+          name="otherPhoneName"
+          label={writeFieldNames.otherPhoneName}
+          placeholder={t('otherPhoneExample')}
+        />
+      </Row>
       {owner && assignees.length > 1 && (
         <Column gap="xs">
           <FormChoice

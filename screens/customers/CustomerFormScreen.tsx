@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { FormPage } from '../../components/FormPage';
 import { FormText } from '../../components/forms/FormFields';
 import type { Customer } from '../../domain/records';
-import type { CustomerCreate } from '../../domain/requests/customerRequests';
 import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
 import { useFirstFollowUp } from '../../hooks/followUps/useFirstFollowUp';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
@@ -21,9 +20,8 @@ import { newId } from '../../utils/newId';
 import { FirstFollowUpField } from '../followUps/FirstFollowUpField';
 import { LookingForField } from '../followUps/LookingForField';
 import { CustomerDetailsFields } from './CustomerDetailsFields';
-import { asTypedCustomer, customerForm, searchedCustomer } from './customerForm';
-
-type Values = Omit<CustomerCreate, 'id'>;
+import { asTypedCustomer, customerForm, findSharedNumber, searchedCustomer, type CustomerFields, type SharedNumber } from './customerForm';
+import { SharedNumberSheet } from './SharedNumberSheet';
 
 export function CustomerFormScreen(): ReactElement {
   const { t } = useTranslation(['customers', 'common']);
@@ -35,6 +33,7 @@ export function CustomerFormScreen(): ReactElement {
   const myId = useLocalRecords(localRecords => localRecords.me.id);
   const country = useLocalRecords(localRecords => localRecords.business.country);
   const [customer] = useState(() => (id ? readLocalRecords().customers.get(id) : undefined));
+  const [sharedNumber, setSharedNumber] = useState<SharedNumber>();
   const resolver = useMemo(() => zodResolver(customerForm(country)), [country]);
   const form = useForm({ resolver, defaultValues: asTypedCustomer(customer ?? searchedCustomer(searched), myId) });
   const { control } = form;
@@ -46,12 +45,12 @@ export function CustomerFormScreen(): ReactElement {
     if (forQuotation) dispatch(StackActions.popTo('QuotationEditor', { addedCustomer: { id: customerId } }, { merge: true }));
     else replace('CustomerDetail', { id: customerId });
   };
-  const create = async (body: Values): Promise<void> => {
+  const create = async (body: CustomerFields): Promise<void> => {
     const madeId = newId();
     await save([{ kind: 'customers', action: 'create', id: madeId, body }, ...firstFollowUp.writesFor(madeId)]);
     showCustomer(madeId);
   };
-  const update = async (before: Customer, values: Values): Promise<void> => {
+  const update = async (before: Customer, values: CustomerFields): Promise<void> => {
     const body = formPatch(before, values);
     if (body) await save([{ kind: 'customers', action: 'patch', id: before.id, body }]);
     allowLeaving();
@@ -62,12 +61,17 @@ export function CustomerFormScreen(): ReactElement {
     if (await confirm({ ...question, cancelLabel: t('common:leave.stay') })) showCustomer(existingId);
     else form.setError('phone', { message: t('duplicate.field', { name }) }, { shouldFocus: true });
   };
-  const { submit, failure } = useFormSubmit(form, values =>
+  const store = (values: CustomerFields): Promise<void> =>
     (customer ? update(customer, values) : create(values)).catch((error: unknown) => {
       const existing = error instanceof Refusal && readLocalRecords().customers.get(error.answer.existingId ?? '');
       return existing ? offerExisting(existing) : Promise.reject(error);
-    })
-  );
+    });
+  const { submit, failure } = useFormSubmit(form, async values => {
+    // With the sheet open, this is its "Save anyway".
+    const found = sharedNumber ? undefined : findSharedNumber(readLocalRecords().customers.all, values, customer, country);
+    setSharedNumber(found);
+    if (!found) await store(values);
+  });
 
   return (
     <FormPage title={t(customer ? 'edit' : 'new')} submit={submit} disabled={!customer && firstFollowUp.isRefused} failure={failure}>
@@ -85,6 +89,14 @@ export function CustomerFormScreen(): ReactElement {
       {!customer && <LookingForField {...firstFollowUp.field} />}
       {!customer && <FirstFollowUpField {...firstFollowUp.field} />}
       <CustomerDetailsFields control={control} customer={customer} />
+      {sharedNumber && (
+        <SharedNumberSheet
+          {...sharedNumber}
+          onOpenExisting={() => showCustomer(sharedNumber.holder.id)}
+          onSaveAnyway={submit}
+          onClose={() => setSharedNumber(undefined)}
+        />
+      )}
     </FormPage>
   );
 }

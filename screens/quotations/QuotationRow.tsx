@@ -20,7 +20,7 @@ export const QuotationRow = memo(function QuotationRow({ quotation }: { quotatio
   const status = statusOn(quotation, useToday());
   const isOpen = OPEN_QUOTATION_STATUSES.includes(status);
   const customerName = useLocalRecords(localRecords => localRecords.customers.get(customerId)?.name);
-  const salesperson = useLocalRecords(({ me, staff }) => isOwner(me) && staff.get(quotation.createdBy)?.name);
+  const salesperson = useLocalRecords(({ me, staff }) => isOwner(me) && staff.get(quotation.firstCreatedBy)?.name);
   const business = useLocalRecords(localRecords => localRecords.business);
   return (
     <ListRow

@@ -17,3 +17,7 @@ function sourceOf(piece: Piece | undefined): string {
 /** A template in which every value is escaped, unless it is itself the result of one. */
 export const markup = (template: TemplateStringsArray, ...pieces: Piece[]): Markup =>
   new Markup(template.map((text, index) => text + sourceOf(pieces[index])).join(''));
+
+/** Text as a CSS string. Whatever could end the string or the style element is written as its code. */
+export const cssString = (text: string): Markup =>
+  new Markup(`'${text.replace(/[^\w\u0080-\uffff]/g, character => `\\${character.charCodeAt(0).toString(16).padStart(6, '0')}`)}'`);

@@ -1,16 +1,21 @@
 import { LIGHT } from '../../utils/designTokens';
-import { Markup } from './markup';
+import { cssString, markup, Markup } from './markup';
 
 /** A4, in points. */
 export const PAGE = { width: 595, height: 842, margin: 40 } as const;
 
+const FOOT = new Markup(`font: 8pt Helvetica, Arial, sans-serif; color: ${LIGHT.muted};`);
+
+/** Names the quotation on each page, for when the pages are parted. */
+export const pageFoot = (title: string): Markup => markup`
+@page {
+  @bottom-left { content: ${cssString(title)}; ${FOOT} }
+  @bottom-right { content: counter(page) ' / ' counter(pages); ${FOOT} }
+}`;
+
 // Tables and flex only, with no fixed widths: the phones' two web engines scale a printed page differently.
 export const PAGE_STYLES = new Markup(`
-@page {
-  size: A4;
-  margin: ${PAGE.margin}pt;
-  @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt Helvetica, Arial, sans-serif; color: ${LIGHT.muted}; }
-}
+@page { size: A4; margin: ${PAGE.margin}pt; }
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { font: 9.5pt/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; color: ${LIGHT.text}; text-align: left; }
@@ -30,7 +35,9 @@ header .business { flex: 1; padding-right: 24pt; }
 header .name { font-size: 15pt; line-height: 1.25; margin-bottom: 2pt; }
 .logo { display: block; max-width: 130pt; max-height: 48pt; margin-bottom: 8pt; }
 .facts { width: 100%; }
-.facts th { padding-right: 12pt; white-space: nowrap; }
+header .summary { max-width: 50%; }
+.facts td { white-space: normal; overflow-wrap: anywhere; }
+.facts th { vertical-align: top; padding-right: 12pt; white-space: nowrap; }
 
 .parties { display: flex; margin: 14pt 0 16pt; }
 .parties section { flex: 1; padding-right: 24pt; }

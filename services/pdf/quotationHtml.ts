@@ -2,7 +2,7 @@ import { i18next } from '../../locales/i18n';
 import type { DocumentLine, DocumentParty, QuotationDocument } from '../../utils/quotationDocument';
 import type { LabelledValue } from '../../utils/quotationLabels';
 import { markup, type Markup } from './markup';
-import { PAGE_STYLES } from './pageLayout';
+import { PAGE_STYLES, pageFoot } from './pageLayout';
 
 /** A data: URI for each image address. The page may load nothing else. */
 export type EmbeddedImages = ReadonlyMap<string, string>;
@@ -38,12 +38,12 @@ export const quotationHtml = (document: QuotationDocument, images: EmbeddedImage
   <meta charset="utf-8">
   <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
   <title>${document.title}</title>
-  <style>${PAGE_STYLES}</style>
+  <style>${PAGE_STYLES}${pageFoot(document.title)}</style>
 </head>
 <body>
   <header>
     <div class="business">${imageOf(document.logoUrl, 'logo', images)}${partyOf(document.business)}</div>
-    <div><h1 class="figure">${t('heading')}</h1><table class="facts">${rowsOf(document.facts)}</table></div>
+    <div class="summary"><h1 class="figure">${t('heading')}</h1><table class="facts">${rowsOf(document.facts)}</table></div>
   </header>
   <div class="parties">
     <section><h2>${t('customer')}</h2>${partyOf(document.customer)}</section>

@@ -13,7 +13,11 @@ export function QuotationPreviewScreen(): ReactElement {
   const business = useLocalRecords(localRecords => localRecords.business);
   const customer = useLocalRecords(localRecords => localRecords.customers.get(quotation?.customerId ?? ''));
   const project = useLocalRecords(localRecords => localRecords.projects.get(quotation?.projectId ?? '') ?? null);
-  const sources = useMemo(() => customer && { business, customer, project, today }, [business, customer, project, today]);
+  const salesperson = useLocalRecords(({ staff }) => staff.get(quotation?.firstCreatedBy ?? '')?.name ?? null);
+  const sources = useMemo(
+    () => customer && { business, customer, project, salesperson, today },
+    [business, customer, project, salesperson, today]
+  );
   if (!quotation || !sources) return <MissingQuotation isFetching={isFetching} error={error} />;
   return <QuotationPreview quotation={quotation} sources={sources} />;
 }

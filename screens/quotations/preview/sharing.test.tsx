@@ -58,9 +58,13 @@ test('with no connection, or when the PDF cannot be made, the quotation stays a 
   expect([(await onServer()).status, pdfOutput.shared]).toEqual(['draft', []]);
 });
 
-test('an edit that arrives while the PDF is being made is in the PDF that is shared', async () => {
+test('an edit that arrives while the PDF is being made is shown before anything is shared', async () => {
   const { owner, draft } = await openDraft();
   pdfOutput.whilePrinting = jest.fn().mockImplementationOnce(() => owner.call('PATCH', `/quotations/${draft.id}`, { discountPercent: 10 }));
+  await press('Share PDF');
+  await screen.findByText(/has changed since you opened it/);
+  await screen.findAllByText('₹16,992.00');
+  expect(pdfOutput.shared).toEqual([]);
   await press('Share PDF');
   await sharesReach(1);
   expect(pdfOutput.shared[0].html).toContain('₹16,992.00');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ItemAnswer } from '../../../domain/answers';
 import { isDecidable, isEditable } from '../../../domain/quotationStatus';
@@ -11,6 +11,7 @@ import { useQuotationDecision, type Decision } from '../../../hooks/quotations/u
 import { useQuotationShare } from '../../../hooks/quotations/useQuotationShare';
 import { useSave, useWaitUntilSent } from '../../../hooks/records/useUserData';
 import { confirm, showToast, toastFailure } from '../../../stores/feedback';
+import { newId } from '../../../utils/newId';
 import type { DocumentSources, Visibility } from '../../../utils/quotationDocument';
 
 export interface QuotationActions {
@@ -30,7 +31,13 @@ export interface QuotationActions {
 /** One action runs at a time. */
 export function useQuotationActions(quotation: Quotation, sources: DocumentSources): QuotationActions {
   const { t } = useTranslation(['quotations', 'common']);
-  const [api, deliver, save, navigation, followUps] = [useApi(), useWaitUntilSent(), useSave(), useAppNavigation(), useFollowUpSheets()];
+  const [api, waitUntilSent, save, navigation, followUps] = [
+    useApi(),
+    useWaitUntilSent(),
+    useSave(),
+    useAppNavigation(),
+    useFollowUpSheets(),
+  ];
   const [sharePdf, confirmDecision] = [useQuotationShare(), useQuotationDecision()];
   const { run, failure } = useAsyncAction();
   const [waitingFor, setWaitingFor] = useState<QuotationActions['waitingFor']>(null);
@@ -38,6 +45,22 @@ export function useQuotationActions(quotation: Quotation, sources: DocumentSourc
   const [unsaved, setUnsaved] = useState<Partial<Visibility>>({});
   const { id, customerId, projectId, version, hideImages, hideNames } = quotation;
   const visibility = { hideImages, hideNames, ...unsaved };
+  // Kept between taps, so that a Revise whose answer was lost is repeated and not refused.
+  const revisionId = useRef<string>(null);
+  const isSuperseded = quotation.status === 'superseded';
+  useEffect(() => void (revisionId.current = null), [isSuperseded]);
+
+  const restoreCustomer = async (): Promise<boolean> => {
+    const { name } = sources.customer;
+    const question = {
+      title: t('preview.restore.title', { name }),
+      message: t('preview.restore.message'),
+      confirmLabel: t('preview.restore.confirm'),
+    };
+    if (!(await confirm(question))) return false;
+    await save([{ kind: 'customers', action: 'patch', id: customerId, body: { archived: false } }]);
+    return true;
+  };
 
   const request = (name: 'share' | 'revise', work: () => Promise<void>): Promise<void> =>
     run(() => {
@@ -48,7 +71,8 @@ export function useQuotationActions(quotation: Quotation, sources: DocumentSourc
   return {
     visibility,
     waitingFor,
-    failure,
+    // A Revise that seemed to fail may turn out to have happened.
+    failure: isSuperseded ? null : failure,
     setVisibility: async change => {
       const switched = { ...unsaved, ...change };
       setUnsaved(switched);
@@ -59,13 +83,15 @@ export function useQuotationActions(quotation: Quotation, sources: DocumentSourc
     setTaxPercent: taxPercent => run(() => save([{ kind: 'quotations', action: 'patch', id, body: { taxPercent } }])),
     share: () =>
       request('share', async () => {
-        const shared = await sharePdf(id, visibility, sources);
+        if (isEditable(quotation.status) && sources.customer.archived && !(await restoreCustomer())) return;
+        const shared = await sharePdf(quotation, visibility, sources);
         if (isDecidable(shared.status)) followUps.offerAfterShare(id);
       }),
     revise: () =>
       request('revise', async () => {
-        await deliver(id);
-        const { item: draft } = await api<ItemAnswer<Quotation>>('POST', `/quotations/${id}/revise`, {});
+        await waitUntilSent(id);
+        revisionId.current ??= newId();
+        const { item: draft } = await api<ItemAnswer<Quotation>>('POST', `/quotations/${id}/revise`, { id: revisionId.current });
         navigation.replace('QuotationPreview', { id: draft.id });
         showToast({ message: t('preview.revised', { version: draft.version }) });
       }),

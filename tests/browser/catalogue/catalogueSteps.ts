@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
-import { openTab } from '../support/device';
+import type { Colleague } from '../../support/Colleague';
+import { openTab, signIn } from '../support/device';
 import { expect } from '../support/fixtures';
 
 // By role, since that leaves out the screens underneath.
@@ -23,6 +24,12 @@ export async function openCustomer(page: Page, name: string): Promise<void> {
   await openTab(page, 'Customers');
   await row(page, name).click();
   await heading(page, name).waitFor();
+}
+
+export async function startAddingCustomer(page: Page, person: Colleague): Promise<void> {
+  await signIn(page, person);
+  await openTab(page, 'Customers');
+  await button(page, 'Add customer').click();
 }
 
 export async function expectResult(page: Page, figures: Record<string, string | number>): Promise<void> {

@@ -1,16 +1,10 @@
 import { expectAccessible } from '../support/accessibility';
 import { goOffline, goOnline, openTab, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { button, choose, field, fill, heading, openCustomer, row, shown } from './catalogueSteps';
-
-async function startAdding(page, person) {
-  await signIn(page, person);
-  await openTab(page, 'Customers');
-  await button(page, 'Add customer').click();
-}
+import { button, choose, field, fill, heading, openCustomer, row, shown, startAddingCustomer } from './catalogueSteps';
 
 test('S6: a walk-in is a name, a phone and Save, offline too', async ({ page, shop }) => {
-  await startAdding(page, shop.priya);
+  await startAddingCustomer(page, shop.priya);
   await expect(page.getByRole('radiogroup', { name: 'Assigned to' })).toHaveCount(0);
   await goOffline(page);
   await fill(page, { Name: 'Anita Rao', Phone: '098765 43210' });
@@ -31,7 +25,7 @@ test('S6: a walk-in is a name, a phone and Save, offline too', async ({ page, sh
 });
 
 test('bad input names each field and loses nothing; an owner assigns the customer', async ({ page, shop }) => {
-  await startAdding(page, shop.owner);
+  await startAddingCustomer(page, shop.owner);
   await fill(page, { Phone: '98765 4321', 'E-mail': 'anita@', Notes: 'Wants <matt> & "large"' });
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText([
@@ -55,7 +49,7 @@ test('bad input names each field and loses nothing; an owner assigns the custome
 });
 
 test('a duplicate that only the server can see offers “Open existing”, which takes the follow-up along', async ({ page, shop }) => {
-  await startAdding(page, shop.priya);
+  await startAddingCustomer(page, shop.priya);
   await goOffline(page);
   const anita = await shop.priya.addCustomer({ name: 'Anita Rao', phone: '+91 98765 43210' });
   await fill(page, { Name: 'Mrs Rao', Phone: '9876543210' });
@@ -71,7 +65,7 @@ test('a duplicate that only the server can see offers “Open existing”, which
 
 test('a colleague’s number says to ask the owner, without naming their customer, and can be fixed', async ({ page, shop }) => {
   await shop.rahul.addCustomer({ name: 'Vikram Joshi', phone: '9876543210' });
-  await startAdding(page, shop.priya);
+  await startAddingCustomer(page, shop.priya);
   await fill(page, { Name: 'Anita Rao', Phone: '9876543210' });
   await button(page, 'Save').click();
   await expect(shown(page, 'A colleague already has a customer with this phone number. Ask the owner.')).toBeVisible();

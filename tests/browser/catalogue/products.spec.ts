@@ -102,3 +102,17 @@ test('deleting removes an unused product, and makes a quoted one inactive', asyn
   await expect(row(page, 'Statuario White')).toContainText('Inactive');
   await expect.poll(() => shop.owner.list('/products')).toMatchObject([{ name: 'Statuario White', active: false }]);
 });
+
+test('a code that another product has is pointed out before it is saved', async ({ page, shop: { owner } }) => {
+  await owner.addProduct();
+  await signIn(page, owner);
+  await openFromMore(page, 'Products');
+  await button(page, 'Add product').click();
+  await fill(page, { ...ONYX, Code: 'sw-6060' });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alertdialog')).toContainText('Statuario White also has the code SW-6060.');
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await button(page, 'Save anyway').click();
+  await expect.poll(() => owner.list('/products')).toHaveLength(2);
+});

@@ -137,3 +137,39 @@ test('the calculator says what is wrong as it is typed, and lets go of a product
   await expectResult(page, { Tiles: 48, Boxes: 12 });
   await expect(button(page, 'Choose a product')).toBeVisible();
 });
+
+test('an edited length counts after a switch to Area, and wastage takes a percent sign', async ({ page, shop: { priya } }) => {
+  await priya.addProject(await priya.addCustomer(), { areas: [{ label: 'Hall', surface: 'floor', lengthM: '3.048', widthM: '3.6576' }] });
+  await signIn(page, priya);
+  await openCustomer(page, 'Anita Rao');
+  await row(page, 'Kitchen').click();
+  await button(page, 'Edit project').click();
+  await row(page, 'Hall').click();
+  await fill(page, { 'Length (ft)': `10'6½"` });
+  await choose(page, 'Area');
+  await button(page, 'Done').click();
+  await button(page, 'Save').click();
+  await heading(page, 'Kitchen').waitFor();
+  await expect(row(page, 'Hall')).toContainText(`10'6.5" × 12'126.5 sq ft`);
+  await row(page, 'Hall').click();
+  await fill(page, { 'Tile width (mm)': '600', 'Tile height (mm)': '600', 'Tiles per box': '4', 'Wastage (%)': '5%' });
+  await expectResult(page, { Tiles: 35, Boxes: 9 });
+});
+
+test('a project is deleted and leaves its follow-up, unless it has a quotation', async ({ page, shop: { owner } }) => {
+  const anita = await owner.addCustomer();
+  const [kitchen, terrace] = [await owner.addProject(anita), await owner.addProject(anita, { name: 'Terrace' })];
+  await owner.addFollowUp(anita, { projectId: terrace.id });
+  await owner.addQuotation(anita, await owner.addProduct(), { projectId: kitchen.id });
+  await signIn(page, owner);
+  await button(page, /Active project/).click();
+  await row(page, 'Terrace').click();
+  await button(page, 'Delete project').click();
+  await button(page, 'Delete').click();
+  await row(page, 'Kitchen').click();
+  await button(page, 'Delete project').click();
+  await expect(heading(page, 'Kitchen cannot be deleted')).toBeVisible();
+  await button(page, 'Mark as lost').click();
+  await expect.poll(() => owner.list('/projects')).toMatchObject([{ name: 'Kitchen', status: 'lost' }]);
+  expect(await owner.list('/follow-ups')).toMatchObject([{ status: 'pending', projectId: null }]);
+});

@@ -73,18 +73,20 @@ test('a draft with no lines, or past its date, says why it cannot be shared', as
   }
 });
 
-test('a long PDF repeats its headings, and holds typed text as it was typed', async ({ page, shop: { owner } }) => {
+test('a long PDF repeats its headings and number, and holds typed text as it was typed', async ({ page, shop: { owner } }) => {
   const name = `<b>Onyx</b> & "Honey" 'Gold' Мрамор`;
+  const prefix = `K'</style>`;
   const product = await addPicturedProduct(owner, { name });
-  await owner.call('PATCH', '/business', { terms: 'Breakage < 2% is normal', logoUrl: product.imageUrl });
+  await owner.call('PATCH', '/business', { quotePrefix: prefix, terms: 'Breakage < 2% is normal', logoUrl: product.imageUrl });
   const lines = Array.from({ length: 60 }, () => ({ productId: product.id, boxes: 1 }));
   await owner.addQuotation(await owner.addCustomer({ name: '<img src=x> Rao' }), product, { lines });
   await signIn(page, owner);
-  await openQuotation(page);
+  await openQuotation(page, `${prefix}0001`);
 
   const { pages, text } = await sharePdf(page);
   expect(pages.length).toBeGreaterThan(2);
   for (const onPage of pages.filter(onPage => onPage.includes(name))) expect(onPage.replaceAll(' ', '')).toContain('QUANTITYRATEAMOUNT');
+  for (const onPage of pages) expect(onPage).toContain(`Quotation ${prefix}0001`);
   expect(text.split(name)).toHaveLength(61);
   for (const expected of ['Kaveri Tiles', '<img src=x> Rao', 'Total ₹70,800.00', 'Breakage < 2% is normal'])
     expect(text).toContain(expected);
