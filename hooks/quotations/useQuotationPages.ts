@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import type { ListAnswer } from '../../domain/answers';
@@ -6,6 +5,7 @@ import type { QuotationFilter } from '../../domain/quotationFilter';
 import type { Quotation } from '../../domain/records';
 import { withQuery } from '../../repositories/api/callServer';
 import { useApi } from '../api/useApi';
+import { useIsInView } from '../api/useIsInView';
 import { useUserData } from '../records/useUserData';
 
 type Page = Pick<ListAnswer<Quotation>, 'items' | 'nextCursor'>;
@@ -35,7 +35,8 @@ export function useQuotationPages(filter: QuotationFilter, search: string, enabl
     queryFn: ({ pageParam }) => api<Page>('GET', withQuery('/quotations', { ...query, cursor: pageParam || undefined })),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
-    enabled: useIsFocused() && enabled,
+    enabled,
+    subscribed: useIsInView(),
     staleTime: FRESH_MS,
     ...(search && { gcTime: 0 }),
   });

@@ -10,7 +10,7 @@ import { Column } from '../../../components/Stack';
 import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
 import { SPACE } from '../../../utils/designTokens';
 import { CustomerPickerSheet } from '../../customers/CustomerPickerSheet';
-import { RefusedChange } from '../../customers/RefusedCustomer';
+import { RefusedRecordCard } from '../../sync/RefusedRecordCard';
 import type { DraftForm } from './draftForm';
 
 interface DraftRecipientProps {
@@ -49,7 +49,7 @@ export function DraftRecipient({ form, isFixed, addedCustomer, lineCount }: Draf
         leading={customer ? <Avatar name={customer.name} /> : <Avatar icon="person-search" />}
         onPress={isFixed ? undefined : () => setPicking(true)}
       />
-      {!isFixed && <RefusedChange customerId={customerId} />}
+      {!isFixed && <RefusedRecordCard recordId={customerId} />}
       {projects.length > 0 && (
         <FormChoice
           control={form.control}

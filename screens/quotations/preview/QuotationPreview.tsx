@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
 import { SPACE } from '../../../utils/designTokens';
 import { quotationDocument, type DocumentLine, type DocumentSources } from '../../../utils/quotationDocument';
 import { quotationReference } from '../../../utils/quotationLabels';
+import { RefusedRecordCard } from '../../sync/RefusedRecordCard';
 import { DocumentFoot } from './DocumentFoot';
 import { DocumentHead } from './DocumentHead';
 import { DocumentLineRow } from './DocumentLineRow';
@@ -38,6 +39,7 @@ export function QuotationPreview({ quotation, sources }: { quotation: Quotation;
 
   const header = (
     <Column gap="md" style={styles.header}>
+      <RefusedRecordCard recordId={quotation.id} />
       <QuotationControls quotation={quotation} status={status} total={document.total} actions={actions} />
       <QuotationLinks quotation={quotation} customer={sources.customer} project={sources.project} />
       <Section title={t('preview.customerView')}>

@@ -1,6 +1,6 @@
 import { goOffline, goOnline, openTab, scrollToEnd, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { button, shown } from '../support/quotations';
+import { button, openQuotation, shown } from '../support/quotations';
 
 const pageWith = parameter => url => url.pathname.endsWith('/quotations') && url.searchParams.has(parameter);
 
@@ -60,4 +60,19 @@ test('five pages arrive one after another, each asked for once', async ({ page, 
   await scrollToEnd(button(page, /^Q-0001 /));
   await expect(shown(page, '131 quotations')).toBeVisible();
   expect(asked).toHaveLength(4);
+});
+
+test('a list that is out of view is not fetched after a save, but when it comes back', async ({ page, shop: { owner } }) => {
+  let asked = 0;
+  await page.route(pageWith('order'), route => (asked++, route.continue()));
+  await signIn(page, owner);
+  await openQuotation(page, 'Q-0031');
+  await goOffline(page);
+  await page.getByRole('switch', { name: 'Hide images' }).click();
+  await expect(shown(page, 'Pending sync')).toBeVisible();
+  await goOnline(page);
+  await expect(shown(page, 'Pending sync')).toHaveCount(0);
+  expect(asked).toBe(1);
+  await button(page, 'Back').click();
+  await expect.poll(() => asked).toBe(2);
 });

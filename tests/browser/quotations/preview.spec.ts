@@ -44,7 +44,7 @@ test('a rejected quotation can be revised, and deleting that draft brings it bac
   await expect(question(page)).toContainText('Version 1 becomes the current one again.');
   await button(question(page), 'Delete').click();
   await expect(button(page, /^Q-0001 /)).toHaveText([/Rejected/]);
-  expect(await owner.list('/quotations')).toMatchObject([{ version: 1, status: 'rejected' }]);
+  await expect.poll(() => owner.list('/quotations')).toMatchObject([{ version: 1, status: 'rejected' }]);
 });
 
 test('N2: sharing proposes a follow-up about the quotation, unless there is one', async ({ page, shop: { owner } }) => {
