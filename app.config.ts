@@ -1,8 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import { withAndroidManifest, withEntitlementsPlist, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 import { version } from './package.json';
 
 const APP_ID = 'app.tilesales';
+/** Google Play allows USE_EXACT_ALARM only to alarm and calendar apps. Without it, users of Android 14 allow exact alarms by hand. */
+const IS_FOR_GOOGLE_PLAY = false;
+const SCHEDULE_EXACT_ALARM = 'android.permission.SCHEDULE_EXACT_ALARM';
 const BLUE = '#1565C0';
 /** The links whose apps `Linking.canOpenURL` may ask about. */
 const CONTACT_SCHEMES = ['tel', 'sms', 'whatsapp'];
@@ -30,8 +33,8 @@ const config: ExpoConfig = {
     // A backup would carry customers and unsent saves to another phone, with tokens that only this one can decrypt.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/adaptive-icon.png', backgroundColor: BLUE },
-    // Without it, expo-notifications falls back to alarms that can be an hour late.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Without one of these, expo-notifications falls back to alarms that can be an hour late.
+    permissions: IS_FOR_GOOGLE_PLAY ? [SCHEDULE_EXACT_ALARM] : [SCHEDULE_EXACT_ALARM, 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: BLUE },
@@ -50,7 +53,11 @@ const config: ExpoConfig = {
     ],
     [
       'expo-build-properties',
-      { android: { manifestQueries: { intent: CONTACT_SCHEMES.map(scheme => ({ action: 'VIEW', data: { scheme } })) } } },
+      {
+        android: { manifestQueries: { intent: CONTACT_SCHEMES.map(scheme => ({ action: 'VIEW', data: { scheme } })) } },
+        // Built with Xcode 27, an app without the scene life cycle is ended at launch.
+        ios: { enableSceneSupport: true },
+      },
     ],
   ],
 };
@@ -70,5 +77,13 @@ const withLargerStorage: ConfigPlugin = base =>
     return mod;
   });
 
-// Changes registered first run last, so these two have the final word over the plugins above.
-export default withoutPush(withLargerStorage(config));
+/** From Android 13, USE_EXACT_ALARM does its job, and is granted at installation. */
+const withAlarmSettingUpToAndroid12: ConfigPlugin = base =>
+  withAndroidManifest(base, mod => {
+    const entry = mod.modResults.manifest['uses-permission']?.find(({ $ }) => $['android:name'] === SCHEDULE_EXACT_ALARM);
+    if (entry && !IS_FOR_GOOGLE_PLAY) Object.assign(entry.$, { 'android:maxSdkVersion': '32' });
+    return mod;
+  });
+
+// Changes registered first run last, so these have the final word over the plugins above.
+export default withoutPush(withLargerStorage(withAlarmSettingUpToAndroid12(config)));

@@ -22,13 +22,22 @@ beforeAll(() => {
 
 afterAll(() => rmSync(copy, { recursive: true, force: true }));
 
-test('Android asks for exact alarms, and removes the microphone and overlay permissions', () => {
+test('R10 Android has exact alarms from installation, and removes the microphone and overlay permissions', () => {
   const entries = [
     ...read('android/app/src/main/AndroidManifest.xml').matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g),
   ];
   const named = (removed: boolean) =>
     entries.filter(([, , rest]) => rest.includes('tools:node="remove"') === removed).map(([, name]) => name);
-  expect(named(false).sort()).toEqual(['INTERNET', 'READ_EXTERNAL_STORAGE', 'SCHEDULE_EXACT_ALARM', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE']);
+  expect(named(false).sort()).toEqual([
+    'INTERNET',
+    'READ_EXTERNAL_STORAGE',
+    'SCHEDULE_EXACT_ALARM',
+    'USE_EXACT_ALARM',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+  const limits = Object.fromEntries(entries.map(([, name, rest]) => [name, /maxSdkVersion="(\d+)"/.exec(rest)?.[1]]));
+  expect([limits.SCHEDULE_EXACT_ALARM, limits.USE_EXACT_ALARM]).toEqual(['32', undefined]);
   expect(named(true).sort()).toEqual(['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']);
 });
 
@@ -38,6 +47,13 @@ test('Android opens our links, may look for contact apps, and has a reminder ico
   expect(application).toContain('android:scheme="tilesales"');
   expect(application).toContain('@drawable/notification_icon');
   expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=512$/m);
+});
+
+test('iOS has the scene life cycle, without which a build by Xcode 27 is ended at launch', () => {
+  expect(read('ios/TileSales/Info.plist')).toMatch(
+    /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</
+  );
+  expect(read('ios/TileSales/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
 });
 
 test('iOS opens our links and may run the top-up, with no microphone and no push', () => {
