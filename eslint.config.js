@@ -33,6 +33,22 @@ const zones = [
 ];
 const TESTS = ['tests/**', '**/*.test.{ts,tsx}'];
 
+// Node and browsers have these, so no test would notice them. Hermes, which runs the app on phones, does not.
+const notInHermes = (name, selector) => ({ selector, message: `Hermes has no ${name}, so this would crash on a phone.` });
+const ITERATOR =
+  'CallExpression:matches([arguments.length=0][callee.property.name=/^(keys|values|entries)$/], [callee.property.name="matchAll"])';
+const ITERATOR_HELPER = 'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]';
+const MISSING_IN_HERMES = [
+  notInHermes('toSorted', 'MemberExpression[property.name="toSorted"]'),
+  notInHermes('groupBy', 'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]'),
+  notInHermes('Array.fromAsync', 'MemberExpression[object.name="Array"][property.name="fromAsync"]'),
+  notInHermes('iterator helpers', `${ITERATOR_HELPER} > ${ITERATOR}.object, MemberExpression[object.name="Iterator"]`),
+  notInHermes(
+    'Intl beyond Collator, DateTimeFormat and NumberFormat',
+    'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]'
+  ),
+];
+
 module.exports = ts.config(
   { ignores: ['dist', '.expo', 'android', 'ios', 'coverage', 'test-results'] },
   js.configs.recommended,
@@ -79,6 +95,11 @@ module.exports = ts.config(
     files: ['{services,repositories,domain}/**'],
     ignores: TESTS,
     rules: { 'no-restricted-imports': ['error', 'react', 'react-i18next'] },
+  },
+  {
+    files: ['*.{ts,tsx}', ...Object.keys(LAYERS).map(layer => `${layer}/**`)],
+    ignores: [...TESTS, 'server/**', '*.config.ts', '**/*.web.{ts,tsx}'],
+    rules: { 'no-restricted-syntax': ['error', ...MISSING_IN_HERMES] },
   },
   { files: ['**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: TESTS, languageOptions: { globals: globals.jest } },
