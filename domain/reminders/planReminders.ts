@@ -1,14 +1,13 @@
-// Which reminders should exist. Times are epoch milliseconds; days and 09:00 are the phone's own.
-import { addDays, startOfDay } from 'date-fns';
-import { dayBounds, dueLists, pendingFollowUps } from '../followUps/lists';
-import { atClockTime } from '../followUps/slots';
+// Which reminders should exist. Times are epoch milliseconds; days and clock times are the phone's own.
+import { dayAfter } from '../followUps/lists';
+import { atClockTime, isOpenOn } from '../followUps/slots';
 import type { FollowUp } from '../records';
-import { followUpOccasion, isOwnPending, morningId, morningOccasion, type ReminderRecords } from './occasions';
-import { LATEST_MS, LEAD_MINUTES, MORNING_TIME, MORNINGS_AHEAD, RINGING_MS } from './timings';
+import { dailyId, dailyOccasion, followUpOccasion, ownPending, type DailyKind, type ReminderRecords } from './occasions';
+import { closingSubject, followUpSubject, morningSubject, type ReminderSubject } from './subjects';
+import { BEFORE_CLOSING_MS, closingReminderTime, DAYS_AHEAD, LATEST_MS, LEAD_MINUTES, MORNING_TIME, RINGING_MS } from './timings';
 
 /** iOS keeps 64. */
 const MAX_WAITING = 60;
-const NAMES_SHOWN = 3;
 
 interface Slot {
   /** One reminder at a time has this id. */
@@ -18,17 +17,7 @@ interface Slot {
   at: number;
 }
 
-export interface MorningSummary {
-  overdue: number;
-  /** The customers who have waited longest. */
-  names: string[];
-  hasOtherNames: boolean;
-  dueToday: number;
-  isLast: boolean;
-}
-
-export type PlannedReminder = Slot &
-  ({ kind: 'followUp'; followUp: FollowUp; name: string } | ({ kind: 'morning' } & MorningSummary) | { kind: 'overflow' | 'test' });
+export type PlannedReminder = Slot & ReminderSubject;
 
 export interface PlanFacts {
   now: number;
@@ -36,6 +25,9 @@ export interface PlanFacts {
   fired: ReadonlySet<string>;
   /** The occasions that the system holds and has not delivered, even if their time has passed. */
   held: ReadonlySet<string>;
+  /** Nothing can fire with the app closed, so today's morning and closing reminders wait for it to be opened. */
+  needsOpenApp: boolean;
+  isClosingOn: boolean;
   /** When the user asked for a test reminder to fire. */
   testAt?: number;
 }
@@ -43,36 +35,37 @@ export interface PlanFacts {
 /** iOS rounds a firing time down. Done by arithmetic: Date’s setters slip an hour when the clocks go back. */
 const wholeSecond = (time: number): number => Math.floor(time / 1_000) * 1_000;
 
-const nameOf = (localRecords: ReminderRecords, customerId: string): string => localRecords.customers.get(customerId)?.name ?? '';
-
 const isStillAhead = ({ occasion, at }: Slot, { now, held }: PlanFacts): boolean =>
   at > now || (held.has(occasion) && now - at < LATEST_MS);
 
 const takesRoom = ({ occasion, at }: Slot, { now, held }: PlanFacts): boolean => at > now || (held.has(occasion) && now - at < RINGING_MS);
 
-function firstNames(overdue: readonly FollowUp[], localRecords: ReminderRecords): Pick<MorningSummary, 'names' | 'hasOtherNames'> {
-  const customerIds = new Set<string>();
-  for (const { customerId } of overdue) if (customerIds.add(customerId).size > NAMES_SHOWN) break;
-  const names = [...customerIds].slice(0, NAMES_SHOWN).map(id => nameOf(localRecords, id));
-  return { names, hasOtherNames: customerIds.size > NAMES_SHOWN };
+/** The next DAYS_AHEAD times of a daily reminder, after today's if that has passed but is still to be shown. */
+function dailySlots(kind: DailyKind, timeOn: (day: Date) => number, { me }: ReminderRecords, facts: PlanFacts): Slot[] {
+  const today = new Date(facts.now);
+  return Array.from({ length: DAYS_AHEAD + (timeOn(today) > facts.now ? 0 : 1) }, (_, daysAhead) => {
+    const day = dayAfter(today, daysAhead);
+    return { id: dailyId(kind, day), occasion: dailyOccasion(me.id, kind, day), at: timeOn(day) };
+  }).filter(slot => !facts.fired.has(slot.occasion) && (facts.needsOpenApp || isStillAhead(slot, facts)));
 }
 
-function mornings(pending: readonly FollowUp[], localRecords: ReminderRecords, facts: PlanFacts): PlannedReminder[] {
-  const today = startOfDay(facts.now);
-  const lastDay = MORNINGS_AHEAD - (+atClockTime(today, MORNING_TIME) > facts.now ? 1 : 0);
-  return Array.from({ length: lastDay + 1 }, (_, daysAhead): PlannedReminder[] => {
-    const day = addDays(today, daysAhead);
-    const slot = { id: morningId(day), occasion: morningOccasion(localRecords.me.id, day), at: +atClockTime(day, MORNING_TIME) };
-    if (facts.fired.has(slot.occasion) || !isStillAhead(slot, facts)) return [];
-    const { overdue, today: dueToday } = dueLists(pending, dayBounds(day));
-    const summary = {
-      overdue: overdue.length,
-      ...firstNames(overdue, localRecords),
-      dueToday: dueToday.length,
-      isLast: daysAhead === lastDay,
-    };
-    return overdue.length > 0 ? [{ ...slot, kind: 'morning', ...summary }] : [];
-  }).flat();
+function mornings(pending: readonly FollowUp[], records: ReminderRecords, facts: PlanFacts): PlannedReminder[] {
+  const slots = dailySlots('morning', day => +atClockTime(day, MORNING_TIME), records, facts);
+  return slots.flatMap(slot => {
+    const subject = morningSubject(pending, new Date(slot.at), records);
+    return subject ? [{ ...slot, ...subject, isLast: slot === slots.at(-1) }] : [];
+  });
+}
+
+function closings(pending: readonly FollowUp[], records: ReminderRecords, facts: PlanFacts): PlannedReminder[] {
+  if (!facts.isClosingOn) return [];
+  const { business } = records;
+  return dailySlots('closing', day => closingReminderTime(day, business.closesAt), records, facts).flatMap(slot => {
+    const isInTime = facts.now < slot.at + BEFORE_CLOSING_MS && isOpenOn(new Date(slot.at), business);
+    // One that comes late counts up to now, provided that there was something to say at its own time.
+    const subject = isInTime && closingSubject(pending, slot.at, records) && closingSubject(pending, Math.max(slot.at, facts.now), records);
+    return subject ? [{ ...slot, ...subject }] : [];
+  });
 }
 
 function tests({ me }: ReminderRecords, facts: PlanFacts): PlannedReminder[] {
@@ -81,7 +74,7 @@ function tests({ me }: ReminderRecords, facts: PlanFacts): PlannedReminder[] {
   return !facts.fired.has(slot.occasion) && isStillAhead(slot, facts) ? [{ ...slot, kind: 'test' }] : [];
 }
 
-function followUpReminders(pending: readonly FollowUp[], room: number, localRecords: ReminderRecords, facts: PlanFacts): PlannedReminder[] {
+function followUpReminders(pending: readonly FollowUp[], room: number, records: ReminderRecords, facts: PlanFacts): PlannedReminder[] {
   const atOnce: PlannedReminder[] = [];
   const waiting: PlannedReminder[] = [];
   const tooOld = new Date(facts.now - LATEST_MS).toISOString();
@@ -89,28 +82,19 @@ function followUpReminders(pending: readonly FollowUp[], room: number, localReco
     const dueAt = Date.parse(followUp.dueAt);
     const slot = { id: followUp.id, occasion: followUpOccasion(followUp), at: wholeSecond(dueAt) - LEAD_MINUTES * 60_000 };
     if (facts.fired.has(slot.occasion) || (dueAt <= facts.now && !isStillAhead(slot, facts))) continue;
-    (takesRoom(slot, facts) ? waiting : atOnce).push({
-      ...slot,
-      kind: 'followUp',
-      followUp,
-      name: nameOf(localRecords, followUp.customerId),
-    });
+    (takesRoom(slot, facts) ? waiting : atOnce).push({ ...slot, ...followUpSubject(followUp, records) });
     if (waiting.length > room) break;
   }
   const firstLeftOut = waiting.length > room ? waiting[room - 1] : undefined;
   if (!firstLeftOut) return [...atOnce, ...waiting];
   const { at } = firstLeftOut;
-  return [
-    ...atOnce,
-    ...waiting.slice(0, room - 1),
-    { id: 'overflow', occasion: `${localRecords.me.id}/overflow/${at}`, at, kind: 'overflow' },
-  ];
+  return [...atOnce, ...waiting.slice(0, room - 1), { id: 'overflow', occasion: `${records.me.id}/overflow/${at}`, at, kind: 'overflow' }];
 }
 
 /** The signed-in user's reminders, soonest first. At most MAX_WAITING of them wait; the others are due at once. */
-export function planReminders(localRecords: ReminderRecords, facts: PlanFacts): PlannedReminder[] {
-  const pending = pendingFollowUps(localRecords.followUps).filter(followUp => isOwnPending(followUp, localRecords));
-  const reserved = [...mornings(pending, localRecords, facts), ...tests(localRecords, facts)];
+export function planReminders(records: ReminderRecords, facts: PlanFacts): PlannedReminder[] {
+  const pending = ownPending(records);
+  const reserved = [...mornings(pending, records, facts), ...closings(pending, records, facts), ...tests(records, facts)];
   const room = MAX_WAITING - reserved.filter(reminder => takesRoom(reminder, facts)).length;
-  return [...reserved, ...followUpReminders(pending, room, localRecords, facts)].sort((a, b) => a.at - b.at);
+  return [...reserved, ...followUpReminders(pending, room, records, facts)].sort((a, b) => a.at - b.at);
 }

@@ -17,11 +17,11 @@ export function useNotificationResponses(): void {
     const actOnce = (): void => {
       if (isCurrent && reminders.takeResponse()) act(response);
     };
-    const callOff = adapters.clock.after(response.reminder.kind === 'followUp' ? CATCH_UP_MS : 0, actOnce);
+    const cancelWait = adapters.clock.after(response.reminder.kind === 'followUp' ? CATCH_UP_MS : 0, actOnce);
     void syncNow().then(actOnce);
     return () => {
       isCurrent = false;
-      callOff();
+      cancelWait();
     };
   }, [response, reminders, adapters, syncNow, act]);
 }

@@ -19,8 +19,11 @@ export function useReminderActions(): (response: ReminderResponse) => void {
   return useCallback(
     ({ reminder: { id, kind }, action }) => {
       if (kind === 'test') return;
-      if (kind !== 'followUp') return openTab('FollowUps', { list: kind === 'morning' ? 'overdue' : 'today' });
-      const followUp = read().followUps.get(id);
+      const { me, followUps } = read();
+      // An owner's lists hold everyone's follow-ups, and the reminder counted only their own.
+      const staffId = me.role === 'owner' ? me.id : undefined;
+      if (kind !== 'followUp') return openTab('FollowUps', { list: kind === 'morning' ? 'overdue' : 'today', staffId });
+      const followUp = followUps.get(id);
       if (followUp?.status !== 'pending') return showToast({ message: i18next.t('followUps:completion.notPending') });
       switch (action) {
         case 'open':
@@ -28,7 +31,10 @@ export function useReminderActions(): (response: ReminderResponse) => void {
         case 'done':
           return sheets.complete(id);
         case 'call':
-          return contact({ customerId: followUp.customerId, followUpId: id }, 'call');
+        case 'message':
+          // The tray keeps the button that it was given, though the follow-up may since have become "Message: do not call".
+          if (action === 'call' && followUp.channel === 'message') return sheets.show(id);
+          return contact({ customerId: followUp.customerId, followUpId: id }, action === 'call' ? 'call' : 'sms');
         case 'inOneHour':
           return void saves.move([{ followUp, dueAt: inOneHour(new Date()).toISOString() }]).catch(toastFailure);
       }

@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
-import { useReminderControls, useReminderState, useSettingsPages } from '../../hooks/reminders/useReminders';
+import { useNotificationRequest } from '../../hooks/reminders/useNotificationRequest';
+import { useReminderState, useSettingsPages } from '../../hooks/reminders/useReminders';
 
 /** Leads to the system's prompt while it will still show one, and to its settings after that. */
 export function NotificationsOffNotice(): ReactElement {
   const { t } = useTranslation('reminders');
-  const controls = useReminderControls();
+  const requestNotifications = useNotificationRequest();
   const canAsk = useReminderState(state => state.permission === 'askable');
   const { notifications } = useSettingsPages();
   const { run, failure } = useAsyncAction();
   const action = canAsk
-    ? { label: t('question.allow'), onPress: () => void run(() => controls.requestPermission()) }
+    ? { label: t('question.allow'), onPress: () => void run(requestNotifications) }
     : notifications && { label: t('banner.openSettings'), onPress: () => void run(notifications) };
   return (
     <Notice

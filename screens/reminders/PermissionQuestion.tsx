@@ -6,7 +6,8 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Stack';
 import { LEAD_MINUTES } from '../../domain/reminders/timings';
-import { useReminderControls } from '../../hooks/reminders/useReminders';
+import { useNotificationRequest } from '../../hooks/reminders/useNotificationRequest';
+import { useReminderControls, useSettingsPages } from '../../hooks/reminders/useReminders';
 import { toastFailure } from '../../stores/feedback';
 import { TopStrip } from './TopStrip';
 
@@ -14,16 +15,18 @@ import { TopStrip } from './TopStrip';
 export function PermissionQuestion(): ReactElement {
   const { t } = useTranslation('reminders');
   const controls = useReminderControls();
+  const requestNotifications = useNotificationRequest();
+  const whyOnPhone = useSettingsPages().exactAlarms?.isOffAtFirst ? 'question.whyWithAlarms' : 'question.why';
   return (
     <TopStrip label={t('question.region')}>
       <Row gap="xs">
         <AppText variant="detail" maxFontSizeMultiplier={1.5} style={styles.why}>
-          {t(Platform.OS === 'web' ? 'question.whyInBrowser' : 'question.why', { minutes: LEAD_MINUTES })}
+          {t(Platform.OS === 'web' ? 'question.whyInBrowser' : whyOnPhone, { minutes: LEAD_MINUTES })}
         </AppText>
         <ActionButton
           label={t('question.allow')}
           spokenLabel={t('question.allowSpoken')}
-          onPress={() => void controls.requestPermission().catch(toastFailure)}
+          onPress={() => void requestNotifications().catch(toastFailure)}
         />
         <IconButton
           icon="close"

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet, Vibration } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -12,28 +12,33 @@ import { useReminderControls, type ReminderCard } from '../../hooks/reminders/us
 import { SPACE } from '../../utils/designTokens';
 import { TopStrip } from './TopStrip';
 
-const BUTTONS = [
-  { action: 'call', icon: 'call', variant: 'outlined' },
-  { action: 'inOneHour', icon: 'snooze', variant: 'outlined' },
-  { action: 'done', icon: 'check', variant: 'primary' },
-] as const;
+const BUTTONS = {
+  call: { icon: 'call', variant: 'outlined' },
+  message: { icon: 'chat', variant: 'outlined' },
+  inOneHour: { icon: 'snooze', variant: 'outlined' },
+  done: { icon: 'check', variant: 'primary' },
+} as const;
 
 /** The newest reminder, which stays until it is answered. Earlier ones wait behind it. */
 export function ReminderCards({ cards, newest }: { cards: readonly ReminderCard[]; newest: ReminderCard }): ReactElement {
   const { t } = useTranslation('reminders');
   const controls = useReminderControls();
   const act = useReminderActions();
-  const { title, text, kind, occasion } = newest;
-  const answer = (action: 'open' | (typeof BUTTONS)[number]['action']): void => {
+  const { title, text, kind, contact } = newest;
+  const answer = (action: 'open' | keyof typeof BUTTONS): void => {
     controls.dismiss([newest]);
     act({ reminder: newest, action });
   };
 
+  // Only a card's arrival alerts: not a change of its words, nor its turn after the one in front is answered.
+  const alerted = useRef(new Set<string>());
   useEffect(() => {
+    if (alerted.current.has(newest.occasion)) return;
+    for (const { occasion } of cards) alerted.current.add(occasion);
     // A browser refuses to vibrate unasked, and iOS has no live regions.
     if (Platform.OS !== 'web') Vibration.vibrate();
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
-  }, [occasion, title]);
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(newest.title);
+  }, [cards, newest]);
 
   return (
     <TopStrip label={t('card.region')}>
@@ -53,8 +58,8 @@ export function ReminderCards({ cards, newest }: { cards: readonly ReminderCard[
       </Row>
       {kind === 'followUp' && (
         <Row wrap style={styles.buttons}>
-          {BUTTONS.map(({ action, ...look }) => (
-            <ActionButton key={action} small grow {...look} label={t(`action.${action}`)} onPress={() => answer(action)} />
+          {([contact ?? 'call', 'inOneHour', 'done'] as const).map(action => (
+            <ActionButton key={action} small grow {...BUTTONS[action]} label={t(`action.${action}`)} onPress={() => answer(action)} />
           ))}
         </Row>
       )}

@@ -2,16 +2,23 @@ import type * as ExpoNotifications from 'expo-notifications';
 import { z } from 'zod';
 import { REMINDER_KINDS } from '../../domain/reminders/occasions';
 import { i18next } from '../../locales/i18n';
-import { TOO_CLOSE_MS } from './ReminderChannel';
+import { CONTACT_ACTIONS, TOO_CLOSE_MS } from './ReminderChannel';
 import type { Reminder, ReminderBody, ReminderChannel, ReminderPermission, ReminderResponse } from './ReminderChannel';
 
-const ANDROID_CHANNEL = 'reminders';
+// Android freezes a channel's settings once it exists, so a change to them needs a new id.
+const ANDROID_CHANNEL = 'vibratingReminders';
+const FORMER_ANDROID_CHANNEL = 'reminders';
 // The library cannot find a category whose id has a colon or a dash.
-const BUTTONS_CATEGORY = 'followUpButtons';
-const BUTTONS = ['done', 'call', 'inOneHour'] as const;
+const CATEGORIES = { call: 'followUpButtons', message: 'messageFollowUpButtons' };
+const BUTTONS = ['done', ...CONTACT_ACTIONS, 'inOneHour'] as const;
 
 // iOS reads a date back as an interval, so the time travels in `data`.
-const dataSchema = z.object({ at: z.number(), kind: z.enum(REMINDER_KINDS), occasion: z.string() });
+const dataSchema = z.object({
+  at: z.number(),
+  kind: z.enum(REMINDER_KINDS),
+  occasion: z.string(),
+  contact: z.enum(CONTACT_ACTIONS).optional(),
+});
 
 /** Nothing for a notification that is not ours, such as the summary that Android adds to a group. */
 function remindersIn({ identifier, content }: ExpoNotifications.NotificationRequest): Reminder[] {
@@ -22,7 +29,7 @@ function remindersIn({ identifier, content }: ExpoNotifications.NotificationRequ
 /** Hands reminders to the operating system, so that they fire with the app closed. */
 export class PhoneReminderChannel implements ReminderChannel {
   readonly outlivesApp = true;
-  private prepared?: Promise<void>;
+  private prepared?: Promise<unknown>;
 
   constructor(
     private readonly library: typeof ExpoNotifications,
@@ -34,10 +41,10 @@ export class PhoneReminderChannel implements ReminderChannel {
     library.setNotificationHandler({ handleNotification: async () => behavior });
   }
 
-  async schedule(identifier: string, at: number, { kind, occasion, title, text }: ReminderBody): Promise<void> {
+  async schedule(identifier: string, at: number, { title, text, ...data }: ReminderBody): Promise<void> {
     await this.prepare();
-    const buttons = kind === 'followUp' && { categoryIdentifier: BUTTONS_CATEGORY };
-    const content = { title, body: text, sound: true, data: { at, kind, occasion }, ...buttons };
+    const buttons = data.contact && { categoryIdentifier: CATEGORIES[data.contact] };
+    const content = { title, body: text, sound: true, data: { at, ...data }, ...buttons };
     if (at > this.now() + TOO_CLOSE_MS) {
       const trigger = { type: this.library.SchedulableTriggerInputTypes.DATE, date: at, channelId: ANDROID_CHANNEL } as const;
       await this.library.scheduleNotificationAsync({ identifier, content, trigger });
@@ -101,21 +108,36 @@ export class PhoneReminderChannel implements ReminderChannel {
 
   private async isChannelBlocked(): Promise<boolean> {
     if (this.platform !== 'android') return false;
+    await this.prepare();
     return (await this.library.getNotificationChannelAsync(ANDROID_CHANNEL))?.importance === this.library.AndroidImportance.NONE;
   }
 
-  private prepare(): Promise<void> {
-    return (this.prepared ??= this.registerChannelAndButtons());
+  /** Once, unless it fails. */
+  private prepare(): Promise<unknown> {
+    this.prepared ??= Promise.all([this.registerAndroidChannel(), this.registerButtons()]).catch((error: unknown) => {
+      this.prepared = undefined;
+      throw error;
+    });
+    return this.prepared;
   }
 
-  private async registerChannelAndButtons(): Promise<void> {
-    if (this.platform === 'android') {
-      const name = i18next.t('reminders:channelName');
-      await this.library.setNotificationChannelAsync(ANDROID_CHANNEL, { name, importance: this.library.AndroidImportance.HIGH });
-    }
+  private async registerAndroidChannel(): Promise<void> {
+    if (this.platform !== 'android') return;
+    // Someone who silenced or blocked the former channel keeps that choice.
+    const former = await this.library.getNotificationChannelAsync(FORMER_ANDROID_CHANNEL);
+    const importance = former?.importance ?? this.library.AndroidImportance.HIGH;
+    const name = i18next.t('reminders:channelName');
+    await this.library.setNotificationChannelAsync(ANDROID_CHANNEL, { name, importance, enableVibrate: true });
+    if (former) await this.library.deleteNotificationChannelAsync(FORMER_ANDROID_CHANNEL);
+  }
+
+  private async registerButtons(): Promise<void> {
     // A button that does not open the app is never heard if the app was closed.
     const options = { opensAppToForeground: true };
-    const buttons = BUTTONS.map(identifier => ({ identifier, buttonTitle: i18next.t(`reminders:action.${identifier}`), options }));
-    await this.library.setNotificationCategoryAsync(BUTTONS_CATEGORY, buttons);
+    for (const contact of CONTACT_ACTIONS) {
+      const actions = ['done', contact, 'inOneHour'] as const;
+      const buttons = actions.map(identifier => ({ identifier, buttonTitle: i18next.t(`reminders:action.${identifier}`), options }));
+      await this.library.setNotificationCategoryAsync(CATEGORIES[contact], buttons);
+    }
   }
 }

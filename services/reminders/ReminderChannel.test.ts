@@ -7,7 +7,13 @@ import { PhoneReminderChannel } from './PhoneReminderChannel';
 const START = Date.parse('2027-01-06T04:00:00.400Z');
 const SOON = Date.parse('2027-01-06T05:00:00Z');
 const DAY = 86_400_000;
-const body = { kind: 'followUp', occasion: 'priya/a/1', title: 'Call Anita Rao at 10:45', text: 'Confirm “kitchen” <shade>' };
+const body = {
+  kind: 'followUp',
+  contact: 'call',
+  occasion: 'priya/a/1',
+  title: 'Call Anita Rao at 10:45',
+  text: 'Confirm “kitchen” <shade>',
+};
 
 function inMemory(clock) {
   const device = { permission: 'granted', promptAnswer: 'granted' };
@@ -120,6 +126,41 @@ describe('what only a phone does', () => {
     await channel.schedule('a', SOON, body);
     device.blockChannels();
     expect(await channel.permission()).toBe('denied');
+  });
+
+  test.each(['ios', 'android'])('on %s a reminder vibrates, also where an earlier release left its still channel', async platform => {
+    const clock = new TestClock(START);
+    const { channel, device } = onPhone(platform)(clock);
+    device.channels.set('reminders', { importance: device.library.AndroidImportance.HIGH });
+    await channel.schedule('a', SOON, body);
+    await clock.advanceTo(SOON);
+    expect(device.deliveries).toMatchObject([{ vibrates: true }]);
+    expect(device.channels.size).toBe(1);
+  });
+
+  test('someone who blocked the earlier release’s channel stays undisturbed', async () => {
+    const { channel, device } = onPhone('android')(new TestClock(START));
+    device.channels.set('reminders', { importance: device.library.AndroidImportance.NONE });
+    expect(await channel.permission()).toBe('denied');
+  });
+
+  test('a failure to register the buttons is not remembered', async () => {
+    const { channel, device } = onPhone('ios')(new TestClock(START));
+    jest.spyOn(device.library, 'setNotificationCategoryAsync').mockRejectedValueOnce(new Error('Busy'));
+    await expect(channel.schedule('a', SOON, body)).rejects.toThrow('Busy');
+    await channel.schedule('a', SOON, body);
+    expect(await channel.waiting()).toHaveLength(1);
+  });
+
+  test('R7 a message’s reminder has Message in place of Call', async () => {
+    const { channel, device } = onPhone('android')(new TestClock(START));
+    const actions = [];
+    channel.onResponse(({ action }) => actions.push(action));
+    await channel.schedule('a', START, { ...body, contact: 'message' });
+    await settle();
+    expect(() => device.press('a', 'Call')).toThrow('no button');
+    device.press('a', 'Message');
+    expect(actions).toEqual(['message']);
   });
 
   test('a notification that is not a reminder is left out', async () => {

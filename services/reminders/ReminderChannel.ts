@@ -6,14 +6,19 @@ export const TOO_CLOSE_MS = 1_000;
 /** `askable` is not granted, but the system would still show its prompt. */
 export type ReminderPermission = 'granted' | 'askable' | 'denied';
 
+export const CONTACT_ACTIONS = ['call', 'message'] as const;
+export type ContactAction = (typeof CONTACT_ACTIONS)[number];
+
 /** `open` is a tap on the reminder itself. */
-export type ReminderAction = 'open' | 'done' | 'call' | 'inOneHour';
+export type ReminderAction = 'open' | 'done' | ContactAction | 'inOneHour';
 
 export interface ReminderBody {
   kind: ReminderKind;
   occasion: string;
   title: string;
   text: string;
+  /** Which contact button a follow-up's reminder has. */
+  contact?: ContactAction;
 }
 
 export interface Reminder extends ReminderBody {

@@ -1,5 +1,6 @@
-import { stillStands, type ReminderRecords } from '../../domain/reminders/occasions';
+import type { ReminderRecords } from '../../domain/reminders/occasions';
 import { planReminders } from '../../domain/reminders/planReminders';
+import { currentSubject } from '../../domain/reminders/subjects';
 import { LEAD_MINUTES } from '../../domain/reminders/timings';
 import type { Clock } from '../../utils/Clock';
 import type { FiredReminderLog } from './FiredReminderLog';
@@ -17,6 +18,7 @@ export interface Situation {
   /** Null when nobody is signed in. */
   localRecords: ReminderRecords | null;
   isSwitchedOn: boolean;
+  isClosingOn: boolean;
   isAppOpen: boolean;
   rearm: boolean;
   testAt?: number;
@@ -48,19 +50,21 @@ export class ReminderReconciler {
       await Promise.all(heldInApp.map(({ id }) => inApp.cancel(id)));
       return undefined;
     }
-    const { localRecords, isSwitchedOn, isAppOpen, rearm, testAt, dismissed } = situation;
+    const { localRecords, isSwitchedOn, isClosingOn, isAppOpen, rearm, testAt, dismissed } = situation;
     const now = this.clock.now();
 
     const held = new Set([...heldBySystem, ...heldInApp].map(({ occasion }) => occasion));
     for (const reminder of tray) this.firedLog.noteFired(reminder);
     // With the permission withdrawn, the latest reminders were probably never shown, and are still in time for a card.
     this.firedLog.inferFired(held, permission === 'granted' ? now + TOO_CLOSE_MS : now - LEAD_MINUTES * 60_000);
-    const planned = localRecords
-      ? planReminders(localRecords, { now, held, testAt, fired: this.firedLog.firedOccasions() }).map(withText)
-      : [];
-
     const usesSystem = permission === 'granted' && isSwitchedOn;
-    const stale = tray.filter(reminder => !localRecords || dismissed.has(reminder.occasion) || !stillStands(reminder, localRecords, now));
+    const needsOpenApp = !usesSystem || !system.outlivesApp;
+    const facts = { now, held, testAt, isClosingOn, needsOpenApp, fired: this.firedLog.firedOccasions() };
+    const planned = localRecords ? planReminders(localRecords, facts).map(reminder => withText(reminder, usesSystem)) : [];
+
+    const stale = tray.filter(
+      reminder => !localRecords || dismissed.has(reminder.occasion) || !currentSubject(reminder, localRecords, now)
+    );
     const wanted = usesSystem ? planned : [];
     const refused = await syncChannel(system, { wanted, held: heldBySystem, stale, now, rearm: rearm && system.outlivesApp });
     // A card shown while nobody is looking would use up the reminder.

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { stillStands, type ReminderRecords } from '../../domain/reminders/occasions';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { ReminderRecords } from '../../domain/reminders/occasions';
+import { currentSubject } from '../../domain/reminders/subjects';
 import { RINGING_MS, TEST_DELAY_SECONDS } from '../../domain/reminders/timings';
 import { appLog } from '../../utils/appLog';
 import type { Clock } from '../../utils/Clock';
@@ -7,6 +9,7 @@ import { FiredReminderLog, type ReminderStorage } from './FiredReminderLog';
 import { MemoryReminderChannel } from './MemoryReminderChannel';
 import type { Reminder, ReminderChannel, ReminderPermission, ReminderResponse } from './ReminderChannel';
 import { ReminderReconciler, type Channels, type Situation } from './ReminderReconciler';
+import { wordingOf } from './reminderWording';
 
 const PREFERENCES_KEY = 'preferences';
 /** While the app is open, this notices a new day, zone or permission, and retries after a failure. */
@@ -15,6 +18,8 @@ const RECHECK_MS = 60_000;
 /** This phone's, whoever is signed in. */
 interface Preferences {
   isSwitchedOn: boolean;
+  /** The reminder an hour before closing. */
+  isClosingOn: boolean;
   wasAsked: boolean;
 }
 
@@ -42,6 +47,7 @@ export interface ReminderDependencies {
 export class Reminders {
   readonly state = createStore<ReminderState>(() => ({
     isSwitchedOn: true,
+    isClosingOn: true,
     wasAsked: false,
     permission: null,
     nextAt: null,
@@ -59,7 +65,7 @@ export class Reminders {
   private testAt?: number;
   private running: Promise<void> = Promise.resolve();
   private queued?: Promise<void>;
-  private callOffRecheck?: () => void;
+  private cancelRecheck?: () => void;
 
   constructor(private readonly dependencies: ReminderDependencies) {
     const { channel, storage, clock } = dependencies;
@@ -103,25 +109,31 @@ export class Reminders {
       this.firedLog.noteFired(reminder);
       this.dismissed.add(reminder.occasion);
     }
-    this.dropStaleCards();
+    this.refreshCards();
     void this.reconcile();
   }
 
-  async requestPermission(): Promise<void> {
+  /** Resolves with whether notifications are now allowed. */
+  async requestPermission(): Promise<boolean> {
     await this.channels.system.requestPermission();
     await this.reconcile();
     await this.prefer({ wasAsked: true });
+    return this.state.getState().permission === 'granted';
   }
 
   async prefer(change: Partial<Preferences>): Promise<void> {
     this.state.setState(change);
-    const { isSwitchedOn, wasAsked } = this.state.getState();
-    await Promise.all([this.reconcile(), this.dependencies.storage.set(PREFERENCES_KEY, JSON.stringify({ isSwitchedOn, wasAsked }))]);
+    const { isSwitchedOn, isClosingOn, wasAsked } = this.state.getState();
+    const preferences: Preferences = { isSwitchedOn, isClosingOn, wasAsked };
+    await Promise.all([this.reconcile(), this.dependencies.storage.set(PREFERENCES_KEY, JSON.stringify(preferences))]);
   }
 
-  sendTest(): Promise<void> {
+  /** Resolves with how the test reminder will show, going by the permission as it is now. */
+  async sendTest(): Promise<'notification' | 'inApp' | 'failed'> {
     this.testAt = this.dependencies.clock.now() + TEST_DELAY_SECONDS * 1_000;
-    return this.reconcile();
+    await this.reconcile();
+    if (this.state.getState().hasFailed) return 'failed';
+    return this.usesSystem() ? 'notification' : 'inApp';
   }
 
   private readonly respond = (response: ReminderResponse): void => {
@@ -132,31 +144,43 @@ export class Reminders {
   private readonly show = (reminder: Reminder): void => {
     this.firedLog.noteFired(reminder);
     const others = this.state.getState().cards.filter(({ id }) => id !== reminder.id);
-    this.dropStaleCards([...others, reminder]);
+    this.refreshCards([...others, reminder]);
     void this.reconcile();
   };
 
-  private dropStaleCards(cards = this.state.getState().cards): void {
+  private usesSystem(): boolean {
+    const { permission, isSwitchedOn } = this.state.getState();
+    return permission === 'granted' && isSwitchedOn;
+  }
+
+  /** Words each card from the records as they are now, and drops those with nothing left to say. */
+  private refreshCards(cards = this.state.getState().cards): void {
     const localRecords = this.dependencies.readLocalRecords();
     const now = this.dependencies.clock.now();
-    const stands = (card: Reminder): boolean =>
-      !this.dismissed.has(card.occasion) && localRecords !== null && (!localRecords || stillStands(card, localRecords, now));
-    this.state.setState({ cards: cards.every(stands) ? cards : cards.filter(stands) });
+    const refreshed = cards.flatMap(card => {
+      if (localRecords === null || this.dismissed.has(card.occasion)) return [];
+      if (!localRecords || card.kind === 'test') return [card];
+      const subject = currentSubject(card, localRecords, now);
+      if (!subject) return [];
+      const wording = wordingOf(subject, this.usesSystem());
+      return [wording.title === card.title && wording.text === card.text ? card : { ...card, ...wording }];
+    });
+    this.state.setState({ cards: shallow(refreshed, cards) ? cards : refreshed });
   }
 
   private readonly readSituation = (): Situation | undefined => {
     const localRecords = this.dependencies.readLocalRecords();
     if (localRecords === undefined) return undefined;
-    const { isSwitchedOn, isAppOpen } = this.state.getState();
+    const { isSwitchedOn, isClosingOn, isAppOpen } = this.state.getState();
     const { mustRearm: rearm, testAt, dismissed } = this;
     this.mustRearm = false;
-    return { localRecords, isSwitchedOn, isAppOpen, rearm, testAt, dismissed };
+    return { localRecords, isSwitchedOn, isClosingOn, isAppOpen, rearm, testAt, dismissed };
   };
 
   private async runPass(): Promise<void> {
     const { storage, clock, readLocalRecords } = this.dependencies;
     let recheckAt = clock.now() + RECHECK_MS;
-    this.dropStaleCards();
+    this.refreshCards();
     if (readLocalRecords() === null) this.takeResponse();
     try {
       if (!this.hasPreferences) this.state.setState(JSON.parse((await storage.get(PREFERENCES_KEY)) ?? '{}'));
@@ -175,7 +199,7 @@ export class Reminders {
       this.mustRearm = true;
       this.state.setState({ hasFailed: true });
     }
-    this.callOffRecheck?.();
-    this.callOffRecheck = this.state.getState().isAppOpen ? clock.after(recheckAt - clock.now(), () => void this.reconcile()) : undefined;
+    this.cancelRecheck?.();
+    this.cancelRecheck = this.state.getState().isAppOpen ? clock.after(recheckAt - clock.now(), () => void this.reconcile()) : undefined;
   }
 }

@@ -21,12 +21,12 @@ export function attachReminders({ adapters, session, localRecords }: Services): 
     readLocalRecords,
   });
   const reconcile = (): void => void reminders.reconcile();
-  let callOff: (() => void) | undefined;
+  let cancelWait: (() => void) | undefined;
   session.state.subscribe(reconcile);
   localRecords.subscribe(current => {
-    callOff?.();
+    cancelWait?.();
     // Leaving the app does not wait for this.
-    if (current?.unsentIds.size) callOff = clock.after(AFTER_PAINT_MS, reconcile);
+    if (current?.unsentIds.size) cancelWait = clock.after(AFTER_PAINT_MS, reconcile);
     else reconcile();
   });
   return reminders;

@@ -12,6 +12,7 @@ defineTask(TASK, async () => {
   const { services, started, release } = acquireServices();
   try {
     await started;
+    if (services.session.state.getState().hasStartFailed) return BackgroundTaskResult.Failed;
     await services.syncNow();
     await services.reminders.reconcile();
     return services.reminders.state.getState().hasFailed ? BackgroundTaskResult.Failed : BackgroundTaskResult.Success;

@@ -1,48 +1,57 @@
-import type { MorningSummary, PlannedReminder } from '../../domain/reminders/planReminders';
+import type { PlannedReminder } from '../../domain/reminders/planReminders';
+import type { FollowUpTally, ReminderSubject } from '../../domain/reminders/subjects';
 import { i18next } from '../../locales/i18n';
 import { showTime } from '../../utils/displayFormats';
 import type { Reminder } from './ReminderChannel';
 
-type Wording = Pick<Reminder, 'title' | 'text'>;
+type Wording = Pick<Reminder, 'title' | 'text' | 'contact'>;
 
 /** Short enough that the tray does not cut off the time after it. */
 const NAME_LENGTH = 32;
 
 function shortened(name: string): string {
   const characters = [...name];
-  return characters.length > NAME_LENGTH
-    ? `${characters
-        .slice(0, NAME_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : name;
+  if (characters.length <= NAME_LENGTH) return name;
+  const start = characters.slice(0, NAME_LENGTH - 1).join('');
+  return `${start.trimEnd()}…`;
 }
 
-function morningWording({ overdue, names, hasOtherNames, dueToday, isLast }: MorningSummary): Wording {
-  const sentences = [
-    i18next.t(hasOtherNames ? 'reminders:morning.namesAndOthers' : 'reminders:morning.names', { names: names.map(shortened).join(', ') }),
-    dueToday > 0 && i18next.t('reminders:morning.dueToday', { count: dueToday }),
-    isLast && i18next.t('reminders:morning.last'),
-  ];
-  return { title: i18next.t('reminders:morning.title', { count: overdue }), text: sentences.filter(Boolean).join(' ') };
-}
+const namesOf = ({ names, hasOtherNames }: FollowUpTally): string =>
+  i18next.t(hasOtherNames ? 'reminders:namesAndOthers' : 'reminders:names', { names: names.map(shortened).join(', ') });
 
-function wording(planned: PlannedReminder): Wording {
-  switch (planned.kind) {
+/** `usesSystem` is false while reminders show only inside the app, which a test reminder has to say. */
+export function wordingOf(subject: ReminderSubject, usesSystem: boolean): Wording {
+  switch (subject.kind) {
     case 'followUp': {
       // The clock time stays true however late the phone delivers it.
-      const { channel, dueAt, purpose } = planned.followUp;
-      const title = i18next.t(`reminders:followUp.${channel}`, { name: shortened(planned.name), time: showTime(dueAt) });
-      return { title, text: purpose ?? i18next.t('reminders:followUp.noPurpose') };
+      const { channel, dueAt, purpose } = subject.followUp;
+      return {
+        title: i18next.t(`reminders:followUp.${channel}`, { name: shortened(subject.name), time: showTime(dueAt) }),
+        text: purpose ?? i18next.t('reminders:followUp.noPurpose'),
+        contact: channel === 'message' ? 'message' : 'call',
+      };
     }
-    case 'morning':
-      return morningWording(planned);
-    default:
-      return { title: i18next.t(`reminders:${planned.kind}.title`), text: i18next.t(`reminders:${planned.kind}.text`) };
+    case 'morning': {
+      const sentences = [
+        namesOf(subject),
+        subject.dueToday > 0 && i18next.t('reminders:morning.dueToday', { count: subject.dueToday }),
+        subject.isLast && i18next.t('reminders:morning.last'),
+      ];
+      return { title: i18next.t('reminders:morning.title', { count: subject.count }), text: sentences.filter(Boolean).join(' ') };
+    }
+    case 'closing':
+      return {
+        title: i18next.t('reminders:closing.title', { count: subject.count }),
+        text: `${namesOf(subject)} ${i18next.t('reminders:closing.closesAt', { time: showTime(new Date(subject.closesAt)) })}`,
+      };
+    case 'overflow':
+      return { title: i18next.t('reminders:overflow.title'), text: i18next.t('reminders:overflow.text') };
+    case 'test':
+      return { title: i18next.t('reminders:test.title'), text: i18next.t(usesSystem ? 'reminders:test.text' : 'reminders:test.inAppOnly') };
   }
 }
 
-export function withText(planned: PlannedReminder): Reminder {
+export function withText(planned: PlannedReminder, usesSystem: boolean): Reminder {
   const { id, at, kind, occasion } = planned;
-  return { id, at, kind, occasion, ...wording(planned) };
+  return { id, at, kind, occasion, ...wordingOf(planned, usesSystem) };
 }

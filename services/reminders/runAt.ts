@@ -1,12 +1,12 @@
 import type { Clock } from '../../utils/Clock';
 
-// A timer stops while the device sleeps, ignores a change of the clock, and overflows after 24 days. So wait in steps.
-const STEP_MS = 60_000;
+// A timer stops while the device sleeps, ignores a change of the clock, and overflows after 24 days. So wait a minute at a time.
+const WAIT_MS = 60_000;
 
-/** Calls once the clock shows that time. Returns the way to call it off. */
+/** Calls once the clock shows that time. Returns the way to cancel it. */
 export function runAt(clock: Clock, time: number, call: () => void): () => void {
-  const step = (): (() => void) =>
-    clock.after(Math.min(time - clock.now(), STEP_MS), () => (clock.now() < time ? (callOff = step()) : call()));
-  let callOff = step();
-  return () => callOff();
+  const wait = (): (() => void) =>
+    clock.after(Math.min(time - clock.now(), WAIT_MS), () => (clock.now() < time ? (cancel = wait()) : call()));
+  let cancel = wait();
+  return () => cancel();
 }

@@ -1,6 +1,7 @@
 // A phone's notifications as expo-notifications 57 shows them to JavaScript, faults included.
 // Written from the library's Kotlin and Swift; where the platforms' own behaviour is unsettled, it takes the worse case.
 import type { Clock } from '../../utils/Clock';
+import { answeringLate, unevenPause, type Pause } from '../phone/answerLate';
 
 export const TAP = 'expo.modules.notifications.actions.DEFAULT';
 const IOS_CAP = 64;
@@ -19,7 +20,7 @@ export class FakeNotificationSystem {
   /** How late Android rings the next alarm that is set. Zero with exact alarms allowed. */
   lateness = (): number => 0;
   /** Everything that reached the tray. `isBanner` is false for a quiet copy. */
-  readonly deliveries: { id: string; title: string; text: string; time: number; isBanner: boolean }[] = [];
+  readonly deliveries: { id: string; title: string; text: string; time: number; isBanner: boolean; vibrates: boolean }[] = [];
   readonly scheduled = new Map();
   readonly tray = new Map();
   readonly channels = new Map();
@@ -36,10 +37,16 @@ export class FakeNotificationSystem {
 
   constructor(
     readonly platform: 'ios' | 'android',
-    private readonly clock: Clock
-  ) {}
+    private readonly clock: Clock,
+    pause: Pause = unevenPause(async () => undefined)
+  ) {
+    this.library = answeringLate(this.calls, pause);
+  }
 
-  readonly library = {
+  /** What the app imports. */
+  readonly library;
+
+  private readonly calls = {
     AndroidImportance: IMPORTANCE,
     IosAuthorizationStatus: { PROVISIONAL: IOS_STATUS.provisional },
     SchedulableTriggerInputTypes: { DATE: 'date' },
@@ -52,6 +59,7 @@ export class FakeNotificationSystem {
       return this.permissionAnswer();
     },
     setNotificationChannelAsync: async (id, channel) => void this.channels.set(id, { ...channel, ...this.channels.get(id) }),
+    deleteNotificationChannelAsync: async id => void this.channels.delete(id),
     getNotificationChannelAsync: async id => this.channels.get(id) ?? null,
     setNotificationCategoryAsync: async (id, actions) => void (/[:-]/.test(id) || this.categories.set(id, actions)),
     setNotificationHandler: handler => void (this.handler = handler),
@@ -83,8 +91,13 @@ export class FakeNotificationSystem {
   forceStop(): void {
     this.kill();
     if (this.platform === 'ios') return;
-    this.alarms.forEach(callOff => callOff());
+    this.alarms.forEach(cancel => cancel());
     this.tray.clear();
+  }
+
+  /** Ends every alarm, so that none rings into a later test. */
+  switchOff(): void {
+    this.alarms.forEach(cancel => cancel());
   }
 
   blockChannels(): void {
@@ -151,7 +164,8 @@ export class FakeNotificationSystem {
 
   private async deliver(request): Promise<void> {
     const notification = { request, date: this.clock.now() };
-    const isBlocked = this.channels.get(request.trigger?.channelId)?.importance === IMPORTANCE.NONE;
+    const channel = this.channels.get(request.trigger?.channelId);
+    const isBlocked = channel?.importance === IMPORTANCE.NONE;
     const isAllowed = ['granted', 'provisional'].includes(this.permission) && !isBlocked;
     let isBanner = true;
     // Android tells the open app even what it may not show.
@@ -165,7 +179,8 @@ export class FakeNotificationSystem {
     if (!isAllowed) return;
     const { identifier: id, content } = request;
     this.tray.set(id, notification);
-    this.deliveries.push({ id, title: content.title, text: content.body, time: notification.date, isBanner });
+    const vibrates = this.platform === 'ios' ? !!content.sound : !!channel?.enableVibrate;
+    this.deliveries.push({ id, title: content.title, text: content.body, time: notification.date, isBanner, vibrates });
   }
 }
 

@@ -2,6 +2,7 @@
 import { RecordTable } from '../../domain/RecordTable';
 import { PhoneReminderChannel } from '../../services/reminders/PhoneReminderChannel';
 import { Reminders } from '../../services/reminders/Reminders';
+import { answeringLate, unevenPause } from '../phone/answerLate';
 import { FakeNotificationSystem } from './FakeNotificationSystem';
 import { settle, type TestClock } from './TestClock';
 
@@ -13,8 +14,11 @@ export interface Alert {
   by: 'system' | 'card';
 }
 
-export const localRecordsOf = (userId: string, followUps, customers) => ({
+export const OPENING_HOURS = { opensAt: '10:00', closesAt: '19:00', closedDays: [], closedDates: [] };
+
+export const localRecordsOf = (userId: string, followUps, customers, hours = {}) => ({
   me: { id: userId },
+  business: { ...OPENING_HOURS, ...hours },
   followUps: RecordTable.of(followUps),
   customers: RecordTable.of(customers),
 });
@@ -51,7 +55,7 @@ export class TestPhone {
   }
 
   kill(): void {
-    this.timers.forEach(callOff => callOff());
+    this.timers.forEach(cancel => cancel());
     this.timers.clear();
     this.system.kill();
     this.app = undefined;
@@ -79,7 +83,9 @@ export class TestPhone {
   takeAlerts(): Alert[] {
     const deliveries = this.system.deliveries.slice(this.deliveriesTaken);
     this.deliveriesTaken += deliveries.length;
-    const banners = deliveries.filter(({ isBanner }) => isBanner).map(({ isBanner: _, ...banner }) => ({ ...banner, by: 'system' }));
+    const banners = deliveries
+      .filter(({ isBanner }) => isBanner)
+      .map(({ id, title, text, time }) => ({ id, title, text, time, by: 'system' }));
     return [...banners, ...this.cards.splice(0)].sort((a, b) => a.time - b.time);
   }
 
@@ -91,18 +97,24 @@ export class TestPhone {
       stored.set(key, value);
     };
     const after = (delayMs, call) => {
-      const callOff = clock.after(delayMs, () => (timers.delete(callOff), call()));
-      timers.add(callOff);
-      return () => (timers.delete(callOff), callOff());
+      const cancel = clock.after(delayMs, () => (timers.delete(cancel), call()));
+      timers.add(cancel);
+      return () => (timers.delete(cancel), cancel());
     };
     this.app = new Reminders({
       channel: new PhoneReminderChannel(system.library, system.platform, clock.now),
-      storage: { get: async key => stored.get(key), set },
+      storage: answeringLate(
+        { get: key => stored.get(key), set },
+        unevenPause(async () => undefined),
+        /./
+      ),
       clock: { now: clock.now, after },
       readLocalRecords: () => this.localRecords,
     });
     this.app.state.subscribe(({ cards }, before) => {
-      const added = cards.filter(card => !before.cards.includes(card));
+      // A card whose words have changed is the same alert. One that comes again in the same words is a repeat.
+      const isReworded = (card, former) => card.occasion === former.occasion && card.title + card.text !== former.title + former.text;
+      const added = cards.filter(card => !before.cards.some(former => former === card || isReworded(card, former)));
       this.cards.push(...added.map(({ id, title, text }) => ({ id, title, text, time: clock.now(), by: 'card' })));
     });
     this.app.listen();

@@ -1,7 +1,7 @@
 // One seeded month in the life of a phone that two salespeople share.
 import { setPhoneZone } from '../support/phoneZone';
 import { seededDice } from '../support/seededRandom';
-import { judge, type Period, type Task } from './oracle';
+import { judge, type Hours, type Period, type Task } from './oracle';
 import { TestClock } from './TestClock';
 import { localRecordsOf, TestPhone } from './TestPhone';
 
@@ -26,6 +26,13 @@ export async function simulateMonth(seed: number) {
   let zone = pick(ZONES);
   let userId: string | null = USERS[0];
   let isSwitchedOn = true;
+  let isClosingOn = true;
+  const someHours = (): Hours => ({
+    closesAt: pick(['19:00', '19:00', '13:30', '21:15']),
+    closedDays: pick([[], [0], [0, 2]]),
+    closedDates: Array.from({ length: 3 }, () => new Date(clock.now() + below(10) * DAY).toISOString().slice(0, 10)),
+  });
+  let hours = someHours();
   let onServer: Task[] = [];
   let onDevice: Task[] = [];
   let made = 0;
@@ -37,8 +44,8 @@ export async function simulateMonth(seed: number) {
   /** The app runs, and so knows what is on the device now. */
   const run = (isAppOpen: boolean, act: () => Promise<unknown>) => {
     const canSystemFire = isSwitchedOn && phone.system.permission === 'granted';
-    begin({ ranAt: clock.now(), zone, userId, tasks: onDevice, isAppOpen, canSystemFire });
-    phone.localRecords = userId && localRecordsOf(userId, onDevice, CUSTOMERS);
+    begin({ ranAt: clock.now(), zone, userId, tasks: onDevice, hours, isClosingOn, isAppOpen, canSystemFire, isInAppOnly: !canSystemFire });
+    phone.localRecords = userId && localRecordsOf(userId, onDevice, CUSTOMERS, hours);
     return act();
   };
   const tell = (isAppOpen: boolean) => run(isAppOpen, () => phone.learn(phone.localRecords));
@@ -87,6 +94,12 @@ export async function simulateMonth(seed: number) {
     () => phone.app.dismiss(phone.app.state.getState().cards),
     () => run(true, () => phone.restart()),
     () => below(3) || switchUser(),
+    () => below(4) || ((hours = someHours()), tell(true)),
+    async () => {
+      if (isClosingOn && below(6)) return;
+      isClosingOn = !isClosingOn;
+      await run(true, () => phone.app.prefer({ isClosingOn }));
+    },
     async () => {
       if (isSwitchedOn && below(5)) return;
       isSwitchedOn = !isSwitchedOn;
@@ -114,11 +127,11 @@ export async function simulateMonth(seed: number) {
   while (clock.now() < end) {
     await run(true, () => phone.open());
     if (!userId && below(2)) await switchUser();
-    for (let steps = below(6); steps > 0; steps--) await clock.advanceBy(below(20_000)).then(pick(whileOpen));
+    for (let acts = below(7); acts > 0; acts--) await clock.advanceBy(below(20_000)).then(pick(whileOpen));
     await clock.advanceBy(below(20_000));
     if (below(6)) await run(false, () => phone.leave());
     else killApp();
-    for (let steps = below(3); steps >= 0; steps--) {
+    for (let acts = below(3); acts >= 0; acts--) {
       await clock.advanceBy(below(70) ? pick([below(20 * MINUTE), below(2 * HOUR), below(12 * HOUR)]) : below(9 * DAY));
       await pick(whileClosed)();
     }
