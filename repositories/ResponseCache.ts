@@ -1,17 +1,18 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey, type QueryClient, type QueryObserverOptions } from '@tanstack/react-query';
+import { hashKey, type InfiniteData, type QueryClient, type QueryObserverOptions } from '@tanstack/react-query';
 import {
   experimental_createQueryPersister as createQueryPersister,
   persistQueryClientRestore,
   persistQueryClientSave,
   type AsyncStorage,
   type PersistedClient,
+  type PersistedQuery,
   type Persister,
 } from '@tanstack/react-query-persist-client';
 import type { Activity } from '../domain/activity';
 import type { TimelineAnswer } from '../domain/answers';
 import { Unreachable } from '../utils/failures';
-import { asDataUri, isSmallCopy } from '../utils/images';
+import { asDataUri, isSmallCopy, isWholeJpeg } from '../utils/images';
 import type { RequestFunction } from './api/callServer';
 import type { RecordCache } from './RecordCache';
 import { STORAGE_FORMAT, type NamespacedStorage } from './storage/NamespacedStorage';
@@ -23,10 +24,25 @@ const IMAGE_IN_MEMORY_MS = 5 * 60_000;
 const REMOTE_ANSWERS_KEPT = 30;
 const FOREVER = { buster: STORAGE_FORMAT, maxAge: Infinity };
 
+function firstPageOnly(data: unknown): unknown {
+  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
+  return pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : data;
+}
+
+/** A cut picture that an earlier release stored is dropped, and so fetched again. */
+function parseStoredImage(text: string): PersistedQuery {
+  const stored = JSON.parse(text) as PersistedQuery;
+  if (!isWholeJpeg(stored.state.data as string)) throw new Error('The stored picture is cut short');
+  return stored;
+}
+
 /** The newest answers, without the error of a refetch that failed. */
 function serialize(client: PersistedClient): string {
   const newest = client.clientState.queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt).slice(0, REMOTE_ANSWERS_KEPT);
-  const queries = newest.map(query => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } }));
+  const queries = newest.map(query => ({
+    ...query,
+    state: { ...query.state, data: firstPageOnly(query.state.data), status: 'success', error: null, fetchFailureReason: null },
+  }));
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
@@ -52,7 +68,13 @@ export class ResponseCache {
     });
     this.remotePersister = createAsyncStoragePersister({ storage, key: REMOTE, throttleTime: 0, serialize });
     this.timelinePersister = createQueryPersister({ storage, prefix: TIMELINE, ...FOREVER });
-    this.imagePersister = createQueryPersister({ storage, prefix: IMAGE, refetchOnRestore: false, ...FOREVER });
+    this.imagePersister = createQueryPersister({
+      storage,
+      prefix: IMAGE,
+      refetchOnRestore: false,
+      deserialize: parseStoredImage,
+      ...FOREVER,
+    });
   }
 
   restore(): Promise<void> {
@@ -91,7 +113,12 @@ export class ResponseCache {
     return {
       queryKey: [IMAGE, url],
       persister: isSmallCopy(url) ? this.imagePersister.persisterFn : undefined,
-      queryFn: async () => asDataUri(await this.request<Blob>({ method: 'GET', path: url, as: 'blob' })),
+      queryFn: async () => {
+        const picture = await asDataUri(await this.request<Blob>({ method: 'GET', path: url, as: 'blob' }));
+        // Expo's fetch on Android reports a body that was cut off as complete.
+        if (!isWholeJpeg(picture)) throw new Unreachable();
+        return picture;
+      },
       staleTime: Infinity,
       gcTime: IMAGE_IN_MEMORY_MS,
     };

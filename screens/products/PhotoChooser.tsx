@@ -1,15 +1,18 @@
 import { useEffect, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Column, Row } from '../../components/Stack';
-import { usePhotoChoice, type PickedPhoto } from '../../hooks/photos/usePhotoChoice';
+import { usePhotoChoice, type PhotoForm, type PickedPhoto } from '../../hooks/photos/usePhotoChoice';
 
 export const PREVIEW_SIZE = 72;
 
-export interface PhotoChooserProps {
+export interface PhotoChooserProps<Values extends FieldValues> {
+  /** Kept, with the photo, if Android ends the app behind the camera. */
+  form?: PhotoForm<Values>;
   label: string;
   preview: ReactElement;
   /** A rejection is shown under the buttons. */
@@ -25,9 +28,10 @@ const SOURCES = [
   { source: 'gallery', icon: 'photo-library' },
 ] as const;
 
-export function PhotoChooser({ label, preview, onPhoto, onRemove, onBusyChange }: PhotoChooserProps): ReactElement {
+export function PhotoChooser<Values extends FieldValues>(props: PhotoChooserProps<Values>): ReactElement {
+  const { form, label, preview, onPhoto, onRemove, onBusyChange } = props;
   const { t } = useTranslation('products');
-  const { pick, busyWith, denied, failure } = usePhotoChoice(onPhoto);
+  const { pick, busyWith, denied, failure } = usePhotoChoice(onPhoto, form);
   useEffect(() => onBusyChange?.(!!busyWith), [busyWith, onBusyChange]);
   return (
     <Column gap="xs" role="group" aria-label={label}>

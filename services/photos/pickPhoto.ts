@@ -1,6 +1,12 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync, type ImagePickerAsset } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import type { PhotoChoice, PhotoSource, PickedPhoto } from './photoChoice';
 
 const LONGEST_SIDE = 1200;
@@ -30,4 +36,11 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoChoice> {
     if (wasRefused(error)) return 'denied';
     throw error;
   }
+}
+
+/** The photo that was taken or chosen after Android had ended the app. */
+export async function takePendingPhoto(): Promise<PhotoChoice> {
+  const result = await getPendingResultAsync();
+  if (result && 'code' in result) throw new Error(result.message);
+  return result?.assets?.[0] ? shrink(result.assets[0]) : 'cancelled';
 }

@@ -7,3 +7,6 @@ export async function pickPhoto(source: PhotoSource): Promise<PhotoChoice> {
   const [asset] = assets ?? [];
   return asset?.file ? { file: asset.file, uri: asset.uri } : 'cancelled';
 }
+
+/** A page stays open behind its file chooser. */
+export const takePendingPhoto = (): Promise<PhotoChoice> => Promise.resolve('cancelled');
