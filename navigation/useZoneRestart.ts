@@ -27,26 +27,26 @@ const isIdle = (): boolean =>
 /** Mounted once while someone is signed in. In a new zone, restarts the app at the first moment when that interrupts nothing. */
 export function useZoneRestart(): void {
   const navigation = useContext(NavigationContainerRefContext);
-  const { reminders } = useServices();
+  const { reminders, adapters } = useServices();
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    let cancelLook: (() => void) | undefined;
     const isOnFirstScreen = (): boolean => {
       const tabs = navigation?.getRootState();
       return !tabs?.routes[tabs.index]?.state?.index;
     };
     // Calm twice running, since a tapped reminder or a second question arrives a moment after the app looks idle.
     const look = (wasCalm = false): void => {
-      clearTimeout(timer);
+      cancelLook?.();
       if (phoneTimeZone() === STARTED_IN) return;
       const isCalm = isIdle() && isOnFirstScreen() && !reminders.state.getState().response;
       if (wasCalm && isCalm) void reloadAppAsync('The time zone changed');
-      else timer = setTimeout(look, LOOK_EVERY_MS, isCalm);
+      else cancelLook = adapters.clock.after(LOOK_EVERY_MS, () => look(isCalm));
     };
     look();
     const stopTicks = onTick(() => look());
     return () => {
       stopTicks();
-      clearTimeout(timer);
+      cancelLook?.();
     };
-  }, [navigation, reminders]);
+  }, [navigation, reminders, adapters]);
 }

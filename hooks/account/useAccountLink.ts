@@ -1,31 +1,14 @@
-import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { appLinkFor, readAccountLink, type AccountLink } from '../../domain/accountLinks';
 import { toastFailure } from '../../stores/feedback';
+import { Refusal } from '../../utils/failures';
+import { useArrivingLink, type ArrivedLink } from './useArrivingLink';
 import { useSession } from './useSession';
 import { useSignOut } from './useSignOut';
 
 type LinkState = [AccountLink | null, (link: AccountLink | null) => void];
-
-/** The link that started the app, or reached it while running. */
-function useArrivingLink(): LinkState {
-  const [link, setLink] = useState<AccountLink | null>(null);
-  useEffect(() => {
-    const read = (url: string | null): void => {
-      const arrived = readAccountLink(url ?? '');
-      if (!arrived) return;
-      // The token is as good as a password, so it leaves the address bar and the Back button's history.
-      if (Platform.OS === 'web') window.history.replaceState(null, '', '/app/');
-      setLink(arrived);
-    };
-    void Linking.getInitialURL().then(read);
-    const subscription = Linking.addEventListener('url', ({ url }) => read(url));
-    return () => subscription.remove();
-  }, []);
-  return [link, setLink];
-}
 
 const OPEN_LINK_KEY = 'openLink';
 
@@ -43,7 +26,7 @@ export function useAccountLink(): LinkState {
   const { t } = useTranslation('account');
   const { phase, inspectLink, signOut } = useSession();
   const { confirmSignOut } = useSignOut();
-  const [arrived, setArrived] = useArrivingLink();
+  const [arrived, forgetArrived] = useArrivingLink();
   const [link, setLink] = useOpenLink();
 
   const signOutFor = async ({ serverUrl, token }: AccountLink): Promise<boolean> => {
@@ -55,10 +38,20 @@ export function useAccountLink(): LinkState {
     return true;
   };
 
-  const take = useEffectEvent(async (opened: AccountLink) => {
-    setArrived(null);
+  const isUnused = ({ serverUrl, token }: AccountLink): Promise<boolean> =>
+    inspectLink(serverUrl, token).then(
+      () => true,
+      (error: unknown) => !(error instanceof Refusal)
+    );
+
+  // A replayed link matters only to someone who left its form unfinished, such as to fetch a password.
+  const shouldOpen = async ({ link: opened, isReplay }: ArrivedLink): Promise<boolean> =>
+    phase === 'signedOut' || phase === 'accessRemoved' ? !isReplay || isUnused(opened) : !isReplay && signOutFor(opened);
+
+  const take = useEffectEvent(async (opened: ArrivedLink) => {
+    forgetArrived();
     try {
-      if (phase === 'signedOut' || phase === 'accessRemoved' || (await signOutFor(opened))) setLink(opened);
+      if (await shouldOpen(opened)) setLink(opened.link);
     } catch (error) {
       toastFailure(error);
     }

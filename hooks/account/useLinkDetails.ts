@@ -4,7 +4,7 @@ import type { LinkDetails } from '../../domain/requests/accountRequests';
 import { useSession } from './useSession';
 
 interface Inspection {
-  facts?: LinkDetails;
+  details?: LinkDetails;
   error?: unknown;
 }
 
@@ -15,7 +15,7 @@ export function useLinkDetails({ serverUrl, token }: AccountLink): Inspection & 
   useEffect(() => {
     if (inspection) return;
     inspectLink(serverUrl, token).then(
-      facts => setInspection({ facts }),
+      details => setInspection({ details }),
       (error: unknown) => setInspection({ error })
     );
   }, [inspection, inspectLink, serverUrl, token]);

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Session, SessionState } from '../../services/session/Session';
+import { explainingHttps } from './needsHttps';
 
 export type SessionHandle = SessionState & Pick<Session, 'signIn' | 'inspectLink' | 'acceptInvite' | 'setUpBusiness' | 'signOut'>;
 
@@ -10,6 +11,6 @@ export function useSession(): SessionHandle {
   const state = useStore(session.state);
   return useMemo(() => {
     const { signIn, inspectLink, acceptInvite, setUpBusiness, signOut } = session;
-    return { ...state, signIn, inspectLink, acceptInvite, setUpBusiness, signOut };
+    return { ...state, signIn: explainingHttps(signIn), inspectLink: explainingHttps(inspectLink), acceptInvite, setUpBusiness, signOut };
   }, [session, state]);
 }

@@ -17,12 +17,12 @@ import { EMAIL_INPUT, PasswordField } from './CredentialFields';
 
 const linkForm = acceptInviteRequest.omit({ token: true });
 
-export function AcceptLinkForm({ link, facts, onDone }: { link: AccountLink; facts: LinkDetails; onDone: () => void }): ReactElement {
+export function AcceptLinkForm({ link, details, onDone }: { link: AccountLink; details: LinkDetails; onDone: () => void }): ReactElement {
   const { t } = useTranslation('account');
   const { acceptInvite } = useSession();
-  const isInvite = facts.purpose === 'invite';
+  const isInvite = details.purpose === 'invite';
   // The schema requires a field that starts as text, and skips one that is left out.
-  const defaultValues = { password: '', ...(isInvite && { name: '' }), ...(!facts.email && { email: '' }) };
+  const defaultValues = { password: '', ...(isInvite && { name: '' }), ...(!details.email && { email: '' }) };
   const form = useForm({ resolver: zodResolver(linkForm), defaultValues });
   const { submit, busy, failure } = useFormSubmit(form, values =>
     acceptInvite(link.serverUrl, { ...values, token: link.token }).then(onDone)
@@ -31,7 +31,7 @@ export function AcceptLinkForm({ link, facts, onDone }: { link: AccountLink; fac
     <Panel>
       {Platform.OS !== 'web' && <DetailRow label={t('link.server')} value={link.serverUrl} />}
       {isInvite && <FormText control={form.control} name="name" label={t('link.name')} autoComplete="name" autoCapitalize="words" />}
-      {!facts.email && <FormText control={form.control} name="email" {...EMAIL_INPUT} autoComplete="username" />}
+      {!details.email && <FormText control={form.control} name="email" {...EMAIL_INPUT} autoComplete="username" />}
       <PasswordField isNew control={form.control} name="password" label={fieldNames.password} onSubmit={submit} />
       <Notice tone="danger" message={failure} />
       <ActionButton label={t(isInvite ? 'link.createAccount' : 'link.savePassword')} busy={busy} onPress={submit} />

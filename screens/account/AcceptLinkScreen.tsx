@@ -13,7 +13,7 @@ import { SignedOutPage } from './SignedOutPage';
 /** Where an invite or a reset link leads. */
 export function AcceptLinkScreen({ link, onClose }: { link: AccountLink; onClose: () => void }): ReactElement {
   const { t } = useTranslation('account');
-  const { facts, error, retry } = useLinkDetails(link);
+  const { details, error, retry } = useLinkDetails(link);
   const isDead = error instanceof Refusal && error.status < 429;
   const back = <ActionButton variant={isDead ? 'primary' : 'quiet'} label={t('link.backToSignIn')} onPress={onClose} />;
   if (isDead) {
@@ -23,18 +23,18 @@ export function AcceptLinkScreen({ link, onClose }: { link: AccountLink; onClose
       </SignedOutPage>
     );
   }
-  if (!facts) {
+  if (!details) {
     return (
       <SignedOutPage title={t('link.checking')} message={link.serverUrl}>
-        <RemoteStatus data={facts} error={error} refetch={retry} />
+        <RemoteStatus data={details} error={error} refetch={retry} />
         {back}
       </SignedOutPage>
     );
   }
-  const welcome = facts.businessName ? t('link.join', { business: facts.businessName }) : t('link.welcome');
+  const welcome = details.businessName ? t('link.join', { business: details.businessName }) : t('link.welcome');
   return (
-    <SignedOutPage title={facts.purpose === 'reset' ? t('link.reset') : welcome} message={facts.email ?? undefined}>
-      <AcceptLinkForm link={link} facts={facts} onDone={onClose} />
+    <SignedOutPage title={details.purpose === 'reset' ? t('link.reset') : welcome} message={details.email ?? undefined}>
+      <AcceptLinkForm link={link} details={details} onDone={onClose} />
       {Platform.OS === 'web' && (
         <ActionButton variant="outlined" icon="smartphone" label={t('link.openInApp')} onPress={() => Linking.openURL(appLinkFor(link))} />
       )}

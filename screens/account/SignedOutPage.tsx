@@ -1,26 +1,28 @@
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import appIcon from '../../assets/icon.png';
 import { AppText } from '../../components/AppText';
+import { FieldScrollView } from '../../components/FieldScrollView';
+import { KeyboardAvoider } from '../../components/KeyboardAvoider';
 import { Column } from '../../components/Stack';
 import { themedStyles } from '../../contexts/appearance';
 import { RADIUS, READABLE, SPACE } from '../../utils/designTokens';
 
-interface GatePageProps {
+interface SignedOutPageProps {
   title: string;
   message?: string;
   children: ReactNode;
 }
 
 /** The frame of the screens that come before the tabs. */
-export function SignedOutPage({ title, message, children }: GatePageProps): ReactElement {
+export function SignedOutPage({ title, message, children }: SignedOutPageProps): ReactElement {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoider bottomInset={bottom} style={styles.page}>
       <SafeAreaView style={styles.page}>
-        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FieldScrollView contentContainerStyle={styles.content}>
           <Column style={styles.head}>
             <Image source={appIcon} accessibilityLabel="" style={styles.icon} />
             <AppText variant="figure" heading={1} centered>
@@ -33,9 +35,9 @@ export function SignedOutPage({ title, message, children }: GatePageProps): Reac
             )}
           </Column>
           {children}
-        </ScrollView>
+        </FieldScrollView>
       </SafeAreaView>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 
