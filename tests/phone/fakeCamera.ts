@@ -1,5 +1,7 @@
 // expo-image-picker and expo-image-manipulator, behaving as their native sources say. Import it before the app.
 import { Platform } from 'react-native';
+import { answeringLate } from './answerLate';
+import { nativePause } from './fakePhone';
 
 export const PHONE_PHOTO = { uri: 'file:///cache/ImagePicker/tile.heic', width: 3024, height: 4032, mimeType: 'image/heic' };
 
@@ -11,6 +13,10 @@ const fresh = () => ({
   prompts: 0,
   /** Null if the user backs out. */
   asset: PHONE_PHOTO as typeof PHONE_PHOTO | null,
+  /** Android ends the app while the picker is in front: the call never answers, and its result waits for the next start. */
+  endsApp: false,
+  isOpen: false,
+  pendingResult: null,
   /** What the manipulator wrote. */
   saved: [] as { width: number; height: number; format: string }[],
 });
@@ -19,9 +25,15 @@ export const camera = fresh();
 beforeEach(() => void Object.assign(camera, fresh()));
 
 const coded = (code: string) => Object.assign(new Error(code), { code });
-const result = () => ({ canceled: !camera.asset, assets: camera.asset && [camera.asset] });
 
-const mockPicker = {
+function result() {
+  const answer = { canceled: !camera.asset, assets: camera.asset && [camera.asset] };
+  if (!camera.endsApp) return answer;
+  Object.assign(camera, { isOpen: true, pendingResult: camera.asset && answer });
+  return new Promise(() => undefined);
+}
+
+const picker = {
   async requestCameraPermissionsAsync() {
     camera.prompts++;
     camera.granted = camera.allowsCamera;
@@ -33,7 +45,13 @@ const mockPicker = {
     return result();
   },
   launchImageLibraryAsync: async () => result(),
+  async getPendingResultAsync() {
+    const { pendingResult } = camera;
+    camera.pendingResult = null;
+    return pendingResult;
+  },
 };
+const mockPicker = answeringLate(picker, nativePause);
 
 function mockManipulate() {
   let { width, height } = camera.asset;

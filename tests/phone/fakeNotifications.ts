@@ -1,20 +1,12 @@
 // Notifications, background tasks and Android's settings pages for the whole-app tests. Each test starts with a fresh phone.
 import { Platform } from 'react-native';
 import { FakeNotificationSystem } from '../reminders/FakeNotificationSystem';
-
-const LONGEST_TIMER = 2 ** 31 - 1;
-
-const clock = {
-  now: () => Date.now(),
-  after(delayMs: number, task: () => void) {
-    const timer = setTimeout(task, Math.min(delayMs, LONGEST_TIMER));
-    timer.unref?.();
-    return () => clearTimeout(timer);
-  },
-};
+import { answeringLate } from './answerLate';
+import { nativePause, phone } from './fakePhone';
+import { alarmClock } from './phoneClock';
 
 const freshPhone = () => ({
-  notifications: new FakeNotificationSystem(Platform.OS as 'ios' | 'android', clock),
+  notifications: new FakeNotificationSystem(Platform.OS as 'ios' | 'android', alarmClock, nativePause),
   registeredTasks: new Map<string, object>(),
   openedActivities: [] as [action: string, params: object][],
 });
@@ -25,24 +17,31 @@ const mockPhone = phoneSystem;
 const mockDefinedTasks = new Map<string, () => Promise<number>>();
 
 /** Does what the system does when it grants the app some time, and answers each task's result. */
-export const runBackgroundTasks = (): Promise<number[]> =>
-  Promise.all([...phoneSystem.registeredTasks.keys()].map(name => mockDefinedTasks.get(name)()));
+export async function runBackgroundTasks(): Promise<number[]> {
+  // The library asks for a network on both platforms, and iOS starts the app's JavaScript only for a scene.
+  if (!phone.isConnected || (Platform.OS === 'ios' && phoneSystem.notifications.app === 'closed')) return [];
+  return Promise.all([...phoneSystem.registeredTasks.keys()].map(name => mockDefinedTasks.get(name)()));
+}
 
 afterEach(() => {
-  [...phoneSystem.notifications.scheduled.keys()].forEach(phoneSystem.notifications.library.cancelScheduledNotificationAsync);
+  phoneSystem.notifications.switchOff();
   Object.assign(phoneSystem, freshPhone());
 });
 
 jest.mock('expo-notifications', () => new Proxy({}, { get: (_, name) => name === '__esModule' || mockPhone.notifications.library[name] }));
 jest.mock('expo-task-manager', () => ({ defineTask: (name, task) => mockDefinedTasks.set(name, task) }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: async (name, options) => {
-    if (!mockDefinedTasks.has(name)) throw new Error(`Task '${name}' is not defined.`);
-    mockPhone.registeredTasks.set(name, options);
+const mockBackgroundTask = answeringLate(
+  {
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync(name, options) {
+      if (!mockDefinedTasks.has(name)) throw new Error(`Task '${name}' is not defined.`);
+      phoneSystem.registeredTasks.set(name, options);
+    },
+    unregisterTaskAsync: name => void phoneSystem.registeredTasks.delete(name),
   },
-  unregisterTaskAsync: async name => void mockPhone.registeredTasks.delete(name),
-}));
+  nativePause
+);
+jest.mock('expo-background-task', () => mockBackgroundTask);
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: {
     APP_NOTIFICATION_SETTINGS: 'android.settings.APP_NOTIFICATION_SETTINGS',

@@ -1,5 +1,7 @@
 // expo-print, expo-sharing and the cache folder, behaving as their native sources say.
 import { randomUUID } from 'node:crypto';
+import { answeringLate } from './answerLate';
+import { nativePause } from './fakePhone';
 
 const CACHE = 'file:///cache';
 
@@ -42,7 +44,7 @@ class Entry {
 
 const mockFileSystem = { Paths: { cache: CACHE }, File: Entry, Directory: Entry };
 
-const mockPrint = {
+const print = {
   async printToFileAsync(options) {
     await pdfOutput.whilePrinting();
     const uri = `${CACHE}/Print/${randomUUID()}.pdf`;
@@ -51,13 +53,15 @@ const mockPrint = {
   },
 };
 
-const mockSharing = {
+const sharing = {
   async shareAsync(uri, options) {
     if (!pdfOutput.files.has(uri)) throw new Error('The file cannot be read');
     await pdfOutput.whileSharing();
     pdfOutput.shared.push({ uri, html: pdfOutput.files.get(uri).html, options });
   },
 };
+
+const [mockPrint, mockSharing] = [print, sharing].map(module => answeringLate(module, nativePause));
 
 jest.mock('expo-file-system', () => mockFileSystem);
 jest.mock('expo-print', () => mockPrint);

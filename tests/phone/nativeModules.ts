@@ -1,15 +1,20 @@
 // Stand-ins for the native modules, loaded before every test that runs as a phone.
 import 'react-native-gesture-handler/jestSetup';
-import { runInThisContext } from 'node:vm';
 import { AppState } from 'react-native';
+import './appMemory';
 import './fakeCamera';
 import './fakeHaptics';
+import './fakeLinking';
+import './fakeNetwork';
 import './fakeNotifications';
 import './fakePdfOutput';
 import { phone, resetPhone } from './fakePhone';
+import './fakeStorage';
+import { appClock } from './phoneClock';
 
-const mockPhone = phone;
+const mockAppClock = appClock;
 
+jest.mock('../../utils/Clock', () => ({ ...jest.requireActual('../../utils/Clock'), systemClock: mockAppClock }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => {
   const mock = require('react-native-reanimated/mock');
@@ -17,11 +22,10 @@ jest.mock('react-native-reanimated', () => {
   const useSharedValue = initial => require('react').useState(mock.useSharedValue(initial))[0];
   return { ...mock, useSharedValue, useReducedMotion: () => false, isSharedValue: value => typeof value?.get === 'function' };
 });
-// Under Jest only some of the swipeable row's own callbacks become worklets, which gesture-handler would report at every row.
-jest.mock('react-native-gesture-handler/src/handlers/gestures/GestureDetector/utils', () => ({
-  ...jest.requireActual('react-native-gesture-handler/src/handlers/gestures/GestureDetector/utils'),
-  checkGestureCallbacksForWorklets: () => undefined,
-}));
+// Jest would take the library's compiled copy, whose callbacks cannot be made worklets. A phone's bundle takes the source.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable')
+);
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-get-random-values', () => ({}));
@@ -43,36 +47,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-jest.mock('@react-native-async-storage/async-storage', () => ({
-  getAllKeys: () => mockPhone.storage.keys(),
-  multiGet: async keys => (await mockPhone.storage.getMany(keys)).map((value, index) => [keys[index], value]),
-  setItem: (key, value) => mockPhone.storage.set(key, value),
-  multiRemove: keys => mockPhone.storage.removeMany(keys),
-}));
-
-jest.mock('react-native-keychain', () => ({
-  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
-  getGenericPassword: async ({ service }) => mockPhone.keychain.get(service) ?? false,
-  setGenericPassword: async (username, password, { service, accessible }) =>
-    mockPhone.keychain.set(service, { username, password, accessible }),
-  resetGenericPassword: async ({ service }) => mockPhone.keychain.delete(service),
-}));
-
-jest.mock('@react-native-community/netinfo', () => ({
-  configure: () => undefined,
-  addEventListener(listener) {
-    mockPhone.connectivityListeners.add(listener);
-    void Promise.resolve().then(() => listener({ isConnected: mockPhone.isConnected }));
-    return () => mockPhone.connectivityListeners.delete(listener);
-  },
-}));
-
-// The preset's fetch is a stub, so Node's is borrowed from outside the sandbox. Airplane mode stops the app's calls,
-// which all carry a time-out signal, and not those that a test makes as a colleague.
-const nodeFetch: typeof fetch = runInThisContext('fetch');
-const phoneFetch: typeof fetch = (address, request) =>
-  request?.signal && !phone.isConnected ? Promise.reject(new TypeError('Network request failed')) : nodeFetch(address, request);
-Object.defineProperty(globalThis, 'fetch', { value: phoneFetch, configurable: true, writable: true });
+// Hermes has only these parts of Intl.
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'].includes(name)) delete Intl[name];
+}
 
 AppState.addEventListener = (event, listener) => {
   if (event === 'change') phone.appStateListeners.add(listener);

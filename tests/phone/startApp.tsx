@@ -1,14 +1,16 @@
 // The whole app under a jest-expo preset, against a real server.
-import { act, cleanupAsync, configure, renderAsync, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { act, cleanupAsync, configure, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { AppState, Platform, type AppStateStatus } from 'react-native';
 import App from '../../App';
-import type { Services } from '../../services/createServices';
-import { acquireServices } from '../../services/deviceServices';
+import { acquireServices, type DeviceServices } from '../../services/deviceServices';
 import type { Colleague } from '../support/Colleague';
 import { openShop, type Shop } from '../support/openShop';
 import { setPhoneZoneToNoon } from '../support/phoneZone';
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';
+import { clearAppMemory } from './appMemory';
+import { phoneSystem } from './fakeNotifications';
 import { phone } from './fakePhone';
+import { serverClockSettings } from './phoneClock';
 
 configure({ asyncUtilTimeout: 60_000 });
 beforeEach(() => {
@@ -17,10 +19,10 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-/** Call at the top of a test file: one server for the file, and `openShop()` for a business of each test's own. */
+/** Call at the top of a test file: one server for the file, on the phone's clock, and `openShop()` for a business of each test's own. */
 export function withServer(): { readonly server: ServerProcess; openShop(): Promise<Shop> } {
   let server: ServerProcess;
-  beforeAll(async () => void (server = await startServerProcess()));
+  beforeAll(async () => void (server = await startServerProcess({ env: serverClockSettings() })));
   afterAll(() => server.dispose());
   return {
     get server() {
@@ -31,7 +33,7 @@ export function withServer(): { readonly server: ServerProcess; openShop(): Prom
 }
 
 /** The services of the app that is running. */
-export function runningServices(): Services {
+export function runningServices(): DeviceServices {
   const { services, release } = acquireServices();
   release();
   return services;
@@ -41,6 +43,8 @@ export const syncNow = (): Promise<void> => act(() => runningServices().syncNow(
 
 /** Launches the app on the phone as it stands. With a person, signs them in and waits for the tabs. */
 export async function startApp(person?: Colleague): Promise<void> {
+  AppState.currentState = 'active';
+  phoneSystem.notifications.app = 'foreground';
   await renderAsync(<App />);
   const acquired = acquireServices();
   await act(() => acquired.started);
@@ -51,10 +55,21 @@ export async function startApp(person?: Colleague): Promise<void> {
   await screen.findByRole('tab', { name: /^More/ });
 }
 
+/** Ends the app's process, if it is running. */
 export async function closeApp(): Promise<void> {
+  if (phoneSystem.notifications.app === 'closed') return;
   const services = runningServices();
   await cleanupAsync();
-  await services.session.suspend();
+  await Promise.all([services.session.suspend(), services.reminders.reconcile()]);
+  clearAppMemory();
+  phoneSystem.notifications.kill();
+}
+
+/** Pockets the phone, in the least state that still gets background top-ups: iOS keeps the app frozen, and Android ends it. */
+export async function putAway(): Promise<void> {
+  await setAppState('background');
+  await runningServices().reminders.reconcile();
+  if (Platform.OS === 'android') await closeApp();
 }
 
 export async function restartApp(): Promise<void> {
@@ -71,5 +86,15 @@ export const setConnected = (isConnected: boolean): Promise<void> =>
 export const setAppState = (state: AppStateStatus): Promise<void> =>
   act(async () => {
     AppState.currentState = state;
+    phoneSystem.notifications.app = state === 'background' ? 'background' : 'foreground';
     for (const listener of [...phone.appStateListeners]) listener(state);
   });
+
+/** The handler's promise is not awaited: it may be waiting for the answer to a dialog. */
+export async function press(role: string, name: string | RegExp, scope = screen): Promise<void> {
+  const target = (await scope.findAllByRole(role, { name })).at(-1);
+  await act(async () => void fireEvent.press(target));
+}
+
+export const type = async (label: string, text: string): Promise<void> =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);

@@ -1,12 +1,12 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
-import { setAppState, startApp, withServer } from './startApp';
+import { passTime } from './phoneClock';
+import { press, setAppState, startApp, withServer } from './startApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('../../utils/phoneTimeZone', () => ({ phoneTimeZone: () => globalThis.travelledTo ?? 'Asia/Kolkata' }));
 
 const backend = withServer();
-const press = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
 
 beforeEach(() => {
   globalThis.travelledTo = undefined;
@@ -20,7 +20,7 @@ async function comeBackIn(zone) {
 }
 
 async function expectNoRestart() {
-  await act(() => new Promise(resolve => setTimeout(resolve, 1_600)));
+  await act(() => passTime(1_600));
   expect(reloadAppAsync).not.toHaveBeenCalled();
 }
 
@@ -53,7 +53,7 @@ test('L2: the restart waits while Undo and the next call are on offer', async ()
 test('L2: the restart waits for an open screen, for typed text in another tab, and for a sheet', async () => {
   await startApp((await backend.openShop()).priya);
   await press('tab', 'Customers');
-  await fireEventAsync.press((await screen.findAllByRole('button', { name: 'Add customer' }))[0]);
+  await press('button', 'Add customer');
   await comeBackIn('Asia/Dubai');
   await expectNoRestart();
 
