@@ -12,7 +12,7 @@ import {
   staffMemberSchema,
   userSchema,
 } from './records';
-import { CONTACT_RESULTS, QUOTATION_STATUSES } from './vocabulary';
+import { CONTACT_RESULTS, LOST_REASONS, PROJECT_STATUSES, QUOTATION_STATUSES } from './vocabulary';
 
 export interface ItemAnswer<Item> {
   item: Item;
@@ -91,15 +91,21 @@ export const syncAnswerSchema = z.object({
   syncedAt: z.iso.datetime(),
 });
 
+const monthCounts = z.object({ draft: z.int(), sent: z.int(), accepted: z.int() });
+
 export const dashboardAnswerSchema = z.object({
   openInquiries: z.int(),
   noNextStep: z.int(),
   activeProjects: z.int(),
-  quotationsThisMonth: z.object({ draft: z.int(), sent: z.int(), accepted: z.int() }),
+  quotationsThisMonth: monthCounts,
   followUpsToday: z.int(),
   followUpsOverdue: z.int(),
   acceptedValueThisMonth: z.string(),
   acceptedByMonth: z.array(z.object({ month: z.string().describe('YYYY-MM'), value: z.string() })).describe('Six months, oldest first'),
+  withColleagues: monthCounts
+    .extend({ acceptedValue: z.string() })
+    .optional()
+    .describe('For a salesperson, the part of this month’s quotations whose customers are now a colleague’s'),
 });
 
 const percent = z.string().nullable().describe('To one decimal place; null when there is nothing to divide by');
@@ -110,18 +116,24 @@ const followUpFiguresSchema = z.object({
   doneLate: z.int(),
   open: z.int(),
   cancelled: z.int(),
+  moved: z.int().describe('The times that these follow-ups were moved to a later day'),
   completionPercent: percent,
   results: z.record(z.enum(CONTACT_RESULTS), z.int()),
 });
 
 const person = { userId: z.guid(), name: z.string() };
 
+const lostReasons = z.record(z.enum(LOST_REASONS), z.int()).describe('Customers, by the reason given with a contact or a rejection');
+
 export const reportAnswerSchema = z.object({
   quotationsByStatus: z.record(z.enum(QUOTATION_STATUSES).exclude(['superseded']), z.object({ count: z.int(), value: z.string() })),
   conversion: z.object({ shared: z.int(), accepted: z.int(), percent }),
   valueByStaff: z.array(z.object({ ...person, count: z.int(), value: z.string() })),
   followUps: followUpFiguresSchema,
-  followUpsByStaff: z.array(followUpFiguresSchema.extend(person)),
+  followUpsByStaff: z.array(followUpFiguresSchema.extend({ ...person, lostReasons })),
+  lostReasons,
+  newInquiries: z.int().describe('Customers added'),
+  projectsByStatus: z.record(z.enum(PROJECT_STATUSES), z.int()).describe('Of the projects made in the range'),
 });
 
 export type ErrorAnswer = z.infer<typeof errorAnswerSchema>;

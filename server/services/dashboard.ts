@@ -1,65 +1,39 @@
 import { isOwner } from '../../domain/access';
 import type { DashboardAnswer } from '../../domain/answers';
+import { fromMinorUnits } from '../../domain/pricing';
 import type { DashboardQuery } from '../../domain/requests/listQueries';
-import { notFound } from '../ApiError';
-import { checkTimeZone, dayAfter, dayIn, firstOfMonth, startOfDayIn } from '../calendar';
-import { during, tallyQuotations } from '../repositories/figures';
-import { customerFilter, followUpFilter, projectFilter, quotationFilter, type RecordFilter } from '../repositories/recordFilters';
-import { countRecords } from '../repositories/recordLists';
+import { businessDay, dayAfter, firstOfMonth, startOfDayIn } from '../calendar';
+import { CHART_MONTHS, readCountsWithColleagues, readDashboardCounts } from '../repositories/figures/dashboardCounts';
 import type { ReadScope } from '../repositories/scope';
-import { requireColleague } from './assignments';
-
-const EARLIER_MONTHS = [-5, -4, -3, -2, -1];
-
-export interface ReportSubject {
-  /** Unset for all staff. */
-  userId?: string;
-  timeZone: string;
-  today: string;
-}
-
-/** A salesperson's figures are always their own. */
-export async function reportSubjectOf(scope: ReadScope, query: DashboardQuery): Promise<ReportSubject> {
-  const { user, business, now } = scope;
-  const userId = query.userId ?? (isOwner(user) ? undefined : user.id);
-  if (userId && userId !== user.id) {
-    if (!isOwner(user)) throw notFound('users');
-    await requireColleague(scope, userId);
-  }
-  const timeZone = checkTimeZone(query.timeZone ?? business.timeZone);
-  return { userId, timeZone, today: dayIn(timeZone, now) };
-}
+import { figuresSubjectOf } from './figuresSubject';
 
 export async function readDashboard(scope: ReadScope, query: DashboardQuery): Promise<DashboardAnswer> {
-  const { userId, timeZone, today } = await reportSubjectOf(scope, query);
-  const count = (filter: RecordFilter): Promise<number> => countRecords(scope, filter);
-  const startOfMonth = (months: number): string => startOfDayIn(timeZone, firstOfMonth(today, months));
-  const acceptedIn = async (months: number) => {
-    const period = { from: startOfMonth(months), before: startOfMonth(months + 1) };
-    const tally = await tallyQuotations(scope, quotationFilter(scope, { userId }), during('acceptedAt', period));
-    return { ...tally, month: firstOfMonth(today, months).slice(0, 7) };
+  const { userId, timeZone, today } = await figuresSubjectOf(scope, query);
+  const firstDays = [...CHART_MONTHS, CHART_MONTHS.length].map(month => firstOfMonth(today, month + 1 - CHART_MONTHS.length));
+  const subject = {
+    businessId: scope.business.id,
+    ...(userId && { userId }),
+    today: businessDay(scope),
+    midnight: startOfDayIn(timeZone, today),
+    nextMidnight: startOfDayIn(timeZone, dayAfter(today)),
+    ...Object.fromEntries(firstDays.map((day, month) => [`start${month}`, startOfDayIn(timeZone, day)])),
   };
-
-  const theirs = { assignedUserId: userId };
-  const pending = { ...theirs, status: 'pending' } as const;
-  const madeThisMonth = { userId, createdFrom: startOfMonth(0) };
-  const midnight = startOfDayIn(timeZone, today);
-  const thisMonth = await acceptedIn(0);
-  const months = [...(await Promise.all(EARLIER_MONTHS.map(acceptedIn))), thisMonth];
-  return {
-    openInquiries: await count(customerFilter(scope, { ...theirs, openInquiry: true })),
-    noNextStep: await count(customerFilter(scope, { ...theirs, noNextStep: true })),
-    activeProjects: await count(projectFilter(scope, { ...theirs, active: true })),
-    quotationsThisMonth: {
-      draft: await count(quotationFilter(scope, { ...madeThisMonth, status: 'draft' })),
-      sent: await count(quotationFilter(scope, { ...madeThisMonth, status: 'sent' })),
-      accepted: thisMonth.count,
-    },
-    followUpsToday: await count(
-      followUpFilter(scope, { ...pending, dueFrom: midnight, dueBefore: startOfDayIn(timeZone, dayAfter(today)) })
-    ),
-    followUpsOverdue: await count(followUpFilter(scope, { ...pending, dueBefore: midnight })),
-    acceptedValueThisMonth: thisMonth.value,
-    acceptedByMonth: months.map(({ month, value }) => ({ month, value })),
+  const counts = await readDashboardCounts(scope.sql, subject);
+  const { openInquiries, noNextStep, activeProjects, draft, sent, accepted, followUpsToday, followUpsOverdue } = counts;
+  const answer: DashboardAnswer = {
+    openInquiries,
+    noNextStep,
+    activeProjects,
+    quotationsThisMonth: { draft, sent, accepted },
+    followUpsToday,
+    followUpsOverdue,
+    acceptedValueThisMonth: fromMinorUnits(counts.value5 ?? 0),
+    acceptedByMonth: CHART_MONTHS.map(month => ({
+      month: (firstDays[month] as string).slice(0, 7),
+      value: fromMinorUnits(counts[`value${month}`] ?? 0),
+    })),
   };
+  if (isOwner(scope.user)) return answer;
+  const { value, ...elsewhere } = await readCountsWithColleagues(scope.sql, subject);
+  return { ...answer, withColleagues: { ...elsewhere, acceptedValue: fromMinorUnits(value ?? 0) } };
 }

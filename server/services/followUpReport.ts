@@ -1,76 +1,69 @@
-import Big from 'big.js';
 import type { FollowUpFigures, ReportAnswer } from '../../domain/answers';
+import { forEachKey, percentOf } from '../../domain/figures';
+import { addDaysTo } from '../../domain/quotationStatus';
 import type { StaffMember } from '../../domain/records';
-import { CONTACT_RESULTS, FOLLOW_UP_STATUSES } from '../../domain/vocabulary';
-import { dayIn } from '../calendar';
-import { reportedFollowUpsQuery, type Period, type ReportedFollowUp } from '../repositories/figures';
-import { readPage, type Page, type Position } from '../repositories/paging';
-import { followUpFilter } from '../repositories/recordFilters';
-import type { ReadScope } from '../repositories/scope';
-import type { ReportSubject } from './dashboard';
+import { CONTACT_RESULTS, LOST_REASONS, type LostReason } from '../../domain/vocabulary';
+import { dayIn, startOfDayIn } from '../calendar';
+import {
+  countLosses,
+  countLossesByStaff,
+  firstFollowUpTime,
+  groupFollowUps,
+  type FollowUpGroup,
+  type ReportScope,
+} from '../repositories/figures/reportSums';
 
-const ROWS_AT_ONCE = 2_000;
+/** A statement holds up other requests while it runs, so a long range is read in parts. */
+const DAYS_AT_ONCE = 7;
 
-type Standing = 'doneOnTime' | 'doneLate' | 'open' | 'cancelled';
-
-export const percentOf = (part: number, whole: number): string | null => (whole ? new Big(part).times(100).div(whole).toFixed(1) : null);
-
-function noFigures(): FollowUpFigures {
-  const results = Object.fromEntries(CONTACT_RESULTS.map(result => [result, 0])) as FollowUpFigures['results'];
-  return { due: 0, doneOnTime: 0, doneLate: 0, open: 0, cancelled: 0, completionPercent: null, results };
-}
-
-function standingOf({ status, dueAt, completedAt }: ReportedFollowUp, timeZone: string): Standing {
-  if (!completedAt) return status === 'pending' ? 'open' : 'cancelled';
-  const isPastItsDay = completedAt > dueAt && dayIn(timeZone, Date.parse(completedAt)) > dayIn(timeZone, Date.parse(dueAt));
-  return isPastItsDay ? 'doneLate' : 'doneOnTime';
-}
-
-function add(figures: FollowUpFigures, standing: Standing, { result }: ReportedFollowUp): void {
-  figures.due++;
-  figures[standing]++;
-  if (result) figures.results[result]++;
-}
-
-const withCompletion = (figures: FollowUpFigures): FollowUpFigures => ({
-  ...figures,
-  completionPercent: percentOf(figures.doneOnTime + figures.doneLate, figures.due - figures.cancelled),
-});
-
-/** Days depend on the zone, which the two databases handle differently, so the rows are counted here, a page at a time. */
-async function* followUpsDue(scope: ReadScope, assignedUserId: string | undefined, period: Period): AsyncGenerator<ReportedFollowUp[]> {
-  for (const status of FOLLOW_UP_STATUSES) {
-    let after: Position | null = null;
-    do {
-      const dueFrom = after ? String(after.sortKey) : period.from;
-      const query = reportedFollowUpsQuery(scope, followUpFilter(scope, { assignedUserId, status, dueFrom, dueBefore: period.before }));
-      const page: Page<ReportedFollowUp> = await readPage(query, { ordering: { column: 'dueAt' }, after, limit: ROWS_AT_ONCE });
-      yield page.rows;
-      after = page.next;
-      // SQLite answers without a pause, so other requests get their turn here.
-      await new Promise(setImmediate);
-    } while (after);
+async function followUpGroups(scope: ReportScope, timeZone: string): Promise<FollowUpGroup[]> {
+  const groups: FollowUpGroup[] = [];
+  for (let from = await firstFollowUpTime(scope); from;) {
+    const firstDay = dayIn(timeZone, Date.parse(from));
+    const dayEnds: string[] = [];
+    while (dayEnds.length < DAYS_AT_ONCE && dayEnds.at(-1) !== scope.before)
+      dayEnds.push(startOfDayIn(timeZone, addDaysTo(firstDay, dayEnds.length + 1)));
+    const before = dayEnds.at(-1) as string;
+    groups.push(...(await groupFollowUps({ ...scope, from, before }, dayEnds)));
+    from = await firstFollowUpTime({ ...scope, from: before });
   }
+  return groups;
 }
+
+function figuresOf(groups: FollowUpGroup[]): FollowUpFigures {
+  const count = (isCounted: (group: FollowUpGroup) => boolean): number =>
+    groups.reduce((sum, group) => sum + (isCounted(group) ? group.count : 0), 0);
+  const due = count(() => true);
+  const done = count(({ status }) => status === 'done');
+  const doneLate = count(({ late }) => late === 1);
+  const cancelled = count(({ status }) => status === 'cancelled');
+  return {
+    due,
+    doneOnTime: done - doneLate,
+    doneLate,
+    open: due - done - cancelled,
+    cancelled,
+    moved: groups.reduce((sum, { moved }) => sum + moved, 0),
+    completionPercent: percentOf(done, due - cancelled),
+    results: forEachKey(CONTACT_RESULTS, result => count(group => group.result === result)),
+  };
+}
+
+const byReason = (losses: { reason: LostReason; count: number }[]): ReportAnswer['lostReasons'] =>
+  forEachKey(LOST_REASONS, reason => losses.find(loss => loss.reason === reason)?.count ?? 0);
 
 export async function reportFollowUps(
-  scope: ReadScope,
-  { userId, timeZone }: ReportSubject,
-  period: Period,
+  scope: ReportScope,
+  timeZone: string,
   staff: StaffMember[]
-): Promise<Pick<ReportAnswer, 'followUps' | 'followUpsByStaff'>> {
-  const total = noFigures();
-  const byStaff = new Map(staff.map(person => [person.id, { person, figures: noFigures() }]));
-  for await (const rows of followUpsDue(scope, userId, period)) {
-    for (const row of rows) {
-      const standing = standingOf(row, timeZone);
-      const theirs = byStaff.get(row.assignedUserId);
-      add(total, standing, row);
-      if (theirs) add(theirs.figures, standing, row);
-    }
-  }
-  const followUpsByStaff = [...byStaff.values()]
-    .filter(({ person, figures }) => person.active || figures.due)
-    .map(({ person, figures }) => ({ userId: person.id, name: person.name, ...withCompletion(figures) }));
-  return { followUps: withCompletion(total), followUpsByStaff };
+): Promise<Pick<ReportAnswer, 'followUps' | 'followUpsByStaff' | 'lostReasons'>> {
+  const groups = await followUpGroups(scope, timeZone);
+  const losses = await countLossesByStaff(scope);
+  const followUpsByStaff = staff.flatMap(({ id, name, active }) => {
+    const isTheirs = ({ userId }: { userId: string }): boolean => userId === id;
+    const [theirGroups, theirLosses] = [groups.filter(isTheirs), losses.filter(isTheirs)];
+    if (!active && !theirGroups.length && !theirLosses.length) return [];
+    return { userId: id, name, ...figuresOf(theirGroups), lostReasons: byReason(theirLosses) };
+  });
+  return { followUps: figuresOf(groups), followUpsByStaff, lostReasons: byReason(await countLosses(scope)) };
 }

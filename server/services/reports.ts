@@ -1,45 +1,53 @@
 import Big from 'big.js';
 import type { ReportAnswer } from '../../domain/answers';
+import { forEachKey, percentOf } from '../../domain/figures';
+import { fromMinorUnits } from '../../domain/pricing';
 import type { ReportQuery } from '../../domain/requests/listQueries';
-import type { QuotationStatus } from '../../domain/vocabulary';
-import { dayAfter, firstOfMonth, startOfDayIn } from '../calendar';
-import { during, isLatestVersion, tallyQuotations, type Tally } from '../repositories/figures';
-import { quotationFilter } from '../repositories/recordFilters';
-import { countRecords } from '../repositories/recordLists';
+import { PROJECT_STATUSES, QUOTATION_STATUSES } from '../../domain/vocabulary';
+import { businessDay, dayAfter, firstOfMonth, startOfDayIn } from '../calendar';
+import {
+  countCustomersAdded,
+  countFirstShared,
+  countProjectsMade,
+  sumAcceptedByStaff,
+  sumQuotationsMade,
+  type QuotationSum,
+} from '../repositories/figures/reportSums';
 import type { ReadScope } from '../repositories/scope';
 import { staffOf } from '../repositories/users';
-import { reportSubjectOf } from './dashboard';
-import { percentOf, reportFollowUps } from './followUpReport';
+import { reportFollowUps } from './followUpReport';
+import { figuresSubjectOf } from './figuresSubject';
 
-/** Each quotation number counts once, as its latest version. The range defaults to this month so far. */
+const countAndValue = (sum: QuotationSum | undefined): { count: number; value: string } => ({
+  count: sum?.count ?? 0,
+  value: fromMinorUnits(sum?.minorUnits ?? 0),
+});
+
+/** The range defaults to this month so far. */
 export async function readReport(scope: ReadScope, query: ReportQuery): Promise<ReportAnswer> {
-  const subject = await reportSubjectOf(scope, query);
-  const { userId, timeZone, today } = subject;
+  const { userId, timeZone, today } = await figuresSubjectOf(scope, query);
   const { to = today, from = firstOfMonth(to) } = query;
   const period = { from: startOfDayIn(timeZone, from), before: startOfDayIn(timeZone, dayAfter(to)) };
+  const report = { sql: scope.sql, businessId: scope.business.id, userId, ...period };
   const staff = (await staffOf(scope)).filter(person => !userId || person.id === userId);
 
-  const made = (status: QuotationStatus): Promise<Tally> =>
-    tallyQuotations(scope, quotationFilter(scope, { userId, status }), during('createdAt', period));
-  const firstShared = (status?: QuotationStatus): Promise<number> =>
-    countRecords(scope, quotationFilter(scope, { userId, status }), during('firstSentAt', period), isLatestVersion);
-  const [shared, accepted] = [await firstShared(), await firstShared('accepted')];
-
-  const valueByStaff: ReportAnswer['valueByStaff'] = [];
-  for (const { id, name, active } of staff) {
-    const won = await tallyQuotations(scope, quotationFilter(scope, { userId: id }), during('acceptedAt', period));
-    if (active || won.count) valueByStaff.push({ userId: id, name, ...won });
-  }
+  const made = await sumQuotationsMade(report, businessDay(scope));
+  const { shared, accepted } = await countFirstShared(report);
+  const sales = await sumAcceptedByStaff(report);
+  const projects = await countProjectsMade(report);
+  const valueByStaff = staff.flatMap(({ id, name, active }) => {
+    const sum = sales.find(sale => sale.userId === id);
+    return active || sum ? { userId: id, name, ...countAndValue(sum) } : [];
+  });
   return {
-    quotationsByStatus: {
-      draft: await made('draft'),
-      sent: await made('sent'),
-      accepted: await made('accepted'),
-      rejected: await made('rejected'),
-      expired: await made('expired'),
-    },
+    quotationsByStatus: forEachKey(
+      QUOTATION_STATUSES.filter(status => status !== 'superseded'),
+      status => countAndValue(made.find(sum => sum.status === status))
+    ),
     conversion: { shared, accepted, percent: percentOf(accepted, shared) },
     valueByStaff: valueByStaff.sort((a, b) => new Big(b.value).cmp(a.value)),
-    ...(await reportFollowUps(scope, subject, period, staff)),
+    ...(await reportFollowUps(report, timeZone, staff)),
+    newInquiries: await countCustomersAdded(report),
+    projectsByStatus: forEachKey(PROJECT_STATUSES, status => projects.find(project => project.status === status)?.count ?? 0),
   };
 }
