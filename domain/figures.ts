@@ -1,4 +1,8 @@
 import Big from 'big.js';
+import { QUOTATION_STATUSES } from './vocabulary';
+
+/** A report counts each number once, as its latest version. */
+export const REPORTED_STATUSES = QUOTATION_STATUSES.filter(status => status !== 'superseded');
 
 /** To one decimal place; null when there is nothing to divide by. */
 export const percentOf = (part: number, whole: number): string | null => (whole ? new Big(part).times(100).div(whole).toFixed(1) : null);

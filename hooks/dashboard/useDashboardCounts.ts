@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { monthStart } from '../../domain/days';
+import type { DashboardAnswer } from '../../domain/answers';
+import { monthFigures, withColleaguesIn, type MonthFigures } from '../../domain/figuresOfMonth';
 import { activeProjectsOf, isInCustomerView } from '../../domain/listFilters';
-import { listQuotations, quotationsSince } from '../../domain/quotationFilter';
 import { useToday } from '../app/useClock';
 import { useLocalRecords } from '../records/useLocalRecords';
 
@@ -19,12 +19,9 @@ export function usePipelineCounts(staffId: string | undefined): { openInquiries:
   );
 }
 
-/** The device holds every draft and sent quotation, but not every accepted one. */
-export function useMonthCount(status: 'draft' | 'sent', userId: string | undefined): number {
+export function useMonthFigures(userId: string | undefined, answer: DashboardAnswer | undefined): MonthFigures {
   const today = useToday();
-  const onDevice = useLocalRecords(localRecords => localRecords.quotations);
-  return useMemo(() => {
-    const filter = { status, userId, ...quotationsSince(monthStart(today), status) };
-    return listQuotations({ onDevice, fromServer: [], hasMore: false }, filter, today).length;
-  }, [onDevice, status, userId, today]);
+  const quotations = useLocalRecords(localRecords => localRecords.quotations);
+  const withColleagues = withColleaguesIn(answer, today);
+  return useMemo(() => monthFigures(quotations.all, userId, today, withColleagues), [quotations, userId, today, withColleagues]);
 }

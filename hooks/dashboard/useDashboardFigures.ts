@@ -7,12 +7,14 @@ import { useUserData } from '../records/useUserData';
 
 const REFRESH_MS = 60_000;
 
+export const useDashboardAnswer = (staffId: string | undefined, enabled = true): ServerQuery<DashboardAnswer> =>
+  useServerQuery<DashboardAnswer>('/dashboard', { userId: staffId, timeZone: phoneTimeZone() }, { enabled, refetchMs: REFRESH_MS });
+
 /** Refreshes the server's figures, and the records behind the device's own, on coming into view and every minute while there. */
 export function useDashboardFigures(staffId: string | undefined): ServerQuery<DashboardAnswer> {
   const visible = useIsFocused();
   const { sync } = useUserData();
-  const query = { userId: staffId, timeZone: phoneTimeZone() };
-  const remote = useServerQuery<DashboardAnswer>('/dashboard', query, { enabled: visible, refetchMs: REFRESH_MS });
+  const remote = useDashboardAnswer(staffId);
   // The sync keeps its own one-minute beat.
   useEffect(() => {
     if (visible) sync.request();

@@ -49,7 +49,7 @@ export const AcceptedChart = memo(function AcceptedChart({ months }: { months: D
           height={PLOT_HEIGHT}
           initialSpacing={MARGIN}
           endSpacing={0}
-          spacing={(width - AXIS_WIDTH - 2 * MARGIN) / (points.length - 1)}
+          spacing={(width - AXIS_WIDTH - 2 * MARGIN) / Math.max(1, points.length - 1)}
           disableScroll
           maxValue={step * SECTIONS}
           noOfSections={SECTIONS}

@@ -8,8 +8,7 @@ import { SPACE, type Tone } from '../../utils/designTokens';
 
 interface FigureTileProps {
   label: string;
-  /** A dash stands in until it is known. */
-  figure: number | string | undefined;
+  figure: number | string;
   /** Colours the tile while its count is above zero. */
   tone?: Tone;
   onPress: () => void;
@@ -19,12 +18,11 @@ interface FigureTileProps {
 export function FigureTile({ label, figure, tone, onPress }: FigureTileProps): ReactElement {
   const styles = useStyles();
   const tints = useTints();
-  const shown = figure ?? '–';
   const callsOut = figure ? tone : undefined;
   return (
-    <Tappable aria-label={`${shown} ${label}`} onPress={() => onPress()} style={[styles.tile, callsOut && tints[callsOut]]}>
+    <Tappable aria-label={`${figure} ${label}`} onPress={() => onPress()} style={[styles.tile, callsOut && tints[callsOut]]}>
       <AppText variant="figure" color={callsOut} maxFontSizeMultiplier={1.4}>
-        {shown}
+        {figure}
       </AppText>
       <AppText variant="detail" color={callsOut ? 'text' : 'muted'} maxFontSizeMultiplier={1.4}>
         {label}

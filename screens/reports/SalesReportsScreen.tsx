@@ -7,25 +7,27 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { RemoteStatus } from '../../components/RemoteStatus';
 import { Row } from '../../components/Stack';
-import type { ReportAnswer } from '../../domain/answers';
 import { asDay } from '../../domain/days';
 import { useServerQuery } from '../../hooks/api/useServerQuery';
+import { useScreenParams } from '../../hooks/app/useAppNavigation';
 import { useToday } from '../../hooks/app/useClock';
 import { phoneTimeZone } from '../../utils/phoneTimeZone';
 import { StaffFilter } from '../shared/StaffFilter';
 import { FollowUpReport } from './FollowUpReport';
+import { InquiryReport } from './InquiryReport';
 import { QuotationReport } from './QuotationReport';
 import { namedRange, RANGE_NAMES, type DayRange, type RangeName } from './reportRanges';
+import type { StoredReport } from './storedReport';
 
 export function SalesReportsScreen(): ReactElement {
   const { t } = useTranslation('dashboard', { keyPrefix: 'reports' });
   const today = useToday();
-  const [staffId, setStaffId] = useState<string>();
+  const [staffId, setStaffId] = useState(useScreenParams('Reports')?.staffId);
   const [chosen, setChosen] = useState<RangeName | DayRange>('month');
   const range = typeof chosen === 'string' ? namedRange(chosen, today) : chosen;
   const inOrder = range.from <= range.to;
   const query = { ...range, userId: staffId, timeZone: phoneTimeZone() };
-  const { data, error, isFetching, refetch } = useServerQuery<ReportAnswer>('/reports', query, { enabled: inOrder });
+  const { data, error, isFetching, refetch } = useServerQuery<StoredReport>('/reports', query, { enabled: inOrder });
   // A card for each colleague takes a while to draw, so the tap is answered first.
   const report = useDeferredValue(inOrder && data, false);
   return (
@@ -39,7 +41,7 @@ export function SalesReportsScreen(): ReactElement {
         hideLabel
         scrolls
         label={t('range')}
-        options={RANGE_NAMES.map(value => ({ value, label: t(value) }))}
+        options={RANGE_NAMES.map(value => ({ value, label: t(`ranges.${value}`) }))}
         value={chosen}
         onChange={setChosen}
       />
@@ -59,6 +61,7 @@ export function SalesReportsScreen(): ReactElement {
         <>
           <FollowUpReport report={report} />
           <QuotationReport report={report} />
+          <InquiryReport report={report} />
         </>
       )}
     </Page>

@@ -1,6 +1,6 @@
 import { isOwner } from '../../domain/access';
+import { notFound } from '../../domain/Refusal';
 import type { DashboardQuery } from '../../domain/requests/listQueries';
-import { notFound } from '../ApiError';
 import { checkTimeZone, dayIn } from '../calendar';
 import type { ReadScope } from '../repositories/scope';
 import { requireColleague } from './assignments';

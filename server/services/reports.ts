@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import type { ReportAnswer } from '../../domain/answers';
-import { forEachKey, percentOf } from '../../domain/figures';
+import { forEachKey, percentOf, REPORTED_STATUSES } from '../../domain/figures';
 import { fromMinorUnits } from '../../domain/pricing';
 import type { ReportQuery } from '../../domain/requests/listQueries';
-import { PROJECT_STATUSES, QUOTATION_STATUSES } from '../../domain/vocabulary';
+import { PROJECT_STATUSES } from '../../domain/vocabulary';
 import { businessDay, dayAfter, firstOfMonth, startOfDayIn } from '../calendar';
 import {
   countCustomersAdded,
@@ -40,10 +40,7 @@ export async function readReport(scope: ReadScope, query: ReportQuery): Promise<
     return active || sum ? { userId: id, name, ...countAndValue(sum) } : [];
   });
   return {
-    quotationsByStatus: forEachKey(
-      QUOTATION_STATUSES.filter(status => status !== 'superseded'),
-      status => countAndValue(made.find(sum => sum.status === status))
-    ),
+    quotationsByStatus: forEachKey(REPORTED_STATUSES, status => countAndValue(made.find(sum => sum.status === status))),
     conversion: { shared, accepted, percent: percentOf(accepted, shared) },
     valueByStaff: valueByStaff.sort((a, b) => new Big(b.value).cmp(a.value)),
     ...(await reportFollowUps(report, timeZone, staff)),

@@ -1,6 +1,6 @@
 export type AccountParams = {
   Dashboard: undefined;
-  Reports: undefined;
+  Reports: { staffId?: string } | undefined;
   More: undefined;
   Team: undefined;
   TeamMember: { id: string };

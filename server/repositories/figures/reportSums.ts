@@ -1,9 +1,9 @@
 // The sums behind the reports. They go by who did the work, not by who holds the customer now, so they answer totals only.
 import { sql as raw, type RawBuilder } from 'kysely';
+import { REPORTED_STATUSES } from '../../../domain/figures';
 import {
   FOLLOW_UP_STATUSES,
   PROJECT_STATUSES,
-  QUOTATION_STATUSES,
   type ContactResult,
   type FollowUpStatus,
   type LostReason,
@@ -42,7 +42,6 @@ type Fragment = RawBuilder<unknown>;
 
 const COUNT = raw`count(*) as count`;
 const COUNT_AND_SUM = raw`${COUNT}, cast(sum("totalMinor") as text) as "minorUnits"`;
-const LATEST_STATUSES = QUOTATION_STATUSES.filter(status => status !== 'superseded');
 
 const rowsOf = async <Row>({ sql }: ReportScope, query: Fragment): Promise<Row[]> => (await query.execute(sql)).rows as Row[];
 
@@ -56,7 +55,7 @@ export function sumQuotationsMade(scope: ReportScope, today: string): Promise<(Q
   return rowsOf(
     scope,
     raw`select case when status = 'sent' and "validUntil" < ${today} then 'expired' else status end as status, ${COUNT_AND_SUM}
-      from quotations where status in (${raw.join(LATEST_STATUSES)}) and ${within(scope, 'firstCreatedAt', 'firstCreatedBy')} group by 1`
+      from quotations where status in (${raw.join(REPORTED_STATUSES)}) and ${within(scope, 'firstCreatedAt', 'firstCreatedBy')} group by 1`
   );
 }
 
