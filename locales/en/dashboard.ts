@@ -53,13 +53,6 @@ export const dashboard = {
       caption: 'Customers who gave a reason on these days',
       empty: 'No reason for a lost sale was noted on these days.',
     },
-    lostReason: {
-      price: 'Price',
-      bought_elsewhere: 'Bought elsewhere',
-      design_or_stock: 'Design or stock',
-      plans_changed: 'Plans changed',
-      wrong_number: 'Wrong number',
-    },
     byStatus: {
       title: 'Quotations by status',
       caption: 'First made on these days, as they stand now',

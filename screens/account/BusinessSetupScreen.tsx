@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
+import { Panel } from '../../components/Panel';
 import { Thumbnail } from '../../components/Thumbnail';
 import { useBusinessSetup } from '../../hooks/account/useBusinessSetup';
 import { useSignOut } from '../../hooks/account/useSignOut';
@@ -14,6 +15,7 @@ import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
 import type { PickedPhoto } from '../../hooks/photos/usePhotoChoice';
 import { fieldNames } from '../../locales/en/validation';
 import { PhotoChooser, PREVIEW_SIZE } from '../products/PhotoChooser';
+import { ClosedDaysField } from '../settings/ClosedDaysField';
 import { BusinessFields } from './BusinessFields';
 import { businessForm, defaultsFromPhone } from './businessForm';
 
@@ -23,6 +25,7 @@ export function BusinessSetupScreen(): ReactElement {
   const [logo, setLogo] = useState<PickedPhoto>();
   const { confirmAndSignOut } = useSignOut();
   const form = useForm({ resolver: zodResolver(businessForm), defaultValues: defaultsFromPhone() });
+  const closedDays = useController({ control: form.control, name: 'closedDays' });
   useUnsavedText(form.formState.isDirty);
   const { submit, busy, failure } = useFormSubmit(form, business => setUp(business, logo));
   return (
@@ -41,6 +44,7 @@ export function BusinessSetupScreen(): ReactElement {
         control={form.control}
         logo={
           <PhotoChooser
+            form={form}
             label={fieldNames.logo}
             preview={<Thumbnail uri={logo?.uri} size={PREVIEW_SIZE} />}
             onPhoto={setLogo}
@@ -48,6 +52,14 @@ export function BusinessSetupScreen(): ReactElement {
           />
         }
       />
+      <Panel>
+        <ClosedDaysField
+          value={closedDays.field.value ?? []}
+          onChange={closedDays.field.onChange}
+          hint={t('setup.closedDaysHint')}
+          error={closedDays.fieldState.error?.message}
+        />
+      </Panel>
     </Page>
   );
 }

@@ -7,10 +7,10 @@ import type { Business } from '../../domain/records';
 import { businessCreate, businessPatch } from '../../domain/requests/businessRequests';
 import { fieldNames } from '../../locales/en/validation';
 import { phoneTimeZone } from '../../utils/phoneTimeZone';
-import { asTyped, typedDecimal, typedWhole } from '../../utils/typedFields';
+import { asTyped, typedPercent, typedWhole } from '../../utils/typedFields';
 
-export const businessForm = businessCreate.omit({ id: true, opensAt: true, closesAt: true, closedDays: true }).extend({
-  taxPercent: typedDecimal(fieldNames.tax).pipe(businessCreate.shape.taxPercent),
+export const businessForm = businessCreate.omit({ id: true, opensAt: true, closesAt: true, closedDates: true, messageTexts: true }).extend({
+  taxPercent: typedPercent(fieldNames.tax).pipe(businessCreate.shape.taxPercent),
   nextQuoteNo: typedWhole(fieldNames.nextQuoteNo).pipe(businessPatch.shape.nextQuoteNo.unwrap()).optional(),
 });
 
@@ -34,8 +34,11 @@ export function defaultsFromPhone(): BusinessValues {
     currency: currencyCode ?? CURRENCIES[country] ?? '',
     defaultUnit: SQUARE_FOOT_COUNTRIES.includes(country) ? 'sqft' : 'sqm',
     taxPercent: '',
+    taxName: '',
+    taxNumber: '',
     quotePrefix: 'Q-',
     terms: '',
+    closedDays: [],
   };
 }
 
@@ -46,6 +49,8 @@ export function valuesOf(business: Business): BusinessValues {
     phone: business.phone ?? '',
     address: business.address ?? '',
     taxPercent: asTyped(business.taxPercent),
+    taxName: business.taxName ?? '',
+    taxNumber: business.taxNumber ?? '',
     nextQuoteNo: String(business.nextQuoteNo),
   };
 }

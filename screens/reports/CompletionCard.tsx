@@ -25,7 +25,7 @@ export function CompletionCard({ name, figures }: { name: string; figures: Store
     { label: t('reports.followUps.noOutcome'), value: CONTACT_RESULTS.reduce((left, result) => left - results[result], done) },
   ].filter(({ value }) => value > 0);
   const reasons = joinWithDots(
-    ...LOST_REASONS.map(reason => !!lostReasons?.[reason] && `${t(`reports.lostReason.${reason}`)} ${lostReasons[reason]}`)
+    ...LOST_REASONS.map(reason => !!lostReasons?.[reason] && `${t(`followUps:lostReason.${reason}`)} ${lostReasons[reason]}`)
   );
   return (
     <Column role="group" aria-label={t('reports.followUps.of', { name })}>

@@ -25,7 +25,7 @@ export const FollowUpReport = memo(function FollowUpReport({ report }: { report:
       {lostReasons && (
         <BarList
           subject="lost"
-          bars={LOST_REASONS.map(id => ({ id, label: t(`reports.lostReason.${id}`), size: lostReasons[id] }))
+          bars={LOST_REASONS.map(id => ({ id, label: t(`followUps:lostReason.${id}`), size: lostReasons[id] }))
             .filter(({ size }) => size)
             .sort((a, b) => b.size - a.size)}
         />

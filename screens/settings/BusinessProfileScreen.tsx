@@ -7,6 +7,7 @@ import { FormText } from '../../components/forms/FormFields';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { useBusinessEdit } from '../../hooks/team/useBusinessEdit';
 import { fieldNames } from '../../locales/en/validation';
 import { BusinessFields } from '../account/BusinessFields';
@@ -17,6 +18,8 @@ export function BusinessProfileScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { back } = useAppNavigation();
   const { seen, saveChanges } = useBusinessEdit();
+  // The device may hold none of those that were shared. The server then refuses the change.
+  const hasShared = useLocalRecords(({ quotations }) => quotations.all.some(({ firstSentAt }) => firstSentAt));
   const form = useForm({ resolver: zodResolver(businessForm), defaultValues: valuesOf(seen) });
   const { control } = form;
   const { field: logo } = useController({ control, name: 'logoUrl' });
@@ -27,7 +30,10 @@ export function BusinessProfileScreen(): ReactElement {
     <FormPage title={t('profile.title')} {...saving} busy={saving.busy || uploading}>
       <BusinessFields
         control={control}
-        logo={<PhotoField label={fieldNames.logo} value={logo.value ?? null} onChange={logo.onChange} onBusyChange={setUploading} />}
+        fixedCurrency={hasShared ? seen.currency : undefined}
+        logo={
+          <PhotoField form={form} label={fieldNames.logo} value={logo.value ?? null} onChange={logo.onChange} onBusyChange={setUploading} />
+        }
         numbering={
           <FormText
             control={control}

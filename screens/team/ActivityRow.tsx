@@ -7,26 +7,25 @@ import { cardStyle } from '../../components/styles/cardStyle';
 import { themedStyles } from '../../contexts/appearance';
 import type { Activity } from '../../domain/activity';
 import { SPACE } from '../../utils/designTokens';
-import { joinWithDots, showDate, showDayAndTime, showTime } from '../../utils/displayFormats';
+import { joinWithDots, showDate, showTime } from '../../utils/displayFormats';
+import { describeActivity } from './activityText';
 
 export const ActivityRow = memo(function ActivityRow({ activity }: { activity: Activity }): ReactElement {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation(['team', 'common', 'followUps']);
   const styles = useStyles();
-  const { event, label, version = 1, result, dueAt, assigneeName, note } = activity.detail;
+  const { title, lines } = describeActivity(t, activity);
+  const { event, note } = activity.detail;
   const isForOwner = event === 'sent_to_owner';
-  const facts = joinWithDots(
-    label,
-    version > 1 && t('log.version', { version }),
-    result && t(`common:result.${result}`),
-    dueAt && t('log.due', { when: showDayAndTime(dueAt) }),
-    assigneeName && t('log.assignee', { name: assigneeName })
-  );
   return (
     <Row top gap="ms" style={styles.card}>
       <Avatar name={activity.userName} tone={isForOwner ? 'warning' : 'primary'} />
       <Column fill gap="none">
-        <AppText variant="strong">{t(`log.event.${event}`, { record: t(`log.record.${activity.entity}`) })}</AppText>
-        {!!facts && <AppText variant="detail">{facts}</AppText>}
+        <AppText variant="strong">{title}</AppText>
+        {lines.map(line => (
+          <AppText key={line} variant="detail">
+            {line}
+          </AppText>
+        ))}
         {!!note && (
           // What was sent to the owner exists nowhere else, so it is never cut short.
           <AppText variant="detail" selectable numberOfLines={isForOwner ? undefined : 3}>

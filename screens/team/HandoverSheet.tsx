@@ -17,16 +17,16 @@ interface HandoverSheetProps {
   member: StaffMember;
   workload: string | null;
   /** Who could take over. The first is proposed. */
-  heirs: StaffMember[];
+  candidates: StaffMember[];
   onClose: () => void;
 }
 
-export function HandoverSheet({ reason, member, workload, heirs, onClose }: HandoverSheetProps): ReactElement {
+export function HandoverSheet({ reason, member, workload, candidates, onClose }: HandoverSheetProps): ReactElement {
   const { t } = useTranslation('team');
   const api = useApi();
   const { run, busy, failure } = useAsyncAction();
-  const [handoverTo, setHandoverTo] = useState(heirs[0]?.id);
-  const names = { name: member.name, heir: heirs.find(({ id }) => id === handoverTo)?.name ?? '' };
+  const [handoverTo, setHandoverTo] = useState(candidates[0]?.id);
+  const names = { name: member.name, receiver: candidates.find(({ id }) => id === handoverTo)?.name ?? '' };
   const confirm = async (): Promise<void> => {
     if (reason === 'deactivate') await api('PATCH', `/users/${member.id}`, { active: false, handoverTo });
     else await api('POST', `/users/${member.id}/handover`, { handoverTo });
@@ -43,8 +43,8 @@ export function HandoverSheet({ reason, member, workload, heirs, onClose }: Hand
     >
       <AppText color="muted">{t(`${reason}.message`)}</AppText>
       <ChipGroup
-        label={t('heir')}
-        options={heirs.map(({ id, name }) => ({ value: id, label: name }))}
+        label={t('takesOver')}
+        options={candidates.map(({ id, name }) => ({ value: id, label: name }))}
         value={handoverTo}
         onChange={setHandoverTo}
       />

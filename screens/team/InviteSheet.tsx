@@ -1,33 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { AppText } from '../../components/AppText';
-import { FormChoice, FormText } from '../../components/forms/FormFields';
+import { FormText } from '../../components/forms/FormFields';
 import { Notice } from '../../components/Notice';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { inviteRequest } from '../../domain/requests/accountRequests';
-import { ROLES } from '../../domain/vocabulary';
 import { useApi } from '../../hooks/api/useApi';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
 import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
-import { fieldNames } from '../../locales/en/validation';
 import { newId } from '../../utils/newId';
 import { EMAIL_INPUT } from '../account/CredentialFields';
 import { LinkSheet } from './LinkSheet';
+import { RoleField } from './RoleField';
 
 const inviteForm = inviteRequest.omit({ id: true });
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation('team');
   const api = useApi();
   const [made, setMade] = useState<{ link: string; recipient: string }>();
   const form = useForm({ resolver: zodResolver(inviteForm), defaultValues: { email: '', role: 'sales' as const } });
-  const role = useWatch({ control: form.control, name: 'role' });
+  // The same invite keeps its id, so that trying again after a lost answer does not make a second.
+  const [ids] = useState(() => new Map<string, string>());
   const { submit, busy, failure } = useFormSubmit(form, async invite => {
-    const { link } = await api<{ link: string }>('POST', '/invites', { id: newId(), ...invite });
+    const key = JSON.stringify(invite);
+    const id = ids.get(key) ?? newId();
+    ids.set(key, id);
+    const { link } = await api<{ link: string }>('POST', '/invites', { id, ...invite });
     setMade({ link, recipient: invite.email });
   });
   useUnsavedText(form.formState.isDirty && !made);
@@ -35,7 +37,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   const close = async (): Promise<void> => {
     if (!form.getValues('email') || (await confirmDiscard())) onClose();
   };
-  const roles = ROLES.map(value => ({ value, label: t(`common:role.${value}`) }));
   return (
     <BottomSheet
       title={t('invite.action')}
@@ -43,10 +44,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
       footer={<ActionButton label={t('invite.create')} busy={busy} onPress={submit} />}
     >
       <FormText control={form.control} name="email" {...EMAIL_INPUT} autoComplete="off" onSubmitEditing={submit} />
-      <FormChoice control={form.control} name="role" label={fieldNames.role} options={roles} />
-      <AppText variant="detail" color="muted">
-        {t(`invite.may.${role}`)}
-      </AppText>
+      <RoleField control={form.control} name="role" />
       <Notice tone="danger" message={failure} />
     </BottomSheet>
   );
