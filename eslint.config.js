@@ -30,6 +30,8 @@ const zones = [
   })),
   { target: './server/repositories', from: ['./server/services', './server/routes'] },
   { target: './server/services', from: './server/routes' },
+  { target: ['./server/routes', './server/http'], from: './server/repositories' },
+  { target: ['./server/routes', './server/http'], from: './server/database', except: ['./outages.ts'] },
 ];
 const TESTS = ['tests/**', '**/*.test.{ts,tsx}'];
 
