@@ -10,13 +10,14 @@ import { quotationReference, showBoxes, sumRows, type LabelledValue } from './qu
 
 export type Visibility = Pick<Quotation, 'hideImages' | 'hideNames'>;
 
+export type MoneyFormat = Pick<Business, 'currency' | 'country'>;
+
 export interface DocumentParty {
   name: string;
   details: string[];
 }
 
 export interface DocumentLine {
-  id: string;
   position: number;
   title: string;
   details: string[];
@@ -29,18 +30,22 @@ export interface DocumentLine {
   amount: string;
 }
 
-export interface QuotationDocument {
+/** All but the lines. */
+export interface DocumentSummary {
   title: string;
   facts: LabelledValue[];
   logoUrl: string | null;
   business: DocumentParty;
   customer: DocumentParty;
   project: DocumentParty | null;
-  hasPhotos: boolean;
-  lines: DocumentLine[];
   sums: LabelledValue[];
   total: string;
   terms: string;
+}
+
+export interface QuotationDocument extends DocumentSummary {
+  hasPhotos: boolean;
+  lines: DocumentLine[];
 }
 
 /** Today's records. A quotation that has been shared uses its frozen copy of them instead. */
@@ -57,6 +62,9 @@ const t = i18next.getFixedT(null, 'quotations', 'document');
 
 const present = (...texts: (string | false | null)[]): string[] => texts.filter((text): text is string => !!text);
 
+/** A shared quotation keeps the currency and the digit grouping that it was sent with. */
+export const moneyFormatOf = ({ parties }: Quotation, business: Business): MoneyFormat => parties?.business ?? business;
+
 function lineWording(line: QuotationLine, position: number, hideNames: boolean): Pick<DocumentLine, 'title' | 'details'> {
   const size = showTileSize(line);
   const place = joinWithDots(line.areaLabel, line.areaSqm && `${showArea(line.areaSqm, 'sqft')} (${showArea(line.areaSqm, 'sqm')})`);
@@ -64,26 +72,25 @@ function lineWording(line: QuotationLine, position: number, hideNames: boolean):
   return { title: line.name, details: present(joinWithDots(line.code, t('size', { size }), line.finish), place) };
 }
 
-function documentLine(line: QuotationLine, position: number, visibility: Visibility, show: (amount: string) => string): DocumentLine {
+export function documentLine(line: QuotationLine, visibility: Visibility, money: MoneyFormat): DocumentLine {
+  const position = line.sortOrder + 1;
   const unit = i18next.t(`unit.${line.rateBasis}`);
   return {
-    id: line.id,
     position,
     ...lineWording(line, position, visibility.hideNames),
     imageUrl: visibility.hideImages ? null : line.imageUrl,
     boxes: showBoxes(line.boxes),
     contents: line.rateBasis === 'box' ? t('perBox', { count: line.tilesPerBox }) : `${printedQuantity(line)} ${unit}`,
-    rate: show(line.rate),
+    rate: showAmount(line.rate, money),
     rateBasis: t('per', { unit }),
-    amount: show(line.amount),
+    amount: showAmount(line.amount, money),
   };
 }
 
-export function quotationDocument(quotation: Quotation, visibility: Visibility, sources: DocumentSources): QuotationDocument {
+export function documentSummary(quotation: Quotation, sources: DocumentSources): DocumentSummary {
   const { business, customer, project, salesperson } =
     quotation.parties ?? partiesOf(sources.business, sources.customer, sources.project, sources.salesperson);
   const show = (amount: string): string => showAmount(amount, business);
-  const lines = quotation.lines.map((line, index) => documentLine(line, index + 1, visibility, show));
   const taxNumber = business.taxNumber && t('taxNumber', { taxName: business.taxName ?? fieldNames.tax, number: business.taxNumber });
   return {
     title: `${t('heading')} ${quotationReference(quotation)}`,
@@ -98,10 +105,14 @@ export function quotationDocument(quotation: Quotation, visibility: Visibility, 
     business: { name: business.name, details: present(business.address, business.phone, taxNumber) },
     customer: { name: customer.name, details: present(customer.address, customer.phone, customer.email) },
     project: project && { name: project.name, details: present(project.siteAddress) },
-    hasPhotos: lines.some(line => line.imageUrl),
-    lines,
     sums: sumRows(quotation, business.taxName, show),
     total: show(quotation.total),
     terms: business.terms,
   };
+}
+
+export function quotationDocument(quotation: Quotation, visibility: Visibility, sources: DocumentSources): QuotationDocument {
+  const money = moneyFormatOf(quotation, sources.business);
+  const lines = quotation.lines.map(line => documentLine(line, visibility, money));
+  return { ...documentSummary(quotation, sources), hasPhotos: lines.some(line => line.imageUrl), lines };
 }

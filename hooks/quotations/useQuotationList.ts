@@ -14,7 +14,7 @@ interface QuotationList extends Omit<QuotationPages, 'loaded'> {
   isComplete: boolean;
 }
 
-/** The device holds every draft and sent quotation. The others also come from the server. */
+/** The device holds every draft and sent quotation, and this month's accepted ones. The others also come from the server. */
 export function useQuotationList({ status, thisMonth, staffId }: NonNullable<ScreenParams['Quotations']>, search: string): QuotationList {
   const today = useToday();
   const onDevice = useLocalRecords(localRecords => localRecords.quotations);
@@ -23,7 +23,7 @@ export function useQuotationList({ status, thisMonth, staffId }: NonNullable<Scr
     () => ({ status, userId: staffId, ...(thisMonth && quotationsSince(monthStart(today), status)) }),
     [status, staffId, thisMonth, today]
   );
-  const needsServer = status !== 'draft' && status !== 'sent';
+  const needsServer = status !== 'draft' && status !== 'sent' && !(status === 'accepted' && thisMonth);
   const { loaded, ...pages } = useQuotationPages(filter, search, needsServer);
   const hasMore = !!loaded?.nextCursor && !pages.error;
   const items = useMemo(() => {

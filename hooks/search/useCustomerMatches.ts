@@ -11,8 +11,8 @@ const byName = sortedIndex<Customer>(customerSearchText);
 export function useCustomerMatches(typed: string, view: CustomerView, staffId?: string): Customer[] {
   const customers = useLocalRecords(localRecords => localRecords.customers);
   return useMemo(() => {
-    const matches = byName(customers).filter(customerMatcher(typed));
-    const views: CustomerView[] = view === 'all' && typed.trim() ? ['all', 'archived'] : [view];
-    return views.flatMap(each => matches.filter(customer => isInCustomerView(customer, each, staffId)));
+    const matches = typed ? byName(customers).filter(customerMatcher(typed)) : byName(customers);
+    const inView = (shown: CustomerView): Customer[] => matches.filter(customer => isInCustomerView(customer, shown, staffId));
+    return view === 'all' && typed.trim() ? inView(view).concat(inView('archived')) : inView(view);
   }, [customers, typed, view, staffId]);
 }

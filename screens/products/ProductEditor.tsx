@@ -103,7 +103,7 @@ export function ProductEditor({ product }: { product?: Product }): ReactElement 
         label={fieldNames.rateBasis}
         options={RATE_BASES.map(value => ({ value, label: t(`basis.${value}`) }))}
       />
-      <PhotoField label={fieldNames.photo} value={photo.value ?? null} onChange={photo.onChange} onBusyChange={setUploading} />
+      <PhotoField form={form} label={fieldNames.photo} value={photo.value ?? null} onChange={photo.onChange} onBusyChange={setUploading} />
       {product && (
         <>
           <FormSwitch control={control} name="active" label={fieldNames.active} hint={t('activeHint')} />

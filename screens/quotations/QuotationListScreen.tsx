@@ -16,6 +16,7 @@ import { isOwner } from '../../domain/access';
 import type { Quotation } from '../../domain/records';
 import { QUOTATION_STATUSES } from '../../domain/vocabulary';
 import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
+import { useCountWithColleagues } from '../../hooks/dashboard/useCountWithColleagues';
 import { useQuotationList } from '../../hooks/quotations/useQuotationList';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { useSyncNow } from '../../hooks/sync/useSyncState';
@@ -37,6 +38,7 @@ export function QuotationListScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const owner = useLocalRecords(({ me }) => isOwner(me));
   const { items, isComplete, isFetching, error, loadMore, reload } = useQuotationList({ status, thisMonth, staffId }, search.trim());
+  const withColleagues = useCountWithColleagues({ status, thisMonth, staffId });
   const syncNow = useSyncNow();
   const statuses = QUOTATION_STATUSES.map(value => ({ value, label: t(`common:quotationStatus.${value}`) }));
   const retry = { label: t('common:retry'), onPress: reload };
@@ -61,6 +63,7 @@ export function QuotationListScreen(): ReactElement {
           </AppText>
         )}
       </Row>
+      {withColleagues > 0 && !search && <Notice tone="muted" message={t('list.withColleagues', { count: withColleagues })} />}
       {error instanceof Unreachable ? (
         <Notice tone="muted" icon="cloud-off" message={t('list.partial')} action={retry} />
       ) : (

@@ -8,14 +8,15 @@ import type { Quotation } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useToday } from '../../hooks/app/useClock';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
-import { joinWithDots, showAmount, showDate, showDay } from '../../utils/displayFormats';
+import { showAmount, showDate, showDay } from '../../utils/displayFormats';
+import { moneyFormatOf } from '../../utils/quotationDocument';
 import { quotationReference } from '../../utils/quotationLabels';
 import { NextStepPill } from './NextStepPill';
 import { QuotationPills } from './QuotationPills';
 
 export const QuotationRow = memo(function QuotationRow({ quotation }: { quotation: Quotation }): ReactElement {
   const { t } = useTranslation('quotations');
-  const { id, customerId, parties, total, validUntil, acceptedAt, createdAt } = quotation;
+  const { id, customerId, total, validUntil, acceptedAt, createdAt } = quotation;
   const navigation = useAppNavigation();
   const status = statusOn(quotation, useToday());
   const isOpen = OPEN_QUOTATION_STATUSES.includes(status);
@@ -25,7 +26,7 @@ export const QuotationRow = memo(function QuotationRow({ quotation }: { quotatio
   return (
     <ListRow
       title={quotationReference(quotation)}
-      subtitle={joinWithDots(customerName, salesperson && t('list.by', { name: salesperson }))}
+      subtitle={customerName}
       pills={
         <>
           <QuotationPills id={id} status={status} />
@@ -34,12 +35,17 @@ export const QuotationRow = memo(function QuotationRow({ quotation }: { quotatio
       }
       trailing={
         <>
-          <AppText variant="strong">{showAmount(total, { ...business, ...parties?.business })}</AppText>
+          <AppText variant="strong">{showAmount(total, moneyFormatOf(quotation, business))}</AppText>
           <AppText variant="detail" color="muted">
             {isOpen
               ? t(status === 'expired' ? 'list.ended' : 'list.until', { day: showDay(validUntil) })
               : showDate(acceptedAt ?? createdAt)}
           </AppText>
+          {!!salesperson && (
+            <AppText variant="detail" color="muted" numberOfLines={1}>
+              {t('list.by', { name: salesperson })}
+            </AppText>
+          )}
         </>
       }
       onPress={() => navigation.open('QuotationPreview', { id })}

@@ -7,6 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { Page } from '../../../components/Page';
 import { RecordList } from '../../../components/RecordList';
 import { Row } from '../../../components/Stack';
+import { useAfterPaint } from '../../../components/useAfterPaint';
 import { LIMITS } from '../../../domain/limits';
 import { draftDefaults } from '../../../domain/quotationChanges';
 import type { Quotation, QuotationLine } from '../../../domain/records';
@@ -28,6 +29,9 @@ import { DraftTerms } from './DraftTerms';
 import { DraftTotals } from './DraftTotals';
 import { LineSheet } from './LineSheet';
 import { useDraftLines } from './useDraftLines';
+
+/** Under more lines than this, the terms start out of view on any phone. */
+const SCREENFUL = 10;
 
 type DraftEditorProps = Omit<NonNullable<ScreenParams['QuotationEditor']>, 'id'> & { saved: Quotation | undefined };
 
@@ -65,6 +69,7 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
     [form, saved, addedCustomer, lines.length]
   );
   const terms = useMemo(() => <DraftTerms form={form} lines={lines} isRevision={!!saved?.parentId} />, [form, lines, saved]);
+  const showsTerms = useAfterPaint<boolean>(true, lines.length <= SCREENFUL);
 
   const footer = (
     <>
@@ -79,7 +84,7 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
 
   return (
     <Page fixed title={t(saved ? 'editor.editTitle' : 'editor.newTitle')} footer={footer}>
-      <RecordList items={lines} renderRow={renderRow} header={header} footer={terms} />
+      <RecordList items={lines} renderRow={renderRow} header={header} footer={showsTerms ? terms : undefined} />
       <ProductPickerSheet
         visible={picking}
         selectedIds={project?.productIds}

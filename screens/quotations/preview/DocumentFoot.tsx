@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../components/Panel';
-import type { QuotationDocument } from '../../../utils/quotationDocument';
+import type { DocumentSummary } from '../../../utils/quotationDocument';
 import { SumRows } from '../SumRows';
 import { PartyText } from './PartyText';
 
-export function DocumentFoot({ document }: { document: QuotationDocument }): ReactElement {
+export const DocumentFoot = memo(function DocumentFoot({ document }: { document: DocumentSummary }): ReactElement {
   const { t } = useTranslation('quotations');
   return (
     <Panel>
@@ -13,4 +13,4 @@ export function DocumentFoot({ document }: { document: QuotationDocument }): Rea
       {!!document.terms && <PartyText caption={t('document.terms')} party={{ details: [document.terms] }} />}
     </Panel>
   );
-}
+});

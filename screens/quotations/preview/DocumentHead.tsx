@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../../components/DetailRow';
 import { Panel } from '../../../components/Panel';
 import { Column, Row } from '../../../components/Stack';
-import type { QuotationDocument } from '../../../utils/quotationDocument';
+import type { DocumentSummary } from '../../../utils/quotationDocument';
 import { ServerImage } from '../../products/ServerImage';
 import { PartyText } from './PartyText';
 
-export function DocumentHead({ document }: { document: QuotationDocument }): ReactElement {
+export const DocumentHead = memo(function DocumentHead({ document }: { document: DocumentSummary }): ReactElement {
   const { t } = useTranslation('quotations');
   return (
     <Panel>
@@ -26,4 +26,4 @@ export function DocumentHead({ document }: { document: QuotationDocument }): Rea
       {document.project && <PartyText caption={t('document.project')} party={document.project} />}
     </Panel>
   );
-}
+});

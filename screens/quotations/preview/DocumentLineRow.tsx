@@ -3,12 +3,20 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Panel } from '../../../components/Panel';
 import { Column, Row } from '../../../components/Stack';
+import type { QuotationLine } from '../../../domain/records';
 import { joinWithDots } from '../../../utils/displayFormats';
-import type { DocumentLine } from '../../../utils/quotationDocument';
+import { documentLine, type MoneyFormat, type Visibility } from '../../../utils/quotationDocument';
 import { ServerImage } from '../../products/ServerImage';
 import { PartyText } from './PartyText';
 
-export const DocumentLineRow = memo(function DocumentLineRow({ line }: { line: DocumentLine }): ReactElement {
+interface DocumentLineRowProps extends Visibility {
+  quotationLine: QuotationLine;
+  money: MoneyFormat;
+}
+
+/** Words its own line, so that a long quotation words only those in view. */
+export const DocumentLineRow = memo(function DocumentLineRow({ quotationLine, money, ...visibility }: DocumentLineRowProps): ReactElement {
+  const line = documentLine(quotationLine, visibility, money);
   return (
     <Panel>
       <Row top gap="ms">

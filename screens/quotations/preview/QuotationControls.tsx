@@ -11,7 +11,6 @@ import type { Quotation } from '../../../domain/records';
 import type { QuotationStatus } from '../../../domain/vocabulary';
 import { fieldNames } from '../../../locales/en/validation';
 import { showDate } from '../../../utils/displayFormats';
-import { ContactButtons } from '../../followUps/ContactButtons';
 import { QuotationPills } from '../QuotationPills';
 import { TaxRateNotice } from '../TaxRateNotice';
 import type { QuotationActions } from './useQuotationActions';
@@ -26,7 +25,7 @@ interface QuotationControlsProps {
 /** The part of the preview that is for staff: the status, what can be done next, and the two switches. */
 export function QuotationControls({ quotation, status, total, actions }: QuotationControlsProps): ReactElement {
   const { t } = useTranslation(['quotations', 'common']);
-  const { id, customerId, parentId, taxPercent, sentAt, acceptedAt } = quotation;
+  const { id, parentId, taxPercent, sentAt, acceptedAt } = quotation;
   const isCurrent = status !== 'superseded';
   return (
     <Panel>
@@ -83,7 +82,6 @@ export function QuotationControls({ quotation, status, total, actions }: Quotati
             )}
             <ActionButton grow small variant="outlined" icon="event" label={t('preview.followUp')} onPress={actions.scheduleFollowUp} />
           </Row>
-          <ContactButtons customerId={customerId} quotationId={id} />
           <Column gap="none">
             {(['hideImages', 'hideNames'] as const).map(name => (
               <SwitchRow

@@ -1,10 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MenuRow } from '../../../components/MenuRow';
 import { Panel } from '../../../components/Panel';
+import { Column } from '../../../components/Stack';
 import type { Customer, Project, Quotation } from '../../../domain/records';
 import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
+import { SPACE } from '../../../utils/designTokens';
 import { joinWithDots } from '../../../utils/displayFormats';
+import { ContactButtons } from '../../followUps/ContactButtons';
 import { NewerVersionLink } from './NewerVersionLink';
 
 interface QuotationLinksProps {
@@ -16,15 +20,21 @@ interface QuotationLinksProps {
 export const QuotationLinks = memo(function QuotationLinks({ quotation, customer, project }: QuotationLinksProps): ReactElement {
   const { t } = useTranslation(['customers', 'projects']);
   const { open } = useAppNavigation();
+  const isSuperseded = quotation.status === 'superseded';
   return (
     <Panel flush>
-      {quotation.status === 'superseded' && <NewerVersionLink quotation={quotation} />}
+      {isSuperseded && <NewerVersionLink quotation={quotation} />}
       <MenuRow
         icon="person-outline"
         title={customer.name}
         subtitle={joinWithDots(t('one'), customer.archived && t('archive.pill'))}
         onPress={() => open('CustomerDetail', { id: customer.id })}
       />
+      {!isSuperseded && (
+        <Column style={styles.contact}>
+          <ContactButtons customerId={customer.id} quotationId={quotation.id} />
+        </Column>
+      )}
       {project && (
         <MenuRow
           icon="home-work"
@@ -36,3 +46,5 @@ export const QuotationLinks = memo(function QuotationLinks({ quotation, customer
     </Panel>
   );
 });
+
+const styles = StyleSheet.create({ contact: { paddingHorizontal: SPACE.ms, paddingBottom: SPACE.ms } });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
@@ -8,11 +8,12 @@ import { Page } from '../../../components/Page';
 import { Section } from '../../../components/Panel';
 import { RecordList } from '../../../components/RecordList';
 import { Column, Row } from '../../../components/Stack';
+import { useAfterPaint } from '../../../components/useAfterPaint';
 import { isEditable, shareObstacle, statusOn } from '../../../domain/quotationStatus';
-import type { Quotation } from '../../../domain/records';
+import type { Quotation, QuotationLine } from '../../../domain/records';
 import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
 import { SPACE } from '../../../utils/designTokens';
-import { quotationDocument, type DocumentLine, type DocumentSources } from '../../../utils/quotationDocument';
+import { documentSummary, moneyFormatOf, type DocumentSources } from '../../../utils/quotationDocument';
 import { quotationReference } from '../../../utils/quotationLabels';
 import { RefusedRecordCard } from '../../sync/RefusedRecordCard';
 import { DocumentFoot } from './DocumentFoot';
@@ -22,17 +23,21 @@ import { QuotationControls } from './QuotationControls';
 import { QuotationLinks } from './QuotationLinks';
 import { useQuotationActions } from './useQuotationActions';
 
-const renderRow = (line: DocumentLine): ReactElement => <DocumentLineRow line={line} />;
+const NO_LINES: QuotationLine[] = [];
 
 export function QuotationPreview({ quotation, sources }: { quotation: Quotation; sources: DocumentSources }): ReactElement {
   const { t } = useTranslation(['quotations', 'common']);
   const navigation = useAppNavigation();
   const actions = useQuotationActions(quotation, sources);
   const { hideImages, hideNames } = actions.visibility;
-  const document = useMemo(
-    () => quotationDocument(quotation, { hideImages, hideNames }, sources),
-    [quotation, hideImages, hideNames, sources]
+  const document = useMemo(() => documentSummary(quotation, sources), [quotation, sources]);
+  const money = moneyFormatOf(quotation, sources.business);
+  const renderRow = useCallback(
+    (line: QuotationLine) => <DocumentLineRow quotationLine={line} money={money} hideImages={hideImages} hideNames={hideNames} />,
+    [money, hideImages, hideNames]
   );
+  // The lines start below the fold, so they wait for the first frame.
+  const isPainted = useAfterPaint<boolean>(true, false);
   const status = statusOn(quotation, sources.today);
   const isDraft = isEditable(status);
   const obstacle = shareObstacle(quotation, sources.today);
@@ -83,7 +88,12 @@ export function QuotationPreview({ quotation, sources }: { quotation: Quotation;
       actions={isDraft && <IconButton icon="delete-outline" label={t('preview.deleteDraft')} onPress={actions.deleteDraft} />}
       footer={footer}
     >
-      <RecordList items={document.lines} renderRow={renderRow} header={header} footer={<DocumentFoot document={document} />} />
+      <RecordList
+        items={isPainted ? quotation.lines : NO_LINES}
+        renderRow={renderRow}
+        header={header}
+        footer={isPainted ? <DocumentFoot document={document} /> : undefined}
+      />
     </Page>
   );
 }

@@ -4,11 +4,11 @@ import { button, openQuotation, shown } from '../support/quotations';
 
 const pageWith = parameter => url => url.pathname.endsWith('/quotations') && url.searchParams.has(parameter);
 
-// A full first page of drafts, which the device has anyway, then one accepted quotation that only the server has.
+// A full first page of drafts, which the device has anyway, then one rejected quotation that only the server has.
 test.beforeEach(async ({ shop: { owner } }) => {
   const [customer, product] = await Promise.all([owner.addCustomer(), owner.addProduct()]);
   const { id } = await owner.share(await owner.addQuotation(customer, product));
-  await owner.call('PATCH', `/quotations/${id}`, { status: 'accepted' });
+  await owner.call('PATCH', `/quotations/${id}`, { status: 'rejected' });
   for (let made = 0; made < 30; made += 1) await owner.addQuotation(customer, product);
 });
 

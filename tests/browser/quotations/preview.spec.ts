@@ -30,14 +30,28 @@ test('N3: accepting asks first, works offline, wins the project and offers to ca
   await expect.poll(statuses).toEqual(['accepted', 'won', 'cancelled']);
 });
 
+test('C9: an expired quotation is renewed and accepted from its page', async ({ page, shop: { owner } }) => {
+  await owner.share(await owner.addQuotation(await owner.addCustomer(), await owner.addProduct(), { validUntil: dayFromToday(0) }));
+  await signIn(page, owner);
+  await goOffline(page);
+  await page.clock.setSystemTime(shopTime(2, '12:00'));
+  await page.reload();
+  await openQuotation(page);
+  await expect(button(page, 'Accepted')).toHaveCount(0);
+  await button(page, 'Renew and accept').click();
+  await button(question(page), 'Renew and accept').click();
+  await expect(page.getByRole('heading', { name: 'Q-0001 v2' })).toBeVisible();
+  await expect(shown(page, /^Accepted on/)).toBeVisible();
+});
+
 test('a rejected quotation can be revised, and deleting that draft brings it back', async ({ page, shop: { owner } }) => {
   await owner.share(await owner.addQuotation(await owner.addCustomer(), await owner.addProduct()));
   await signIn(page, owner);
   await openQuotation(page);
   await expect(button(page, 'Delete draft')).toHaveCount(0);
   await button(page, 'Rejected').click();
-  await expect(question(page)).toContainText('This cannot be taken back.');
-  await button(question(page), 'Mark rejected').click();
+  await expect(page.getByRole('dialog')).toContainText('This cannot be taken back.');
+  await button(page, 'Mark rejected').click();
   await button(page, 'Revise').click();
 
   await button(page, 'Delete draft').click();
@@ -96,15 +110,15 @@ test('the list pages through closed quotations, and filters by status, month and
   const [customer, product] = await Promise.all([priya.addCustomer(), owner.addProduct()]);
   for (let made = 0; made < 35; made += 1) {
     const { id } = await priya.share(await priya.addQuotation(customer, product));
-    await priya.call('PATCH', `/quotations/${id}`, { status: 'accepted' });
+    await priya.call('PATCH', `/quotations/${id}`, { status: 'rejected' });
   }
   await owner.addQuotation(customer, product);
   await signIn(page, owner);
   await openTab(page, 'Quotations');
-  await expect(button(page, /^Q-0035 /)).toContainText('Accepted');
+  await expect(button(page, /^Q-0035 /)).toContainText('Rejected');
   await expectAccessible(page);
 
-  await page.getByRole('radio', { name: 'Accepted' }).click();
+  await page.getByRole('radio', { name: 'Rejected' }).click();
   await button(page, /^Q-0035 /).hover();
   await scrollToEnd(button(page, /^Q-0001 /));
   await expect(shown(page, '35 quotations')).toBeVisible();
