@@ -151,3 +151,61 @@ test('N6: due, on time, late, open and cancelled, without logged contacts or und
   });
   expect(followUps).toMatchObject({ due: 7, open: 2, completionPercent: '66.7' });
 });
+
+test('N6: neither putting off a missed call nor a handover improves a figure', async () => {
+  const { owner, priya, rahul } = await api.openShop();
+  const customer = await priya.addCustomer();
+  const [done, ...missed] = await Promise.all([1, 2, 3].map(hours => priya.addFollowUp(customer, { dueAt: api.fromNow(hours * HOUR) })));
+  await complete(priya, done);
+  api.pass(DAY);
+  const figuresOf = async person => (await get(person, '/reports', { from: '2027-03-10', to: '2027-03-12' })).followUps;
+  await priya.call('PATCH', `/follow-ups/${missed[0].id}`, { dueAt: api.fromNow(5 * DAY) });
+  await owner.call('POST', `/users/${priya.id}/handover`, { handoverTo: rahul.id });
+  expect(await figuresOf(priya)).toMatchObject({ due: 3, open: 2, moved: 1, completionPercent: '33.3' });
+  expect(await figuresOf(rahul)).toMatchObject({ due: 0, completionPercent: null });
+
+  await complete(rahul, missed[0]);
+  expect(await figuresOf(priya)).toMatchObject({ due: 3, doneOnTime: 1, doneLate: 1, completionPercent: '66.7' });
+});
+
+test('a follow-up is on its day until that day ends in the zone asked for, across a clock change', async () => {
+  const { priya } = await api.openShop();
+  const customer = await priya.addCustomer();
+  const followUps = await Promise.all([1, 2].map(() => priya.addFollowUp(customer, { dueAt: '2027-03-14T15:00:00Z' })));
+  api.setTime('2027-03-15T05:00:00Z');
+  await complete(priya, followUps[0], { completedAt: '2027-03-15T03:59:59Z' });
+  await complete(priya, followUps[1], { completedAt: '2027-03-15T04:00:00Z' });
+  const report = await get(priya, '/reports', { from: '1970-01-01', to: '2199-12-31', timeZone: 'America/New_York' });
+  expect(report.followUps).toMatchObject({ due: 2, doneOnTime: 1, doneLate: 1 });
+});
+
+test('a reason that is given with the contact and again with the rejection is one lost sale', async () => {
+  const { owner, priya } = await api.openShop();
+  const customer = await priya.addCustomer();
+  const sent = await priya.share(await priya.addQuotation(customer, await owner.addProduct()));
+  await complete(priya, await priya.addFollowUp(customer, { dueAt: START }), { result: 'not_interested', lostReason: 'price' });
+  await priya.call('PATCH', `/quotations/${sent.id}`, { status: 'rejected', lostReason: 'price' });
+  expect((await get(owner, '/reports')).lostReasons).toMatchObject({ price: 1, bought_elsewhere: 0 });
+});
+
+test('a salesperson’s figures outlast a reassignment, and say how much is now with a colleague', async () => {
+  const { owner, priya, rahul } = await tradingShop();
+  const before = await get(priya, '/dashboard');
+  expect(before.withColleagues).toEqual({ draft: 0, sent: 0, accepted: 0, acceptedValue: '0.00' });
+  await owner.call('POST', `/users/${priya.id}/handover`, { handoverTo: rahul.id });
+  const { withColleagues, ...figures } = await get(priya, '/dashboard');
+  expect(figures).toEqual(await get(owner, '/dashboard', { userId: priya.id }));
+  expect(figures).toMatchObject({ quotationsThisMonth: before.quotationsThisMonth, acceptedByMonth: before.acceptedByMonth });
+  expect(withColleagues).toEqual({ draft: 1, sent: 1, accepted: 1, acceptedValue: '18880.00' });
+  expect(await priya.list('/quotations')).toEqual([]);
+});
+
+test('an archived customer’s project is not active', async () => {
+  const { priya } = await api.openShop();
+  const customer = await priya.addCustomer();
+  await priya.addProject(customer);
+  await priya.call('PATCH', `/customers/${customer.id}`, { archived: true });
+  expect((await get(priya, '/dashboard')).activeProjects).toBe(0);
+  expect(await priya.list('/projects', { active: true })).toEqual([]);
+  expect(await priya.list('/projects', { active: false })).toHaveLength(1);
+});

@@ -91,11 +91,15 @@ async function staffOf(database: Database, { id, timeZone }: Business): Promise<
   };
 }
 
+/** Someone who worked on this customer under that name comes first, since names can be changed or shared. */
+const idOfName = ({ log, staff }: CustomerHistory, name = ''): string | undefined =>
+  log.find(({ userName }) => userName === name)?.userId ?? staff.idByName.get(name);
+
 /** A record's changes of hands on either side of a write. The log names only who received it. */
-function reassignmentsAround({ log, staff }: CustomerHistory, id: string, stamp: number): { receiverBefore?: string; next?: Entry } {
-  const entries = log.filter(({ entityId, detail }) => entityId === id && detail.event === 'reassigned');
+function reassignmentsAround(history: CustomerHistory, id: string, stamp: number): { receiverBefore?: string; next?: Entry } {
+  const entries = history.log.filter(({ entityId, detail }) => entityId === id && detail.event === 'reassigned');
   const name = entries.findLast(entry => entry.stamp < stamp)?.detail.assigneeName;
-  return { receiverBefore: name && staff.idByName.get(name), next: entries.find(entry => entry.stamp >= stamp) };
+  return { receiverBefore: name && idOfName(history, name), next: entries.find(entry => entry.stamp >= stamp) };
 }
 
 function holderBefore(history: CustomerHistory, stamp: number): string {
@@ -115,7 +119,7 @@ function assigneeBefore(history: CustomerHistory, followUp: FollowUp, stamp: num
   if (wentWithCustomer) return holderId;
   if (receiverBefore) return receiverBefore;
   // A follow-up is either the customer's holder's or an owner's, and only an owner can pass it on by itself.
-  if (history.staff.idByName.get(next.detail.assigneeName ?? '') !== holderId) return holderId;
+  if (idOfName(history, next.detail.assigneeName) !== holderId) return holderId;
   return followUp.createdBy === holderId ? next.userId : followUp.createdBy;
 }
 
