@@ -18,6 +18,8 @@ export interface SettleQuestion {
   lostReason?: LostReason | null;
   /** The contact that raised the question. Undoing it withdraws the question, and its own next step is not offered for cancelling. */
   contactId?: string;
+  /** Not called when the question is withdrawn. */
+  onClosed?: () => void;
 }
 
 export interface MoveManyRequest {

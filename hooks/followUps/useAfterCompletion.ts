@@ -3,7 +3,7 @@ import { linksOf, type Links } from '../../domain/followUps/inquiryWork';
 import { dayBounds, nextDueFollowUp } from '../../domain/followUps/lists';
 import { hasAnythingToSettle, workToSettle } from '../../domain/followUps/settlement';
 import { i18next } from '../../locales/i18n';
-import { showToast } from '../../stores/feedback';
+import { dismissToast, showToast, useFeedback } from '../../stores/feedback';
 import { openSheet, setJustSaved } from '../../stores/followUpSheets';
 import { planText } from '../../utils/followUpText';
 import { useLocalRecordsReader } from '../records/useLocalRecords';
@@ -37,10 +37,19 @@ export function useAfterCompletion(): (saved: SavedContact) => void {
     const isFinal = result === 'ordered' || result === 'not_interested';
     const asks = isFinal && hasAnythingToSettle(workToSettle(records, customer.id, id));
     const goesOn = wasPlanned && !!nextDueFollowUp(records.followUps, followUp, dayBounds(new Date()));
-    setJustSaved(goesOn ? { followUp, completedAt, message } : null);
-    // The question covers the bar and its Undo.
-    if (asks || !goesOn) showToast({ message, action: { label: i18next.t('undo'), onPress: () => undo(id, completedAt) } });
-    if (asks)
-      openSheet({ kind: 'settle', customer, result, lostReason, contactId: id, links: linksOf(viewed?.quotationId ? viewed : followUp) });
+    const offerNext = (): void => setJustSaved(goesOn ? { followUp, completedAt, message } : null);
+    const action = { label: i18next.t('undo'), onPress: () => undo(id, completedAt) };
+    if (asks || !goesOn) showToast({ message, action });
+    if (!asks) return offerNext();
+
+    // The question would cover the bar, so the toast holds Undo until it is answered.
+    const onClosed = (): void => {
+      const toast = useFeedback.getState().toasts.find(each => each.action === action);
+      if (toast && goesOn) dismissToast(toast.id);
+      offerNext();
+    };
+    setJustSaved(null);
+    const links = linksOf(viewed?.quotationId ? viewed : followUp);
+    openSheet({ kind: 'settle', customer, result, lostReason, links, contactId: id, onClosed });
   };
 }

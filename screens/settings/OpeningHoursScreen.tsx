@@ -10,6 +10,7 @@ import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Stack';
 import { businessPatch } from '../../domain/requests/businessRequests';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useToday } from '../../hooks/app/useClock';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard';
 import { useBusinessEdit } from '../../hooks/team/useBusinessEdit';
@@ -25,9 +26,12 @@ export function OpeningHoursScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { back } = useAppNavigation();
   const { seen, saveChanges } = useBusinessEdit();
+  const today = useToday();
+  // Dates that have passed close nothing, and go with the next save.
+  const comingDates = seen.closedDates.filter(day => day >= today);
   const form = useForm({
     resolver,
-    defaultValues: { opensAt: seen.opensAt, closesAt: seen.closesAt, closedDays: seen.closedDays, closedDates: seen.closedDates },
+    defaultValues: { opensAt: seen.opensAt, closesAt: seen.closesAt, closedDays: seen.closedDays, closedDates: comingDates },
   });
   const [opensAt, closesAt, closedDays, closedDates] = useWatch({
     control: form.control,

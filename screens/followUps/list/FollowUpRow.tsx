@@ -108,7 +108,14 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
 });
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.ms, paddingHorizontal: SPACE.ms, paddingVertical: SPACE.sm },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.ms,
+    paddingHorizontal: SPACE.ms,
+    paddingTop: SPACE.sm,
+    paddingBottom: 6,
+  },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   main: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   assignee: { maxWidth: '100%' },

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { Row } from '../../../components/Stack';
-import { themedStyles } from '../../../contexts/appearance';
 import type { FollowUp } from '../../../domain/records';
 import { useCallOrMessage } from '../../../hooks/followUps/useCallOrMessage';
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
+import { SPACE } from '../../../utils/designTokens';
 import { CHANNEL_ICONS } from '../channelIcons';
 
 export const RowButtons = memo(function RowButtons({ followUp, name }: { followUp: FollowUp; name: string }): ReactElement {
@@ -16,7 +17,7 @@ export const RowButtons = memo(function RowButtons({ followUp, name }: { followU
   const way = followUp.channel === 'message' ? 'message' : 'call';
   const named = (label: string): { label: string; spokenLabel: string } => ({ label, spokenLabel: t('actionOn', { action: label, name }) });
   return (
-    <Row wrap gap="none" style={useStyles().buttons}>
+    <Row wrap gap="none" style={styles.buttons}>
       <ActionButton
         small
         grow
@@ -31,4 +32,4 @@ export const RowButtons = memo(function RowButtons({ followUp, name }: { followU
   );
 });
 
-const useStyles = themedStyles(palette => ({ buttons: { borderTopWidth: 1, borderColor: palette.line } }));
+const styles = StyleSheet.create({ buttons: { padding: SPACE.xs, paddingTop: 0 } });

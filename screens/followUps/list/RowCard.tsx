@@ -23,7 +23,7 @@ export function RowCard({ followUp: { id, dueAt }, selected, children }: RowCard
 }
 
 const useStyles = themedStyles(palette => ({
-  card: { ...cardStyle(palette), overflow: 'hidden' },
+  card: cardStyle(palette),
   selected: { borderColor: palette.primary, backgroundColor: palette.primaryTint },
   leaving: { opacity: 0.4, pointerEvents: 'none' },
 }));

@@ -2,6 +2,7 @@ import { format, parseISO } from 'date-fns';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { themedStyles } from '../../../contexts/appearance';
 import type { StripDay } from '../../../domain/followUps/dayStrip';
@@ -29,7 +30,9 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
     isLastDay && t('when.lastDaySpoken'),
   ];
   const quiet = chosen ? 'onPrimary' : 'muted';
-  const footnote = planned > 0 ? t('when.due', { count: planned }) : isClosed && t('when.closedDay');
+  const remark = isLastDay ? t('when.lastDay') : isClosed && t('when.closedDay');
+  const footnote = planned > 0 ? t('when.due', { count: planned }) : remark;
+  const footnoteColor = isLastDay && !chosen ? 'warning' : quiet;
   return (
     <Tappable
       role="radio"
@@ -44,23 +47,18 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
       <AppText variant={isClosed ? 'body' : 'strong'} color={chosen || isClosed ? quiet : 'text'} style={isClosed && styles.struck}>
         {format(date, date.getDate() === 1 ? 'd MMM' : 'd')}
       </AppText>
-      <AppText variant="caption" color={quiet} numberOfLines={1} style={styles.footnote}>
-        {footnote || ' '}
+      <AppText variant="caption" color={footnoteColor} numberOfLines={1} style={styles.footnote}>
+        {isLastDay && <Icon name="flag" size={11} color={footnoteColor} />}
+        {footnote || '\u00A0'}
       </AppText>
-      {isLastDay && (
-        <AppText variant="caption" color="warning" centered style={styles.tag}>
-          {t('when.lastDay')}
-        </AppText>
-      )}
     </Tappable>
   );
 });
 
 const useStyles = themedStyles(palette => ({
-  cell: { alignItems: 'center', paddingTop: SPACE.xs, borderRadius: RADIUS.row, overflow: 'hidden' },
+  cell: { alignItems: 'center', paddingVertical: SPACE.xs, borderRadius: RADIUS.row },
   chosen: { backgroundColor: palette.primary },
   lastDay: { backgroundColor: palette.warningTint },
   struck: { textDecorationLine: 'line-through' },
-  footnote: { fontWeight: '400', paddingBottom: SPACE.xs },
-  tag: { alignSelf: 'stretch', backgroundColor: palette.warningTint },
+  footnote: { fontWeight: '400' },
 }));

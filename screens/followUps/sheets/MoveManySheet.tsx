@@ -19,16 +19,16 @@ import { useWhoseText } from '../../../hooks/followUps/useFollowUpWords';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
 import { i18next } from '../../../locales/i18n';
 import type { MoveManyRequest } from '../../../stores/followUpSheets';
-import { showDay, showDayAndTime, showTime, showWeekday } from '../../../utils/displayFormats';
+import { showDay, showTime, showWeekday } from '../../../utils/displayFormats';
 import { DayStrip } from '../plan/DayStrip';
 import { MoveChoices, type MoveChoice } from './MoveChoices';
 
-function spanOf(moves: readonly Move[]): string | undefined {
+function spanOf(moves: readonly Move[], afterDay = ', '): string | undefined {
   const times = [...new Set(moves.map(({ dueAt }) => dueAt))].sort();
   const [first, last] = [times[0], times.at(-1)];
   if (!first || !last) return undefined;
-  if (first === last) return showDayAndTime(first);
-  return i18next.t('followUps:when.span', { day: showDay(first), from: showTime(first), to: showTime(last) });
+  const span = first === last ? showTime(first) : i18next.t('followUps:when.span', { from: showTime(first), to: showTime(last) });
+  return showDay(first) + afterDay + span;
 }
 
 export function MoveManySheet({ followUps, proposedDay, onMoved, onClose }: MoveManyRequest & { onClose: () => void }): ReactElement {
@@ -55,7 +55,7 @@ export function MoveManySheet({ followUps, proposedDay, onMoved, onClose }: Move
   }, [calendar, now, hours, followUps, pending]);
   const choices = quickMoves.map(({ name, moves, ...day }) => ({
     name,
-    spelledOut: spanOf(moves),
+    spelledOut: spanOf(moves, '\n'),
     remark: closedDayRemark(day),
     onPress: () => apply(moves),
   }));

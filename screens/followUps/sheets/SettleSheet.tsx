@@ -18,9 +18,13 @@ import { ChoiceRow } from './ChoiceRow';
 import { LooseEndRow } from './LooseEndRow';
 
 /** Lists all that follows from Ordered or Not interested, and saves it as one. */
-export function SettleSheet({ onClose, ...question }: SettleQuestion & { onClose: () => void }): ReactElement {
+export function SettleSheet({ onClose: close, ...question }: SettleQuestion & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { customer, result, links, lostReason } = question;
+  const onClose = (): void => {
+    close();
+    question.onClosed?.();
+  };
   const { work, accepted, renews, ends, accept, toggle, submit, failure } = useSettlement(question, onClose);
   const [today, showMoney, projects] = [useToday(), useAmountFormat(), useLocalRecords(localRecords => localRecords.projects)];
   const quotations = result === 'ordered' ? orderableQuotations(work, links) : [];
