@@ -27,6 +27,8 @@ export const showDay = (moment: Moment): string => format(toDate(moment), isThis
 export const showDate = (moment: Moment): string => format(toDate(moment), 'd MMM yyyy');
 /** Thu 7 Jan, 10:30 */
 export const showDayAndTime = (moment: Moment): string => `${showDay(moment)}, ${showTime(moment)}`;
+/** For a narrow place, where a line would otherwise break between "5:15" and "pm". */
+export const withWholeTimes = (text: string): string => text.replace(/(\d) (?=[ap]m\b)/g, '$1\u00A0');
 /** Thursday */
 export const showWeekday = (moment: Moment): string => format(toDate(moment), 'EEEE');
 

@@ -25,6 +25,11 @@ test('N1: open inquiries with no pending follow-up', () => {
   expect(ids(withNoNextStep({ customers, followUps }))).toEqual(['done', 'his']);
 });
 
+test('N1, C8: a customer who ordered stays listed while a quotation is undecided', () => {
+  const customers = byId([customer('ordered', { openInquiry: false, hasUnrecordedOrder: true })]);
+  expect(ids(withNoNextStep({ customers, followUps: byId([]) }))).toEqual(['ordered']);
+});
+
 test('N1: a quotation nearest its end comes first, then the longest silent', () => {
   const customers = [
     customer('spoke', { lastContactAt: '2027-01-05' }),

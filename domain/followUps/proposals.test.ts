@@ -2,11 +2,12 @@ import { format } from 'date-fns';
 import fc from 'fast-check';
 import { setPhoneZone } from '../../tests/support/phoneZone';
 import { sampleFollowUp, ZONES } from '../../tests/support/sampleFollowUp';
-import { movesTo } from './moves';
+import { dayNextMonth, notInThePast, stripDays } from './dayStrip';
+import { movesTo, onNewlyClosedDays } from './moves';
 import { appointmentFor, DEFAULT_PLAN, PLAN_AFTER_SHARING, planAfter } from './proposals';
-import { bookingsOf, clashesAt } from './slots';
+import { bookingsOf, clashesAt, hoursLeftOn, isWithinHours } from './slots';
 
-const HOURS = { opensAt: '10:00', closesAt: '19:00', closedDays: [] };
+const HOURS = { opensAt: '10:00', closesAt: '19:00', closedDays: [], closedDates: [] };
 const WEDNESDAY = '2027-01-06T11:07';
 const shown = time => time && format(time, 'EEE d HH:mm');
 const calendarAt = (now, hours = {}, pending = []) => ({
@@ -45,6 +46,61 @@ describe.each(ZONES)('in %s', zone => {
     const calendar = calendarAt(WEDNESDAY, { closedDays: [0] }, [taken]);
     const { at } = appointmentFor(call({ kind: 'picked', at: new Date('2027-01-10T21:05').toISOString() }), calendar, '2027-01-08');
     expect([shown(at), clashesAt(at, calendar.bookings)]).toEqual(['Sun 10 21:05', [taken]]);
+  });
+
+  test('S2: the strip runs four weeks from today, with what is planned and what is closed', () => {
+    const pending = ['07T00:00', '07T23:59', '08T00:00'].map(time => sampleFollowUp(`2027-01-${time}`));
+    pending.push(sampleFollowUp('2027-01-08T10:00', { assignedUserId: 'rahul' }));
+    const days = stripDays(calendarAt(WEDNESDAY, { closedDays: [0], closedDates: ['2027-01-26'] }, pending));
+    expect([days.length, days[0].day, days.at(-1).day]).toEqual([28, '2027-01-06', '2027-02-02']);
+    expect(days.slice(0, 4).map(({ planned }) => planned)).toEqual([0, 2, 1, 0]);
+    expect(days.filter(({ isClosed }) => isClosed).map(({ day }) => day.slice(8))).toEqual(['10', '17', '24', '26', '31']);
+  });
+
+  test.each([
+    ['2027-01-06T18:25', {}, '2027-01-06'],
+    ['2027-01-06T18:26', {}, '2027-01-07'],
+    [WEDNESDAY, { closedDates: ['2027-01-06'] }, '2027-01-07'],
+  ])('S2: at %s with %j the strip starts on %s', (now, hours, first) => expect(stripDays(calendarAt(now, hours))[0].day).toBe(first));
+
+  test('S2: an hour gives its first free quarter-hour, and only hours that have one left are offered', () => {
+    const calendar = calendarAt('2027-01-06T15:30', { closesAt: '18:30' }, [sampleFollowUp('2027-01-06T18:00')]);
+    expect(hoursLeftOn(calendar.now, calendar)).toEqual([16, 17, 18]);
+    const atHour = hour => shown(appointmentFor(call({ kind: 'day', day: '2027-01-06', hour }), calendar).at);
+    expect([18, 17, 11, undefined].map(atHour)).toEqual(['Wed 6 18:15', 'Wed 6 17:00', 'Wed 6 16:00', 'Wed 6 16:00']);
+  });
+
+  test('S2: Pick never starts on a time that has passed, and Next month stays within that month', () => {
+    const now = new Date(WEDNESDAY);
+    expect(['2027-01-04T10:00', '2027-01-06T11:08'].map(at => shown(notInThePast(new Date(at), now)))).toEqual([
+      'Wed 6 11:30',
+      'Wed 6 11:08',
+    ]);
+    expect(dayNextMonth(new Date('2027-01-31T11:00'))).toBe('2027-02-28');
+  });
+
+  test('S9: opening time is within hours, and closing time is not', () => {
+    expect(['09:59', '10:00', '18:59', '19:00'].map(time => isWithinHours(new Date(`2027-01-06T${time}`), HOURS))).toEqual([
+      false,
+      true,
+      true,
+      false,
+    ]);
+  });
+
+  test('S10: closed dates count as closed days, also more than a week of them', () => {
+    const closedDates = Array.from({ length: 10 }, (_, index) => format(new Date(2027, 0, 7 + index), 'yyyy-MM-dd'));
+    const { at, closedDay } = appointmentFor(
+      call({ kind: 'day', day: '2027-01-07' }),
+      calendarAt(WEDNESDAY, { closedDays: [0], closedDates })
+    );
+    expect([shown(at), shown(closedDay)]).toEqual(['Mon 18 10:00', 'Thu 7 00:00']);
+  });
+
+  test('S10: only a day that was open before is newly closed', () => {
+    const [saturday, sunday, monday] = ['09', '10', '11'].map(day => sampleFollowUp(`2027-01-${day}T10:00`));
+    const now = { closedDays: [0], closedDates: ['2027-01-09'] };
+    expect(onNewlyClosedDays([saturday, sunday, monday], { closedDays: [0], closedDates: [] }, now)).toEqual([saturday]);
   });
 
   test('S2: In 1 hour is to the minute, and leaves a closed day', () => {

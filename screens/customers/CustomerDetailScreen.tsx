@@ -7,11 +7,12 @@ import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { ContactButtons } from '../followUps/ContactButtons';
 import { CustomerFollowUps } from '../followUps/CustomerFollowUps';
 import { CustomerTimeline } from '../followUps/timeline/CustomerTimeline';
+import { RefusedRecordCard } from '../sync/RefusedRecordCard';
 import { CustomerProjects } from './CustomerProjects';
 import { CustomerQuotations } from './CustomerQuotations';
 import { CustomerRemoval } from './CustomerRemoval';
 import { CustomerSummary } from './CustomerSummary';
-import { MissingCustomer, RefusedChange } from './RefusedCustomer';
+import { MissingCustomer } from './MissingCustomer';
 
 export function CustomerDetailScreen(): ReactElement {
   const { t } = useTranslation('customers');
@@ -27,7 +28,7 @@ export function CustomerDetailScreen(): ReactElement {
       actions={<IconButton icon="edit" label={t('edit')} onPress={() => open('CustomerForm', { id })} />}
       footer={<ContactButtons prominent customerId={id} />}
     >
-      <RefusedChange customerId={id} />
+      <RefusedRecordCard recordId={id} />
       <CustomerSummary customer={customer} />
       <CustomerFollowUps customer={customer} />
       {isPainted && (

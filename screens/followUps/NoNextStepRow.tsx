@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Column } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { cardStyle } from '../../components/styles/cardStyle';
 import { Tappable } from '../../components/Tappable';
 import { themedStyles } from '../../contexts/appearance';
@@ -18,6 +18,9 @@ import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { SPACE } from '../../utils/designTokens';
 import { agoText, lastContactText, quotationText } from '../../utils/followUpText';
 
+/** With less room than this, the buttons go underneath. */
+const NARROWEST_SUMMARY = 220;
+
 export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotation }: UnattendedInquiry): ReactElement {
   const { t } = useTranslation('followUps');
   const styles = useStyles();
@@ -25,11 +28,12 @@ export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotati
   const { schedule, recordOrder } = useFollowUpSheets();
   const [today, showMoney, canRecordOrder] = [useToday(), useAmountFormat(), useCanRecordOrder(customer)];
   const assignee = useLocalRecords(({ me, staff }) => (isOwner(me) ? staff.get(customer.assignedUserId)?.name : undefined));
+  const room = { flexBasis: NARROWEST_SUMMARY * useWindowDimensions().fontScale };
   const { name } = customer;
   const now = new Date();
   return (
     <View style={styles.card}>
-      <Tappable onPress={() => open('CustomerDetail', { id })} style={styles.summary}>
+      <Tappable onPress={() => open('CustomerDetail', { id })} style={[styles.summary, room]}>
         <AppText variant="strong" numberOfLines={2}>
           {name}
         </AppText>
@@ -48,7 +52,7 @@ export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotati
           </AppText>
         )}
       </Tappable>
-      <Column gap="xs" style={styles.buttons}>
+      <Row wrap gap="xs" style={styles.buttons}>
         {canRecordOrder && (
           <ActionButton
             small
@@ -65,13 +69,13 @@ export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotati
           spokenLabel={t('scheduleFor', { name })}
           onPress={() => schedule({ customerId: id, quotationId: quotation?.id })}
         />
-      </Column>
+      </Row>
     </View>
   );
 });
 
 const useStyles = themedStyles(palette => ({
-  card: { flexDirection: 'row', alignItems: 'center', ...cardStyle(palette) },
-  summary: { flex: 1, padding: SPACE.ms },
-  buttons: { maxWidth: '45%', paddingVertical: SPACE.sm, paddingRight: SPACE.ms },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', ...cardStyle(palette) },
+  summary: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.ms, paddingVertical: SPACE.sm },
+  buttons: { maxWidth: '100%', marginLeft: 'auto', padding: SPACE.sm, paddingLeft: 0 },
 }));

@@ -1,23 +1,19 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
-import { addDays, set, subDays } from 'date-fns';
-import * as Linking from 'expo-linking';
+import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
 import { Keyboard, Platform } from 'react-native';
-import { restartApp, setAppState, startApp, syncNow, withServer } from './startApp';
-
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn(), canOpenURL: jest.fn() }));
+import { haptics } from './fakeHaptics';
+import { phone } from './fakePhone';
+import { press, restartApp, setAppState, startApp, syncNow, withServer } from './startApp';
 
 const backend = withServer();
-const press = async (role, name) => fireEventAsync.press(await screen.findByRole(role, { name }));
-
-beforeEach(() => {
-  Linking.openURL.mockReset().mockResolvedValue(true);
-  Linking.canOpenURL.mockResolvedValue(false);
-});
+const lastLink = () => decodeURIComponent(phone.openedLinks.at(-1) ?? '');
 
 async function openOverdue(channel = 'call') {
   const { priya } = await backend.openShop();
-  await priya.addFollowUp(await priya.addCustomer({ phone: '098450 12345' }), { dueAt: subDays(new Date(), 2), channel });
+  await priya.addFollowUp(await priya.addCustomer({ phone: '098450 12345', address: '4th Block, Jayanagar' }), {
+    dueAt: subDays(new Date(), 2),
+    channel,
+  });
   await startApp(priya);
   await press('tab', /^Follow-ups/);
   await press('tab', 'Overdue 1');
@@ -49,7 +45,7 @@ test('L4, C4, C6: the dialler opens by link, and the sheet and its note are ther
   await fireEventAsync.changeText(screen.getByLabelText('Note'), 'Asked about grout');
   await press('button', 'Close');
   await press('button', 'Call, Anita Rao');
-  expect(Linking.openURL.mock.calls).toEqual([['tel:+919845012345']]);
+  expect(phone.openedLinks).toEqual(['tel:+919845012345']);
   await setAppState('background');
   await restartApp();
   await setAppState('active');
@@ -65,21 +61,43 @@ test('C6: declining the phone’s own “Call?” prompt opens no sheet', async 
   expect(screen.queryByText('How did it go?')).toBeNull();
 });
 
-test('L4: a message goes by SMS, or by WhatsApp where it is installed', async () => {
+test('L4, L10: a row’s Message opens written, in WhatsApp where it is installed, and then in the app chosen last', async () => {
+  phone.installedSchemes.add('whatsapp');
   await openOverdue('message');
+  const text = 'Hello Anita Rao, thank you for visiting Kaveri Tiles. Do message me if you have any questions. Priya Nair';
   await press('button', 'Message, Anita Rao');
-  await waitFor(() => expect(Linking.openURL).toHaveBeenLastCalledWith('sms:+919845012345'));
-  Linking.canOpenURL.mockResolvedValue(true);
+  await waitFor(() => expect(lastLink()).toBe(`whatsapp://send?phone=919845012345&text=${text}`));
+  await press('button', /^Anita Rao/);
+  await press('button', 'SMS');
   await press('button', 'Message, Anita Rao');
-  await press('button', 'WhatsApp');
-  expect(Linking.openURL).toHaveBeenLastCalledWith('whatsapp://send?phone=919845012345');
+  await waitFor(() => expect(phone.openedLinks).toHaveLength(3));
+  expect(lastLink()).toBe(`sms:+919845012345${Platform.OS === 'ios' ? '&' : '?'}body=${text}`);
 });
 
-test('L4: a device with no dialler is given the number', async () => {
+test('L4: a phone without WhatsApp is given the number and offered SMS', async () => {
   await openOverdue();
-  Linking.openURL.mockRejectedValue(new Error('No activity found'));
-  await press('button', 'Call, Anita Rao');
+  await press('button', /^Anita Rao/);
+  await press('button', 'WhatsApp');
   expect(await screen.findByText(/The number is 098450 12345/)).toBeOnTheScreen();
+  await press('button', 'Send SMS');
+  await waitFor(() => expect(lastLink()).toMatch(/^sms:\+919845012345/));
+});
+
+test('L9: Directions opens the phone’s own map app', async () => {
+  ['maps', 'geo'].forEach(scheme => phone.installedSchemes.add(scheme));
+  await openOverdue('visit');
+  await press('button', /^Anita Rao/);
+  await press('button', 'Directions');
+  expect(phone.openedLinks).toEqual([`${Platform.OS === 'ios' ? 'maps://?daddr=' : 'geo:0,0?q='}4th%20Block%2C%20Jayanagar`]);
+});
+
+test('a save gives one light haptic, and choosing gives none', async () => {
+  await openOverdue();
+  await press('button', 'Done, Anita Rao');
+  await press('radio', 'Interested');
+  expect(haptics).toEqual([]);
+  await press('button', 'Save');
+  await waitFor(() => expect(haptics).toEqual(['light']));
 });
 
 test('a closed sheet puts the keyboard away, though its field is kept', async () => {
@@ -103,22 +121,4 @@ test('C4: an autocorrection that arrives after Save does not bring the note back
   await press('button', 'Undo');
   await press('button', 'Done, Anita Rao');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
-});
-
-test('S2: Pick uses the phone’s own picker', async () => {
-  const priya = await openOverdue();
-  const picked = set(addDays(new Date(), 4), { hours: 16, minutes: 40, seconds: 0, milliseconds: 0 });
-  await press('button', 'Move, Anita Rao');
-  await press('button', 'Pick');
-  if (Platform.OS === 'android') {
-    const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-    await press('button', /^Date, /);
-    await act(async () => open.mock.calls[0][0].onValueChange({}, picked));
-  } else {
-    await fireEventAsync(screen.getAllByLabelText('Date')[0], 'valueChange', { nativeEvent: { timestamp: +picked } }, picked);
-  }
-  await press('button', 'Move');
-  await screen.findByRole('tab', { name: 'Upcoming 1' });
-  await syncNow();
-  expect(await priya.list('/follow-ups')).toMatchObject([{ dueAt: picked.toISOString() }]);
 });

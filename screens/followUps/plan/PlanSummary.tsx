@@ -7,7 +7,7 @@ import { Column, Row } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import type { Channel } from '../../../domain/vocabulary';
 import type { ExplainedAppointment } from '../../../hooks/followUps/useAppointment';
-import { SPACE } from '../../../utils/designTokens';
+import { withWholeTimes } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
 import { CHANNEL_ICONS } from '../channelIcons';
 
@@ -24,32 +24,36 @@ interface PlanSummaryProps {
 export function PlanSummary({ channel, appointment: { at, remarks, isPast }, details, fold }: PlanSummaryProps): ReactElement {
   const { t } = useTranslation('followUps');
   const content = (
-    <>
-      <Icon name={CHANNEL_ICONS[channel]} color={isPast ? 'danger' : 'primary'} />
-      <Column fill gap="none" aria-live="polite">
-        <AppText variant="strong">{planText({ channel, dueAt: at.toISOString() })}</AppText>
-        {!!details && (
-          <AppText variant="detail" color="muted" numberOfLines={1}>
-            {details}
+    <Column gap="none" aria-live="polite">
+      <Row gap="ms">
+        <Icon name={CHANNEL_ICONS[channel]} color={isPast ? 'danger' : 'primary'} />
+        <Column fill gap="none">
+          <AppText variant="strong">{withWholeTimes(planText({ channel, dueAt: at.toISOString() }))}</AppText>
+          {!!details && (
+            <AppText variant="detail" color="muted" numberOfLines={1}>
+              {details}
+            </AppText>
+          )}
+        </Column>
+        {fold && (
+          <AppText variant="label" color="primary" maxFontSizeMultiplier={1.3}>
+            {t(fold.isOpen ? 'plan.fold' : 'plan.change')}
           </AppText>
         )}
-        {(isPast ? [t('when.past')] : remarks).map(remark => (
-          <AppText key={remark} variant="detail" color={isPast ? 'danger' : 'warning'} numberOfLines={3}>
-            {remark}
-          </AppText>
-        ))}
-      </Column>
-    </>
+      </Row>
+      {(isPast ? [t('when.past')] : remarks).map(remark => (
+        <AppText key={remark} variant="detail" color={isPast ? 'danger' : 'warning'} numberOfLines={3}>
+          {remark}
+        </AppText>
+      ))}
+    </Column>
   );
-  if (!fold) return <Row style={styles.line}>{content}</Row>;
+  if (!fold) return content;
   return (
-    <Tappable aria-expanded={fold.isOpen} onPress={fold.onToggle} style={styles.line}>
+    <Tappable aria-expanded={fold.isOpen} onPress={fold.onToggle} style={styles.handle}>
       {content}
-      <AppText variant="label" color="primary" maxFontSizeMultiplier={1.3}>
-        {t(fold.isOpen ? 'plan.fold' : 'plan.change')}
-      </AppText>
     </Tappable>
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.ms } });
+const styles = StyleSheet.create({ handle: { justifyContent: 'center' } });

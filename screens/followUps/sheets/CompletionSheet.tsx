@@ -27,6 +27,7 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
   const { values, change, text, hasErrors, work, contact, appointment, submit, failure } = useContactForm(origin, onClose);
   const { planned, completes, plan, wantsNext, links, assignedUserId } = contact;
   const [isUnfolded, setIsUnfolded] = useState(false);
+  const [isAddingNumber, setIsAddingNumber] = useState(false);
   const assignee = useAssigneeText(assignedUserId);
   const plannedFor = useAssigneeText(planned?.assignedUserId);
   const plannedText = planned && joinWithDots(planText(planned), plannedFor);
@@ -73,7 +74,8 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
       <OutcomeTiles value={values.result} onChange={result => change({ result })} />
       {values.result === 'not_interested' && <LostReasonChips value={values.lostReason} onChange={lostReason => change({ lostReason })} />}
       <ContactNote
-        customerId={customer.id}
+        isAdding={isAddingNumber}
+        onAdd={() => setIsAddingNumber(true)}
         note={text('note')}
         hasOtherPhone={!!customer.otherPhone}
         otherPhone={text('otherPhone', true)}

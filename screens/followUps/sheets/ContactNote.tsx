@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -10,25 +10,24 @@ import type { TextBinding } from '../../../hooks/followUps/useSheetForm';
 import { writeFieldNames } from '../../../locales/en/writes';
 
 interface ContactNoteProps {
-  /** Whose sheet this is. The fields fold away again for the next. */
-  customerId: string;
   note: TextBinding;
   hasOtherPhone: boolean;
+  isAdding: boolean;
+  onAdd: () => void;
   otherPhone: TextBinding;
   otherPhoneName: TextBinding;
 }
 
 /** The note, and beside it a place for the "call my husband on…" that would otherwise end up in it as dead text. */
-export function ContactNote({ customerId, note, hasOtherPhone, otherPhone, otherPhoneName }: ContactNoteProps): ReactElement {
+export function ContactNote({ note, hasOtherPhone, isAdding, onAdd, otherPhone, otherPhoneName }: ContactNoteProps): ReactElement {
   const { t } = useTranslation('followUps');
-  const [openFor, setOpenFor] = useState<string>();
-  const showsNumber = openFor === customerId || !!otherPhone.value || !!otherPhoneName.value;
+  const showsNumber = isAdding || !!otherPhone.value || !!otherPhoneName.value;
   return (
     <>
       <Row style={styles.note}>
         <TextField fill multiline label={t('completion.note')} {...note} />
         {!showsNumber && !hasOtherPhone && (
-          <Tappable aria-label={t('completion.addNumber')} onPress={() => setOpenFor(customerId)} style={styles.add}>
+          <Tappable aria-label={t('completion.addNumber')} onPress={onAdd} style={styles.add}>
             <Icon name="person-add-alt" color="primary" />
             <AppText variant="caption" color="primary" maxFontSizeMultiplier={1.3}>
               {t('completion.number')}
@@ -38,7 +37,7 @@ export function ContactNote({ customerId, note, hasOtherPhone, otherPhone, other
       </Row>
       {showsNumber && (
         <Row top>
-          <TextField fill label={writeFieldNames.otherPhone} inputMode="tel" autoFocus={!otherPhone.value} {...otherPhone} />
+          <TextField fill label={writeFieldNames.otherPhone} inputMode="tel" autoFocus={isAdding} {...otherPhone} />
           <TextField fill label={writeFieldNames.otherPhoneName} placeholder={t('completion.numberNameExample')} {...otherPhoneName} />
         </Row>
       )}

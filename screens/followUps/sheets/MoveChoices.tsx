@@ -6,6 +6,7 @@ import { Row } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { themedStyles } from '../../../contexts/appearance';
 import { RADIUS, SPACE } from '../../../utils/designTokens';
+import { withWholeTimes } from '../../../utils/displayFormats';
 
 const NARROWEST_CHOICE = 136;
 
@@ -29,7 +30,7 @@ export function MoveChoices({ choices }: { choices: readonly MoveChoice[] }): Re
           <AppText variant="strong" color="primary">
             {t(`when.${name}`)}
           </AppText>
-          <AppText variant="detail">{spelledOut}</AppText>
+          <AppText variant="detail">{withWholeTimes(spelledOut ?? '')}</AppText>
           {!!remark && (
             <AppText variant="caption" color="warning">
               {remark}
