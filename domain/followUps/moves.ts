@@ -12,7 +12,10 @@ const changesOf = ({ followUp, ...fields }: Move): Partial<PlanFields> => change
 
 export const changesAnything = (move: Move): boolean => Object.keys(changesOf(move)).length > 0;
 
-export const moveWrite = (move: Move): Write => ({ kind: 'followUps', action: 'patch', id: move.followUp.id, body: changesOf(move) });
+export function moveWrite(move: Move): Write {
+  const { id, updatedAt } = move.followUp;
+  return { kind: 'followUps', action: 'patch', id, body: { ...changesOf(move), updatedAt } };
+}
 
 /** Puts back all that a move changed. Null once the follow-up has been finished or moved again. */
 export function undoMoveWrite(move: Move, current: FollowUp | undefined): Write | null {

@@ -34,13 +34,15 @@ export function useCallOrMessage(): (target: ContactTarget, way: ContactWay) => 
   const textFor = useMessageText();
   return useMemo(() => {
     async function reach(target: ContactTarget, customer: Customer, number: PhoneChoice, way: ContactWay): Promise<void> {
-      const app = way === 'message' ? (savedForms.read<MessageApp>(MESSAGE_APP_KEY) ?? (await firstMessageApp())) : way;
+      const lastApp = savedForms.read<MessageApp>(MESSAGE_APP_KEY);
+      const app = way === 'message' ? (lastApp ?? (await firstMessageApp())) : way;
+      if (app !== 'call') savedForms.write(MESSAGE_APP_KEY, app);
       const channel = app === 'call' ? 'call' : 'message';
       savedForms.write(ONGOING_CONTACT_KEY, { ...target, channel, startedAt: Date.now(), left: false } satisfies OngoingContact);
       try {
         await openURL(app === 'call' ? callLink(number.e164) : messageLink(app, number.e164, textFor(customer, target)));
-        if (app !== 'call') savedForms.write(MESSAGE_APP_KEY, app);
       } catch {
+        savedForms.write(MESSAGE_APP_KEY, lastApp === app ? undefined : lastApp);
         savedForms.clear(ONGOING_CONTACT_KEY);
         const bySms = { label: i18next.t('followUps:contact.bySms'), onPress: () => void reach(target, customer, number, 'sms') };
         showToast({ message: i18next.t('followUps:contact.failed', number), action: app === 'whatsapp' ? bySms : undefined });

@@ -8,7 +8,7 @@ import { i18next } from '../../locales/i18n';
 import { showToast, toastFailure } from '../../stores/feedback';
 import { showDay, showDayAndTime } from '../../utils/displayFormats';
 import { playSaveHaptic } from '../../utils/haptics';
-import { useLocalRecordsReader } from '../records/useLocalRecords';
+import { useLocalRecords, useLocalRecordsReader } from '../records/useLocalRecords';
 import { useSave } from '../records/useUserData';
 
 /** `useSave`, with the light tap that tells a hand it worked. */
@@ -56,9 +56,10 @@ export function useFollowUpSaves(): FollowUpSaves {
           wanted.map(({ followUp }) => followUp)
         );
         // Undo goes back to how each stood just before, which a colleague may have changed since the sheet opened.
+        // The version stays the one seen, so that the user is told of that change.
         const moves = wanted.flatMap(move => {
           const followUp = current.get(move.followUp.id);
-          return followUp ? [{ ...move, followUp }] : [];
+          return followUp ? [{ ...move, followUp: { ...followUp, updatedAt: move.followUp.updatedAt } }] : [];
         });
         const [first] = moves;
         if (!first) return;
@@ -77,3 +78,7 @@ export function useFollowUpSaves(): FollowUpSaves {
     };
   }, [save, read]);
 }
+
+/** Completed or cancelled, by anyone. */
+export const useIsFinished = (id: string | undefined): boolean =>
+  useLocalRecords(({ followUps }) => (followUps.get(id ?? '')?.status ?? 'pending') !== 'pending');

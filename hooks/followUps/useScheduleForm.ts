@@ -12,7 +12,7 @@ import { newId } from '../../utils/newId';
 import { useFormSubmit } from '../forms/useFormSubmit';
 import { useLocalRecords, useLocalRecordsReader } from '../records/useLocalRecords';
 import { futureDueAt, useAppointment, useCalendar, useWorkAtOpening, type ExplainedAppointment } from './useAppointment';
-import { stillPending, useFollowUpSaves, useSaveWithHaptic } from './useFollowUpSaves';
+import { stillPending, useFollowUpSaves, useIsFinished, useSaveWithHaptic } from './useFollowUpSaves';
 import { useSheetForm, type SheetForm } from './useSheetForm';
 
 const TEXTS = z.object({ purpose: followUpCreate.shape.purpose });
@@ -36,6 +36,8 @@ interface ScheduleFormState extends Pick<SheetForm<ScheduleValues>, 'values' | '
   appointment: ExplainedAppointment;
   /** One that the customer has already, which can be moved in place of adding another. */
   existing: FollowUp | undefined;
+  /** The one being edited has been completed or cancelled meanwhile, so Save schedules what the sheet shows anew. */
+  isFinished: boolean;
   isRefused: boolean;
   submit: () => void;
   moveExisting: () => void;
@@ -61,7 +63,9 @@ export function useScheduleForm(origin: ScheduleOrigin, onSaved: () => void): Sc
   // An edit that is closed unsaved is gone. A new one keeps only what was typed.
   const kept = editing ? undefined : { key: `purpose:${customer.id}`, only: ['purpose'] };
   const { form, forget, hasErrors, values, ...fields } = useSheetForm(TEXTS, start, kept);
-  const appointment = useAppointment(values, useCalendar(values.assignedUserId, editing?.id), values.links.quotationId);
+  const isFinished = useIsFinished(editing?.id);
+  const planned = useAppointment(values, useCalendar(values.assignedUserId, editing?.id), values.links.quotationId);
+  const appointment = isFinished ? { ...planned, isPast: planned.at <= planned.calendar.now } : planned;
   const existing = editing ? undefined : plannedFollowUp(work.pending, userId, values.links.quotationId);
 
   const shownFields = (): PlanFields => ({
@@ -81,7 +85,7 @@ export function useScheduleForm(origin: ScheduleOrigin, onSaved: () => void): Sc
     const body = changedFields<PlanFields>(before, shown);
     if (!Object.keys(body).length) return;
     stillPending(read(), [before]);
-    await save([{ kind: 'followUps', action: 'patch', id: before.id, body }]);
+    await save([{ kind: 'followUps', action: 'patch', id: before.id, body: { ...body, updatedAt: before.updatedAt } }]);
     showToast({ message: i18next.t('followUps:scheduling.edited', { what: planText(read().followUps.get(before.id) ?? shown) }) });
   }
 
@@ -91,10 +95,12 @@ export function useScheduleForm(origin: ScheduleOrigin, onSaved: () => void): Sc
     return move([{ followUp, ...shown, ...(purpose && { purpose }), ...(showsLinks && { projectId, quotationId }) }]);
   }
 
-  const saving = useFormSubmit(form, () => (editing ? edit(editing, shownFields()) : create(shownFields())).then(forget).then(onSaved));
+  const saving = useFormSubmit(form, () =>
+    (editing && !isFinished ? edit(editing, shownFields()) : create(shownFields())).then(forget).then(onSaved)
+  );
   const moving = useFormSubmit(form, async () => existing && moveTo(existing, shownFields()).then(forget).then(onSaved));
   return {
-    ...{ ...fields, values, work, appointment, existing },
+    ...{ ...fields, values, work, appointment, existing, isFinished },
     isRefused: hasErrors || appointment.isPast,
     submit: saving.submit,
     moveExisting: moving.submit,

@@ -107,6 +107,7 @@ export const followUps = {
     moveExisting: 'Move that one',
     saved: 'Scheduled: {{what}}',
     edited: 'Saved: {{what}}',
+    finished: 'This follow-up was completed or cancelled meanwhile, so it can no longer be edited.',
     anew: 'Schedule anew',
   },
   moving: {

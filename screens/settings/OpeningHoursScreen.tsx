@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
 import { FormPage } from '../../components/FormPage';
 import { DateTimeField } from '../../components/forms/DateTimeField';
 import { Panel } from '../../components/Panel';
@@ -17,7 +16,7 @@ import { useBusinessEdit } from '../../hooks/team/useBusinessEdit';
 import { fieldNames } from '../../locales/en/validation';
 import { asClockTime, fromClockTime } from '../../utils/displayFormats';
 import { ClosedDatesPanel } from './ClosedDatesPanel';
-import { WEEK } from './week';
+import { ClosedDaysField } from './ClosedDaysField';
 
 const resolver = zodResolver(businessPatch.pick({ opensAt: true, closesAt: true, closedDays: true, closedDates: true }).required());
 const EDITED = { shouldDirty: true, shouldValidate: true };
@@ -40,10 +39,6 @@ export function OpeningHoursScreen(): ReactElement {
   const { isDirty, errors } = form.formState;
   const allowLeaving = useLeaveGuard(isDirty);
   const { failure, ...saving } = useFormSubmit(form, values => saveChanges(values).then(allowLeaving).then(back));
-  const toggle = (day: number): void => {
-    const others = closedDays.filter(other => other !== day);
-    form.setValue('closedDays', closedDays.includes(day) ? others : [...others, day].sort(), EDITED);
-  };
   const setTime = (field: 'opensAt' | 'closesAt', time: Date): void => {
     form.clearErrors(['opensAt', 'closesAt']);
     form.setValue(field, asClockTime(time), EDITED);
@@ -66,12 +61,7 @@ export function OpeningHoursScreen(): ReactElement {
             onChange={time => setTime('closesAt', time)}
           />
         </Row>
-        <AppText variant="label">{fieldNames.closedDays}</AppText>
-        <Row wrap role="group" aria-label={fieldNames.closedDays}>
-          {WEEK.map(({ day, name }) => (
-            <Chip key={day} label={name} chosen={closedDays.includes(day)} onPress={() => toggle(day)} />
-          ))}
-        </Row>
+        <ClosedDaysField value={closedDays} onChange={days => form.setValue('closedDays', days, EDITED)} />
       </Panel>
       <ClosedDatesPanel value={closedDates} onChange={dates => form.setValue('closedDates', dates, EDITED)} />
     </FormPage>

@@ -45,7 +45,7 @@ test('L4, C4, C6: the dialler opens by link, and the sheet and its note are ther
   await fireEventAsync.changeText(screen.getByLabelText('Note'), 'Asked about grout');
   await press('button', 'Close');
   await press('button', 'Call, Anita Rao');
-  expect(phone.openedLinks).toEqual(['tel:+919845012345']);
+  await waitFor(() => expect(phone.openedLinks).toEqual(['tel:+919845012345']));
   await setAppState('background');
   await restartApp();
   await setAppState('active');
@@ -88,7 +88,8 @@ test('L9: Directions opens the phone’s own map app', async () => {
   await openOverdue('visit');
   await press('button', /^Anita Rao/);
   await press('button', 'Directions');
-  expect(phone.openedLinks).toEqual([`${Platform.OS === 'ios' ? 'maps://?daddr=' : 'geo:0,0?q='}4th%20Block%2C%20Jayanagar`]);
+  const link = `${Platform.OS === 'ios' ? 'maps://?daddr=' : 'geo:0,0?q='}4th%20Block%2C%20Jayanagar`;
+  await waitFor(() => expect(phone.openedLinks).toEqual([link]));
 });
 
 test('a save gives one light haptic, and choosing gives none', async () => {

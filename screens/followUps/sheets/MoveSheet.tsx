@@ -6,10 +6,9 @@ import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { appointmentFor, DAYS_AHEAD, type Appointment, type When } from '../../../domain/followUps/proposals';
 import { futureDueAt, timeRemarks, useAppointment, useCalendar } from '../../../hooks/followUps/useAppointment';
-import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
+import { useFollowUpSaves, useIsFinished } from '../../../hooks/followUps/useFollowUpSaves';
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
-import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
 import type { Subject } from '../../../stores/followUpSheets';
 import { joinWithDots, showDayAndTime } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
@@ -30,7 +29,7 @@ export function MoveSheet({ followUp, customer, onClose }: Subject & { onClose: 
   const calendar = useCalendar(followUp.assignedUserId, id);
   const [when, setWhen] = useState(whenOf('tomorrow'));
   const appointment = useAppointment({ channel, when }, calendar, quotationId);
-  const isFinished = useLocalRecords(({ followUps }) => followUps.has(id) && followUps.get(id)?.status !== 'pending');
+  const isFinished = useIsFinished(id);
   const moveTo = (target: Appointment): Promise<void> => run(async () => move([{ followUp, dueAt: futureDueAt(target) }]).then(onClose));
   const scheduleAnew = (): void => {
     onClose();

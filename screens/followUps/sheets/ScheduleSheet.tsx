@@ -14,7 +14,10 @@ import { TimeControl } from '../plan/TimeControl';
 export function ScheduleSheet({ onClose, ...origin }: ScheduleOrigin & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['followUps', 'common']);
   const { customer, editing, afterSharing } = origin;
-  const { values, change, text, work, appointment, existing, isRefused, submit, moveExisting, failure } = useScheduleForm(origin, onClose);
+  const { values, change, text, work, appointment, existing, isFinished, isRefused, submit, moveExisting, failure } = useScheduleForm(
+    origin,
+    onClose
+  );
   const { when, channel, links, assignedUserId } = values;
   // An edit is seldom about the time, which Move is for.
   const [isUnfolded, setIsUnfolded] = useState(!!editing);
@@ -32,13 +35,14 @@ export function ScheduleSheet({ onClose, ...origin }: ScheduleOrigin & { onClose
       footer={
         <>
           <Notice tone="danger" message={failure} />
+          {isFinished && <Notice tone="warning" message={t('scheduling.finished')} />}
           <PlanSummary
             channel={channel}
             appointment={appointment}
             details={joinWithDots(assignee, values.purpose.trim())}
             fold={{ isOpen: showsDetails, onToggle: () => setIsUnfolded(!showsDetails) }}
           />
-          <ActionButton label={t('common:save')} disabled={isRefused} onPress={submit} />
+          <ActionButton label={t(isFinished ? 'scheduling.anew' : 'common:save')} disabled={isRefused} onPress={submit} />
         </>
       }
     >

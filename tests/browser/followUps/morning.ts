@@ -14,7 +14,7 @@ export function at(days: number, clock = '10:00'): Date {
 }
 
 export const inShop = (days: number, pattern: string): string => format(new TZDate(at(days), TIME_ZONE), pattern);
-export const day = (days: number): string => inShop(days, 'EEE d MMM');
+export const day = (days: number): string => inShop(days, inShop(days, 'y') === inShop(0, 'y') ? 'EEE d MMM' : 'EEE d MMM y');
 export const isoDay = (days: number): string => inShop(days, 'yyyy-MM-dd');
 export const weekdayNumber = (days: number): number => new TZDate(at(days), TIME_ZONE).getDay();
 
@@ -24,6 +24,9 @@ export async function startMorning(page: Page, person, clock = '11:00'): Promise
   await openTab(page, 'Follow-ups');
   await expect(listTab(page, 'Today')).toBeVisible();
 }
+
+/** Lets the phone's once-a-minute sync come round. */
+export const nextSync = (page: Page): Promise<void> => page.clock.fastForward('01:05');
 
 export async function withFollowUp(person, name: string, dueAt: Date, fields = {}) {
   const customer = await person.addCustomer({ name });
@@ -47,6 +50,11 @@ export const sheet = (page: Page): Locator => page.getByRole('dialog');
 export const question = (page: Page): Locator => page.getByRole('alertdialog');
 export const button = (within: Page | Locator, name: string | RegExp): Locator => within.getByRole('button', { name, exact: true });
 export const chip = (page: Page, name: string): Locator => sheet(page).getByRole('radio', { name, exact: true });
+export const dayCell = (page: Page, days: number): Locator => page.getByRole('radio', { name: new RegExp(`(^|, )${day(days)}(,|$)`) });
+export const tick = (page: Page, name: string | RegExp): Locator => sheet(page).getByRole('checkbox', { name });
+export const unfold = (page: Page): Promise<void> => button(sheet(page), /Change/).click();
+export const scheduleNext = (page: Page): Locator => page.getByRole('switch', { name: 'Schedule next' });
+export const timeline = (page: Page): Locator => page.getByRole('list', { name: 'Timeline' });
 export const row = (page: Page, name: string): Locator => page.getByTestId('follow-up-row').filter({ hasText: name, visible: true });
 
 export async function expectCounts(page: Page, today: number, overdue: number, upcoming: number): Promise<void> {
@@ -93,3 +101,27 @@ export async function leaveAndComeBack(page: Page): Promise<void> {
     }, value);
   }
 }
+
+export async function complete(page: Page, name: string, outcome: string, note = ''): Promise<void> {
+  await button(page, `Done, ${name}`).click();
+  await chip(page, outcome).click();
+  await sheet(page).getByLabel('Note').fill(note);
+  await button(sheet(page), 'Save').click();
+}
+
+export const openDetails = (page: Page, name: string): Promise<void> => row(page, name).getByText(name, { exact: true }).click();
+
+/** Returns the last link that the app opened, decoded. Chromium's own "open this application?" prompt would swallow later taps. */
+export async function catchLinks(page: Page): Promise<() => Promise<string>> {
+  await page.evaluate(() =>
+    window.navigation.addEventListener('navigate', event => {
+      if (event.destination.url.startsWith('http')) return;
+      window.lastLink = decodeURIComponent(event.destination.url);
+      event.preventDefault();
+    })
+  );
+  return () => page.evaluate(() => window.lastLink);
+}
+
+export const expectRecord = (person, path: string, expected: object): Promise<void> =>
+  expect.poll(() => person.item('GET', path)).toMatchObject(expected);

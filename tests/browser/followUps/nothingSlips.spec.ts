@@ -31,6 +31,17 @@ test('N1: an inquiry with no next step is listed, and schedules in 2 taps', asyn
   await expect(button(page, '1 inquiry has no next step')).toBeVisible();
 });
 
+test('N1: an owner’s rows say whose customer each is, and narrow to one person', async ({ page, shop }) => {
+  await shop.priya.addCustomer();
+  await shop.rahul.addCustomer({ name: 'Vikram Shah' });
+  await startMorning(page, shop.owner);
+  await button(page, '2 inquiries have no next step').click();
+  await expect(button(page, /^Anita Rao/)).toContainText('Priya Nair’s customer');
+  await button(page, 'Staff: All staff').click();
+  await button(sheet(page), 'Rahul Verma').click();
+  await expect(button(page, /^Schedule for/)).toHaveAccessibleName('Schedule for Vikram Shah');
+});
+
 test('N4: reassigning a customer takes their pending follow-ups along, and history keeps its names', async ({ page, newDevice, shop }) => {
   const { customer } = await withFollowUp(shop.priya, 'Anita Rao', at(0, '15:00'));
   const rahulsPhone = await newDevice();

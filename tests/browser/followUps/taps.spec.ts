@@ -2,9 +2,15 @@ import { expect, test } from '../support/fixtures';
 import {
   at,
   button,
+  catchLinks,
   chip,
+  dayCell,
+  expectRecord,
+  withSentQuotation,
   expectCounts,
   expectOnServer,
+  inShop,
+  isoDay,
   leaveAndComeBack,
   listTab,
   openCustomer,
@@ -50,8 +56,7 @@ test('C3: completing with an outcome and scheduling the next takes 3 taps and on
 test('C6: on coming back from a call it takes 2 taps', async ({ page, shop }) => {
   await withFollowUp(shop.priya, 'Anita Rao', at(0, '10:30'));
   await startMorning(page, shop.priya);
-  // Chromium's own "open this application?" prompt would swallow the taps.
-  await page.evaluate(() => window.navigation.addEventListener('navigate', event => event.preventDefault()));
+  await catchLinks(page);
   await button(page, 'Call, Anita Rao').tap();
   await leaveAndComeBack(page);
   const taps = await tapsFor(page, async () => {
@@ -60,6 +65,84 @@ test('C6: on coming back from a call it takes 2 taps', async ({ page, shop }) =>
   });
   expect(taps).toBe(2);
   await expectOnServer(shop.priya, PENDING, [{ dueAt: at(2).toISOString(), channel: 'visit' }]);
+});
+
+test('S2: completing with a named day as the next takes 4 taps', async ({ page, shop }) => {
+  await withFollowUp(shop.priya, 'Anita Rao', at(0, '10:30'));
+  await startMorning(page, shop.priya);
+  const taps = await tapsFor(page, async () => {
+    await button(page, 'Done, Anita Rao').tap();
+    await chip(page, 'Will visit').tap();
+    await expect(dayCell(page, 6)).toBeInViewport({ ratio: 1 });
+    await dayCell(page, 6).tap();
+    await button(sheet(page), 'Save').tap();
+  });
+  expect(taps).toBe(4);
+  await expectOnServer(shop.priya, PENDING, [{ dueAt: at(6).toISOString(), channel: 'visit' }]);
+});
+
+test('S2: completing with “call me at 6 today” takes 5 taps', async ({ page, shop }) => {
+  await withFollowUp(shop.priya, 'Anita Rao', at(0, '10:30'));
+  await startMorning(page, shop.priya);
+  const taps = await tapsFor(page, async () => {
+    await button(page, 'Done, Anita Rao').tap();
+    await chip(page, 'Interested').tap();
+    await dayCell(page, 0).tap();
+    await chip(page, '18:00').tap();
+    await button(sheet(page), 'Save').tap();
+  });
+  expect(taps).toBe(5);
+  await expectOnServer(shop.priya, PENDING, [{ dueAt: at(0, '18:00').toISOString(), channel: 'call' }]);
+});
+
+test('C8: recording an order takes 4 taps, with the quotation accepted and the rest closed', async ({ page, shop }) => {
+  const { customer, links } = await withSentQuotation(shop);
+  const other = await shop.priya.addQuotation(customer, await shop.owner.addProduct(), { projectId: links.projectId });
+  await shop.priya.share(other);
+  await shop.priya.addFollowUp(customer, { dueAt: at(0, '10:30'), ...links });
+  await shop.priya.addFollowUp(customer, { dueAt: at(3), channel: 'visit', projectId: links.projectId });
+  await startMorning(page, shop.priya);
+  const taps = await tapsFor(page, async () => {
+    await button(page, 'Done, Anita Rao').tap();
+    await chip(page, 'Ordered').tap();
+    await button(sheet(page), 'Save').tap();
+    await button(sheet(page), 'Mark accepted').tap();
+  });
+  expect(taps).toBe(4);
+  await expectOnServer(shop.priya, {}, [{ status: 'done', result: 'ordered' }, { status: 'cancelled' }]);
+  await expectRecord(shop.priya, `/quotations/${links.quotationId}`, { status: 'accepted' });
+  await expectRecord(shop.priya, `/quotations/${other.id}`, { status: 'rejected' });
+  await expectRecord(shop.priya, `/projects/${links.projectId}`, { status: 'won' });
+});
+
+test('S8: a customer who rings before their call is logged in 3 taps, leaving one follow-up, still on the quotation', async ({
+  page,
+  shop,
+}) => {
+  const { customer, links } = await withSentQuotation(shop);
+  const planned = await shop.priya.addFollowUp(customer, { dueAt: at(3), ...links });
+  await startMorning(page, shop.priya);
+  await openCustomer(page, 'Anita Rao');
+  const taps = await tapsFor(page, async () => {
+    await button(page, 'Log a contact').tap();
+    await chip(page, 'Interested').tap();
+    await button(sheet(page), 'Save').tap();
+  });
+  expect(taps).toBe(3);
+  await expectOnServer(shop.priya, {}, [
+    { status: 'pending', dueAt: at(2).toISOString(), ...links },
+    { id: planned.id, status: 'done', result: 'interested' },
+  ]);
+});
+
+test('L10: a Message row opens a ready-written message in 1 tap', async ({ page, shop }) => {
+  const { customer, links } = await withSentQuotation(shop, { validUntil: isoDay(3) });
+  await shop.priya.addFollowUp(customer, { dueAt: at(0, '10:30'), channel: 'message', ...links });
+  await startMorning(page, shop.priya);
+  const lastLink = await catchLinks(page);
+  expect(await tapsFor(page, () => button(page, 'Message, Anita Rao').tap())).toBe(1);
+  const offer = `your quotation Q-0001 from Kaveri Tiles comes to ₹16,992.00 and is valid until ${inShop(3, 'd MMM y')}`;
+  await expect.poll(lastLink).toBe(`sms:${customer.phoneE164}?&body=Hello Anita Rao, ${offer}. Shall we go ahead? Priya Nair`);
 });
 
 test('moving to tomorrow takes 2 taps', async ({ page, shop }) => {
