@@ -1,4 +1,4 @@
-// Takes the manual's pictures from the demo, by working through a salesperson's morning.
+// npm run pictures: takes the manual's pictures from the demo, by working through a salesperson's morning.
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -11,6 +11,7 @@ import { DEMO_STAFF, seedDemo } from './demo/seedDemo';
 
 const FOLDER = join(ROOT, 'docs/pictures');
 const SETTLE_MS = 600;
+const TOAST_MS = 15_000;
 
 /** A zone where it is between 11 and 12 now. The sign in these names is the reverse of the offset's. */
 function lateMorningZone(): string {
@@ -27,18 +28,28 @@ async function workTheMorning(page: Page): Promise<void> {
       .toFile(join(FOLDER, `${name}.png`));
   }
   await signIn(page, DEMO_STAFF.priya);
+  await button('Dismiss reminder').tap();
   await picture('dashboard');
   await openTab(page, 'Quotations');
   await button(/Anita Rao/).tap();
   await picture('quotation');
   await openTab(page, 'Follow-ups');
   await picture('today');
-  await button('Done, Anita Rao').tap();
+  await button(/^Anita Rao/).tap();
+  await picture('details');
+  await button('Done').tap();
   await page.getByRole('radio', { name: 'Interested', exact: true }).tap();
   await page.getByLabel('Note').fill('Happy with the shade. Will confirm once the plumber is done.');
   await picture('completion');
   await button('Save').tap();
   await picture('next-up');
+  await button('Done, Farhan Sheikh').tap();
+  await page.getByRole('radio', { name: 'Ordered', exact: true }).tap();
+  await button('Save').tap();
+  await picture('order');
+  await button('Mark accepted').tap();
+  await button('Dismiss').tap();
+  await page.getByText(/^Q-\d+ accepted$/).waitFor({ state: 'hidden', timeout: TOAST_MS });
   await page.getByRole('tab', { name: /^Overdue/ }).tap();
   await button('Move all').tap();
   await picture('move-all');
@@ -66,7 +77,7 @@ async function takePictures(): Promise<void> {
   const browser = await chromium.launch(CHROMIUM);
   try {
     await workTheMorning(
-      await browser.newPage({ ...PHONE, timezoneId, deviceScaleFactor: 2, permissions: ['notifications'], baseURL: server.url })
+      await browser.newPage({ ...PHONE, locale: 'en-IN', timezoneId, deviceScaleFactor: 2, permissions: ['notifications'], baseURL: server.url })
     );
   } finally {
     await browser.close();
