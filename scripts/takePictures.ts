@@ -77,7 +77,14 @@ async function takePictures(): Promise<void> {
   const browser = await chromium.launch(CHROMIUM);
   try {
     await workTheMorning(
-      await browser.newPage({ ...PHONE, locale: 'en-IN', timezoneId, deviceScaleFactor: 2, permissions: ['notifications'], baseURL: server.url })
+      await browser.newPage({
+        ...PHONE,
+        locale: 'en-IN',
+        timezoneId,
+        deviceScaleFactor: 2,
+        permissions: ['notifications'],
+        baseURL: server.url,
+      })
     );
   } finally {
     await browser.close();

@@ -4,6 +4,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
+import { Column } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
 import type { ContactOrigin } from '../../../domain/followUps/contacts';
 import type { FollowUpPlan } from '../../../domain/followUps/proposals';
@@ -82,17 +83,19 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
         otherPhoneName={text('otherPhoneName')}
       />
       {!followUp && <ChannelChips label={t('completion.how')} value={contact.channel} onChange={channel => change({ channel })} />}
-      {planned && (
-        <ChoiceRow
-          role="checkbox"
-          label={t('completion.alsoComplete')}
-          hint={joinWithDots(plannedText, planned.purpose)}
-          chosen={!!completes}
-          onPress={() => change({ completesPlanned: !completes })}
-        />
-      )}
-      <SwitchRow label={t('completion.next')} value={wantsNext} onChange={value => change({ wantsNext: value })} />
-      {wantsNext && <TimeControl when={plan.when} appointment={appointment} onChange={when => changePlan({ when })} />}
+      <Column gap="xs">
+        {planned && (
+          <ChoiceRow
+            role="checkbox"
+            label={t('completion.alsoComplete')}
+            hint={joinWithDots(plannedText, planned.purpose)}
+            chosen={!!completes}
+            onPress={() => change({ completesPlanned: !completes })}
+          />
+        )}
+        <SwitchRow label={t('completion.next')} value={wantsNext} onChange={value => change({ wantsNext: value })} />
+        {wantsNext && <TimeControl when={plan.when} appointment={appointment} onChange={when => changePlan({ when })} />}
+      </Column>
       {showsDetails && (
         <PlanDetails
           {...{ customer, work, purpose, links, assignedUserId }}

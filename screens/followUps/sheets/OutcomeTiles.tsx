@@ -7,7 +7,7 @@ import { Row } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { themedStyles } from '../../../contexts/appearance';
 import { CONTACT_RESULTS, type ContactResult } from '../../../domain/vocabulary';
-import { RADIUS, SPACE, type Tone } from '../../../utils/designTokens';
+import { RADIUS, type Tone } from '../../../utils/designTokens';
 
 const LOOKS: Record<ContactResult, [IconName, Tone]> = {
   no_answer: ['phone-missed', 'muted'],
@@ -64,7 +64,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingVertical: SPACE.sm,
+    paddingVertical: 6,
     borderRadius: RADIUS.row,
     backgroundColor: palette.mutedTint,
   },

@@ -100,6 +100,7 @@ test('L3: four full rows fit on the screen, and nothing covers their buttons', a
     });
   }
   await shop.priya.addCustomer({ name: 'Silent Shah' });
+  await page.context().grantPermissions(['notifications']);
   await startMorning(page, shop.priya);
   await expect(button(page, '1 inquiry has no next step')).toBeVisible();
   const schedule = await button(page, 'Schedule').boundingBox();
@@ -128,6 +129,31 @@ test('L5: search, channel and staff narrow the lists', async ({ page, shop }) =>
   await button(page, 'Staff: All staff').click();
   await button(sheet(page), 'Rahul Verma').click();
   await expectCounts(page, 0, 1, 0);
+});
+
+test('L5, N7: the dashboard’s “done today” opens only those, says so, and can be cleared', async ({ page, shop }) => {
+  for (const [person, name] of [
+    [shop.priya, 'Anita Rao'],
+    [shop.rahul, 'Vikram Shah'],
+  ]) {
+    const { customer } = await withFollowUp(person, name, at(0, '15:00'));
+    await person.call('POST', '/follow-ups/log', {
+      id: crypto.randomUUID(),
+      customerId: customer.id,
+      channel: 'visit',
+      completedAt: at(0, '10:30'),
+    });
+  }
+  await startMorning(page, shop.owner);
+  await openTab(page, 'Dashboard');
+  await page.getByRole('button', { name: /Priya Nair.*done|done.*Priya Nair/i }).click();
+  await expect(page.getByText('Showing only what was done today')).toBeVisible();
+  await expect(button(page, /10:30 · Visit/)).toContainText('Anita Rao');
+  await expect(button(page, /^Done, /)).toHaveCount(0);
+  await expectAccessible(page);
+  await button(page, 'Show all').click();
+  await expect.poll(() => rowsTopDown(page)).toEqual(['Anita Rao']);
+  await expect(button(page, 'Staff: Priya Nair')).toBeVisible();
 });
 
 test('L6: selected rows move to another day; after closing, today is not offered', async ({ page, shop }) => {
