@@ -2,8 +2,6 @@ import type { ErrorAnswer } from '../domain/answers';
 import { Refusal } from '../domain/Refusal';
 import { refusals } from '../locales/en/refusals';
 
-export { notFound } from '../domain/Refusal';
-
 /** A refusal with headers for its answer. */
 export class ApiError extends Refusal {
   constructor(

@@ -9,6 +9,7 @@ interface Job {
 export interface TransactionControl {
   execute: (statement: string) => void;
   isOpen: () => boolean;
+  onCommit: () => void;
 }
 
 /** A steady stream of writes must not keep the first one waiting. */
@@ -22,7 +23,7 @@ const LONGEST_GROUP_MS = 20;
  * When one fails, the transaction is rolled back and those before it run again. Savepoints would spare that, but they copy
  * every page that a write changes, and most writes succeed.
  */
-export function groupCommit(root: Sql, { execute, isOpen }: TransactionControl): Store['write'] {
+export function groupCommit(root: Sql, { execute, isOpen, onCommit }: TransactionControl): Store['write'] {
   const waiting: Job[] = [];
   let isFlushing = false;
 
@@ -37,6 +38,7 @@ export function groupCommit(root: Sql, { execute, isOpen }: TransactionControl):
       for (; job; job = performance.now() < deadline ? jobs.shift() : undefined) done.set(job, await job.run(sql));
       execute('commit');
       for (const settle of done.values()) settle();
+      onCommit();
     } catch (error) {
       if (isOpen()) execute('rollback');
       // With no job under way, it was the commit that failed.

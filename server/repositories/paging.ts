@@ -4,8 +4,9 @@ import type { Condition, Tables } from '../database/tables';
 const eb = expressionBuilder<Tables, 'customers'>();
 
 /** Bounds the memory that one answer takes, on the server and on a phone. */
-export const PAGE_CHARACTERS = 2_000_000;
+export const PAGE_CHARACTERS = 1_000_000;
 const BATCH_ROWS = 100;
+const SCANNED_ROWS = 10_000;
 
 /** Ties are broken by id. */
 export interface Ordering {
@@ -28,49 +29,81 @@ export interface Page<Row> {
   characters: number;
 }
 
+export type Scan = SelectQueryBuilder<Tables, keyof Tables, object>;
+
 export interface PageRequest {
   ordering: Ordering;
   after: Position | null;
   limit: number;
   /** The page ends early once its documents are this long together. */
   characters?: number;
+  /**
+   * For a query that may pass over many rows to find few: the rows of the index that gives its order, with no other filter.
+   * The query then takes that index a part at a time, so that no statement runs for long.
+   */
+  scanned?: Scan;
 }
 
 export const stampedAfter = (since: number): Condition => eb('stamp', '>', since);
 export const stampedUpTo = (clock: number): Condition => eb('stamp', '<=', clock);
 
-function readBatch<Table extends keyof Tables, Row>(
+/** The rows after `after` and up to `last`, in order, with their positions. */
+function between<Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  { ordering, after, limit }: PageRequest
-): Promise<(Row & Position & { doc?: string })[]> {
-  const [key, id] = [raw.ref(ordering.column), raw.ref('id')];
-  const [direction, beyond] = ordering.descending ? (['desc', '<'] as const) : (['asc', '>'] as const);
-  const rest = after ? query.where(raw<boolean>`(${key}, ${id}) ${raw.raw(beyond)} (${after.sortKey}, ${after.id})`) : query;
-  const ordered = ordering.column === 'id' ? rest : rest.orderBy(key, direction);
-  return ordered
-    .select([key.as('sortKey'), id.as('id')])
+  { column, descending }: Ordering,
+  after: Position | null,
+  last?: Position
+): SelectQueryBuilder<Tables, Table, Row & Position & { doc?: string }> {
+  const [key, id] = [raw.ref(column), raw.ref('id')];
+  const compared = (operator: string, position: Position): Condition =>
+    column === 'id'
+      ? raw`id ${raw.raw(operator)} ${position.id}`
+      : raw`(${key}, ${id}) ${raw.raw(operator)} (${position.sortKey}, ${position.id})`;
+  const [direction, beyond, upTo] = descending ? (['desc', '<', '>='] as const) : (['asc', '>', '<='] as const);
+  let rows = after ? query.where(compared(beyond, after)) : query;
+  if (last) rows = rows.where(compared(upTo, last));
+  if (column !== 'id') rows = rows.orderBy(key, direction);
+  return rows
     .orderBy(id, direction)
-    .limit(limit)
-    .$castTo<Row & Position>()
-    .execute() as Promise<(Row & Position & { doc?: string })[]>;
+    .select([key.as('sortKey'), id.as('id')])
+    .$castTo();
 }
+
+/** Where the part of the index that follows `after` ends. Undefined for the last part. */
+const endOfPart = (scanned: Scan, ordering: Ordering, after: Position | null): Promise<Position | undefined> =>
+  between(scanned, ordering, after).limit(1).offset(SCANNED_ROWS).executeTakeFirst();
 
 /** Reads in batches, since a document's length is not known until it has been read. */
 export async function readPage<Table extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  { ordering, after, limit, characters: room = PAGE_CHARACTERS }: PageRequest
+  { ordering, after: start, limit, characters: room = PAGE_CHARACTERS, scanned }: PageRequest
 ): Promise<Page<Row>> {
   const rows: (Row & Position)[] = [];
-  let characters = 0;
+  let [after, characters] = [start, 0];
+  let last = scanned && (await endOfPart(scanned, ordering, after));
   for (;;) {
     // The row past the limit shows that there is another page.
     const wanted = Math.min(limit - rows.length, BATCH_ROWS) + 1;
-    const batch = await readBatch(query, { ordering, after: rows.at(-1) ?? after, limit: wanted });
+    const batch = (await between(query, ordering, after, last).limit(wanted).execute()) as (Row & Position & { doc?: string })[];
     for (const row of batch) {
       if (rows.length === limit || characters >= room) return { rows, characters, next: rows.at(-1) ?? null };
       rows.push(row);
       characters += row.doc?.length ?? 0;
     }
-    if (batch.length < wanted) return { rows, characters, next: null };
+    if (batch.length === wanted) after = rows.at(-1) ?? null;
+    else if (scanned && last) [after, last] = [last, await endOfPart(scanned, ordering, last)];
+    else return { rows, characters, next: null };
   }
+}
+
+/** `query` selects nothing. */
+export async function countRows(query: Scan, { ordering, scanned }: Pick<PageRequest, 'ordering' | 'scanned'>): Promise<number> {
+  let [total, after]: [number, Position | null] = [0, null];
+  do {
+    const last: Position | undefined = scanned && (await endOfPart(scanned, ordering, after));
+    const part = between(query, ordering, after, last).clearSelect().clearOrderBy();
+    total += (await part.select(eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+    after = last ?? null;
+  } while (after);
+  return total;
 }

@@ -3,18 +3,19 @@ import { expressionBuilder, sql as raw } from 'kysely';
 import type { RecordKind } from '../../domain/records';
 import type { CustomerQuery, FollowUpQuery, ProductQuery, ProjectQuery, QuotationQuery } from '../../domain/requests/listQueries';
 import { searchWords } from '../../domain/search';
-import type { QuotationStatus } from '../../domain/vocabulary';
+import { FOLLOW_UP_STATUSES, type QuotationStatus } from '../../domain/vocabulary';
 import { businessDay } from '../calendar';
 import { flagOf, type Condition, type Tables } from '../database/tables';
 import { isActiveProjectOf } from './figures/dashboardCounts';
-import type { Ordering } from './paging';
-import { inScope, ofVisibleCustomer, type ChildKind, type ReadScope } from './scope';
+import type { Ordering, Scan } from './paging';
+import { inScope, ofBusiness, ofVisibleCustomer, type ChildKind, type CustomerId, type ReadScope } from './scope';
 
 export interface RecordFilter<Kind extends RecordKind = RecordKind> {
   kind: Kind;
   /** The caller's scope is among them. */
   conditions: Condition[];
   ordering: Ordering;
+  scanned?: Scan;
 }
 
 const eb = expressionBuilder<Tables, RecordKind>();
@@ -23,7 +24,7 @@ const eb = expressionBuilder<Tables, RecordKind>();
 export const given = <Value>(value: Value | undefined, condition: (value: Value) => Condition): Condition[] =>
   value === undefined ? [] : [condition(value)];
 
-const within = (scope: ReadScope, kind: ChildKind, customerId?: string): Condition =>
+const within = (scope: ReadScope, kind: ChildKind, customerId?: CustomerId): Condition =>
   customerId ? ofVisibleCustomer(scope, customerId) : inScope(scope, kind);
 
 /** `matchesWords` as SQL: each word is in one of the given texts. */
@@ -74,22 +75,30 @@ function hasStatus(scope: ReadScope, status: QuotationStatus): Condition {
 }
 
 export function quotationFilter(scope: ReadScope, query: Partial<QuotationQuery>): RecordFilter<'quotations'> {
+  const { customerId, projectId, status } = query;
+  const projectsCustomer = projectId && eb.selectFrom('projects').select('customerId').where('id', '=', projectId);
+  // A version is never older than the first, so this narrows the index without leaving any out.
+  const madeSince = given(query.createdFrom, from => eb('createdAt', '>=', from));
   const conditions = [
-    within(scope, 'quotations', query.customerId),
-    ...given(query.projectId, id => eb('projectId', '=', id)),
+    within(scope, 'quotations', customerId ?? (projectsCustomer || undefined)),
+    ...madeSince,
+    ...given(projectId, id => eb('projectId', '=', id)),
     ...given(query.search || undefined, search => hasWords(search, pattern => numberOrCustomerHas(scope, pattern))),
     ...given(query.userId, id => eb('firstCreatedBy', '=', id)),
-    ...given(query.status, status => hasStatus(scope, status)),
+    ...given(status, wanted => hasStatus(scope, wanted)),
     ...given(query.createdFrom, from => eb('firstCreatedAt', '>=', from)),
     ...given(query.acceptedFrom, from => eb('acceptedAt', '>=', from)),
   ];
-  return { kind: 'quotations', conditions, ordering: { column: 'createdAt', descending: query.order === 'newest' } };
+  const indexed = [...madeSince, ...given(status, wanted => eb('status', '=', wanted === 'expired' ? 'sent' : wanted))];
+  const scanned = customerId || projectId ? undefined : ofBusiness(scope, 'quotations').where(eb.and(indexed));
+  return { kind: 'quotations', conditions, scanned, ordering: { column: 'createdAt', descending: query.order === 'newest' } };
 }
 
 export function followUpFilter(scope: ReadScope, query: Partial<FollowUpQuery>): RecordFilter<'followUps'> {
   const conditions = [
     within(scope, 'followUps', query.customerId),
-    ...given(query.status, status => eb('status', '=', status)),
+    // The index by due time has the status first, so it is named even when any will do.
+    query.status ? eb('status', '=', query.status) : eb(raw.ref<string>('status'), 'in', FOLLOW_UP_STATUSES),
     ...given(query.dueFrom, from => eb('dueAt', '>=', from)),
     ...given(query.dueBefore, before => eb('dueAt', '<', before)),
     ...given(query.assignedUserId, id => eb('assignedUserId', '=', id)),

@@ -1,9 +1,10 @@
 // Who may see what, as SQL. Every read of a business's records goes through here.
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, type Expression } from 'kysely';
 import { isOwner } from '../../domain/access';
 import type { WriteContext } from '../../domain/recordChanges';
 import type { Business, RecordKind, User } from '../../domain/records';
 import type { Condition, Sql, Tables } from '../database/tables';
+import type { Scan } from './paging';
 
 /** One request's view of the database. */
 export interface ReadScope {
@@ -38,9 +39,23 @@ export const scopeColumnsOf = ({ user, business }: ReadScope, kind: RecordKind):
 
 export const inScope = (scope: ReadScope, kind: RecordKind): Condition => eb.and(scopeColumnsOf(scope, kind));
 
+/** All of the business's rows, whoever may see them. It is for finding positions in an index, never for reading records. */
+export const ofBusiness = ({ sql, business }: ReadScope, table: RecordKind | 'activities'): Scan =>
+  sql.selectFrom(table).where('businessId', '=', business.id) as unknown as Scan;
+
+export type CustomerId = string | Expression<{ customerId: string }>;
+
 /** As `inScope`, for one customer's records. It leaves the planner only the customer's index to choose. */
-export const ofVisibleCustomer = (scope: ReadScope, customerId: string): Condition =>
-  eb('customerId', '=', eb.selectFrom('customers').select('id').where('id', '=', customerId).where(inScope(scope, 'customers')));
+export const ofVisibleCustomer = (scope: ReadScope, customerId: CustomerId): Condition =>
+  eb(
+    'customerId',
+    '=',
+    eb
+      .selectFrom('customers')
+      .select('id')
+      .where('id', '=', customerId as string)
+      .where(inScope(scope, 'customers'))
+  );
 
 /** A salesperson sees what happened to their customers, and their own notes and doings that concern no customer. */
 export function activityInScope(scope: ReadScope): Condition {

@@ -2,9 +2,9 @@
 import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import { RECORD_KINDS, type RecordKind } from '../../domain/records';
 import type { Condition, Tables } from '../database/tables';
-import { BY_STAMP, stampedAfter, stampedUpTo, type Ordering } from './paging';
+import { BY_STAMP, countRows, stampedAfter, type Ordering, type Scan } from './paging';
 import { removalsQuery } from './removals';
-import { inScope, type ReadScope } from './scope';
+import { inScope, ofBusiness, type ReadScope } from './scope';
 
 export interface SyncSource {
   name: string;
@@ -12,6 +12,7 @@ export interface SyncSource {
   /** A row without a `doc` is a removal. */
   query: SelectQueryBuilder<Tables, RecordKind, { doc?: string }>;
   ordering: Ordering;
+  scanned?: Scan;
   /** Whether rows stop at the first page's clock. Customers do not, so that no record arrives without its customer. */
   stopsAtClock: boolean;
 }
@@ -32,14 +33,30 @@ const BY_CREATION: Ordering = { column: 'createdAt' };
 const BY_DUE_TIME: Ordering = { column: 'dueAt' };
 const isPending = eb('status', '=', 'pending');
 const isDraft = eb('status', '=', 'draft');
-const isSentAndValidSince = (day: string): Condition => eb.and([eb('status', '=', 'sent'), eb('validUntil', '>=', day)]);
+const isSent = eb('status', '=', 'sent');
+const isSentAndValidSince = (day: string): Condition => eb.and([isSent, eb('validUntil', '>=', day)]);
 
-function records(scope: ReadScope, name: string, kind: RecordKind, ordering: Ordering, ...conditions: Condition[]): SyncSource {
+/** `indexed` is what the ordering's index can seek to, and `filters` the rest. */
+function records(
+  scope: ReadScope,
+  name: string,
+  kind: RecordKind,
+  ordering: Ordering,
+  indexed: Condition[] = [],
+  ...filters: Condition[]
+): SyncSource {
   const query = scope.sql
     .selectFrom(kind)
     .select('doc')
-    .where(eb.and([inScope(scope, kind), ...conditions]));
-  return { name, kind, query, ordering, stopsAtClock: kind !== 'customers' && kind !== 'products' };
+    .where(eb.and([inScope(scope, kind), ...indexed, ...filters]));
+  return {
+    name,
+    kind,
+    query,
+    ordering,
+    scanned: ofBusiness(scope, kind).where(eb.and(indexed)),
+    stopsAtClock: kind !== 'customers' && kind !== 'products',
+  };
 }
 
 /** The quotations that a source's follow-ups link to, other than those that reach the device anyway. */
@@ -53,17 +70,16 @@ function linkedQuotations(followUps: SyncSource, arrivesAnyway: Condition): Sync
 }
 
 export function firstSyncSources(scope: ReadScope, { doneSince, validSince, acceptedSince }: WorkingSetLimits): SyncSource[] {
-  const pending = records(scope, 'pendingFollowUps', 'followUps', BY_DUE_TIME, isPending);
+  const pending = records(scope, 'pendingFollowUps', 'followUps', BY_DUE_TIME, [isPending]);
   const isAcceptedLately = eb('acceptedAt', '>=', acceptedSince);
-  const doneLately = [stampedAfter(Date.parse(doneSince) - 1), eb('completedAt', '>=', doneSince)];
   return [
     ...(['products', 'customers', 'projects'] as const).map(kind => records(scope, kind, kind, BY_STAMP)),
-    records(scope, 'draftQuotations', 'quotations', BY_CREATION, isDraft),
-    records(scope, 'sentQuotations', 'quotations', BY_CREATION, isSentAndValidSince(validSince)),
-    records(scope, 'acceptedQuotations', 'quotations', { column: 'acceptedAt' }, isAcceptedLately),
+    records(scope, 'draftQuotations', 'quotations', BY_CREATION, [isDraft]),
+    records(scope, 'sentQuotations', 'quotations', BY_CREATION, [isSent], eb('validUntil', '>=', validSince)),
+    records(scope, 'acceptedQuotations', 'quotations', { column: 'acceptedAt' }, [isAcceptedLately]),
     linkedQuotations(pending, eb.or([isDraft, isSentAndValidSince(validSince), eb.and([eb('status', '=', 'accepted'), isAcceptedLately])])),
     pending,
-    records(scope, 'doneFollowUps', 'followUps', BY_STAMP, ...doneLately),
+    records(scope, 'doneFollowUps', 'followUps', BY_STAMP, [stampedAfter(Date.parse(doneSince) - 1)], eb('completedAt', '>=', doneSince)),
   ];
 }
 
@@ -74,17 +90,16 @@ export function changeSources(scope: ReadScope, { validSince }: WorkingSetLimits
     return { name: `removed.${kind}`, kind, query, ordering: BY_STAMP, stopsAtClock: true };
   };
   // Compared as an expression, so that SQLite reads the few changed rows and not every pending one.
-  const pending = records(scope, 'followUps', 'followUps', BY_STAMP, changed, eb(eb.cast<string>('status', 'text'), '=', 'pending'));
+  const pending = records(scope, 'followUps', 'followUps', BY_STAMP, [changed], eb(eb.cast<string>('status', 'text'), '=', 'pending'));
   return [
-    ...RECORD_KINDS.map(kind => records(scope, kind, kind, BY_STAMP, changed)),
+    ...RECORD_KINDS.map(kind => records(scope, kind, kind, BY_STAMP, [changed])),
     linkedQuotations(pending, eb.or([changed, isDraft, isSentAndValidSince(validSince)])),
     ...RECORD_KINDS.map(removals),
   ];
 }
 
+/** The stamp is compared as an expression, so that it does not lure SQLite away from the ordering's index. */
 export const rowsUpTo = ({ query, stopsAtClock }: SyncSource, clock: number): SyncSource['query'] =>
-  stopsAtClock ? query.where(stampedUpTo(clock)) : query;
+  stopsAtClock ? query.where(eb(eb('stamp', '+', eb.lit(0)), '<=', clock)) : query;
 
-export async function countRows({ query }: SyncSource): Promise<number> {
-  return (await query.clearSelect().select(eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
-}
+export const countSource = (source: SyncSource): Promise<number> => countRows(source.query.clearSelect() as Scan, source);

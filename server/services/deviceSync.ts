@@ -9,7 +9,7 @@ import type { ReadScope } from '../repositories/scope';
 import { readServerState } from '../repositories/serverState';
 import type { Caller } from '../repositories/signIns';
 import { isStaleStamp } from '../repositories/staleStamps';
-import { changeSources, countRows, firstSyncSources, rowsUpTo, type SyncSource } from '../repositories/syncSources';
+import { changeSources, countSource, firstSyncSources, rowsUpTo, type SyncSource } from '../repositories/syncSources';
 import { staffOf } from '../repositories/users';
 import { decodeCursor, encodeCursor, type Cursor } from './cursors';
 import { answeredDoc } from './expiry';
@@ -39,10 +39,10 @@ async function fillPage(scope: ReadScope, sources: SyncSource[], start: Cursor, 
   const room = { limit, characters: PAGE_CHARACTERS };
   const first = start.sourceName ? sources.findIndex(({ name }) => name === start.sourceName) : 0;
   for (const source of sources.slice(first)) {
-    const { name: sourceName, kind, ordering } = source;
+    const { name: sourceName, kind, ordering, scanned } = source;
     if (!room.limit || room.characters <= 0) return { ...page, nextCursor: encodeCursor({ ...start, sourceName, after: null }) };
     const after = sourceName === start.sourceName ? start.after : null;
-    const { rows, characters, next } = await readPage(rowsUpTo(source, start.clock), { ordering, after, ...room });
+    const { rows, characters, next } = await readPage(rowsUpTo(source, start.clock), { ordering, scanned, after, ...room });
     for (const { id, doc } of rows) {
       if (doc) page.docs[kind].push(answeredDoc(scope, kind, doc));
       else page.removed.push({ kind, id });
@@ -56,7 +56,7 @@ async function fillPage(scope: ReadScope, sources: SyncSource[], start: Cursor, 
 
 async function countAll(sources: SyncSource[]): Promise<number> {
   let total = 0;
-  for (const source of sources) total += await countRows(source);
+  for (const source of sources) total += await countSource(source);
   return total;
 }
 

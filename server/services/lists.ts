@@ -3,12 +3,12 @@ import type { RecordKind } from '../../domain/records';
 import type { ActivityQuery, PageQuery } from '../../domain/requests/listQueries';
 import { instantOf } from '../calendar';
 import type { Tables } from '../database/tables';
-import { activitiesQuery, NEWEST_FIRST } from '../repositories/activities';
-import { BY_STAMP, readPage, stampedAfter, stampedUpTo, type Ordering, type Position } from '../repositories/paging';
+import { activitiesQuery, activitiesScanned, activityOf, NEWEST_FIRST } from '../repositories/activities';
+import { BY_STAMP, readPage, stampedAfter, stampedUpTo, type Ordering, type Position, type Scan } from '../repositories/paging';
 import type { RecordFilter } from '../repositories/recordFilters';
 import { docsQuery } from '../repositories/recordLists';
 import { removalsQuery } from '../repositories/removals';
-import type { ReadScope } from '../repositories/scope';
+import { ofBusiness, type ReadScope } from '../repositories/scope';
 import { isStaleStamp } from '../repositories/staleStamps';
 import { decodeCursor, encodeCursor } from './cursors';
 import { answeredDoc } from './expiry';
@@ -17,6 +17,7 @@ interface ListSource<Table extends keyof Tables, Row> {
   query: SelectQueryBuilder<Tables, Table, Row>;
   ordering: Ordering;
   toJson: (row: Row & Position) => string;
+  scanned?: Scan;
   /** Set for records that can be deleted or leave the caller's scope. */
   kind?: RecordKind;
 }
@@ -35,14 +36,15 @@ async function removedIds(scope: ReadScope, kind: RecordKind, since: number, clo
 /** A ListAnswer, as JSON. With `updatedSince`, records come in the order that they changed, and the last page has the removals. */
 export async function listAnswer<Table extends keyof Tables, Row>(
   scope: ReadScope,
-  { query, ordering: usualOrdering, toJson, kind }: ListSource<Table, Row>,
+  { query, ordering: usualOrdering, toJson, kind, scanned: usualScan }: ListSource<Table, Row>,
   { limit, cursor, updatedSince }: PageQuery
 ): Promise<string> {
   const since = updatedSince === undefined ? null : Date.parse(updatedSince);
   const ordering = since !== null && kind ? BY_STAMP : usualOrdering;
+  const scanned = since !== null && kind ? ofBusiness(scope, kind).where(stampedAfter(since)) : usualScan;
   const { clock, after } = cursor ? decodeCursor(cursor, () => ordering) : { clock: scope.clock, after: null };
   const wanted = since === null ? query : query.where(stampedAfter(since)).where(stampedUpTo(clock));
-  const { rows, next } = await readPage(wanted, { ordering, after, limit });
+  const { rows, next } = await readPage(wanted, { ordering, after, limit, scanned });
   return answerWithLists(
     { items: rows.map(toJson) },
     {
@@ -55,9 +57,15 @@ export async function listAnswer<Table extends keyof Tables, Row>(
 }
 
 export function listRecords(scope: ReadScope, filter: RecordFilter, page: PageQuery): Promise<string> {
-  const { kind, ordering } = filter;
-  return listAnswer(scope, { query: docsQuery(scope, filter), ordering, kind, toJson: row => answeredDoc(scope, kind, row.doc) }, page);
+  const { kind, ordering, scanned } = filter;
+  return listAnswer(
+    scope,
+    { query: docsQuery(scope, filter), ordering, scanned, kind, toJson: row => answeredDoc(scope, kind, row.doc) },
+    page
+  );
 }
 
-export const listActivities = (scope: ReadScope, query: ActivityQuery): Promise<string> =>
-  listAnswer(scope, { query: activitiesQuery(scope, query), ordering: NEWEST_FIRST, toJson: row => row.doc }, query);
+export function listActivities(scope: ReadScope, query: ActivityQuery): Promise<string> {
+  const source = { query: activitiesQuery(scope, query), scanned: activitiesScanned(scope, query), ordering: NEWEST_FIRST };
+  return listAnswer(scope, { ...source, toJson: row => JSON.stringify(activityOf(row)) }, query);
+}

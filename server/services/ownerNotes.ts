@@ -8,7 +8,7 @@ import { LIMITS } from '../../domain/limits';
 import { readPhone } from '../../domain/phoneNumbers';
 import type { Customer } from '../../domain/records';
 import type { OwnerNoteRequest } from '../../domain/requests/accountRequests';
-import { activitiesQuery, logActivity, OWNERS } from '../repositories/activities';
+import { activitiesQuery, activityOf, logActivity, OWNERS } from '../repositories/activities';
 import { findCustomerWithPhone } from '../repositories/effectQueries';
 import { findRecord } from '../repositories/records';
 import type { WriteScope } from '../repositories/scope';
@@ -33,7 +33,7 @@ async function scheduleForOwner(scope: WriteScope, customer: Customer, { text, d
 /** The same note is logged once. The answer is the same whether or not the customer exists, since the sender may not see them. */
 export async function sendToOwner(scope: WriteScope, note: OwnerNoteRequest): Promise<WriteAnswer<Activity>> {
   const logged = await activitiesQuery(scope, { entityId: note.id, userId: scope.userId }).execute();
-  const earlier = logged.map((row): Activity => JSON.parse(row.doc)).find(({ detail }) => detail.note === note.text);
+  const earlier = logged.map(activityOf).find(({ detail }) => detail.note === note.text);
   if (earlier) return written(earlier);
   const customer = await customerOf({ ...scope, user: { ...scope.user, role: 'owner' } }, note);
   if (customer) await scheduleForOwner(scope, customer, note);

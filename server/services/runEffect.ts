@@ -125,7 +125,7 @@ async function runAndStore<Result>(scope: WriteScope, effect: (context: EffectCo
   return outcome;
 }
 
-const CUSTOMERS_AT_ONCE = 250;
+const CUSTOMERS_AT_ONCE = 500;
 
 /** Reads and stores in batches. The effect must keep to its own customer's records. */
 export async function runEffectOnCustomers(

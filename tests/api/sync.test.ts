@@ -69,14 +69,14 @@ test('pages of long quotations end early, and together hold every one', async ()
   const [customer, tile] = [await owner.addCustomer(), await owner.addProduct()];
   const { syncedAt } = await owner.call('GET', '/sync');
   const lines = Array(500).fill({ productId: tile.id, boxes: 1 });
-  const ids = idsOf(await Promise.all(Array.from({ length: 20 }, () => owner.addQuotation(customer, tile, { lines })))).sort();
+  const ids = idsOf(await Promise.all(Array.from({ length: 10 }, () => owner.addQuotation(customer, tile, { lines })))).sort();
   for (const path of ['/sync?', `/sync?updatedSince=${syncedAt}`, '/quotations?']) {
     const first = await owner.call('GET', path);
     const second = await owner.call('GET', `${path}&cursor=${first.nextCursor}`);
-    expect(JSON.stringify(first).length).toBeLessThan(2_300_000);
+    expect(JSON.stringify(first).length).toBeLessThan(1_300_000);
     expect(idsOf([first, second].flatMap(page => page.quotations ?? page.items)).sort()).toEqual(ids);
   }
-  expect((await owner.call('GET', `/sync?updatedSince=${syncedAt}`)).total).toBe(21);
+  expect((await owner.call('GET', `/sync?updatedSince=${syncedAt}`)).total).toBe(11);
 });
 
 test('a list longer than one batch has each record once, in order', async () => {

@@ -68,15 +68,15 @@ test('the log has joins, reset links, password changes, and what was changed of 
 
 test('N5: a handover of more customers than one batch moves every record, and tells the former assignee’s device', async () => {
   const { owner, priya, rahul } = await api.openShop();
-  const customers = await Promise.all(Array.from({ length: 260 }, () => priya.addCustomer()));
-  const followUps = await Promise.all(customers.map(customer => priya.addFollowUp(customer)));
+  const customers = await Promise.all(Array.from({ length: 510 }, () => priya.addCustomer()));
+  const followUps = await Promise.all(customers.slice(0, 50).map(customer => priya.addFollowUp(customer)));
   const { syncedAt } = await priya.call('GET', '/sync');
   await owner.call('POST', `/users/${priya.id}/handover`, { handoverTo: rahul.id });
   const everyId = idsOf([...customers, ...followUps]).sort();
   const [gained, lost] = await Promise.all([rahul, priya].map(person => person.call('GET', `/sync?updatedSince=${syncedAt}`)));
   expect(idsOf([...gained.customers, ...gained.followUps].filter(each => each.assignedUserId === rahul.id)).sort()).toEqual(everyId);
   expect(idsOf(lost.removed).sort()).toEqual(everyId);
-  expect((await owner.list('/activities')).filter(({ detail }) => detail.event === 'reassigned')).toHaveLength(521);
+  expect((await owner.list('/activities')).filter(({ detail }) => detail.event === 'reassigned')).toHaveLength(561);
 });
 
 test('N4: a follow-up goes to the customer’s assignee or an owner, and moves along with the customer', async () => {

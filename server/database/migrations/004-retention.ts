@@ -17,6 +17,8 @@ const schemaFor = (now: string): string[] => [
   'create index receipts_by_customer on receipts ("customerId")',
   'create index receipts_by_age on receipts ("createdAt")',
   'create index projects_by_created on projects ("businessId", "createdAt", id)',
+  'drop index quotations_by_created',
+  'create index quotations_by_created on quotations ("businessId", "createdAt", id, "holderId", "customerId", "searchText")',
   'create table "usedKeys" ("keyHash" KEY primary key, "requestHash" KEY not null, "recordId" KEY) KEYED',
   'create table "imageUses" ("recordId" KEY, "imageId" KEY, primary key ("recordId", "imageId")) KEYED',
   'create index "imageUses_by_image" on "imageUses" ("imageId")',
