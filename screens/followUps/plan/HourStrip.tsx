@@ -2,6 +2,7 @@ import { setHours } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useLatestCallback } from '../../../components/useLatestCallback';
 import { asDay } from '../../../domain/days';
 import type { When } from '../../../domain/followUps/proposals';
 import { hoursLeftOn, type Calendar } from '../../../domain/followUps/slots';
@@ -43,10 +44,11 @@ export function HourStrip({ when, at, calendar, offersOneHour, onChange, onPick 
     choices.findIndex(({ chosen }) => chosen)
   );
   const from = choices.slice(0, index).reduce((sum, { width }) => sum + width + STRIP_GAP, 0);
+  const choose = useLatestCallback((chosenLabel: string) => choices.find(({ label }) => label === chosenLabel)?.onPress());
   return (
     <ScrollStrip label={t('when.hours')} chosenFrom={from} chosenTo={from + (choices[index]?.width ?? 0)} resetKey={calendar.bookings}>
-      {choices.map(choice => (
-        <StripChoice key={choice.label} {...choice} />
+      {choices.map(({ label, width, chosen }) => (
+        <StripChoice key={label} label={label} width={width} chosen={chosen} onChoose={choose} />
       ))}
     </ScrollStrip>
   );

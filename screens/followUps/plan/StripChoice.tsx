@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AppText } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
 import { themedStyles } from '../../../contexts/appearance';
@@ -8,18 +8,19 @@ interface StripChoiceProps {
   label: string;
   width: number;
   chosen: boolean;
-  onPress: () => void;
+  /** Keep it the same between redraws. */
+  onChoose: (label: string) => void;
 }
 
 /** Quieter than a chip, so that a line of them does not compete with the outcome or the day. */
-export function StripChoice({ label, width, chosen, onPress }: StripChoiceProps): ReactElement {
+export const StripChoice = memo(function StripChoice({ label, width, chosen, onChoose }: StripChoiceProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
       role="radio"
       aria-label={label}
       aria-checked={chosen}
-      onPress={onPress}
+      onPress={() => onChoose(label)}
       style={[styles.cell, { width }, chosen && styles.chosen]}
     >
       <AppText variant={chosen ? 'label' : 'detail'} color={chosen ? 'primary' : 'text'} centered>
@@ -27,7 +28,7 @@ export function StripChoice({ label, width, chosen, onPress }: StripChoiceProps)
       </AppText>
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   cell: { justifyContent: 'center', borderRadius: RADIUS.row },

@@ -28,7 +28,7 @@ export function TimeControl({
   // An hour that the user chose goes along to another day.
   const chooseDay = useLatestCallback((day: string) => onChange({ kind: 'day', day, hour: when.kind === 'day' ? when.hour : undefined }));
   const pick = (picked: Date): void => onChange({ kind: 'picked', at: picked.toISOString() });
-  const startPicking = (): void => pick(notInThePast(at, calendar.now));
+  const startPicking = useLatestCallback(() => pick(notInThePast(at, calendar.now)));
   const pickDate = (picked: Date): void => pick(asDay(picked) === asDay(calendar.now) ? notInThePast(picked, calendar.now) : picked);
   return (
     <Column gap="xs">
