@@ -67,7 +67,7 @@ export function useContactForm(origin: ContactOrigin, onSaved: () => void): Cont
     forget();
     onSaved();
     const saved = { id: writes[0].id, customerName: customer.name, completedAt, wantedNext: !!dueAt };
-    afterPaint(() => afterCompletion({ ...saved, wasPlanned: !!followUp, viewed: origin.links }));
+    afterPaint(() => afterCompletion({ ...saved, wasPlanned: !!followUp, viewed: values.links ?? origin.links }));
   });
   return { ...fields, work, contact, appointment, submit, failure };
 }
