@@ -8,16 +8,16 @@ import type { Product } from '../domain/records';
 import { RECORD_KINDS, type RecordKind } from '../domain/records';
 import { RecordTable } from '../domain/RecordTable';
 import { serialRunner } from '../utils/serialRunner';
-import { isHistory, pruneHistory } from './finishedRecords';
+import { mayBeLeftOut, pruneHistory } from './finishedRecords';
 import type { NamespacedStorage } from './storage/NamespacedStorage';
 import { RecordShards, type Shard, type SyncPosition } from './storage/RecordShards';
 
 export type Account = NonNullable<SyncAnswer['account']>;
 
 /** All the pages of one sync. */
-export interface Changes extends SyncPosition, RecordLists, Pick<SyncAnswer, 'account' | 'removed'> {
+export interface Changes extends SyncPosition, RecordLists, Pick<SyncAnswer, 'account' | 'removed' | 'notices'> {
   /** The whole working set, in place of what the device had. */
-  afresh: boolean;
+  isFull: boolean;
 }
 
 export interface Cached {
@@ -45,10 +45,10 @@ function resumePosition({ epoch, syncedAt, shards: expected }: Manifest, shards:
   return { epoch, syncedAt: strays.reduce((oldest, shard) => (shard.syncedAt < oldest ? shard.syncedAt : oldest), syncedAt) };
 }
 
-/** The server's records as this device last heard them. */
+/** The server's records as of this device's last sync. */
 export class RecordCache {
   readonly state = createStore<Cached>(() => ({ account: null, records: noRecords(), settledKeys: new Set() }));
-  /** Null when the next sync must start afresh. */
+  /** Null when the next sync must be a full one. */
   position: SyncPosition | null = null;
   /** Those removed since the app started. A form that was open meanwhile can still save a line or a project with one. */
   readonly deletedProducts = new Map<string, Product>();
@@ -88,19 +88,19 @@ export class RecordCache {
     const editor = new RecordEditor(before.records);
     for (const { kind, id } of changes.removed) editor.remove(kind, id);
     for (const kind of RECORD_KINDS) {
-      if (changes.afresh) keepOnly(editor, kind, changes[kind]);
+      if (changes.isFull) keepOnly(editor, kind, changes[kind]);
       for (const record of changes[kind]) editor.put(kind, replaceEqualDeep(editor.get(kind, record.id), record));
     }
-    for (const id of this.openedCustomerIds) if (changes.afresh || !editor.get('customers', id)) this.openedCustomerIds.delete(id);
+    for (const id of this.openedCustomerIds) if (changes.isFull || !editor.get('customers', id)) this.openedCustomerIds.delete(id);
     const isNewDay = changes.syncedAt.slice(0, 10) !== this.position?.syncedAt.slice(0, 10);
-    if (isNewDay && !changes.afresh) pruneHistory(editor, changes.syncedAt, this.openedCustomerIds);
+    if (isNewDay && !changes.isFull) pruneHistory(editor, changes.syncedAt, this.openedCustomerIds);
     for (const [id, after] of editor.edits.get('products') ?? []) {
       const deleted = !after && before.records.products.get(id);
       if (deleted) this.deletedProducts.set(id, deleted);
     }
     this.position = position;
     this.shards.update(editor.tables, editor.edits, position);
-    if (changes.afresh) this.shards.restamp(position);
+    if (changes.isFull) this.shards.restamp(position);
     const account = replaceEqualDeep(before.account, changes.account ?? before.account);
     if (account === before.account && !editor.edits.size && !settledKeys.length) return;
     this.state.setState({ account, records: editor.edits.size ? editor.tables : before.records, settledKeys: new Set(settledKeys) });
@@ -112,7 +112,7 @@ export class RecordCache {
     if (!this.position || !editor.get('customers', customerId)) return;
     this.openedCustomerIds.add(customerId);
     for (const kind of RECORD_KINDS) {
-      for (const record of found[kind] ?? []) if (isHistory(record) && !editor.get(kind, record.id)) editor.put(kind, record);
+      for (const record of found[kind] ?? []) if (mayBeLeftOut(record) && !editor.get(kind, record.id)) editor.put(kind, record);
     }
     this.shards.update(editor.tables, editor.edits, this.position);
     if (editor.edits.size) this.state.setState({ records: editor.tables });

@@ -17,7 +17,7 @@ export interface TokenStorage {
 }
 
 /** What one browser tab tells the others after it has changed the storage that they share. */
-export type TabNews = { about: 'session' | 'queue' } | { about: 'draft'; key: string };
+export type TabNews = { about: 'session' | 'queue' | 'notices' } | { about: 'form'; key: string };
 
 export interface OtherTabs {
   tell(news: TabNews): void;

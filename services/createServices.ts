@@ -41,7 +41,7 @@ export function createServices(adapters: DeviceAdapters): Services {
       return session.restore();
     },
     async syncNow() {
-      await session.current?.sync.runVisibly();
+      await session.current?.syncNow();
     },
     stop() {
       for (const stopListening of listeners) stopListening();

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ItemAnswer } from '../../domain/answers';
 import type { AnyRecord } from '../../domain/RecordEditor';
 import { RECORD_PATHS, type RecordKind, type RecordTypes } from '../../domain/records';
-import { isHistory } from '../../repositories/finishedRecords';
+import { mayBeLeftOut } from '../../repositories/finishedRecords';
 import { useLocalRecords } from './useLocalRecords';
 import { useUserData } from './useUserData';
 
@@ -27,7 +27,7 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | null
       });
       // A record still in play comes with a sync, and so does the customer whom any other belongs to.
       await sync.run();
-      if ('customerId' in item && isHistory(item)) await records.keepHistory(item.customerId, { [kind]: [item] });
+      if ('customerId' in item && mayBeLeftOut(item)) await records.keepHistory(item.customerId, { [kind]: [item] });
       return null;
     },
   });

@@ -13,6 +13,6 @@ export function useSyncNow(): () => Promise<void> {
 export function useSyncState(): SyncProgressState & { syncNow: () => Promise<void> } {
   const { syncState, syncNow } = useServices();
   const subscribe = useCallback((redraw: () => void) => syncState.subscribe(() => afterPaint(redraw)), [syncState]);
-  const facts = useSyncExternalStore(subscribe, syncState.getState);
-  return useMemo(() => ({ ...facts, syncNow }), [facts, syncNow]);
+  const state = useSyncExternalStore(subscribe, syncState.getState);
+  return useMemo(() => ({ ...state, syncNow }), [state, syncNow]);
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { QueuedWrite } from '../../services/queue/QueuedWrite';
-import { RefusedWrites } from '../../services/queue/RefusedWrites';
+import { RefusedWrites, versionToRevise } from '../../services/queue/RefusedWrites';
 import { sortQueue, type RefusedWrite, type SortedQueue } from '../../services/queue/sortQueue';
 import { useUserData } from '../records/useUserData';
 
@@ -10,6 +10,7 @@ export function useRefusedWrites(): RefusedWrites {
   return useMemo(() => new RefusedWrites(userData), [userData]);
 }
 
+export { versionToRevise };
 export type { QueuedWrite, RefusedWrite };
 
 /** The writes that are waiting to be sent, and those that need attention. */
@@ -19,4 +20,4 @@ export function useUnsentWrites(): SortedQueue {
 }
 
 export const useRefusedWrite = (recordId: string): RefusedWrite | undefined =>
-  useUnsentWrites().stuck.find(({ refused }) => refused.write.id === recordId);
+  useUnsentWrites().needsAttention.find(({ refused }) => refused.write.id === recordId);

@@ -13,6 +13,8 @@ export interface ServerCall {
   idempotencyKey?: string;
   as?: 'blob';
   timeoutMs?: number;
+  /** Lets the caller give up before the time-out. */
+  controller?: AbortController;
 }
 
 export interface Network {
@@ -52,7 +54,7 @@ export async function callServer<Answer>(network: Network, serverUrl: string, ca
     ...(accessToken && { authorization: `Bearer ${accessToken}` }),
     ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
   };
-  const timeout = new AbortController();
+  const timeout = call.controller ?? new AbortController();
   const stopTimer = network.clock.after(call.timeoutMs ?? (movesFile ? LONG_TIMEOUT_MS : TIMEOUT_MS), () => timeout.abort());
   try {
     const request = { method, headers, body: isJson ? JSON.stringify(body) : (body as FormData | undefined), signal: timeout.signal };

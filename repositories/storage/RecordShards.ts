@@ -65,7 +65,7 @@ export class RecordShards {
     }
   }
 
-  /** After a sync afresh, every shard stands at the new position, changed or not. */
+  /** After a full sync, every shard stands at the new position, changed or not. */
   restamp(position: SyncPosition): void {
     for (const shard of this.all) this.put({ ...shard, ...position });
   }

@@ -18,16 +18,16 @@ export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const styles = useStyles();
   const { signOut } = useSession();
-  const { progress, error, syncing, syncNow } = useSyncState();
+  const { progress, error, syncing, isStalled, syncNow } = useSyncState();
   const percent = progress?.total ? Math.round((100 * progress.done) / progress.total) : 0;
   const filled = { width: `${Math.max(PERCENT_AT_START, percent)}%` } as const;
   return (
     <Page
       title={t('common:appName')}
       footer={
-        error && (
+        (error || isStalled) && (
           <>
-            <ActionButton label={t('common:retry')} busy={syncing} onPress={() => void syncNow()} />
+            <ActionButton label={t('common:retry')} busy={syncing && !isStalled} onPress={() => void syncNow()} />
             <ActionButton variant="quiet" label={t('firstSync.signOut')} onPress={() => void signOut()} />
           </>
         )
@@ -49,7 +49,7 @@ export function FirstSyncScreen(): ReactElement {
           {t('firstSync.progress', { ...progress })}
         </AppText>
       )}
-      <Notice tone="danger" message={error && failureMessage(error)} />
+      <Notice tone="danger" message={isStalled ? t('firstSync.stalled') : error && failureMessage(error)} />
     </Page>
   );
 }

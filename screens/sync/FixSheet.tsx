@@ -9,8 +9,8 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
 import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
-import type { RefusedWrite } from '../../hooks/sync/useUnsentWrites';
-import { useRefusedWrites } from '../../hooks/sync/useUnsentWrites';
+import { useRefusedWrites, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
+import { withLaterEdits } from '../../services/queue/sortQueue';
 import { joinWithDots } from '../../utils/displayFormats';
 import { refusalReason, TEXT_FIELDS, typedText, writeTitle, type TextFieldName } from './describeWrite';
 
@@ -18,6 +18,7 @@ const DECIMAL = { inputMode: 'decimal' } as const;
 const LONG = { multiline: true };
 const INPUTS: Partial<Record<TextFieldName, Pick<TextInputProps, 'inputMode' | 'multiline' | 'autoCapitalize'>>> = {
   phone: { inputMode: 'tel' },
+  otherPhone: { inputMode: 'tel' },
   email: { inputMode: 'email', autoCapitalize: 'none' },
   rate: DECIMAL,
   discountPercent: DECIMAL,
@@ -30,15 +31,15 @@ const INPUTS: Partial<Record<TextFieldName, Pick<TextInputProps, 'inputMode' | '
 };
 
 /** Edits the text of a refused write of any kind. It is checked again as a new save would be. */
-export function FixSheet({ stuck, onClose }: { stuck: RefusedWrite; onClose: () => void }): ReactElement {
+export function FixSheet({ item, onClose }: { item: RefusedWrite; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const attention = useRefusedWrites();
-  const { write, subject } = stuck.refused;
-  const fields = typedText(write);
+  const refusedWrites = useRefusedWrites();
+  const { write, subject } = item.refused;
+  const fields = typedText(withLaterEdits(item));
   const form = useForm<Record<string, string>>({ defaultValues: Object.fromEntries(fields) });
   const { isDirty } = form.formState;
   useUnsavedText(isDirty);
-  const { submit, failure } = useFormSubmit(form, values => attention.fix(stuck, values).then(onClose));
+  const { submit, failure } = useFormSubmit(form, values => refusedWrites.fix(item, values).then(onClose));
 
   const leave = async (): Promise<void> => {
     if (!isDirty || (await confirmDiscard())) onClose();
@@ -56,7 +57,7 @@ export function FixSheet({ stuck, onClose }: { stuck: RefusedWrite; onClose: () 
         </>
       }
     >
-      <Notice tone="warning" message={refusalReason(stuck.refused)} />
+      <Notice tone="warning" message={refusalReason(item.refused)} />
       {fields.map(([name]) => (
         <FormText key={name} control={form.control} name={name} label={TEXT_FIELDS[name]} {...INPUTS[name]} />
       ))}

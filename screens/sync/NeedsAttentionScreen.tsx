@@ -5,57 +5,37 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
-import { Panel } from '../../components/Panel';
 import { RecordList } from '../../components/RecordList';
-import { Column, Row } from '../../components/Stack';
-import { UnsentPill } from '../../components/StatusPill';
 import { useSyncState } from '../../hooks/sync/useSyncState';
 import { useUnsentWrites, type QueuedWrite, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
-import { joinWithDots, showDayAndTime } from '../../utils/displayFormats';
 import { failureMessage } from '../../utils/failures';
-import { writeTitle } from './describeWrite';
 import { FixSheet } from './FixSheet';
 import { RefusedWriteCard } from './RefusedWriteCard';
+import { WaitingWriteRow } from './WaitingWriteRow';
 
-type Item = { id: string } & ({ type: 'heading' } | { type: 'stuck'; stuck: RefusedWrite } | { type: 'waiting'; entry: QueuedWrite });
+type Item = { id: string } & (
+  { type: 'heading' } | { type: 'refused'; refusedWrite: RefusedWrite } | { type: 'waiting'; entry: QueuedWrite }
+);
 
 const typeOf = (item: Item): string => item.type;
 const underHeading = (heading: string, items: Item[]): Item[] => (items.length ? [{ id: heading, type: 'heading' }, ...items] : []);
 
-function WaitingRow({ entry: { subject, write, savedAt } }: { entry: QueuedWrite }): ReactElement {
-  return (
-    <Panel>
-      <Row>
-        <Column fill gap="none">
-          <AppText variant="strong" numberOfLines={1}>
-            {subject}
-          </AppText>
-          <AppText variant="detail" color="muted">
-            {joinWithDots(writeTitle(write), showDayAndTime(savedAt))}
-          </AppText>
-        </Column>
-        <UnsentPill />
-      </Row>
-    </Panel>
-  );
-}
-
 export function NeedsAttentionScreen(): ReactElement {
   const { t } = useTranslation('sync');
-  const { stuck, moving } = useUnsentWrites();
+  const { needsAttention, sendable } = useUnsentWrites();
   const { online, error, syncing, syncNow } = useSyncState();
   const [fixing, setFixing] = useState<RefusedWrite | null>(null);
 
   const items = useMemo(() => {
-    const refused = stuck.map((each): Item => ({ id: each.refused.key, type: 'stuck', stuck: each }));
-    const waiting = moving.map((entry): Item => ({ id: entry.key, type: 'waiting', entry }));
+    const refused = needsAttention.map((each): Item => ({ id: each.refused.key, type: 'refused', refusedWrite: each }));
+    const waiting = sendable.map((entry): Item => ({ id: entry.key, type: 'waiting', entry }));
     return [...underHeading(t('needsAttention'), refused), ...underHeading(t('waiting'), waiting)];
-  }, [stuck, moving, t]);
+  }, [needsAttention, sendable, t]);
 
   const renderRow = useCallback((item: Item) => {
-    if (item.type === 'waiting') return <WaitingRow entry={item.entry} />;
+    if (item.type === 'waiting') return <WaitingWriteRow entry={item.entry} />;
     // Keyed, so that a recycled card does not carry another's failure along.
-    if (item.type === 'stuck') return <RefusedWriteCard key={item.id} stuck={item.stuck} onFix={setFixing} />;
+    if (item.type === 'refused') return <RefusedWriteCard key={item.id} item={item.refusedWrite} onFix={setFixing} />;
     return (
       <AppText variant="strong" heading={2}>
         {item.id}
@@ -77,7 +57,7 @@ export function NeedsAttentionScreen(): ReactElement {
         getItemType={typeOf}
         empty={<EmptyState icon="cloud-done" title={t('empty.title')} message={t('empty.message')} />}
       />
-      {fixing && <FixSheet stuck={fixing} onClose={() => setFixing(null)} />}
+      {fixing && <FixSheet item={fixing} onClose={() => setFixing(null)} />}
     </Page>
   );
 }

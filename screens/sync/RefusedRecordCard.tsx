@@ -5,13 +5,13 @@ import { RefusedWriteCard } from './RefusedWriteCard';
 
 /** A record's refused write, for that record's own page. It draws nothing when there is none. */
 export function RefusedRecordCard({ recordId }: { recordId: string }): ReactElement | null {
-  const stuck = useRefusedWrite(recordId);
+  const item = useRefusedWrite(recordId);
   const [fixing, setFixing] = useState<RefusedWrite | null>(null);
-  if (!stuck) return null;
+  if (!item) return null;
   return (
     <>
-      <RefusedWriteCard stuck={stuck} onFix={setFixing} />
-      {fixing && <FixSheet stuck={fixing} onClose={() => setFixing(null)} />}
+      <RefusedWriteCard item={item} onFix={setFixing} />
+      {fixing && <FixSheet item={fixing} onClose={() => setFixing(null)} />}
     </>
   );
 }

@@ -8,42 +8,33 @@ import { Column, Row } from '../../components/Stack';
 import { isOwner } from '../../domain/access';
 import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
-import type { QueuedWrite, RefusedWrite } from '../../hooks/sync/useUnsentWrites';
+import { versionToRevise, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
 import { joinWithDots, showDayAndTime } from '../../utils/displayFormats';
-import { refusalReason, typedFacts, typedText, writeTitle } from './describeWrite';
+import { refusalReason, typedText, writeTitle } from './describeWrite';
+import { TypedValues } from './TypedValues';
 import { existingCustomerId, useRefusalActions } from './useRefusalActions';
 
-function TypedFacts({ entry }: { entry: QueuedWrite }): ReactElement {
-  const localRecords = useLocalRecords(all => all);
-  return (
-    <Column gap="xs">
-      {typedFacts(entry.write, localRecords).map(({ label, value }) => (
-        <AppText key={label} variant="detail" selectable>
-          <AppText variant="detail" color="muted">{`${label}: `}</AppText>
-          {value}
-        </AppText>
-      ))}
-    </Column>
-  );
-}
-
 interface RefusedWriteCardProps {
-  stuck: RefusedWrite;
-  onFix: (stuck: RefusedWrite) => void;
+  item: RefusedWrite;
+  onFix: (item: RefusedWrite) => void;
 }
 
-export const RefusedWriteCard = memo(function RefusedWriteCard({ stuck, onFix }: RefusedWriteCardProps): ReactElement {
+export const RefusedWriteCard = memo(function RefusedWriteCard({ item, onFix }: RefusedWriteCardProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const { refused, held } = stuck;
+  const { refused, held } = item;
   const { subject, write, refusal } = refused;
-  const waysOut = useRefusalActions();
+  const actions = useRefusalActions();
   const { run, busy, failure } = useAsyncAction();
   const isDuplicate = refusal?.answer.code === 'duplicate_phone';
   const isOutOfReach = refusal?.status === 404 || refusal?.status === 403 || (isDuplicate && !refusal.answer.existingId);
   const maySendToOwner = useLocalRecords(({ me }) => !isOwner(me)) && isOutOfReach;
+  const isCustomerHere = useLocalRecords(({ customers }) => customers.has(refused.customer?.id ?? ''));
+  const mayRevise = useLocalRecords(all => !!versionToRevise(item, all));
+  // A quotation never goes back to an earlier status.
+  const mayRetry = refusal?.answer.code !== 'wrong_status';
   const mayFix = (isDuplicate || refusal?.status === 400) && typedText(write).length > 0;
 
-  const button = (label: string, variant: ActionButtonProps['variant'], act: (stuck: RefusedWrite) => unknown): ReactElement => (
+  const button = (label: string, variant: ActionButtonProps['variant'], act: (item: RefusedWrite) => unknown): ReactElement => (
     <ActionButton
       small
       grow
@@ -51,7 +42,7 @@ export const RefusedWriteCard = memo(function RefusedWriteCard({ stuck, onFix }:
       spokenLabel={t('actionOn', { action: label, subject })}
       variant={variant}
       disabled={busy}
-      onPress={() => void run(async () => act(stuck))}
+      onPress={() => void run(async () => act(item))}
     />
   );
 
@@ -63,21 +54,22 @@ export const RefusedWriteCard = memo(function RefusedWriteCard({ stuck, onFix }:
           {joinWithDots(writeTitle(write), showDayAndTime(refused.savedAt))}
         </AppText>
       </Column>
-      <Notice tone="warning" message={refusalReason(refused)} />
-      <TypedFacts entry={refused} />
+      <Notice tone="warning" message={refusalReason(refused, isCustomerHere)} />
+      <TypedValues write={write} />
       {held.map(entry => (
         <Column key={entry.key} gap="xs">
           <AppText variant="label">{joinWithDots(t('heldBack'), writeTitle(entry.write))}</AppText>
-          <TypedFacts entry={entry} />
+          <TypedValues write={entry.write} />
         </Column>
       ))}
       <Notice tone="danger" message={failure} />
-      {!!existingCustomerId(stuck) && button(t('actions.openExisting'), 'primary', waysOut.openExisting)}
-      {maySendToOwner && button(t('actions.sendToOwner'), 'primary', waysOut.sendToOwner)}
+      {!!existingCustomerId(item) && button(t('actions.openExisting'), 'primary', actions.openExisting)}
+      {maySendToOwner && button(t('actions.sendToOwner'), 'primary', actions.sendToOwner)}
+      {mayRevise && button(t('actions.keepAsRevision'), 'primary', actions.keepAsRevision)}
       <Row wrap>
         {mayFix && button(t('actions.fix'), 'tonal', onFix)}
-        {button(t('actions.retry'), 'tonal', waysOut.retry)}
-        {button(t('common:discard'), 'danger', waysOut.discard)}
+        {mayRetry && button(t('actions.retry'), 'tonal', actions.retry)}
+        {button(t('common:discard'), 'danger', actions.discard)}
       </Row>
     </Panel>
   );

@@ -17,7 +17,7 @@ export interface UnsentEvent extends EffectEvent {
   at: string;
 }
 
-type Entry = Pick<QueuedWrite, 'write' | 'savedAt' | 'seenVersion' | 'digestBefore'>;
+type Entry = Pick<QueuedWrite, 'write' | 'savedAt' | 'digestBefore'>;
 
 /** The device's records while queued writes are applied to them, by the same effects that the server will run. */
 export class OptimisticRecords extends RecordEditor {
@@ -39,8 +39,8 @@ export class OptimisticRecords extends RecordEditor {
     const { write, savedAt: at } = entry;
     for (const id of [write.id, ...idsMadeBy(write)]) this.unsentIds.add(id);
     const context = this.contextFor(entry, checksPhone);
-    const updatedAt = entry.seenVersion ?? this.get(write.kind, write.id)?.updatedAt;
-    definitionOf(write).effect(context, write.id, bodyOf(entry, updatedAt));
+    // Only the server can say whether a patch met a colleague's change.
+    definitionOf(write).effect(context, write.id, bodyOf(entry, this.get(write.kind, write.id)?.updatedAt));
 
     const { changes } = context.records;
     if (changes.some(({ kind, id, before }) => !before && this.get(kind, id))) return;

@@ -24,7 +24,7 @@ export class SummaryMemory {
   }
 
   /** Notes the summary when the write is a completion, and gives it back when the write is an undo. */
-  pass(write: Write, records: RecordEditor): InquirySummary | undefined {
+  track(write: Write, records: RecordEditor): InquirySummary | undefined {
     if (write.action !== 'complete' && write.action !== 'log' && write.action !== 'reopen') return undefined;
     const followUp = records.get('followUps', write.id);
     const customer = records.get('customers', write.action === 'log' ? write.body.customerId : (followUp?.customerId ?? null));
@@ -46,7 +46,7 @@ export class SummaryMemory {
     if (this.stored !== this.newestFirst) await this.namespace.set(KEY, JSON.stringify((this.stored = this.newestFirst)));
   }
 
-  /** Digests noted later still count the undone contact, so they fall back to the one from before it. */
+  /** Summaries noted later still count the undone contact, so they fall back to the one from before it. */
   private recall(followUpId: string, customerId: string, completedAt: string): InquirySummary | undefined {
     const digest = this.newestFirst.find(each => each.followUpId === followUpId)?.digest;
     this.newestFirst = this.newestFirst.flatMap(each => {

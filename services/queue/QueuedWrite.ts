@@ -1,8 +1,9 @@
-import type { ErrorAnswer } from '../../domain/answers';
-import type { InquirySummary } from '../../domain/records';
-import type { Write } from '../../domain/writes';
-import { definitionOf, requestBodyOf, type AnyBody } from '../../domain/writes';
+import type { CompletionAnswer, ErrorAnswer, WriteAnswer } from '../../domain/answers';
+import type { AnyRecord } from '../../domain/RecordEditor';
+import type { Customer, FollowUp, InquirySummary } from '../../domain/records';
+import { definitionOf, requestBodyOf, type AnyBody, type Write } from '../../domain/writes';
 import type { HttpMethod, ServerCall } from '../../repositories/api/callServer';
+import type { VersionChange } from './OwnVersions';
 
 export interface QueuedWrite {
   /** The idempotency key. */
@@ -13,7 +14,11 @@ export interface QueuedWrite {
   savedAt: string;
   /** Names the record, which may be gone from the device by the time that the write is refused. */
   subject: string;
-  /** The `updatedAt` that the user saw. Absent when an earlier write of theirs was about to change it. */
+  /** Whom it is about, for the same reason. */
+  customer?: Pick<Customer, 'id' | 'name' | 'phone'>;
+  /** The follow-up that it acts on, in case the server lacks it. `previousId` is set only for a successor that was still unsent. */
+  followUp?: Pick<FollowUp, 'previousId' | 'channel' | 'purpose' | 'projectId' | 'quotationId'>;
+  /** For a patch: the `updatedAt` that the user saw. */
   seenVersion?: string;
   /** For an undo: the customer's summary before the completion. */
   digestBefore?: InquirySummary;
@@ -21,6 +26,15 @@ export interface QueuedWrite {
   delivered?: boolean;
   refusal?: { status: number; answer: ErrorAnswer };
 }
+
+/** What any queued write can be answered with. */
+export interface AnyWriteAnswer extends WriteAnswer<AnyRecord>, Partial<Pick<CompletionAnswer, 'next' | 'earlierSuccessor'>> {
+  versions?: VersionChange[];
+}
+
+export const fieldsOf = (write: Write): AnyBody => ('body' in write && write.body) || {};
+
+export const withBody = (write: Write, fields: AnyBody): Write => ({ ...write, body: { ...fieldsOf(write), ...fields } }) as Write;
 
 /** With the time of the save, by which the server judges it, and the version by which it tells whether a patch met someone else's change. */
 export function bodyOf({ write, savedAt }: Pick<QueuedWrite, 'write' | 'savedAt'>, seenVersion: string | undefined): AnyBody {

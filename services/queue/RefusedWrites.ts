@@ -1,12 +1,35 @@
-import { LIMITS } from '../../domain/limits';
+import type { LocalRecords } from '../../domain/LocalRecords';
+import { isEditable, isRevisable } from '../../domain/quotationStatus';
+import type { Quotation } from '../../domain/records';
+import type { CustomerPatch } from '../../domain/requests/customerRequests';
+import { notFound } from '../../domain/Refusal';
 import type { Write } from '../../domain/writes';
-import { requestBodyOf } from '../../domain/writes';
 import type { UserData } from '../session/UserData';
-import type { QueuedWrite } from './QueuedWrite';
-import { type RefusedWrite } from './sortQueue';
+import { mergedIntoCustomer } from './mergedIntoCustomer';
+import { unrefused, withValues } from './obsoleteRefusals';
+import { fieldsOf, withBody, type QueuedWrite } from './QueuedWrite';
+import { isDraftEdit, laterEdits, withLaterEdits, type RefusedWrite } from './sortQueue';
+import type { Replacement } from './WriteQueue';
 
-const withBody = (write: Write, fields: object): Write =>
-  'body' in write ? ({ ...write, body: { ...write.body, ...fields } } as Write) : write;
+/** For an edit of a draft that was shared meanwhile: the quotation's latest version, if that is a draft or can be revised. */
+export function versionToRevise({ refused: { write, refusal } }: RefusedWrite, { quotations }: LocalRecords): Quotation | undefined {
+  if (refusal?.answer.code !== 'wrong_status' || !isDraftEdit(write)) return undefined;
+  const shared = quotations.get(write.id);
+  const latest = shared && quotations.all.find(({ number, status }) => number === shared.number && status !== 'superseded');
+  return latest && (isEditable(latest.status) || isRevisable(latest.status)) ? latest : undefined;
+}
+
+/** The earliest contact that the refused work promised the customer. */
+function promisedTime({ refused, held }: RefusedWrite): string | undefined {
+  const plans = new Map<string, string | undefined>();
+  for (const { write } of [refused, ...held]) {
+    if (write.kind !== 'followUps') continue;
+    if (write.action === 'create' || write.action === 'patch') plans.set(write.id, write.body.dueAt ?? plans.get(write.id));
+    else plans.delete(write.id);
+    if ((write.action === 'complete' || write.action === 'log') && write.body.next) plans.set(write.body.next.id, write.body.next.dueAt);
+  }
+  return [...plans.values()].filter(Boolean).sort()[0];
+}
 
 /** The ways out for a write that the server refused. */
 export class RefusedWrites {
@@ -14,51 +37,74 @@ export class RefusedWrites {
 
   /** Keeps its key, so a write that did get through is not applied again. */
   retry({ refused }: RefusedWrite): Promise<void> {
-    return this.replace([[refused, { ...refused, refusal: undefined }]]);
+    return this.replace([[refused, unrefused(refused)]]);
   }
 
-  async fix({ refused }: RefusedWrite, fields: Record<string, string>): Promise<void> {
-    const [fixed] = this.userData.prepare([withBody(refused.write, fields)], refused.batch);
-    if (fixed) await this.replace([[refused, { ...fixed, subject: fixed.subject || refused.subject, seenVersion: refused.seenVersion }]]);
+  /** The new text is checked as a new save would be. */
+  async fix(item: RefusedWrite, values: Record<string, string>): Promise<void> {
+    const { refused } = item;
+    const [checked = refused] = this.userData.prepare([withBody(refused.write, values)], refused.batch);
+    const { write, subject, customer = refused.customer } = checked;
+    const [, ...edits] = withValues(item, Object.fromEntries(Object.keys(values).map(name => [name, fieldsOf(write)[name]])));
+    await this.replace([[refused, unrefused({ ...refused, write, customer, subject: subject || refused.subject })], ...edits]);
   }
 
   discard({ refused, held }: RefusedWrite): Promise<void> {
     return this.replace([refused, ...held].map(entry => [entry, null]));
   }
 
-  async sendToOwner(stuck: RefusedWrite, text: string): Promise<void> {
-    const { key } = stuck.refused;
-    await this.userData.request({ method: 'POST', path: '/activities/owner-note', body: { id: key, text }, idempotencyKey: `note-${key}` });
-    await this.discard(stuck);
+  /** The phone or the id lets the server give an owner a follow-up on the customer. */
+  async sendToOwner(item: RefusedWrite, text: string): Promise<void> {
+    const { key, customer, refusal } = item.refused;
+    const isDuplicate = refusal?.answer.code === 'duplicate_phone';
+    const about = isDuplicate ? { phone: fieldsOf(item.refused.write).phone } : { customerId: customer?.id, phone: customer?.phone };
+    const body = { id: key, text, ...about, dueAt: promisedTime(item) };
+    await this.userData.request({ method: 'POST', path: '/activities/owner-note', body, idempotencyKey: `note-${key}` });
+    await this.discard(item);
   }
 
-  /** Gives the duplicate's follow-ups, projects and drafts to the existing customer, and adds its notes to theirs. */
-  async moveToExisting({ refused, held }: RefusedWrite, existingId: string): Promise<void> {
+  /** Gives the duplicate's follow-ups, projects, drafts and details to the existing customer. */
+  async moveToExisting(item: RefusedWrite, existingId: string): Promise<void> {
+    const { refused, held } = item;
     const { sync, view, userId } = this.userData;
-    if (!view?.getState().localRecords.customers.has(existingId)) await sync.run();
+    const failure = view?.getState().localRecords.customers.has(existingId) ? null : await sync.run();
     const existing = view?.getState().localRecords.customers.get(existingId);
-    const isAboutDuplicate = ({ write }: QueuedWrite): boolean => write.id === refused.write.id;
+    if (!existing) throw failure ?? notFound('customers');
 
-    const typedNotes = [refused, ...held.filter(isAboutDuplicate)].map(({ write }) => ('body' in write ? write.body : {}));
-    const { notes: added } = Object.assign({}, ...typedNotes) as { notes?: string | null };
-    const notes = [existing?.notes, added].filter(Boolean).join('\n\n');
-    const notesPatch: Write = { kind: 'customers', action: 'patch', id: existingId, body: { notes } };
-    const [noted = null] = existing && added && notes.length <= LIMITS.note ? this.userData.prepare([notesPatch], refused.batch) : [];
-
+    const body = mergedIntoCustomer(existing, fieldsOf(withLaterEdits(item)) as CustomerPatch);
+    const patch: Write = { kind: 'customers', action: 'patch', id: existingId, body };
+    const [details = null] = Object.keys(body).length ? this.userData.prepare([patch], refused.batch) : [];
+    const edits = laterEdits(item);
     const moved = (entry: QueuedWrite): QueuedWrite | null => {
-      if (isAboutDuplicate(entry)) return null;
-      const { customerId, assignedUserId } = requestBodyOf(entry.write);
-      if (customerId !== refused.write.id) return entry;
+      if (edits.includes(entry)) return null;
+      const { customerId, assignedUserId } = fieldsOf(entry.write);
       // The duplicate's assignee need not be the existing customer's.
-      const write = withBody(entry.write, { customerId: existingId, assignedUserId: assignedUserId === userId ? userId : undefined });
-      return { ...entry, write };
+      const owner = { customerId: existingId, assignedUserId: assignedUserId === userId ? userId : undefined };
+      const write = customerId === refused.write.id ? withBody(entry.write, owner) : entry.write;
+      return {
+        ...entry,
+        write: write.id === refused.write.id ? { ...write, id: existingId } : write,
+        subject: entry.subject.replace(entry.customer?.name ?? refused.subject, () => existing.name),
+        customer: { id: existingId, name: existing.name, phone: existing.phone },
+      };
     };
-    await this.replace([[refused, noted], ...held.map((entry): [QueuedWrite, QueuedWrite | null] => [entry, moved(entry)])]);
+    await this.replace([[refused, details], ...held.map((entry): Replacement => [entry, moved(entry)])]);
   }
 
-  private async replace(pairs: [before: QueuedWrite, after: QueuedWrite | null][]): Promise<void> {
-    const byKey = new Map(pairs.map(([before, after]) => [before.key, after]));
-    await this.userData.queue.change(entry => (byKey.has(entry.key) ? (byKey.get(entry.key) ?? null) : entry));
+  /** Makes the edits on the quotation's next version. Needs a connection, unless that version exists. Resolves to its id. */
+  async keepAsRevision(item: RefusedWrite, latest: Quotation): Promise<string> {
+    const { refused, held } = item;
+    const revise = { method: 'POST', path: `/quotations/${latest.id}/revise`, body: { id: refused.key } } as const;
+    const draft = isEditable(latest.status) ? latest : (await this.userData.writeNow<{ item: Quotation }>(revise)).item;
+    // A colleague's own revision is overwritten unseen, which the older version makes a conflict.
+    const seenVersion = draft.id === refused.key ? draft.updatedAt : refused.seenVersion;
+    const onDraft = (entry: QueuedWrite): QueuedWrite => unrefused({ ...entry, write: { ...entry.write, id: draft.id }, seenVersion });
+    await this.replace([refused, ...held].map(entry => [entry, onDraft(entry)]));
+    return draft.id;
+  }
+
+  private async replace(replacements: Replacement[]): Promise<void> {
+    await this.userData.queue.replace(() => replacements);
     this.userData.sync.request();
   }
 }

@@ -7,8 +7,11 @@ import type { OtherTabs } from '../DeviceAdapters';
 import type { QueuedWrite } from './QueuedWrite';
 import { sortQueue } from './sortQueue';
 
-/** Gives the entry itself to leave it alone, and null to remove it. */
-type Edit = (entry: QueuedWrite) => QueuedWrite | null;
+/** Null removes the entry. */
+export type Replacement = [before: QueuedWrite, after: QueuedWrite | null];
+
+/** Runs in its turn, so it sees every earlier change. */
+type Edit = (entries: readonly QueuedWrite[]) => Replacement[];
 
 const PLACE_DIGITS = 10;
 
@@ -32,7 +35,7 @@ export class WriteQueue {
       const stored = (await this.namespace.parsedEntries<QueuedWrite[]>()).flatMap(([, batch]) => batch);
       const batches = new Set(stored.map(entry => entry.batch));
       // The other tab delivered these. They stay in view here until this tab's cache has their effect too.
-      const gone = sortQueue(this.entries).moving.filter(entry => !batches.has(entry.batch));
+      const gone = sortQueue(this.entries).sendable.filter(entry => !batches.has(entry.batch));
       const entries = [...gone.map(entry => ({ ...entry, delivered: true })), ...stored];
       this.state.setState({ entries: entries.sort((a, b) => Number(a.batch > b.batch) - Number(a.batch < b.batch)) });
     });
@@ -52,25 +55,31 @@ export class WriteQueue {
   }
 
   /** Shows the change only once it is stored. */
-  change(edit: Edit): Promise<void> {
-    return this.runInOrder(async () => this.state.setState({ entries: await this.store(this.edited(edit)) }));
-  }
-
-  /** For what the server would say again if asked: a full disk must not stop the queue from moving. */
-  mark(edit: Edit): Promise<void> {
+  replace(edit: Edit): Promise<void> {
     return this.runInOrder(async () => {
       const edited = this.edited(edit);
+      if (edited.batches.size) this.state.setState({ entries: await this.store(edited) });
+    });
+  }
+
+  /** For what can be worked out again after a restart, so that a full disk cannot stop the queue. Resolves to whether anything changed. */
+  replaceInMemoryFirst(edit: Edit): Promise<boolean> {
+    return this.runInOrder(async () => {
+      const edited = this.edited(edit);
+      if (!edited.batches.size) return false;
       this.state.setState({ entries: edited.entries });
       await this.store(edited).catch((error: unknown) => appLog.warn('The queue’s progress could not be stored', error));
+      return true;
     });
   }
 
   private edited(edit: Edit): { entries: QueuedWrite[]; batches: Map<string, QueuedWrite[]> } {
+    const replacements = new Map(edit(this.entries).map(([before, after]) => [before.key, after]));
     const batches = new Map<string, QueuedWrite[]>();
     const entries = this.entries.flatMap(entry => {
-      const after = edit(entry);
-      if (after !== entry) batches.set(entry.batch, []);
-      return after ?? [];
+      if (!replacements.has(entry.key)) return entry;
+      batches.set(entry.batch, []);
+      return replacements.get(entry.key) ?? [];
     });
     for (const entry of entries) batches.get(entry.batch)?.push(entry);
     return { entries, batches };
@@ -89,7 +98,7 @@ export class WriteQueue {
       await this.namespace.set(batch, JSON.stringify(kept));
     }
     await this.namespace.remove(emptied);
-    if (batches.size) this.tabs.tell({ about: 'queue' });
+    this.tabs.tell({ about: 'queue' });
     return entries;
   }
 }

@@ -1,77 +1,101 @@
-import type { CompletionAnswer, WriteAnswer } from '../../domain/answers';
-import { LIMITS } from '../../domain/limits';
-import type { AnyRecord } from '../../domain/RecordEditor';
-import { definitionOf, requestBodyOf } from '../../domain/writes';
+import { idsMadeBy, idsNeededBy } from '../../domain/writes';
 import type { RequestFunction } from '../../repositories/api/callServer';
 import { Refusal, Unreachable } from '../../utils/failures';
 import { isAuthFailure } from '../session/AuthorizedClient';
-import type { SyncNotice } from '../sync/notices';
-import type { QueuedWrite } from './QueuedWrite';
-import { callFor } from './QueuedWrite';
+import { noticesOfAnswer, notDeletedNotice, substitutionNotices } from '../notices/writeNotices';
+import type { NoticeStore } from '../notices/NoticeStore';
+import { resolvedByLaterSaves } from './obsoleteRefusals';
+import type { OwnVersions } from './OwnVersions';
+import { callFor, type AnyWriteAnswer, type QueuedWrite } from './QueuedWrite';
 import { sortQueue } from './sortQueue';
+import { substituteWrite } from './substituteWrite';
 import type { WriteQueue } from './WriteQueue';
+import { runAtStart } from './writeRuns';
 
-type Answer = WriteAnswer<AnyRecord> & Partial<Pick<CompletionAnswer, 'next' | 'earlierSuccessor'>>;
-
-/** A write that crashes the server this many times running is set aside, so that it cannot stop the rest for ever. */
-const CRASHES_ALLOWED = 5;
+/** After this many 500s running, other customers' writes go ahead of a write. It is still tried at every sync. */
+const FAULTS_BEFORE_OVERTAKING = 5;
 const TRY_AGAIN_STATUSES = [408, 429];
 
-const SHORTEST_RUN = 4;
-/** Small enough to get through on a weak signal before the time-out. */
-const RUN_CHARACTERS = 32_000;
+/** A refusal of the write itself, which waiting would not change. */
+const isFinal = (error: unknown): error is Refusal =>
+  error instanceof Refusal && error.status < 500 && !TRY_AGAIN_STATUSES.includes(error.status) && !isAuthFailure(error);
 
-/** The first writes, if enough of them can travel together. A patch whose version comes from an earlier answer cannot. */
-function runAtStart(waiting: readonly QueuedWrite[]): QueuedWrite[] {
-  const first = waiting.slice(0, LIMITS.writesInRun);
-  let room = RUN_CHARACTERS;
-  const end = first.findIndex(
-    ({ write, seenVersion }) => (write.action === 'patch' && !seenVersion) || (room -= JSON.stringify(write).length) < 0
-  );
-  const run = end < 0 ? first : first.slice(0, end);
-  return run.length < SHORTEST_RUN ? [] : run;
+/** Leaves out the overtaken writes, and all that must stay behind them. */
+function withoutOvertaken(waiting: QueuedWrite[], overtakenKeys: ReadonlyMap<string, unknown>): QueuedWrite[] {
+  const blockedIds = new Set<string | undefined>();
+  return waiting.filter(({ key, write, customer }) => {
+    const ownIds = [write.id, ...(customer ? [customer.id] : [])];
+    const isBlocked = overtakenKeys.has(key) || (blockedIds.size > 0 && [...ownIds, ...idsNeededBy(write)].some(id => blockedIds.has(id)));
+    if (isBlocked) for (const id of [...ownIds, ...idsMadeBy(write)]) blockedIds.add(id);
+    return !isBlocked;
+  });
 }
 
 /** Sends queued writes, in order. */
 export class WriteSender {
-  /** Each record's `updatedAt` after this user's last write to it, so that their next one raises no conflict. */
-  private readonly ownVersions = new Map<string, string>();
-  private crashes = { key: '', count: 0 };
+  private readonly faultCounts = new Map<string, number>();
 
   constructor(
     private readonly queue: WriteQueue,
     private readonly request: RequestFunction,
-    private readonly notify: (notice: SyncNotice) => void
+    private readonly versions: OwnVersions,
+    private readonly notices: NoticeStore
   ) {}
 
-  /** Stops, and rejects, at the first write that gets no verdict. */
+  /** Stops, and rejects, at the first write that is neither stored nor refused for good. */
   async deliver(): Promise<void> {
     const delivered = new Set<string>();
-    const waiting = (): QueuedWrite[] => sortQueue(this.queue.entries).moving.filter(each => !each.delivered && !delivered.has(each.key));
+    const overtaken = new Map<string, unknown>();
+    const waiting = async (): Promise<QueuedWrite[]> => {
+      await this.queue.replaceInMemoryFirst(resolvedByLaterSaves);
+      const unsent = sortQueue(this.queue.entries).sendable.filter(entry => !entry.delivered && !delivered.has(entry.key));
+      return withoutOvertaken(unsent, overtaken);
+    };
+    let rest = await waiting();
+    if (!rest.length) return;
+    await this.versions.restore();
+    const markSent = (count: number): void => rest.splice(0, count).forEach(({ key }) => delivered.add(key));
     try {
-      let rest = waiting();
-      const settle = (count: number): void => rest.splice(0, count).forEach(({ key }) => delivered.add(key));
-      for (let [first] = rest; first; [first] = rest) {
+      while (rest.length) {
         const run = runAtStart(rest);
-        if (run.length) {
-          const done = await this.sendRun(run);
-          settle(done);
-          // What stopped a run is sent by itself, to learn why.
-          first = run[done];
-        }
-        if (!first) continue;
-        if (await this.send(first)) settle(1);
-        else rest = waiting();
+        const sentCount = run.length && (await this.sendRun(run));
+        markSent(sentCount);
+        // What stopped a run is sent by itself, to learn why.
+        const [first] = rest;
+        if (!first || (run.length && sentCount === run.length)) continue;
+        const isDone = await this.send(first).catch((error: unknown) => {
+          if (!this.mayOvertake(first, error)) throw error;
+          overtaken.set(first.key, error);
+        });
+        if (isDone) markSent(1);
+        else rest = await waiting();
       }
     } finally {
-      if (delivered.size) await this.queue.mark(entry => (delivered.has(entry.key) ? { ...entry, delivered: true } : entry));
+      if (delivered.size) await this.storeProgress(delivered);
     }
+    for (const fault of overtaken.values()) throw fault;
+  }
+
+  /** What the answers said is stored first: until a write is marked, a restart sends it again and gets the same answer. */
+  private async storeProgress(delivered: ReadonlySet<string>): Promise<void> {
+    await Promise.all([this.versions.store(this.queue.entries), this.notices.store()]);
+    await this.queue.replaceInMemoryFirst(resolvedByLaterSaves);
+    await this.queue.replaceInMemoryFirst(entries =>
+      entries.filter(({ key }) => delivered.has(key)).map(entry => [entry, { ...entry, delivered: true }])
+    );
+  }
+
+  private mayOvertake({ key }: QueuedWrite, error: unknown): boolean {
+    if (!(error instanceof Refusal && error.status === 500)) return false;
+    const count = (this.faultCounts.get(key) ?? 0) + 1;
+    this.faultCounts.set(key, count);
+    return count >= FAULTS_BEFORE_OVERTAKING;
   }
 
   /** Resolves to how many succeeded. */
   private async sendRun(run: QueuedWrite[]): Promise<number> {
-    const writes = run.map(entry => callFor(entry, entry.seenVersion));
-    const answer = await this.request<{ answers?: Answer[] } | null>({ method: 'POST', path: '/sync/writes', body: { writes } }).catch(
+    const body = { writes: run.map(entry => callFor(entry, this.versions.versionFor(entry))) };
+    const answer = await this.request<{ answers?: AnyWriteAnswer[] } | null>({ method: 'POST', path: '/sync/writes', body }).catch(
       (error: unknown) => {
         if (error instanceof Refusal && !isAuthFailure(error)) return { answers: [] };
         throw error;
@@ -79,39 +103,48 @@ export class WriteSender {
     );
     const answers = answer?.answers;
     if (!answers) throw new Unreachable();
-    const done = run.slice(0, answers.length);
-    done.forEach((entry, index) => this.hear(entry, answers[index] ?? null));
-    return done.length;
+    const sent = run.slice(0, answers.length);
+    sent.forEach((entry, index) => this.notices.add(noticesOfAnswer(entry, this.accept(entry, answers[index]))));
+    return sent.length;
   }
 
+  /** Resolves to false if the write now needs attention. */
   private async send(entry: QueuedWrite): Promise<boolean> {
-    const { key, write, subject } = entry;
-    try {
-      const call = callFor(entry, entry.seenVersion ?? this.ownVersions.get(write.id));
-      this.hear(entry, await this.request<Answer | null>(call));
-      return true;
-    } catch (error) {
-      if (!(error instanceof Refusal && this.isVerdict(error, key))) throw error;
-      if (write.action === 'delete' && error.status === 404) return true;
-      const refusal = { status: error.status, answer: error.answer };
-      await this.queue.mark(each => (each.key === key ? { ...each, refusal } : each));
-      this.notify({ about: 'refusal', subject });
-      return false;
+    const answer = await this.attempt(entry);
+    if (!(answer instanceof Refusal)) this.notices.add(noticesOfAnswer(entry, answer));
+    if (!(answer instanceof Refusal) || (await this.recover(entry, answer))) return true;
+    const refusal = { status: answer.status, answer: answer.answer };
+    await this.queue.replaceInMemoryFirst(entries =>
+      entries.filter(({ key }) => key === entry.key).map(each => [each, { ...each, refusal }])
+    );
+    return false;
+  }
+
+  /** Deals with a refusal that leaves the user nothing to decide. */
+  private async recover(entry: QueuedWrite, { status, answer: { code } }: Refusal): Promise<boolean> {
+    if (entry.write.action === 'delete') {
+      if (code === 'has_quotations') this.notices.add([notDeletedNotice(entry)]);
+      return code === 'has_quotations' || status === 404;
     }
+    // The substitute goes under the same key, so after a lost answer the original finds its key taken.
+    const write = (status === 404 || code === 'key_reused') && substituteWrite(entry);
+    const answer = write && (await this.attempt({ ...entry, write }));
+    if (!answer || answer instanceof Refusal) return false;
+    this.notices.add(substitutionNotices(entry));
+    return true;
   }
 
-  private isVerdict(refusal: Refusal, key: string): boolean {
-    if (refusal.status !== 500) return refusal.status < 500 && !TRY_AGAIN_STATUSES.includes(refusal.status) && !isAuthFailure(refusal);
-    this.crashes = { key, count: this.crashes.key === key ? this.crashes.count + 1 : 1 };
-    return this.crashes.count >= CRASHES_ALLOWED;
+  private attempt(entry: QueuedWrite): Promise<AnyWriteAnswer | Refusal> {
+    return this.request<AnyWriteAnswer | null>(callFor(entry, this.versions.versionFor(entry))).then(
+      answer => this.accept(entry, answer),
+      (error: unknown) => (isFinal(error) ? error : Promise.reject(error))
+    );
   }
 
-  private hear({ write, subject }: QueuedWrite, answer: Answer | null): void {
+  /** Makes sure that the answer is our server's, and notes the versions in it. */
+  private accept(entry: QueuedWrite, answer: AnyWriteAnswer | null | undefined): AnyWriteAnswer {
     if (!answer?.item) throw new Unreachable();
-    if (definitionOf(write).affectsOthers(requestBodyOf(write))) this.ownVersions.clear();
-    for (const record of [answer.item, answer.next]) if (record) this.ownVersions.set(record.id, record.updatedAt);
-    if (!answer.conflict) return;
-    if (write.action === 'complete') this.notify({ about: 'secondCompletion', subject, earlierSuccessor: answer.earlierSuccessor ?? null });
-    else this.notify({ about: 'conflict', kind: write.kind, subject });
+    this.versions.addAnswer(entry, answer);
+    return answer;
   }
 }

@@ -1,24 +1,38 @@
 import { completionsOf } from '../../domain/followUps/transitions';
 import type { LocalRecords } from '../../domain/LocalRecords';
-import type { RecordEditor } from '../../domain/RecordEditor';
+import type { AnyRecord, RecordEditor } from '../../domain/RecordEditor';
+import type { Customer, RecordKind } from '../../domain/records';
 import { Refusal } from '../../domain/Refusal';
 import type { Write } from '../../domain/writes';
 import { newId } from '../../utils/newId';
 import { OptimisticRecords, type Writer } from '../optimistic/OptimisticRecords';
 import type { SummaryMemory } from '../optimistic/SummaryMemory';
 import { checkedWrite } from './checkedWrite';
-import type { QueuedWrite } from './QueuedWrite';
+import { fieldsOf, type QueuedWrite } from './QueuedWrite';
 
 export interface SaveContext extends Pick<QueuedWrite, 'batch' | 'savedAt'>, Pick<Writer, 'deletedProducts'> {
   localRecords: LocalRecords;
+  /** Those that have left the device, by id. A form that was open meanwhile can still be saved. */
+  removedRecords: ReadonlyMap<string, AnyRecord>;
   summaries: SummaryMemory;
 }
 
-function subjectOf(records: RecordEditor, { kind, id }: Write): string | undefined {
-  const record = records.get(kind, id);
-  if (!record || 'name' in record) return record?.name;
-  const customerName = records.get('customers', record.customerId)?.name;
-  return 'number' in record && record.number ? `${record.number} · ${customerName}` : customerName;
+type FindRecord = (kind: RecordKind, id: string) => AnyRecord | undefined;
+
+function namesOf(write: Write, find: FindRecord): Pick<QueuedWrite, 'subject' | 'customer'> {
+  const record: { name?: string; number?: string | null; customerId?: string } = find(write.kind, write.id) ?? fieldsOf(write);
+  const customerId = write.kind === 'customers' ? write.id : record.customerId;
+  const found = customerId ? (find('customers', customerId) as Customer | undefined) : undefined;
+  const ownName = write.kind === 'customers' && found ? undefined : (record.name ?? record.number);
+  const subject = [ownName, found?.name].filter(Boolean).join(' · ');
+  return { subject, customer: found && { id: found.id, name: found.name, phone: found.phone } };
+}
+
+function followUpOf(write: Write, record: AnyRecord | undefined, isUnsent: boolean): QueuedWrite['followUp'] {
+  if (!record || !('dueAt' in record)) return undefined;
+  const { channel, purpose, projectId, quotationId } = record;
+  const previousId = isUnsent ? record.previousId : null;
+  return previousId || write.action === 'complete' ? { previousId, channel, purpose, projectId, quotationId } : undefined;
 }
 
 /** An undo names the completion that the user saw, so that it cannot take back a colleague's that arrives first. */
@@ -33,20 +47,22 @@ function withNamedCompletion(write: Write, records: RecordEditor, userId: string
 const LEFT_TO_SERVER = ['not_found', 'wrong_status'];
 
 /** Tries a save on a copy of the records, so that what the user can put right now never enters the queue. */
-export function prepareEntries(writes: Write[], { localRecords, deletedProducts, summaries, batch, savedAt }: SaveContext): QueuedWrite[] {
+export function prepareEntries(writes: Write[], context: SaveContext): QueuedWrite[] {
+  const { localRecords, removedRecords, deletedProducts, summaries, batch, savedAt } = context;
   const records = new OptimisticRecords(localRecords, { ...localRecords, deletedProducts });
+  const find: FindRecord = (kind, id) => records.get(kind, id) ?? localRecords[kind].get(id) ?? removedRecords.get(id);
   return writes.map(typed => {
     const write = withNamedCompletion(checkedWrite(typed), records, localRecords.me.id);
-    const isUnsent = localRecords.unsentIds.has(write.id) || records.unsentIds.has(write.id);
-    const seenVersion =
-      typed.action === 'patch' && !isUnsent ? (typed.body.updatedAt ?? records.get(write.kind, write.id)?.updatedAt) : undefined;
-    const entry = { key: newId(), batch, savedAt, write, seenVersion, digestBefore: summaries.pass(write, records) };
-    const earlierSubject = subjectOf(records, write);
+    const { kind, id } = write;
+    const record = find(kind, id);
+    const seenVersion = typed.action === 'patch' ? (typed.body.updatedAt ?? record?.updatedAt) : undefined;
+    const followUp = followUpOf(write, record, localRecords.unsentIds.has(id) || !localRecords[kind].has(id));
+    const entry = { key: newId(), batch, savedAt, write, seenVersion, followUp, digestBefore: summaries.track(write, records) };
     try {
       records.applyWrite(entry, { checksPhone: true });
     } catch (error) {
       if (!(error instanceof Refusal && LEFT_TO_SERVER.includes(error.answer.code))) throw error;
     }
-    return { ...entry, subject: subjectOf(records, write) ?? earlierSubject ?? '' };
+    return { ...entry, ...namesOf(write, find) };
   });
 }

@@ -1,12 +1,5 @@
-import type { Write } from '../../domain/writes';
-import { idsMadeBy, idsNeededBy } from '../../domain/writes';
-import type { QueuedWrite } from './QueuedWrite';
-
-const UNDO = 'undo:';
-
-/** What a later write could need of this one: the records that it makes, and a completion to undo. */
-const provided = (write: Write): string[] => [...idsMadeBy(write), ...(write.action === 'complete' ? [UNDO + write.id] : [])];
-const needed = (write: Write): string[] => [...idsNeededBy(write), ...(write.action === 'reopen' ? [UNDO + write.id] : [])];
+import { idsMadeBy, idsNeededBy, type Write } from '../../domain/writes';
+import { fieldsOf, withBody, type QueuedWrite } from './QueuedWrite';
 
 export interface RefusedWrite {
   refused: QueuedWrite;
@@ -16,19 +9,46 @@ export interface RefusedWrite {
 
 export interface SortedQueue {
   /** On their way, in order. */
-  moving: QueuedWrite[];
-  stuck: RefusedWrite[];
+  sendable: QueuedWrite[];
+  needsAttention: RefusedWrite[];
 }
 
+export const isDraftEdit = (write: Write): boolean => write.kind === 'quotations' && write.action === 'patch' && !write.body.status;
+
+/** What is missing while this write waits: the records that it makes, a completion to undo, and what its refusal showed to be gone. */
+function missingAfter({ write, refusal }: QueuedWrite): string[] {
+  return [
+    ...idsMadeBy(write),
+    ...(write.action === 'complete' ? [`completion ${write.id}`] : []),
+    ...(refusal?.status === 404 ? [`record ${write.id}`] : []),
+    ...(refusal?.answer.code === 'wrong_status' && isDraftEdit(write) ? [`draft ${write.id}`] : []),
+  ];
+}
+
+const neededBy = (write: Write): string[] => [
+  ...idsNeededBy(write),
+  `record ${write.id}`,
+  ...(write.action === 'reopen' ? [`completion ${write.id}`] : []),
+  ...(isDraftEdit(write) ? [`draft ${write.id}`] : []),
+];
+
 export function sortQueue(entries: readonly QueuedWrite[]): SortedQueue {
-  const sorted: SortedQueue = { moving: [], stuck: [] };
+  const sorted: SortedQueue = { sendable: [], needsAttention: [] };
   const missing = new Map<string, RefusedWrite>();
   for (const entry of entries) {
     const mayWait = missing.size > 0 && !entry.refusal && !entry.delivered;
-    let cause = mayWait ? needed(entry.write).flatMap(id => missing.get(id) ?? [])[0] : undefined;
-    if (entry.refusal) sorted.stuck.push((cause = { refused: entry, held: [] }));
-    else (cause?.held ?? sorted.moving).push(entry);
-    if (cause) for (const id of provided(entry.write)) missing.set(id, cause);
+    let cause = mayWait ? neededBy(entry.write).flatMap(id => missing.get(id) ?? [])[0] : undefined;
+    if (entry.refusal) sorted.needsAttention.push((cause = { refused: entry, held: [] }));
+    else (cause?.held ?? sorted.sendable).push(entry);
+    if (cause) for (const id of missingAfter(entry)) missing.set(id, cause);
   }
   return sorted;
 }
+
+/** The held edits of the refused write's own record. */
+export const laterEdits = ({ refused, held }: RefusedWrite): QueuedWrite[] =>
+  held.filter(({ write }) => write.id === refused.write.id && write.action === 'patch');
+
+/** The refused write as the user last left its record. */
+export const withLaterEdits = (item: RefusedWrite): Write =>
+  laterEdits(item).reduce((merged, { write }) => withBody(merged, fieldsOf(write)), item.refused.write);

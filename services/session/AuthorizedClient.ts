@@ -22,7 +22,7 @@ export class AuthorizedClient {
   constructor(
     private readonly adapters: DeviceAdapters,
     private readonly userId: string,
-    private readonly onSignedOut: (dismissal: SignOutReason) => void
+    private readonly onSignedOut: (reason: SignOutReason) => void
   ) {}
 
   readonly request: RequestFunction = async <Answer>(call: ServerCall): Promise<Answer> => {
@@ -38,15 +38,15 @@ export class AuthorizedClient {
     this.closed = true;
   }
 
-  private dismiss(dismissal: SignOutReason): void {
-    if (!this.closed) this.onSignedOut(dismissal);
+  private signOut(reason: SignOutReason): void {
+    if (!this.closed) this.onSignedOut(reason);
   }
 
   /** An answer that arrives after sign-out is dropped, so that it cannot refill the cache. */
   private async send<Answer>(call: ServerCall, { serverUrl, accessToken }: Tokens): Promise<Answer> {
     if (this.closed) throw new Unreachable();
     const answer = await callServer<Answer>(this.adapters, serverUrl, call, accessToken).catch((error: unknown) => {
-      if (isDeactivation(error)) this.dismiss('accessRemoved');
+      if (isDeactivation(error)) this.signOut('accessRemoved');
       throw error;
     });
     if (this.closed) throw new Unreachable();
@@ -56,7 +56,7 @@ export class AuthorizedClient {
   private async storedTokens(): Promise<Tokens> {
     const tokens = await this.adapters.tokenStorage.read().catch((cause: unknown) => Promise.reject(new StorageFailure(cause)));
     if (tokens?.userId === this.userId) return tokens;
-    this.dismiss('signedOut');
+    this.signOut('signedOut');
     throw new Unreachable();
   }
 
@@ -71,7 +71,7 @@ export class AuthorizedClient {
     const stored = await this.storedTokens();
     const call = { method: 'POST', path: '/auth/refresh', body: { refreshToken: stored.refreshToken } } as const;
     const { accessToken, refreshToken } = await this.send<SignInAnswer>(call, stored).catch((error: unknown) => {
-      if (isUnauthenticated(error)) this.dismiss('signedOut');
+      if (isUnauthenticated(error)) this.signOut('signedOut');
       throw error;
     });
     if (!accessToken || !refreshToken) throw new Unreachable();

@@ -11,6 +11,7 @@ import { serialRunner } from '../../utils/serialRunner';
 import type { DeviceAdapters } from '../DeviceAdapters';
 import { userStorage } from '../storage/userStorage';
 import { AuthorizedClient, isDeactivation, type SignOutReason } from './AuthorizedClient';
+import { reclaimUnsentWork, rememberWorkOwner } from './unsentWorkOwners';
 import { UserData, type SharedStores } from './UserData';
 
 export type SessionPhase = 'starting' | SignOutReason | 'needsSetup' | 'firstSync' | 'ready';
@@ -31,7 +32,7 @@ interface StoredSession {
 const KEY = 'current';
 const NO_SESSION: StoredSession = { serverUrl: null, user: null };
 
-const logFailure = (error: unknown): void => appLog.warn('What a sign-in left behind could not be cleared', error);
+const logFailure = (error: unknown): void => appLog.warn('The storage failed as a sign-in ended', error);
 
 function parsedSession(text: string | undefined): StoredSession {
   try {
@@ -71,10 +72,10 @@ export class Session {
   }
 
   readonly signIn = (serverUrl: string, request: SignInRequest): Promise<void> =>
-    this.admit(serverUrl, this.post(serverUrl, '/auth/login', request));
+    this.completeSignIn(serverUrl, this.post(serverUrl, '/auth/login', request));
 
   readonly acceptInvite = (serverUrl: string, request: AcceptInviteRequest): Promise<void> =>
-    this.admit(
+    this.completeSignIn(
       serverUrl,
       this.keys.send({ method: 'POST', path: '/auth/accept-invite', body: request }, call => callServer(this.adapters, serverUrl, call))
     );
@@ -95,12 +96,12 @@ export class Session {
   readonly signOut = (): Promise<void> =>
     this.runInOrder(async () => {
       const tokens = await this.adapters.tokenStorage.read().catch(() => null);
-      // Signing out works offline too: the token is then gone from the device, though the server has not heard.
+      // Signing out works offline too: the token is then gone from the device, though the server has not been told.
       if (tokens) this.post(tokens.serverUrl, '/auth/logout', { refreshToken: tokens.refreshToken }).catch(() => undefined);
       // After a failed start, nothing is open that would clear its own cache.
       if (tokens && !this.current) await userStorage(this.adapters.storage, tokens.userId, 'cache').destroy().catch(logFailure);
       if (tokens) this.state.setState({ serverUrl: this.state.getState().serverUrl ?? tokens.serverUrl });
-      await this.dismiss('signedOut');
+      await this.endSignIn('signedOut');
     });
 
   /** Stops all work and leaves everything stored. */
@@ -112,7 +113,7 @@ export class Session {
     return callServer(this.adapters, serverUrl, { method: 'POST', path, body });
   }
 
-  private async admit(serverUrl: string, answer: Promise<SignInAnswer>): Promise<void> {
+  private async completeSignIn(serverUrl: string, answer: Promise<SignInAnswer>): Promise<void> {
     const { user, accessToken, refreshToken } = await answer.catch((error: unknown) => {
       if (isDeactivation(error) && !this.current) this.state.setState({ phase: 'accessRemoved' });
       throw error;
@@ -120,15 +121,19 @@ export class Session {
     await this.runInOrder(async () => {
       const tokens = { serverUrl, userId: user.id, accessToken, refreshToken };
       await this.adapters.tokenStorage.write(tokens).catch((cause: unknown) => Promise.reject(new StorageFailure(cause)));
+      await reclaimUnsentWork(this.adapters.storage, serverUrl, user);
       await this.change({ serverUrl, user: { id: user.id, hasBusiness: user.businessId !== null } });
     });
   }
 
-  private async dismiss(dismissal: SignOutReason): Promise<void> {
+  private async endSignIn(dismissal: SignOutReason): Promise<void> {
     this.state.setState({ phase: dismissal, hasStartFailed: false });
+    const { serverUrl } = this.state.getState();
+    const me = this.current?.records.state.getState().account?.me;
+    if (me && serverUrl) await rememberWorkOwner(this.adapters.storage, serverUrl, me).catch(logFailure);
     await this.leave({ keepCache: false });
     await this.clearTokens();
-    await this.change({ serverUrl: this.state.getState().serverUrl, user: null, dismissal });
+    await this.change({ serverUrl, user: null, dismissal });
   }
 
   /** Tokens left behind open nothing, since the stored session names no user. */
@@ -149,8 +154,8 @@ export class Session {
     if (!user) return this.state.setState({ phase: dismissal, serverUrl, hasStartFailed: false });
 
     const client = new AuthorizedClient(this.adapters, user.id, reason => {
-      const dismissing = this.runInOrder(async () => (this.current === userData ? this.dismiss(reason) : undefined));
-      dismissing.catch((error: unknown) => appLog.error('The session could not be cleared', error));
+      const ending = this.runInOrder(async () => (this.current === userData ? this.endSignIn(reason) : undefined));
+      ending.catch((error: unknown) => appLog.error('The session could not be cleared', error));
     });
     const userData: UserData = new UserData(user.id, client, this.adapters, this.stores, () => this.state.setState({ phase: 'ready' }));
     try {

@@ -1,28 +1,32 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalRecords } from '../../domain/LocalRecords';
-import type { Write } from '../../domain/writes';
-import { idsMadeBy } from '../../domain/writes';
+import type { AnyRecord } from '../../domain/RecordEditor';
+import { RECORD_KINDS } from '../../domain/records';
+import type { RecordTable } from '../../domain/RecordTable';
+import { idsMadeBy, type Write } from '../../domain/writes';
 import { failureText } from '../../locales/en/failures';
 import type { RequestFunction, ServerCall } from '../../repositories/api/callServer';
 import { ChangeFetcher } from '../../repositories/api/ChangeFetcher';
 import { IdempotencyKeys } from '../../repositories/api/IdempotencyKeys';
+import { upgradeQuotationPages } from '../../repositories/olderAnswers';
 import { RecordCache } from '../../repositories/RecordCache';
 import { ResponseCache } from '../../repositories/ResponseCache';
 import type { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { appLog } from '../../utils/appLog';
 import { Refusal, StorageFailure, Unreachable } from '../../utils/failures';
 import type { DeviceAdapters, TabNews } from '../DeviceAdapters';
+import { NoticeStore } from '../notices/NoticeStore';
 import { optimisticView, type OptimisticView } from '../optimistic/optimisticView';
 import { SummaryMemory } from '../optimistic/SummaryMemory';
+import { OwnVersions } from '../queue/OwnVersions';
 import { prepareEntries } from '../queue/prepareEntries';
-import type { QueuedWrite } from '../queue/QueuedWrite';
+import type { AnyWriteAnswer, QueuedWrite } from '../queue/QueuedWrite';
 import { sortQueue } from '../queue/sortQueue';
 import { WriteQueue } from '../queue/WriteQueue';
 import { WriteSender } from '../queue/WriteSender';
 import { SavedForms } from '../storage/SavedForms';
 import { userStorage, type UserStorageName } from '../storage/userStorage';
-import { NoticeStore } from '../sync/NoticeStore';
 import { syncOnce } from '../sync/syncOnce';
 import { IDLE, type ReportSyncState, type SyncProgressState } from '../sync/SyncProgressState';
 import { SyncSchedule } from '../sync/SyncSchedule';
@@ -35,7 +39,7 @@ export interface SharedStores {
   syncState: StoreApi<SyncProgressState>;
 }
 
-/** One user's cache, queue and drafts on this device. */
+/** One user's cache, queue and half-typed forms on this device. */
 export class UserData {
   /** Null until the first sync is done. It keeps its last value after closing, for screens on their way out. */
   view: StoreApi<OptimisticView> | null = null;
@@ -47,7 +51,10 @@ export class UserData {
   readonly savedForms: SavedForms;
   readonly sync: SyncSchedule;
   private readonly summaries: SummaryMemory;
-  private readonly namespaces: Record<'cache' | 'queue' | 'savedForms', NamespacedStorage>;
+  private readonly namespaces: Record<UserStorageName, NamespacedStorage>;
+  private readonly versions: OwnVersions;
+  private readonly fetcher: ChangeFetcher;
+  private readonly removedRecords = new Map<string, AnyRecord>();
   private readonly keys = new IdempotencyKeys();
   private watchers: (() => void)[] = [];
 
@@ -60,20 +67,25 @@ export class UserData {
   ) {
     const namespace = (name: UserStorageName): NamespacedStorage => userStorage(adapters.storage, userId, name);
     const request = (this.request = client.request);
-    this.namespaces = { cache: namespace('cache'), queue: namespace('queue'), savedForms: namespace('drafts') };
-    const notify = (this.notices = new NoticeStore(this.namespaces.cache)).add;
-    this.summaries = new SummaryMemory(this.namespaces.cache);
-    this.savedForms = new SavedForms(this.namespaces.savedForms, adapters.tabs);
+    this.namespaces = {
+      cache: namespace('cache'),
+      queue: namespace('queue'),
+      drafts: namespace('drafts'),
+      versions: namespace('versions'),
+    };
+    const { cache } = this.namespaces;
+    const notices = (this.notices = new NoticeStore(cache, adapters.tabs));
+    const summaries = (this.summaries = new SummaryMemory(cache));
+    this.savedForms = new SavedForms(this.namespaces.drafts, adapters.tabs);
+    this.versions = new OwnVersions(this.namespaces.versions);
     const queue = (this.queue = new WriteQueue(this.namespaces.queue, adapters.tabs));
-    const records = (this.records = new RecordCache(stores.queries, this.namespaces.cache));
-    const answers = (this.answers = new ResponseCache(stores.queries, this.namespaces.cache, records, request));
-    const fetcher = new ChangeFetcher(request, progress => this.report({ progress }));
-    const parts = { queue, records, answers, fetcher, notify, summaries: this.summaries, sender: new WriteSender(queue, request, notify) };
-    this.sync = new SyncSchedule(
-      () => syncOnce({ ...parts, shown: () => this.view?.getState().localRecords }),
-      adapters.clock,
-      this.report
-    );
+    const records = (this.records = new RecordCache(stores.queries, cache));
+    const answers = (this.answers = new ResponseCache(stores.queries, cache, records, request));
+    const fetcher = (this.fetcher = new ChangeFetcher(request, adapters.clock, this.report));
+    const sender = new WriteSender(queue, request, this.versions, notices);
+    const shown = (): LocalRecords | undefined => this.view?.getState().localRecords;
+    const parts = { queue, records, answers, fetcher, notices, summaries, sender, shown };
+    this.sync = new SyncSchedule(() => syncOnce(parts), adapters.clock, this.report);
   }
 
   /** A damaged cache is fetched again, and so is one that the storage has twice failed to give. The queue is never passed over. */
@@ -85,6 +97,8 @@ export class UserData {
       })
     );
     await Promise.all([...cached, this.queue.restore(), this.savedForms.restore()]);
+    const { account } = this.records.state.getState();
+    if (account) upgradeQuotationPages(this.stores.queries, account.business);
     this.publish();
   }
 
@@ -95,22 +109,28 @@ export class UserData {
   }
 
   async close({ keepCache }: { keepCache: boolean }): Promise<void> {
-    const { cache, queue, savedForms } = this.namespaces;
+    const { cache, ...kept } = this.namespaces;
     this.client.close();
     this.sync.stop();
     for (const stopWatching of this.watchers.splice(0)) stopWatching();
     this.stores.localRecords.setState(null, true);
     this.stores.syncState.setState(IDLE);
-    await Promise.all([keepCache ? cache.close() : cache.destroy(), queue.close(), savedForms.close()]);
+    await Promise.all([keepCache ? cache.close() : cache.destroy(), ...Object.values(kept).map(namespace => namespace.close())]);
     this.stores.queries.clear();
   }
 
   readonly save = async (writes: Write[]): Promise<void> => {
     if (!writes.length) return;
     await this.queue.add(batch => this.prepare(writes, batch));
-    this.summaries.store().catch((error: unknown) => appLog.warn('A digest could not be stored', error));
+    this.summaries.store().catch((error: unknown) => appLog.warn('A customer’s summary could not be stored', error));
     this.sync.requestAfterPaint();
   };
+
+  /** The sync that the user asks for. It does not wait behind a page that is overdue. */
+  async syncNow(): Promise<void> {
+    this.fetcher.abortStalledPage();
+    await this.sync.runVisibly();
+  }
 
   /** For a write that needs a connection. Resolves after a sync, so the local records already show its effect. */
   async writeNow<Answer>(call: ServerCall): Promise<Answer> {
@@ -119,6 +139,7 @@ export class UserData {
       const mayHaveArrived = wasOnline && error instanceof Unreachable;
       throw mayHaveArrived ? new Unreachable(error, failureText.unanswered) : error;
     });
+    this.versions.add((answer as Partial<AnyWriteAnswer> | null)?.versions);
     void this.answers.refreshRemote();
     await this.sync.run();
     void this.answers.refreshTimelines();
@@ -132,6 +153,7 @@ export class UserData {
     return prepareEntries(writes, {
       localRecords: this.view.getState().localRecords,
       deletedProducts: this.records.deletedProducts,
+      removedRecords: this.removedRecords,
       summaries: this.summaries,
       batch,
       savedAt,
@@ -142,15 +164,16 @@ export class UserData {
     const concerns = ({ write }: QueuedWrite): boolean => write.id === recordId || idsMadeBy(write).includes(recordId);
     if (!this.unsettled().some(concerns)) return;
     const failure = await this.sync.run();
-    const { moving, stuck } = sortQueue(this.unsettled());
-    const refusal = stuck.find(({ refused, held }) => [refused, ...held].some(concerns))?.refused.refusal;
+    const { sendable, needsAttention } = sortQueue(this.unsettled());
+    const refusal = needsAttention.find(({ refused, held }) => [refused, ...held].some(concerns))?.refused.refusal;
     if (refusal) throw new Refusal(refusal.status, refusal.answer);
-    if (moving.some(concerns)) throw failure ?? new Unreachable();
+    if (sendable.some(concerns)) throw failure ?? new Unreachable();
   };
 
   async rereadAfter(news: TabNews): Promise<void> {
     try {
-      await (news.about === 'draft' ? this.savedForms.reread(news.key) : this.queue.restore());
+      if (news.about === 'form') await this.savedForms.reread(news.key);
+      else await (news.about === 'notices' ? this.notices : this.queue).restore();
       if (news.about === 'queue' && this.unsettled().some(entry => entry.delivered)) this.sync.request();
     } catch (error) {
       appLog.warn('Another tab’s change could not be read', error);
@@ -173,20 +196,26 @@ export class UserData {
   private publish(): void {
     const { account, records } = this.records.state.getState();
     const entries = this.unsettled();
-    const { moving, stuck } = sortQueue(entries);
-    this.report({ unsentCount: entries.length, attentionCount: stuck.length });
+    const { sendable, needsAttention } = sortQueue(entries);
+    this.report({ unsentCount: entries.length, attentionCount: needsAttention.length });
     if (!account) return;
-    const overlay = optimisticView(
-      { account, records, deletedProducts: this.records.deletedProducts, writes: moving },
-      this.view?.getState() ?? null
-    );
-    (this.view ??= createStore(() => overlay)).setState(overlay, true);
-    this.stores.localRecords.setState(overlay.localRecords, true);
+    const earlier = this.view?.getState() ?? null;
+    const view = optimisticView({ account, records, deletedProducts: this.records.deletedProducts, writes: sendable }, earlier);
+    if (earlier) this.rememberRemoved(earlier.localRecords, view.localRecords);
+    (this.view ??= createStore(() => view)).setState(view, true);
+    this.stores.localRecords.setState(view.localRecords, true);
   }
 
-  private readonly report: ReportSyncState = facts => {
+  private rememberRemoved(before: LocalRecords, after: LocalRecords): void {
+    for (const kind of RECORD_KINDS) {
+      const changes = (after[kind] as RecordTable<AnyRecord>).changesSince(before[kind]);
+      for (const change of changes) if (change.before && !change.after) this.removedRecords.set(change.id, change.before);
+    }
+  }
+
+  private readonly report: ReportSyncState = changes => {
     const known = this.stores.syncState.getState();
-    if (Object.entries(facts).some(([name, value]) => known[name as keyof SyncProgressState] !== value))
-      this.stores.syncState.setState(facts);
+    if (Object.entries(changes).some(([name, value]) => known[name as keyof SyncProgressState] !== value))
+      this.stores.syncState.setState(changes);
   };
 }

@@ -34,8 +34,8 @@ export class SavedForms {
 
   private announce(key: string, storing: Promise<void>): void {
     storing.then(
-      () => this.tabs.tell({ about: 'draft', key }),
-      (error: unknown) => appLog.warn('A draft could not be stored', error)
+      () => this.tabs.tell({ about: 'form', key }),
+      (error: unknown) => appLog.warn('A half-typed form could not be stored', error)
     );
   }
 }

@@ -1,25 +1,29 @@
 // Several devices run the real sync code against the real server while dice break things.
-import type { Activity } from '../../domain/activity';
-import { RECORD_KINDS, RECORD_PATHS } from '../../domain/records';
+import type { LocalRecords } from '../../domain/LocalRecords';
 import type { Write } from '../../domain/writes';
-import { isHistory } from '../../repositories/finishedRecords';
 import { Refusal } from '../../utils/failures';
 import type { Colleague } from '../support/Colleague';
 import type { Shop } from '../support/openShop';
 import { seededDice, type Dice } from '../support/seededRandom';
-import { tracer, type FOLLOW_UP_SAVES } from './randomSaves';
+import { uniqueValues, type Save } from './randomSaves';
 import { answered, lost, TestDevice, type Interference } from './TestDevice';
 
-export interface Player {
+export interface Participant {
   person: Colleague;
   device: TestDevice;
+  isDeactivated?: boolean;
+  /** A form that was opened on these records, in this run of the app, and is not saved yet. */
+  openForm?: { shown: LocalRecords; userData: unknown };
 }
 
-interface Saved {
-  player: Player;
+export interface SavedWrite {
+  by: Participant;
   write: Write;
-  /** False if the app was killed during the save, which may then be kept or not. */
-  isConfirmed: boolean;
+  /** The record as its author saw it. */
+  seen: object | undefined;
+  /** Missing if the app was killed during the save, which may then be kept or not. */
+  key?: string;
+  customerId?: string;
 }
 
 const DAY = 86_400_000;
@@ -30,147 +34,133 @@ export function seeds(usualCount: number): number[] {
   return Array.from({ length: Number(process.env.SEEDS ?? usualCount) }, (_none, index) => index + 1);
 }
 
-/** How to know a save's entries in the activity log. Each must have exactly one. */
-function traceOf({ kind, action, id, body }: Write): ((activity: Activity) => boolean) | null {
-  const about = (fits: (activity: Activity) => boolean) => (activity: Activity) => activity.entityId === id && fits(activity);
-  if (action === 'create') return about(each => each.action === 'create');
-  if (action === 'complete' || action === 'log') return about(({ detail }) => detail.event !== 'reopened' && detail.note === body.outcome);
-  if (kind === 'customers' && body?.name)
-    return about(({ detail }) => ['edited', 'archived'].includes(detail.event) && detail.label === body.name);
-  const isMove = ({ event, dueAt, notApplied, changes }) =>
-    notApplied ? changes[0]?.to === body.dueAt : event === 'moved' && dueAt === body.dueAt;
-  return body?.dueAt ? about(({ detail }) => isMove(detail)) : null;
-}
-
-const keyed = records => Object.fromEntries(records.map(record => [record.id, record]));
-
 export class Simulation {
   readonly dice: Dice;
-  readonly players: Player[] = [];
-  private readonly saved: Saved[] = [];
-  private readonly trace: ReturnType<typeof tracer>;
-  /** For each write, the keys under which the server said yes. */
-  private readonly acceptedKeys = new Map<string, Set<string>>();
-  private readonly echoes: (() => Promise<Response>)[] = [];
-  private isCalm = true;
+  readonly participants: Participant[] = [];
+  readonly saved: SavedWrite[] = [];
+  /** The idempotency keys of the writes that the server said yes to. */
+  readonly acceptedKeys = new Set<string>();
+  private readonly values: ReturnType<typeof uniqueValues>;
+  /** Requests that the network may deliver once more, much later. */
+  private readonly repeats: (() => Promise<Response>)[] = [];
+  private isNetworkSound = true;
 
   constructor(
     readonly shop: Shop,
-    readonly seed: number
+    readonly seed: number,
+    private readonly time = (): number => Date.now()
   ) {
     const dice = seededDice(seed);
     // Ids belong to one record on a whole server, and a server sees the same seed more than once.
     const salt = shop.business.id.slice(0, 8);
     this.dice = { ...dice, id: () => dice.id().replace(/(?<=^.{24}).{8}/, salt) };
-    this.trace = tracer(this.dice);
+    this.values = uniqueValues(this.dice);
   }
 
   async join(...people: Colleague[]): Promise<void> {
     for (const person of people) {
       const device = await TestDevice.of(person);
-      device.interfere = this.faultyLine(seededDice(this.seed * 10 + this.players.length));
-      this.players.push({ person, device });
+      device.time = this.time;
+      device.interfere = this.faultyNetwork(seededDice(this.seed * 10 + this.participants.length));
+      this.participants.push({ person, device });
     }
-    this.isCalm = false;
+    this.isNetworkSound = false;
   }
 
-  async save(player: Player, saves: typeof FOLLOW_UP_SAVES): Promise<void> {
-    const { device } = player;
+  openForm(participant: Participant): void {
+    const { localRecords, userData } = participant.device;
+    if (localRecords) participant.openForm ??= { shown: localRecords, userData };
+  }
+
+  /** Saves the open form if there is one, whatever has synced since. */
+  async save(by: Participant, saves: Save[]): Promise<void> {
+    const { device, openForm } = by;
+    by.openForm = undefined;
     if (device.phase !== 'ready') return;
-    const writes = this.dice.pick(saves)({ ...this.trace, dice: this.dice, localRecords: device.localRecords, now: device.now() });
+    const shown = openForm?.userData === device.userData ? openForm.shown : device.localRecords;
+    const writes = this.dice.pick(saves)({ ...this.values, dice: this.dice, localRecords: shown, now: device.now() });
     if (!writes) return;
+    const { queue } = device.userData;
     try {
       const isConfirmed = await device.whileAlive(device.save(...writes));
-      this.saved.push(...writes.map(write => ({ player, write, isConfirmed })));
+      const entries = isConfirmed ? queue.entries.slice(-writes.length) : [];
+      for (const [index, write] of writes.entries()) {
+        const { key, customer } = entries[index] ?? {};
+        this.saved.push({ by, write, key, seen: shown[write.kind].get(write.id), customerId: customer?.id });
+      }
     } catch (error) {
-      if (!(error instanceof Refusal && ['duplicate_phone', 'has_quotations'].includes(error.answer.code))) throw error;
+      // The form says so, and keeps what was typed. A sign-in can also end under an open form.
+      const isShownInForm = error instanceof Refusal && ['duplicate_phone', 'has_quotations'].includes(error.answer.code);
+      if (!isShownInForm && device.phase === 'ready') throw error;
     }
   }
 
-  async mishap({ device, person }: Player): Promise<void> {
+  async disrupt(participant: Participant): Promise<void> {
     const { dice } = this;
-    const retryStuck = () => device.stuck[0] && device.whileAlive(device.refusedWrites.retry(device.stuck[0]));
+    const { device } = participant;
     await dice.pick([
       () => (device.online = !device.online),
-      () => (device.online = true),
-      () => (device.stepsToLive = dice.below(14)),
-      () => (device.stepsToLive = dice.below(40)),
+      () => (device.online = !device.online),
+      () => (device.operationsUntilKill = dice.below(14)),
+      () => (device.operationsUntilKill = dice.below(40)),
       () => device.launch(),
       () => (device.clockErrorMs = (dice.below(7) - 3) * DAY),
-      () => this.echoes.length && dice.pick(this.echoes)(),
-      retryStuck,
-      () => !dice.below(3) && device.whileAlive(device.services.session.signOut()).then(() => this.revive({ device, person })),
+      () => this.repeats.length && dice.pick(this.repeats)(),
+      () => device.userData && device.needsAttention[0] && device.whileAlive(device.refusedWrites.retry(device.needsAttention[0])),
+      () => !dice.below(3) && device.whileAlive(device.services.session.signOut()).then(() => this.recover(participant)),
     ])();
   }
 
-  async revive({ device, person }: Player): Promise<void> {
-    while (!device.isRunning) await device.launch();
-    if (device.phase === 'signedOut') await device.whileAlive(device.signIn(person).catch(() => undefined));
-    if (!device.isRunning || device.phase === 'signedOut') {
-      device.online = true;
-      await this.revive({ device, person });
+  /** The owner deactivates a salesperson, taking their customers over, or lets them back in. */
+  async toggleAccess(participant: Participant): Promise<void> {
+    const { person, isDeactivated = false } = participant;
+    await this.shop.owner.call('PATCH', `/users/${person.id}`, { active: isDeactivated });
+    participant.isDeactivated = !isDeactivated;
+    if (isDeactivated) await person.signInAgain();
+  }
+
+  /** Restarts a killed app, and signs in again where that is needed and allowed. */
+  async recover(participant: Participant): Promise<void> {
+    const { device, person, isDeactivated } = participant;
+    const needsSignIn = (): boolean => !isDeactivated && ['signedOut', 'accessRemoved'].includes(device.phase);
+    while (!device.isRunning || needsSignIn()) {
+      if (!device.isRunning) await device.launch();
+      else if (await device.whileAlive(device.signIn(person).catch(() => undefined))) device.online ||= needsSignIn();
     }
   }
 
-  /** The line mends, and everyone syncs until nothing moves. */
-  async calmDown(): Promise<void> {
-    this.isCalm = true;
-    for (const player of [...this.players, ...this.players]) {
-      player.device.stepsToLive = Infinity;
-      await this.revive(player);
-      await player.device.reconnect();
-      expect(player.device.facts.error).toBeNull();
+  /** The network mends, everyone is let back in, and all sync until nothing changes. */
+  async settle(): Promise<void> {
+    this.isNetworkSound = true;
+    for (const participant of this.participants) {
+      if (participant.isDeactivated) await this.toggleAccess(participant);
+      participant.device.operationsUntilKill = Infinity;
+      await this.recover(participant);
+      // A sign-in that a deactivation ended shows only now.
+      await participant.device.reconnect();
+      await participant.device.until(() => !participant.device.syncState.error || participant.device.phase !== 'ready');
+    }
+    for (const participant of [...this.participants, ...this.participants, ...this.participants]) {
+      await this.recover(participant);
+      await participant.device.sync();
+      expect([participant.device.phase, participant.device.syncState.error]).toEqual(['ready', null]);
     }
   }
 
-  async expectEverySaveOnceOrInAttention(): Promise<void> {
-    const log = await this.shop.owner.list<Activity>('/activities');
-    for (const { player, write, isConfirmed } of this.saved) {
-      const stuck = player.device.stuck.flatMap(({ refused, held }) => [refused, ...held]);
-      const needsAttention = stuck.some(entry => signature(entry.write) === signature(write));
-      const trace = traceOf(write);
-      const times = trace ? log.filter(trace).length : Math.min(1, this.acceptedKeys.get(signature(write))?.size ?? 0);
-      const allowed = isConfirmed && !needsAttention ? [1] : [0, 1];
-      if (!allowed.includes(times)) throw new Error(`Applied ${times} times: ${JSON.stringify(write)}`);
-    }
-    for (const { device } of this.players) {
-      expect(device.facts.unsentCount).toBe(device.stuck.reduce((count, { held }) => count + 1 + held.length, 0));
-    }
-  }
-
-  /** Judged by the plain list routes, which the app does not use; then again after a restart with no connection. */
-  async expectDevicesEqualServer(): Promise<void> {
-    const everyone = await this.shop.owner.list<{ id: string }>('/customers');
-    for (const { device, person } of this.players) {
-      const before = device.localRecords;
-      device.online = false;
-      await device.launch();
-      for (const kind of RECORD_KINDS) {
-        const onServer = await person.list<never>(RECORD_PATHS[kind]);
-        const held = before[kind];
-        const due = onServer.filter(record => !isHistory(record) || held.has(record.id));
-        expect(keyed(held.all)).toEqual(keyed(due));
-        expect(keyed(device.localRecords[kind].all)).toEqual(keyed(held.all));
-      }
-      const cached = Object.entries(device.hardware.storage.dump()).filter(([key]) => key.includes('/cache/'));
-      const others = everyone.filter(({ id }) => !before.customers.has(id));
-      expect(others.filter(({ id }) => cached.some(([, value]) => value.includes(id)))).toEqual([]);
-    }
-  }
-
-  private faultyLine(dice: Dice): Interference {
+  private faultyNetwork(dice: Dice): Interference {
     return async (call, plainSend) => {
+      const key = call.headers['idempotency-key'];
       const send = async (headers?: Record<string, string>): Promise<Response> => {
         const response = await plainSend(headers);
-        const key = call.headers['idempotency-key'];
-        // Deleting what is already gone has nothing left to do.
-        if (key && (response.ok || (call.method === 'DELETE' && response.status === 404))) this.noteAccepted(call, key);
         const text = await response.text();
+        // A delete that finds its record gone, or quoted, has nothing left to do.
+        const isMootDelete = call.method === 'DELETE' && (response.status === 404 || text.includes('has_quotations'));
+        if (key && (response.ok || isMootDelete)) this.acceptedKeys.add(key);
         const inRun = response.ok && call.path === '/sync/writes' ? call.body.writes.slice(0, JSON.parse(text).answers.length) : [];
-        for (const write of inRun) this.noteAccepted(write, write.idempotencyKey);
+        for (const { idempotencyKey } of inRun) this.acceptedKeys.add(idempotencyKey);
         return new Response(text, response);
       };
-      const roll = this.isCalm ? 100 : dice.below(100);
+      const roll = this.isNetworkSound ? 100 : dice.below(100);
       if (roll < 6) return lost();
       if (roll < 14) return send().then(lost);
       if (roll < 18) return (await Promise.all([send(), send()]))[1];
@@ -179,32 +169,8 @@ export class Simulation {
       if (roll < 26) return new Response('<html>Sign in to the hotel’s network</html>');
       if (roll < 31 && call.headers.authorization) return send({ authorization: `${call.headers.authorization}expired` });
       const response = await send();
-      if (response.ok && (call.headers['idempotency-key'] || call.path === '/sync/writes')) this.echoes.push(send);
+      if (response.ok && key) this.repeats.push(send);
       return response;
     };
   }
-
-  private noteAccepted({ method, path, body }, key: string): void {
-    const [, , id, action] = path.split('/');
-    const write = signature({ id, action: action ?? method.toLowerCase(), body });
-    this.acceptedKeys.set(write, (this.acceptedKeys.get(write) ?? new Set()).add(key));
-  }
-}
-
-function signature({ id, action, body }): string {
-  const { name, outcome, reason, dueAt, status, archived, phone, assignedUserId, discountPercent, rate } = body ?? {};
-  return JSON.stringify([
-    id,
-    action,
-    name,
-    outcome,
-    reason,
-    dueAt,
-    status,
-    archived,
-    phone,
-    assignedUserId,
-    discountPercent,
-    rate && Number(rate),
-  ]);
 }

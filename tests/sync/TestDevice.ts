@@ -1,4 +1,4 @@
-// A phone that runs the app's real services, on a line, a clock and a storage that a test controls.
+// A phone that runs the app's real services, on a network, a clock and a storage that a test controls.
 import { randomUUID } from 'node:crypto';
 import type { LocalRecords } from '../../domain/LocalRecords';
 import type { Write } from '../../domain/writes';
@@ -8,6 +8,7 @@ import { RefusedWrites } from '../../services/queue/RefusedWrites';
 import { sortQueue, type RefusedWrite } from '../../services/queue/sortQueue';
 import type { UserData } from '../../services/session/UserData';
 import type { Colleague } from '../support/Colleague';
+import { seededDice } from '../support/seededRandom';
 import { AndroidStorage, MB } from './AndroidStorage';
 
 export interface SeenCall {
@@ -27,31 +28,38 @@ export const answeredByGateway = async (status: number, code: string): Promise<R
   Response.json({ code, message: code }, { status });
 
 /** What a restart keeps, and what the tabs of one browser share. */
-export class Hardware {
+export class DeviceStorage {
   readonly storage = new AndroidStorage(200 * MB);
   tokens: Tokens | null = null;
   readonly tabs = new Map<TestDevice, (news: TabNews) => void>();
 }
 
+const nextTurn = (): Promise<void> => new Promise(resolve => setImmediate(resolve));
+const GIVE_UP_MS = 20_000;
 const NEVER = new Promise<never>(() => undefined);
 
 export class TestDevice {
   services!: Services;
   online = true;
+  /** The true time. */
+  time = (): number => Date.now();
   clockErrorMs = 0;
+  /** Called before each use of the storage or the keychain. It throws to make that use fail. */
+  beforeStorage = (_operation: string): void => undefined;
   interfere: Interference = (_call, send) => send();
   /** The app is killed when it has touched the storage or the network this many more times. */
-  stepsToLive = Infinity;
+  operationsUntilKill = Infinity;
   calls: SeenCall[] = [];
   /** Timers fire only when a test says so. */
   readonly timers = new Set<{ delayMs: number; call: () => void }>();
   readonly listeners: { connectivity?: (connected: boolean) => void; foreground?: (inFront: boolean) => void } = {};
+  private readonly delays = seededDice(1);
   private life = { isOver: true, end: () => undefined as void, ended: Promise.resolve() };
 
-  constructor(readonly hardware = new Hardware()) {}
+  constructor(readonly stored = new DeviceStorage()) {}
 
-  static async of(person: Colleague, hardware?: Hardware): Promise<TestDevice> {
-    const device = new TestDevice(hardware);
+  static async of(person: Colleague, stored?: DeviceStorage): Promise<TestDevice> {
+    const device = new TestDevice(stored);
     await device.launch();
     await device.signIn(person);
     return device;
@@ -73,12 +81,12 @@ export class TestDevice {
     return this.services.localRecords.getState();
   }
 
-  get facts() {
+  get syncState() {
     return this.services.syncState.getState();
   }
 
-  get stuck(): RefusedWrite[] {
-    return sortQueue(this.userData.queue.entries).stuck;
+  get needsAttention(): RefusedWrite[] {
+    return sortQueue(this.userData.queue.entries).needsAttention;
   }
 
   get refusedWrites(): RefusedWrites {
@@ -86,11 +94,11 @@ export class TestDevice {
   }
 
   get notices() {
-    return this.userData.notices.waiting.getState();
+    return this.userData.notices.unread.getState();
   }
 
   now(): number {
-    return Date.now() + this.clockErrorMs;
+    return this.time() + this.clockErrorMs;
   }
 
   /** Starts the app, killing it first if it is running. */
@@ -105,9 +113,9 @@ export class TestDevice {
   kill(): void {
     this.life.isOver = true;
     this.life.end();
-    this.stepsToLive = Infinity;
+    this.operationsUntilKill = Infinity;
     this.timers.clear();
-    this.hardware.tabs.delete(this);
+    this.stored.tabs.delete(this);
   }
 
   /** Resolves with false if the app is killed first. */
@@ -115,9 +123,9 @@ export class TestDevice {
     return Promise.race([work.then(() => true), this.life.ended.then(() => false)]);
   }
 
-  /** For what the app does by itself, with nothing to await. The test's own time-out ends a wait in vain. */
+  /** For what the app does by itself, with nothing to await. */
   async until(holds: () => boolean): Promise<void> {
-    while (!holds()) await new Promise(resolve => setTimeout(resolve, 2).unref());
+    for (const end = Date.now() + GIVE_UP_MS; !holds(); await nextTurn()) if (Date.now() > end) throw new Error(`Never held: ${holds}`);
   }
 
   async signIn({ serverUrl, email, password }: Colleague): Promise<void> {
@@ -146,33 +154,45 @@ export class TestDevice {
   }
 
   private adapters(): DeviceAdapters {
-    const { hardware, life } = this;
+    const { stored, life } = this;
     const isDead = (): boolean => {
-      if (!life.isOver && this.stepsToLive-- <= 0) this.kill();
+      if (!life.isOver && this.operationsUntilKill-- <= 0) this.kill();
       return life.isOver;
     };
-    // A kill can fall just before a step or just after it.
-    const step =
+    const delay = async (): Promise<void> => {
+      for (let turns = this.delays.below(4); turns > 0; turns--) await nextTurn();
+    };
+    // Each call starts and answers after its own delay, so calls made together finish out of order. A kill can fall on either side.
+    const operation =
       (act: (...args: never[]) => unknown) =>
       async (...args: never[]) => {
+        await delay();
         if (isDead()) return NEVER;
         const result = await Promise.resolve(act(...args)).catch(error => (life.isOver ? NEVER : Promise.reject(error)));
+        await delay();
         return isDead() ? NEVER : result;
       };
+    const storageOperation = (name: string, act: (...args: never[]) => unknown) =>
+      operation((...args) => {
+        this.beforeStorage(name);
+        return act(...args);
+      });
     const listen = (name: keyof TestDevice['listeners']) => listener => {
       this.listeners[name] = listener;
       return () => delete this.listeners[name];
     };
-    const { storage } = hardware;
+    const { storage } = stored;
     return {
       pageOrigin: null,
-      fetch: step((address, request) => this.request(address, request)),
-      storage: Object.fromEntries(['keys', 'getMany', 'set', 'removeMany'].map(name => [name, step(storage[name].bind(storage))])),
+      fetch: operation((address, request) => this.request(address, request)),
+      storage: Object.fromEntries(
+        ['keys', 'getMany', 'set', 'removeMany'].map(name => [name, storageOperation(name, storage[name].bind(storage))])
+      ),
       tokenStorage: {
         // A keychain gives a new object from every read.
-        read: step(() => structuredClone(hardware.tokens)),
-        write: step(tokens => (hardware.tokens = structuredClone(tokens))),
-        clear: step(() => (hardware.tokens = null)),
+        read: storageOperation('readTokens', () => structuredClone(stored.tokens)),
+        write: storageOperation('writeTokens', tokens => (stored.tokens = structuredClone(tokens))),
+        clear: storageOperation('clearTokens', () => (stored.tokens = null)),
       },
       clock: {
         now: () => this.now(),
@@ -183,10 +203,10 @@ export class TestDevice {
         },
       },
       tabs: {
-        tell: news => hardware.tabs.forEach((listener, tab) => tab !== this && setImmediate(listener, news)),
+        tell: news => stored.tabs.forEach((listener, tab) => tab !== this && setImmediate(listener, news)),
         listen: listener => {
-          hardware.tabs.set(this, listener);
-          return () => hardware.tabs.delete(this);
+          stored.tabs.set(this, listener);
+          return () => stored.tabs.delete(this);
         },
       },
       onConnectivity: listen('connectivity'),

@@ -8,7 +8,7 @@ test('10,000 customers and 5,000 pending follow-ups fit Android’s limits and s
   const { server, owner } = await startLoadedServer(10_000);
   try {
     const device = await TestDevice.of(owner);
-    const { storage } = device.hardware;
+    const { storage } = device.stored;
     expect(Math.max(...storage.writes.map(({ bytes }) => bytes))).toBeLessThan(MB);
     const [first, second] = pendingFollowUps(device.localRecords.followUps);
 

@@ -44,9 +44,9 @@ test.each(seeds(8))('seed %i: what a device shows offline is what the server the
   const project = await shop.priya.addProject(customer, { id: dice.id() });
   await shop.priya.share(await shop.priya.addQuotation(customer, product, { id: dice.id(), projectId: project.id }));
   const rejected = await shop.priya.share(await shop.priya.addQuotation(customer, product, { id: dice.id() }));
-  const player = { person: shop.owner, device: await TestDevice.of(shop.owner) };
-  const { device } = player;
-  device.now = () => time;
+  const participant = { person: shop.owner, device: await TestDevice.of(shop.owner) };
+  const { device } = participant;
+  device.time = () => time;
   await shop.priya.call('PATCH', `/quotations/${rejected.id}`, { status: 'rejected' });
   await shop.priya.call('POST', `/quotations/${rejected.id}/revise`, { id: dice.id() });
   await device.sync();
@@ -57,14 +57,14 @@ test.each(seeds(8))('seed %i: what a device shows offline is what the server the
     const [newestEntry] = await shop.owner.list('/activities');
     for (let save = 0; save < 8; save++) {
       time += 1_000;
-      await simulation.save(player, dice.below(3) ? FOLLOW_UP_SAVES : OTHER_SAVES);
+      await simulation.save(participant, dice.below(3) ? FOLLOW_UP_SAVES : OTHER_SAVES);
     }
     const { localRecords: shown, events, ...inputs } = device.userData.view.getState();
     expect(comparable(optimisticView(inputs, null).localRecords)).toEqual(comparable(shown));
     time += 1_000;
     await device.reconnect();
 
-    expect([device.stuck, device.notices]).toEqual([[], []]);
+    expect([device.needsAttention, device.notices]).toEqual([[], []]);
     expect(comparable(shown)).toEqual(comparable(device.localRecords));
     // What was logged about a customer who was then deleted is not kept.
     const isKept = ({ customerId }) => !customerId || shown.customers.has(customerId);
@@ -110,7 +110,7 @@ test('a completion whose answer was lost is not counted twice once a sync has br
   await device.save(complete(followUp, { result: 'no_answer', next: { id: randomUUID(), dueAt: inAnHour(), channel: 'call' } }));
   await device.sync();
 
-  expect(device.facts.unsentCount).toBe(1);
+  expect(device.syncState.unsentCount).toBe(1);
   expect(device.userData.records.state.getState().records.followUps.get(followUp.id).status).toBe('done');
   expect(device.localRecords.customers.get(customer.id).noAnswerRun).toBe(1);
   expect(device.localRecords.followUps.all.map(({ status }) => status).sort()).toEqual(['done', 'pending']);

@@ -1,11 +1,13 @@
 // The saves that a person could make from what their device shows, chosen by dice.
+import { asDay } from '../../domain/days';
 import { isUndoable } from '../../domain/followUps/transitions';
 import type { LocalRecords } from '../../domain/LocalRecords';
+import { statusOn } from '../../domain/quotationStatus';
 import { CHANNELS, CONTACT_RESULTS, PROJECT_STATUSES } from '../../domain/vocabulary';
 import type { Write } from '../../domain/writes';
 import type { Dice } from '../support/seededRandom';
 
-export interface Scene {
+export interface SaveInputs {
   dice: Dice;
   localRecords: LocalRecords;
   now: number;
@@ -15,44 +17,58 @@ export interface Scene {
 }
 
 /** Gives nothing when the device shows nothing to do it to. */
-type Save = (scene: Scene) => Write[] | undefined;
+export type Save = (inputs: SaveInputs) => Write[] | undefined;
 
 const oneOf = <Item>(dice: Dice, table: { all: readonly Item[] }, fits = (_item: Item) => true): Item | undefined =>
   dice.pick(table.all.filter(fits).sort((a, b) => (a.id < b.id ? -1 : 1)));
 
 const on =
-  (kind: Write['kind'], fits: (record, localRecords: LocalRecords) => boolean, write: (record, scene: Scene) => object | undefined): Save =>
-  scene => {
-    const record = oneOf(scene.dice, scene.localRecords[kind], each => fits(each, scene.localRecords));
-    const made = record && write(record, scene);
-    return made && [{ kind, id: record.id, ...made }];
+  (
+    kind: Write['kind'],
+    fits: (record, localRecords: LocalRecords, now: number) => boolean,
+    write: (record, inputs: SaveInputs) => object | undefined
+  ): Save =>
+  inputs => {
+    const record = oneOf(inputs.dice, inputs.localRecords[kind], each => fits(each, inputs.localRecords, inputs.now));
+    const made = record && write(record, inputs);
+    const seen = made?.action === 'patch' && { body: { ...made.body, updatedAt: record.updatedAt } };
+    return made && [{ kind, id: record.id, ...made, ...seen }];
   };
 
 const any = () => true;
 const is = (status: string) => record => record.status === status;
+const isValid = (quotation, _localRecords, now: number) => statusOn(quotation, asDay(new Date(now))) === 'sent';
 const byOwner = (_record, { me }: LocalRecords) => me.role === 'owner';
-const create = (kind: string, { dice }: Scene, body: object) => ({ kind, action: 'create', id: dice.id(), body });
+const create = (kind: string, { dice }: SaveInputs, body: object) => ({ kind, action: 'create', id: dice.id(), body });
 const patch = (body: object) => ({ action: 'patch', body });
 const remove = () => ({ action: 'delete' });
-const plan = ({ dice, dueAt }: Scene) => ({ dueAt: dueAt(), channel: dice.pick(CHANNELS) });
+const plan = ({ dice, dueAt, text }: SaveInputs) => ({ dueAt: dueAt(), channel: dice.pick(CHANNELS), purpose: text() });
 
-const completion = (scene: Scene) => ({
-  result: scene.dice.pick([...CONTACT_RESULTS, 'no_answer', null]),
-  outcome: scene.text(),
-  completedAt: new Date(scene.now).toISOString(),
-  next: scene.dice.below(3) ? { id: scene.dice.id(), ...plan(scene) } : undefined,
+const completion = (inputs: SaveInputs) => ({
+  result: inputs.dice.pick([...CONTACT_RESULTS, 'no_answer', null]),
+  outcome: inputs.text(),
+  completedAt: new Date(inputs.now).toISOString(),
+  next: inputs.dice.below(3) ? { id: inputs.dice.id(), ...plan(inputs) } : undefined,
 });
 
-const linksOf = (customerId: string, { dice, localRecords }: Scene) => ({
+const linksOf = (customerId: string, { dice, localRecords }: SaveInputs) => ({
   customerId,
   projectId: dice.below(2) ? oneOf(dice, localRecords.projects, each => each.customerId === customerId)?.id : undefined,
 });
 
-const SCHEDULE = on('customers', any, ({ id }, scene) => {
-  const quotationId = oneOf(scene.dice, scene.localRecords.quotations, each => each.customerId === id)?.id;
-  return create('followUps', scene, { ...(quotationId ? { customerId: id, quotationId } : linksOf(id, scene)), ...plan(scene) });
+const activePerson = ({ dice, localRecords }: SaveInputs): string =>
+  dice.pick([...localRecords.staff.values()].filter(({ active }) => active).sort((a, b) => (a.name < b.name ? -1 : 1))).id;
+
+function linesOf({ dice, localRecords, text }: SaveInputs) {
+  const product = oneOf(dice, localRecords.products, each => each.active);
+  return product && [{ productId: product.id, areaLabel: text(), areaSqm: '20', rate: product.rate, rateBasis: product.rateBasis }];
+}
+
+const SCHEDULE = on('customers', any, ({ id }, inputs) => {
+  const quotationId = oneOf(inputs.dice, inputs.localRecords.quotations, each => each.customerId === id)?.id;
+  return create('followUps', inputs, { ...(quotationId ? { customerId: id, quotationId } : linksOf(id, inputs)), ...plan(inputs) });
 });
-const COMPLETE = on('followUps', is('pending'), (_followUp, scene) => ({ action: 'complete', body: completion(scene) }));
+const COMPLETE = on('followUps', is('pending'), (_followUp, inputs) => ({ action: 'complete', body: completion(inputs) }));
 
 export const FOLLOW_UP_SAVES: Save[] = [
   SCHEDULE,
@@ -60,8 +76,14 @@ export const FOLLOW_UP_SAVES: Save[] = [
   COMPLETE,
   COMPLETE,
   COMPLETE,
-  on('followUps', is('pending'), (_followUp, scene) => patch({ dueAt: scene.dueAt() })),
-  on('followUps', is('pending'), (_followUp, scene) => ({ action: 'cancel', body: { reason: scene.text() } })),
+  on('followUps', is('pending'), (_followUp, inputs) => patch({ dueAt: inputs.dueAt() })),
+  on('followUps', is('pending'), (_followUp, inputs) => patch({ purpose: inputs.text() })),
+  on(
+    'followUps',
+    ({ completedBy }, { me }) => completedBy === me.id,
+    ({ undoInfo }, inputs) => patch({ outcome: inputs.text(), completedAt: undoInfo.requestedAt })
+  ),
+  on('followUps', is('pending'), (_followUp, inputs) => ({ action: 'cancel', body: { reason: inputs.text() } })),
   on(
     'followUps',
     (followUp, { followUps }) =>
@@ -71,62 +93,72 @@ export const FOLLOW_UP_SAVES: Save[] = [
       ),
     () => ({ action: 'reopen' })
   ),
-  on('customers', any, ({ id }, scene) => ({
-    ...create('followUps', scene, { customerId: id, channel: 'call', ...completion(scene) }),
+  on('customers', any, ({ id }, inputs) => ({
+    ...create('followUps', inputs, { customerId: id, channel: 'call', ...completion(inputs) }),
     action: 'log',
   })),
-  on('customers', byOwner, (_customer, { dice, localRecords }) => {
-    const byName = [...localRecords.staff.values()].sort((a, b) => (a.name < b.name ? -1 : 1));
-    return patch({ assignedUserId: dice.pick(byName).id });
-  }),
+  on('customers', byOwner, (_customer, inputs) => patch({ assignedUserId: activePerson(inputs) })),
 ];
 
 // Few enough numbers that two devices sometimes enter the same one.
 const phone = (dice: Dice): string => `98450 000${10 + dice.below(25)}`;
 
-const WALK_IN: Save = scene => {
-  const customer = create('customers', scene, { name: scene.text(), phone: phone(scene.dice) });
-  return [customer, create('followUps', scene, { customerId: customer.id, ...plan(scene) })];
+const WALK_IN: Save = inputs => {
+  const assignedUserId = inputs.localRecords.me.role === 'owner' ? activePerson(inputs) : undefined;
+  const customer = create('customers', inputs, { name: inputs.text(), phone: phone(inputs.dice), notes: inputs.text(), assignedUserId });
+  return [customer, create('followUps', inputs, { customerId: customer.id, ...plan(inputs) })];
 };
 
 export const OTHER_SAVES: Save[] = [
   WALK_IN,
   WALK_IN,
-  on('customers', any, (_customer, scene) => patch({ name: scene.text() })),
-  on('customers', any, ({ archived }, scene) =>
-    patch({ name: scene.text(), ...(scene.dice.below(2) ? { archived: !archived } : { phone: phone(scene.dice) }) })
+  on('customers', any, (_customer, inputs) => patch({ name: inputs.text() })),
+  on('customers', any, (_customer, inputs) => patch({ notes: inputs.text() })),
+  on('customers', any, ({ archived }, inputs) =>
+    patch({ name: inputs.text(), ...(inputs.dice.below(2) ? { archived: !archived } : { phone: phone(inputs.dice) }) })
   ),
   on(
     'customers',
     ({ hasQuotations }) => !hasQuotations,
     (_customer, { dice }) => (dice.below(2) ? remove() : undefined)
   ),
-  on('customers', any, ({ id }, scene) =>
-    create('projects', scene, {
+  on('customers', any, ({ id }, inputs) =>
+    create('projects', inputs, {
       customerId: id,
-      name: scene.text(),
-      productIds: scene.localRecords.products.all
+      name: inputs.text(),
+      siteAddress: inputs.text(),
+      productIds: inputs.localRecords.products.all
         .map(({ id }) => id)
         .sort()
         .slice(0, 2),
       areas: [{ label: 'Hall', surface: 'floor', lengthM: '4', widthM: '5' }],
     })
   ),
-  on('projects', any, (_project, { dice }) => (dice.below(3) ? patch({ status: dice.pick(PROJECT_STATUSES) }) : remove())),
-  on('customers', any, ({ id }, scene) => {
-    const product = oneOf(scene.dice, scene.localRecords.products, each => each.active);
-    const lines = product && [{ productId: product.id, areaSqm: '20', rate: product.rate, rateBasis: product.rateBasis }];
-    return lines && create('quotations', scene, { ...linksOf(id, scene), lines, validUntil: '2199-01-01' });
+  on('projects', any, (_project, { dice, text }) =>
+    dice.pick([patch({ status: dice.pick(PROJECT_STATUSES) }), patch({ siteAddress: text() }), remove()])
+  ),
+  on('customers', any, ({ id }, inputs) => {
+    const lines = linesOf(inputs);
+    return lines && create('quotations', inputs, { ...linksOf(id, inputs), lines, validUntil: '2199-01-01' });
   }),
-  on('quotations', is('draft'), (_draft, { dice }) => (dice.below(2) ? patch({ discountPercent: String(dice.below(30)) }) : remove())),
-  on('quotations', is('sent'), (_quotation, { dice }) => patch({ status: dice.pick(['accepted', 'rejected']) })),
-  on('products', byOwner, (_product, { dice }) => (dice.below(2) ? patch({ rate: String(500 + dice.below(900)) }) : remove())),
+  on('quotations', is('draft'), (_draft, inputs) => {
+    const { dice } = inputs;
+    return dice.pick([patch({ discountPercent: String(dice.below(30)) }), patch({ lines: linesOf(inputs) ?? [] }), remove()]);
+  }),
+  on('quotations', isValid, (_quotation, { dice }) => patch({ status: dice.pick(['accepted', 'rejected']) })),
+  on('quotations', is('sent'), ({ id, customerId }, { dice }) => ({
+    kind: 'customers',
+    id: customerId,
+    action: 'settle',
+    body: dice.below(2) ? { accept: { quotationId: id, renewedId: dice.id() } } : { rejectQuotationIds: [id], lostReason: 'price' },
+  })),
+  on('products', byOwner, (_product, { dice }) => (dice.below(3) ? remove() : patch({ rate: String(500 + dice.below(900)) }))),
 ];
 
 const HOUR = 3_600_000;
 
-/** Hands out traceable values, and remembers them. */
-export function tracer(dice: Dice): Pick<Scene, 'text' | 'dueAt'> {
+/** Hands out values that no other save has. */
+export function uniqueValues(dice: Dice): Pick<SaveInputs, 'text' | 'dueAt'> {
   let count = 0;
   const thisHour = Math.floor(Date.now() / HOUR) * HOUR;
   return {

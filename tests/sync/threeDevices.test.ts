@@ -1,35 +1,103 @@
+import { asDay } from '../../domain/days';
+import { BUSINESS } from '../support/openShop';
+import { setPhoneZone } from '../support/phoneZone';
 import { FOLLOW_UP_SAVES, OTHER_SAVES } from './randomSaves';
 import { withShopServer } from './shopServer';
 import { seeds, Simulation } from './Simulation';
+import {
+  expectDevicesEqualServer,
+  expectEverySaveOnceOrInAttention,
+  expectEveryTextKept,
+  expectOnlyDueAttention,
+  expectTrueNotices,
+} from './simulationChecks';
 
-const STEPS = 70;
+const ROUNDS = 90;
+const MINUTE = 60_000;
 const backend = withShopServer();
+const time = (): number => Date.now() + backend.aheadMs;
+beforeEach(() => setPhoneZone(BUSINESS.timeZone));
 
-test.each(seeds(8))('seed %i: every save is applied once or needs attention, and every device ends equal to the server', async seed => {
+async function stockedShop(seed: number): Promise<Simulation> {
   const shop = await backend.openShop();
   const { owner, priya, rahul } = shop;
-  const simulation = new Simulation(shop, seed);
+  const simulation = new Simulation(shop, seed, time);
   const { dice } = simulation;
   const product = await owner.addProduct({ id: dice.id() });
-  await owner.addProduct({ id: dice.id(), code: 'UNUSED' });
+  for (const code of ['A', 'B', 'C']) await owner.addProduct({ id: dice.id(), code });
   for (const person of [priya, rahul]) {
     const customer = await person.addCustomer({ id: dice.id() });
     const project = await person.addProject(customer, { id: dice.id() });
+    await person.addProject(customer, { id: dice.id(), name: 'Terrace' });
     await person.addFollowUp(customer, { id: dice.id() });
-    await person.share(await person.addQuotation(customer, product, { id: dice.id(), projectId: project.id }));
+    await person.addQuotation(customer, product, { id: dice.id() });
+    const validUntil = asDay(new Date(time() + 10 * MINUTE));
+    await person.share(await person.addQuotation(customer, product, { id: dice.id(), projectId: project.id, validUntil }));
   }
-  await simulation.join(owner, priya, rahul);
+  return simulation;
+}
 
-  for (let step = 0; step < STEPS; step++) {
-    const player = dice.pick(simulation.players);
-    await simulation.revive(player);
-    if (dice.below(4)) await simulation.save(player, dice.below(2) ? FOLLOW_UP_SAVES : OTHER_SAVES);
-    else await simulation.mishap(player);
-    // Now and then a sync is left running while the others carry on.
-    if (dice.below(5)) await player.device.sync();
+async function shareADraft({ shop: { owner }, dice }: Simulation): Promise<void> {
+  const drafts = (await owner.list('/quotations', { status: 'draft' })).filter(({ lines }) => lines.length);
+  const draft = dice.pick(drafts.sort((a, b) => (a.id < b.id ? -1 : 1)));
+  if (draft) await owner.share(draft);
+}
+
+test.each(seeds(6))(
+  'seed %i: over a day on a bad network, three devices lose no work, tell the truth and end equal to the server',
+  async seed => {
+    const simulation = await stockedShop(seed);
+    const { dice, shop, participants } = simulation;
+    await simulation.join(shop.owner, shop.priya, shop.rahul);
+
+    // More than a day in all, so that midnight passes and the shared quotations end.
+    for (let round = 0; round < ROUNDS; round++, backend.aheadMs += 17 * MINUTE) {
+      const participant = dice.pick(participants);
+      await simulation.recover(participant);
+      const roll = dice.below(100);
+      if (roll < 62) await simulation.save(participant, dice.below(2) ? FOLLOW_UP_SAVES : OTHER_SAVES);
+      else if (roll < 76) simulation.openForm(participant);
+      else if (roll < 95) await simulation.disrupt(participant);
+      else if (roll < 97) await shareADraft(simulation);
+      else await simulation.toggleAccess(participants.find(each => each.isDeactivated) ?? dice.pick(participants.slice(1)));
+      if (dice.below(2)) await participant.device.sync();
+    }
+
+    await simulation.settle();
+    await expectEverySaveOnceOrInAttention(simulation);
+    expect(await expectEveryTextKept(simulation)).toBeGreaterThan(5);
+    await expectOnlyDueAttention(simulation);
+    await expectTrueNotices(simulation);
+    await expectDevicesEqualServer(simulation);
   }
+);
 
-  await simulation.calmDown();
-  await simulation.expectEverySaveOnceOrInAttention();
-  await simulation.expectDevicesEqualServer();
-});
+test.each(seeds(3))(
+  'seed %i: someone who works alone is never told of a conflict, whatever their forms, restarts and network do',
+  async seed => {
+    const simulation = await stockedShop(seed);
+    const { dice } = simulation;
+    await simulation.join(simulation.shop.owner);
+    const [alone] = simulation.participants;
+    const conflicts = [];
+
+    for (let round = 0; round < ROUNDS; round++) {
+      await simulation.recover(alone);
+      const roll = dice.below(10);
+      const { openForm } = alone;
+      if (roll < 7) {
+        // A form stays open while other saves are made over it.
+        if (roll < 4) alone.openForm = undefined;
+        await simulation.save(alone, dice.below(2) ? FOLLOW_UP_SAVES : OTHER_SAVES);
+        if (roll < 4) alone.openForm = openForm;
+      } else if (roll < 9) simulation.openForm(alone);
+      else await simulation.disrupt(alone);
+      if (dice.below(2)) await alone.device.sync();
+      if (alone.device.userData) conflicts.push(...alone.device.notices.filter(({ about }) => about === 'conflict'));
+    }
+
+    await simulation.settle();
+    expect([...conflicts, ...alone.device.notices.filter(({ about }) => about === 'conflict')]).toEqual([]);
+    expect(simulation.saved.filter(({ write }) => write.action === 'patch').length).toBeGreaterThan(5);
+  }
+);

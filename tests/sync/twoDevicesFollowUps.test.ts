@@ -4,8 +4,9 @@ import { RecordTable } from '../../domain/RecordTable';
 import { FOLLOW_UP_SAVES } from './randomSaves';
 import { withShopServer } from './shopServer';
 import { seeds, Simulation } from './Simulation';
+import { expectDevicesEqualServer, expectEverySaveOnceOrInAttention, expectEveryTextKept, expectTrueNotices } from './simulationChecks';
 
-const STEPS = 60;
+const ROUNDS = 60;
 const backend = withShopServer();
 
 function expectSoundLists(followUps: RecordTable<FollowUp>, now: number): void {
@@ -28,22 +29,24 @@ test.each(seeds(8))(
       await priya.addFollowUp(await priya.addCustomer({ id: dice.id(), name }), { id: dice.id() });
     await simulation.join(owner, seed % 2 ? priya : owner);
 
-    for (let step = 0; step < STEPS; step++) {
-      const player = dice.pick(simulation.players);
-      await simulation.revive(player);
-      if (!dice.below(5)) player.device.online = !player.device.online;
-      if (dice.below(8)) await simulation.save(player, FOLLOW_UP_SAVES);
-      else await simulation.mishap(player);
-      for (const look of [() => undefined, () => player.device.sync()]) {
+    for (let round = 0; round < ROUNDS; round++) {
+      const participant = dice.pick(simulation.participants);
+      await simulation.recover(participant);
+      if (!dice.below(5)) participant.device.online = !participant.device.online;
+      if (dice.below(8)) await simulation.save(participant, FOLLOW_UP_SAVES);
+      else await simulation.disrupt(participant);
+      for (const look of [() => undefined, () => participant.device.sync()]) {
         await look();
-        if (player.device.localRecords) expectSoundLists(player.device.localRecords.followUps, player.device.now());
+        if (participant.device.localRecords) expectSoundLists(participant.device.localRecords.followUps, participant.device.now());
       }
     }
 
-    await simulation.calmDown();
+    await simulation.settle();
     const onServer = await owner.list<FollowUp>('/follow-ups');
     expectSoundLists(RecordTable.of(onServer), Date.now());
-    await simulation.expectEverySaveOnceOrInAttention();
-    await simulation.expectDevicesEqualServer();
+    await expectEverySaveOnceOrInAttention(simulation);
+    await expectEveryTextKept(simulation);
+    await expectTrueNotices(simulation);
+    await expectDevicesEqualServer(simulation);
   }
 );

@@ -8,7 +8,7 @@ async function twoTabs() {
   const shop = await backend.openShop();
   const customer = await shop.priya.addCustomer();
   const first = await TestDevice.of(shop.priya);
-  const second = new TestDevice(first.hardware);
+  const second = new TestDevice(first.stored);
   await second.launch();
   await second.sync();
   return { ...shop, customer, first, second };
@@ -29,7 +29,7 @@ test('saves and drafts made at the same moment in two tabs are all kept, and eac
   second.services.localRecords.subscribe(localRecords => sizes.add(localRecords.customers.size));
   await first.reconnect();
   await second.reconnect();
-  await second.until(() => second.facts.unsentCount === 0);
+  await second.until(() => second.syncState.unsentCount === 0);
   expect([...sizes]).toEqual([3]);
   expect(await owner.list('/follow-ups')).toHaveLength(2);
 });
@@ -59,6 +59,23 @@ test('signing out in one tab signs out the other, and leaves no cache', async ()
   await second.save(edit('customers', customer, { source: 'Expo' }));
   await second.sync();
   await first.services.session.signOut();
-  await second.until(() => second.phase === 'signedOut' && !first.hardware.storage.text.includes('/cache/'));
+  await second.until(() => second.phase === 'signedOut' && !first.stored.storage.text.includes('/cache/'));
   expect(second.localRecords).toBeNull();
+});
+
+test('a notice shows in both tabs and is dismissed in both, and one tab’s edit is no conflict for the other’s', async () => {
+  const { first, second, customer, owner } = await twoTabs();
+  await first.save(edit('customers', customer, { notes: 'First tab' }));
+  await first.sync();
+  await second.save(edit('customers', customer, { notes: 'Second tab', updatedAt: customer.updatedAt }));
+  await second.sync();
+  await first.sync();
+  expect([first.notices, second.notices]).toEqual([[], []]);
+
+  await owner.call('PATCH', `/customers/${customer.id}`, { notes: 'Meera’s' });
+  await first.save(edit('customers', customer, { notes: 'Priya’s' }));
+  await first.sync();
+  await second.until(() => second.notices.length === 1);
+  second.userData.notices.dismiss(second.notices);
+  await first.until(() => first.notices.length === 0);
 });

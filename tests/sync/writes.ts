@@ -6,13 +6,15 @@ type WithId = { id: string };
 export const inAnHour = (): string => new Date(Date.now() + 3_600_000).toISOString();
 
 export const edit = (kind: Write['kind'], { id }: WithId, body: object): Write => ({ kind, action: 'patch', id, body });
+export const remove = (kind: Write['kind'], { id }: WithId): Write => ({ kind, action: 'delete', id });
+export const nextStep = (fields: object = {}) => ({ id: randomUUID(), dueAt: inAnHour(), channel: 'call', ...fields });
 export const undo = ({ id }: WithId): Write => ({ kind: 'followUps', action: 'reopen', id });
 
 export const complete = ({ id }: WithId, body: object = {}): Write => ({
   kind: 'followUps',
   action: 'complete',
   id,
-  body: { completedAt: new Date().toISOString(), ...body },
+  body,
 });
 
 /** A new customer with their first follow-up, as the form saves them. */

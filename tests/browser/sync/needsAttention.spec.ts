@@ -2,7 +2,7 @@ import { button, field, heading, openFromMore } from '../account/accountSteps';
 import { expectAccessible } from '../support/accessibility';
 import { goOffline, goOnline, openTab, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { addCustomer, comeToFront, shown } from './syncSteps';
+import { addCustomer, shown } from './syncSteps';
 
 test('refused walk-ins wait with their reason and text, until they are fixed, sent to the owner or discarded', async ({ page, shop }) => {
   const people = { 'Farah Khan': '98450 11111', 'Vikram Shah': '98450 22222', 'Zoya Iyer': '98450 33333' };
@@ -48,22 +48,38 @@ test('refused walk-ins wait with their reason and text, until they are fixed, se
   expect(await shop.priya.list('/customers')).toMatchObject([{ name: 'Farah Khan', phone: '98450 44444' }]);
 });
 
-test('a conflict and newly assigned work are told by name', async ({ page, shop }) => {
-  const customer = await shop.priya.addCustomer();
+test('an edit of a draft that was shared meanwhile is kept as a revision', async ({ page, shop }) => {
+  const draft = await shop.priya.addQuotation(await shop.priya.addCustomer(), await shop.owner.addProduct());
   await signIn(page, shop.priya);
   await goOffline(page);
-  await openTab(page, 'Customers');
-  await button(page, /Anita Rao/).click();
-  await button(page, /^Edit/).click();
-  await field(page, 'Name').fill('Anita S Rao');
-  await button(page, 'Save').click();
-  await shop.owner.call('PATCH', `/customers/${customer.id}`, { name: 'Dr Anita Rao' });
+  await openTab(page, 'Quotations');
+  await button(page, /Q-0001/).click();
+  await button(page, /^Edit/).first().click();
+  await page
+    .getByLabel(/^Discount/)
+    .last()
+    .fill('10');
+  await button(page, 'Save draft').click();
+  await shop.owner.share(draft);
   await goOnline(page);
-  await expect(shown(page, 'Someone else also changed Anita S Rao. Your changes were kept.')).toBeVisible();
+  await button(page, '1 change needs attention').click();
+  await expect(shown(page, 'This draft was shared before your edit arrived')).toBeVisible();
+  await button(page, /^Keep as a revision/)
+    .last()
+    .click();
+  await expect.poll(() => shop.owner.list('/quotations', { status: 'draft' })).toMatchObject([{ version: 2, total: '16992.00' }]);
+  await expect(shown(page, /16,992/).first()).toBeVisible();
+});
 
-  await shop.owner.addCustomer({ name: 'Vikram Shah', assignedUserId: shop.priya.id });
-  await comeToFront(page);
-  await expect(shown(page, 'Vikram Shah is now your customer.')).toBeVisible();
+test('a first sync that hangs says so, and Try again gets through', async ({ page, shop }) => {
+  await page.clock.install();
+  const isAsked = new Promise(resolve => void page.route('**/sync?*', resolve, { times: 1 }));
+  const signingIn = signIn(page, shop.priya);
+  await isAsked;
+  await page.clock.fastForward(16_000);
+  await expect(page.getByRole('alert')).toContainText('The server is slow to answer');
+  await button(page, 'Try again').click();
+  await signingIn;
 });
 
 test('when the browser cannot store a save, the form says so and keeps what was typed', async ({ page, shop }) => {
