@@ -16,7 +16,7 @@ import { useUndoCompletion } from '../../hooks/followUps/useUndoCompletion';
 import { useLocalRecords, useLocalRecordsAfterPaint } from '../../hooks/records/useLocalRecords';
 import { setJustSaved, type JustSaved } from '../../stores/followUpSheets';
 import { READABLE, SPACE } from '../../utils/designTokens';
-import { joinWithDots } from '../../utils/displayFormats';
+import { joinWithDots, withWholeTimes } from '../../utils/displayFormats';
 import { channelName } from '../../utils/followUpText';
 import { CHANNEL_ICONS } from './channelIcons';
 
@@ -42,7 +42,7 @@ export function NextUpOffer({ followUp: finished, completedAt, message }: JustSa
     <View role="region" aria-label={t('pass.label')} style={styles.bar}>
       <Row gap="none" style={styles.line}>
         <AppText variant="detail" color="muted" aria-live="polite" numberOfLines={2} style={styles.fill}>
-          {message}
+          {withWholeTimes(message)}
         </AppText>
         <ActionButton small variant="quiet" label={t('common:undo')} onPress={() => undo(finished.id, completedAt)} />
         <IconButton icon="close" color="muted" label={t('pass.close')} onPress={dismiss} />

@@ -8,6 +8,8 @@ import { cardStyle } from '../../components/styles/cardStyle';
 import { Tappable } from '../../components/Tappable';
 import { themedStyles } from '../../contexts/appearance';
 import { isOwner } from '../../domain/access';
+import { quotationsOf } from '../../domain/followUps/customerRecords';
+import { isUndecided } from '../../domain/followUps/inquiryWork';
 import type { UnattendedInquiry } from '../../domain/followUps/noNextStep';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useToday } from '../../hooks/app/useClock';
@@ -28,6 +30,8 @@ export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotati
   const { schedule, recordOrder } = useFollowUpSheets();
   const [today, showMoney, canRecordOrder] = [useToday(), useAmountFormat(), useCanRecordOrder(customer)];
   const assignee = useLocalRecords(({ me, staff }) => (isOwner(me) ? staff.get(customer.assignedUserId)?.name : undefined));
+  // One that has ended gives no urgency, but is still what the call will be about.
+  const shown = useLocalRecords(({ quotations }) => quotation ?? quotationsOf(quotations, id).findLast(isUndecided));
   const room = { flexBasis: NARROWEST_SUMMARY * useWindowDimensions().fontScale };
   const { name } = customer;
   const now = new Date();
@@ -42,7 +46,7 @@ export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotati
             {t('settle.unrecorded')}
           </AppText>
         )}
-        {quotation && <AppText variant="detail">{quotationText(quotation, today, showMoney)}</AppText>}
+        {shown && <AppText variant="detail">{quotationText(shown, today, showMoney)}</AppText>}
         <AppText variant="detail" color="muted">
           {lastContactText(customer, now) ?? t('noNextStep.neverContacted', { when: agoText(customer.createdAt, now) })}
         </AppText>
@@ -67,7 +71,7 @@ export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotati
           variant={canRecordOrder ? 'quiet' : 'tonal'}
           label={t('schedule')}
           spokenLabel={t('scheduleFor', { name })}
-          onPress={() => schedule({ customerId: id, quotationId: quotation?.id })}
+          onPress={() => schedule({ customerId: id, quotationId: shown?.id })}
         />
       </Row>
     </View>

@@ -10,7 +10,7 @@ import { showHour } from '../../../utils/displayFormats';
 import { ScrollStrip, STRIP_GAP } from './ScrollStrip';
 import { StripChoice } from './StripChoice';
 
-const HOUR_WIDTH = 54;
+const HOUR_WIDTH = 50;
 const WORDS_WIDTH = 80;
 
 interface HourStripProps {

@@ -61,9 +61,9 @@ test('C8: Not interested rejects, loses and cancels as one, with the reason, and
   await chip(page, 'Bought elsewhere').click();
   await expectAccessible(page);
   await button(sheet(page), 'Save').click();
-  for (const name of ['Mark Q-0001 rejected', 'Mark Kitchen Lost', `Cancel the call on ${day(5)}`])
+  for (const name of ['Mark Q-0001 rejected', 'Mark “Kitchen” as Lost', `Cancel the call on ${day(5)}`])
     await expect(tick(page, name)).toBeChecked();
-  for (const name of ['Mark Terrace Lost', `Cancel the visit on ${day(9)}`]) await expect(tick(page, name)).not.toBeChecked();
+  for (const name of ['Mark “Terrace” as Lost', `Cancel the visit on ${day(9)}`]) await expect(tick(page, name)).not.toBeChecked();
   await expectAccessible(page);
   await button(sheet(page), 'Confirm').click();
   await expectOnServer(shop.priya, {}, [
@@ -85,7 +85,7 @@ test('C8: Ordered with no quotation offers to mark the project Won, and with not
   await expect(sheet(page)).toBeHidden();
   await openCustomer(page, 'Anita Rao');
   await logOutcome(page, 'Ordered');
-  await expect(tick(page, 'Mark Kitchen Won')).toBeChecked();
+  await expect(tick(page, 'Mark “Kitchen” as Won')).toBeChecked();
   await button(sheet(page), 'Confirm').click();
   await expectRecord(shop.priya, `/projects/${project.id}`, { status: 'won' });
 });
@@ -124,7 +124,7 @@ test('C8: a quotation that a colleague decides while the question is open is not
   await expect(page.getByText('Rejected', { exact: true })).toBeAttached();
   await button(sheet(page), 'Mark accepted').click();
   await expect(sheet(page)).toContainText('Some of this changed meanwhile, so nothing was saved.');
-  await expect(tick(page, 'Mark Kitchen Won')).toBeVisible();
+  await expect(tick(page, 'Mark “Kitchen” as Won')).toBeVisible();
   await expectRecord(shop.priya, `/projects/${links.projectId}`, { status: 'quoted' });
 });
 
