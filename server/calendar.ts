@@ -30,9 +30,19 @@ export const dayIn = (timeZone: string, milliseconds: number): string => dayForm
 
 export const businessDay = ({ business, now }: { business: { timeZone: string }; now: number }): string => dayIn(business.timeZone, now);
 
+// Working one out is slow, and every request of the day asks for the same few.
+const dayStarts = new Map<string, string>();
+const MOST_DAY_STARTS = 1_000;
+
 export function startOfDayIn(timeZone: string, day: string): string {
+  const key = `${timeZone} ${day}`;
+  const known = dayStarts.get(key);
+  if (known) return known;
   const date = new Date(day);
-  return instantOf(new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), timeZone.toLowerCase()).getTime());
+  const start = instantOf(new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), timeZone.toLowerCase()).getTime());
+  if (dayStarts.size === MOST_DAY_STARTS) dayStarts.clear();
+  dayStarts.set(key, start);
+  return start;
 }
 
 export const dayAfter = (day: string): string => instantOf(Date.parse(day) + DAY_MS).slice(0, 10);

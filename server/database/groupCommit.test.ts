@@ -8,22 +8,22 @@ import { openSqlite, sqliteFile } from './sqlite';
 
 const TAKEN = 'SQLITE_CONSTRAINT_PRIMARYKEY';
 
-let folder, store, onlooker;
+let folder, store, otherConnection;
 
 beforeEach(async () => {
   folder = mkdtempSync(join(tmpdir(), 'tile-sales-'));
   store = await openSqlite(folder);
-  onlooker = new Sqlite(sqliteFile(folder));
+  otherConnection = new Sqlite(sqliteFile(folder));
 });
 
 afterEach(async () => {
-  onlooker.close();
+  otherConnection.close();
   await store.close();
   rmSync(folder, { recursive: true });
 });
 
 const insert = (handle, name, value = '') => handle.insertInto('serverFacts').values({ name, value }).execute();
-const committed = () => onlooker.prepare('select name from serverFacts order by name').pluck().all();
+const committed = () => otherConnection.prepare('select name from serverFacts order by name').pluck().all();
 
 test('every commit is synced to disk', async () => {
   expect((await sql`pragma synchronous`.execute(store.sql)).rows).toEqual([{ synchronous: 2 }]);

@@ -4,6 +4,7 @@ import { createFirstSchema } from './migrations/001-first-release';
 import { moveFactsIntoRecords } from './migrations/002-follow-up-facts';
 import { addFigureFacts } from './migrations/003-figure-facts';
 import { addRetention } from './migrations/004-retention';
+import { addSearchIndex } from './migrations/005-search-index';
 import type { Sql } from './tables';
 
 export const migrationsFor = (types: Dialect): Record<string, Migration> => ({
@@ -11,6 +12,7 @@ export const migrationsFor = (types: Dialect): Record<string, Migration> => ({
   '002-follow-up-facts': { up: database => moveFactsIntoRecords(database, types) },
   '003-figure-facts': { up: database => addFigureFacts(database, types) },
   '004-retention': { up: database => addRetention(database, types) },
+  '005-search-index': { up: addSearchIndex },
 });
 
 export async function migrate(sql: Sql, types: Dialect): Promise<void> {

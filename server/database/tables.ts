@@ -19,12 +19,12 @@ interface Stored extends Stamped {
   doc: string;
 }
 
-interface Held extends Stored {
+interface WithHolder extends Stored {
   /** The customer's assignee: the one salesperson who may see the record. */
   holderId: string;
 }
 
-interface OfCustomer extends Held {
+interface OfCustomer extends WithHolder {
   customerId: string;
   createdAt: string;
 }
@@ -70,7 +70,7 @@ export interface Tables {
   givenNumbers: { businessId: string; first: number; last: number };
   staleStamps: { businessId: string; after: number; before: number };
   products: Stored & { sortName: string; active: Flag };
-  customers: Held & {
+  customers: WithHolder & {
     phoneE164: string;
     searchText: string;
     archived: Flag;
@@ -115,6 +115,7 @@ export interface Tables {
   };
   /** Kept so that a draft or project made offline meanwhile can bring one back. */
   deletedProducts: { id: string; businessId: string; doc: string };
+  /** Its `doc` may leave out what the columns hold. */
   activities: Stored &
     Pick<Activity, 'userId' | 'entity' | 'entityId' | 'action'> & { customerId: string | null; recipient: string | null };
   /** A record that was deleted, or taken from its holder. */

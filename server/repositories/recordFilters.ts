@@ -1,5 +1,5 @@
 // A list's filters as SQL.
-import { expressionBuilder, sql as raw } from 'kysely';
+import { expressionBuilder, sql as raw, type Expression } from 'kysely';
 import type { RecordKind } from '../../domain/records';
 import type { CustomerQuery, FollowUpQuery, ProductQuery, ProjectQuery, QuotationQuery } from '../../domain/requests/listQueries';
 import { searchWords } from '../../domain/search';
@@ -16,6 +16,8 @@ export interface RecordFilter<Kind extends RecordKind = RecordKind> {
   conditions: Condition[];
   ordering: Ordering;
   scanned?: Scan;
+  /** Some of the kind's rows, with every match among them, to read in place of its table. */
+  candidates?: Expression<unknown>;
 }
 
 const eb = expressionBuilder<Tables, RecordKind>();

@@ -1,15 +1,20 @@
-import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
+import { expressionBuilder, sql as raw, type SelectQueryBuilder } from 'kysely';
 import type { RecordKind, RecordTypes } from '../../domain/records';
 import type { Condition, Tables } from '../database/tables';
 import type { RecordFilter } from './recordFilters';
 import type { ReadScope } from './scope';
 
-type Selection = Pick<RecordFilter, 'kind' | 'conditions'>;
+type Selection = Pick<RecordFilter, 'kind' | 'conditions' | 'candidates'>;
 
 const eb = expressionBuilder<Tables, RecordKind>();
 
-export const docsQuery = ({ sql }: ReadScope, { kind, conditions }: Selection): SelectQueryBuilder<Tables, RecordKind, { doc: string }> =>
-  sql.selectFrom(kind).select('doc').where(eb.and(conditions));
+export function docsQuery(
+  { sql }: ReadScope,
+  { kind, conditions, candidates }: Selection
+): SelectQueryBuilder<Tables, RecordKind, { doc: string }> {
+  const table = candidates ? (raw`${candidates}`.as(kind) as unknown as RecordKind) : kind;
+  return sql.selectFrom(table).select('doc').where(eb.and(conditions));
+}
 
 export async function countRecords({ sql }: ReadScope, { kind, conditions }: Selection, ...more: Condition[]): Promise<number> {
   const { count } = await sql

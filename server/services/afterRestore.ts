@@ -1,6 +1,7 @@
 import type { Business } from '../../domain/records';
 import type { Store } from '../database/tables';
 import { allBusinesses, updateBusiness } from '../repositories/businesses';
+import { rebuildSearchIndex } from '../repositories/customerSearchIndex';
 import { renewEpoch } from '../repositories/serverState';
 import { skipNumbersSinceBackup, type ReplacedNumbering } from './quotationNumbers';
 
@@ -16,6 +17,7 @@ export interface RestoredBusiness {
 export const prepareRestoredData = (store: Store, replaced: Map<string, ReplacedNumbering>): Promise<RestoredBusiness[]> =>
   store.write(async sql => {
     await renewEpoch(sql);
+    await rebuildSearchIndex(sql);
     const restored: RestoredBusiness[] = [];
     for (const business of await allBusinesses(sql)) {
       const nextQuoteNo = await skipNumbersSinceBackup(sql, business, replaced.get(business.id));

@@ -5,6 +5,7 @@ import type { RecordKind } from '../../domain/records';
 import { notFound } from '../../domain/Refusal';
 import type { PageQuery } from '../../domain/requests/listQueries';
 import { activitiesOfCustomer } from '../repositories/activities';
+import { searchCandidates } from '../repositories/customerSearchIndex';
 import { customerFilter, followUpFilter, productFilter, projectFilter, quotationFilter } from '../repositories/recordFilters';
 import { filteredRecords } from '../repositories/recordLists';
 import { findRecord } from '../repositories/records';
@@ -21,8 +22,10 @@ const FILTERS = {
 };
 
 /** A ListAnswer, as JSON. `query` has passed the kind's own schema. */
-export const readList = (scope: ReadScope, kind: RecordKind, query: PageQuery): Promise<string> =>
-  listRecords(scope, FILTERS[kind](scope, query), query);
+export async function readList(scope: ReadScope, kind: RecordKind, query: PageQuery & { search?: string }): Promise<string> {
+  const candidates = kind === 'customers' && query.search ? await searchCandidates(scope.sql, query.search) : undefined;
+  return listRecords(scope, { ...FILTERS[kind](scope, query), candidates }, query);
+}
 
 export async function readRecord(scope: ReadScope, kind: RecordKind, id: string): Promise<ItemAnswer<AnyRecord>> {
   const record = await findRecord(scope, kind, id);

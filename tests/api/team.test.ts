@@ -7,7 +7,7 @@ const api = withApi();
 const assigneeOf = async (owner, path, { id }) => (await owner.item('GET', `${path}/${id}`)).assignedUserId;
 const editUser = (owner, user, patch) => owner.item('PATCH', `/users/${user.id}`, patch);
 
-test('a deactivated user is refused at once, by every door, until reactivated', async () => {
+test('a deactivated user is refused at once, on every route, until reactivated', async () => {
   const { owner, priya } = await api.openShop();
   const credentials = { email: priya.email, password: PASSWORD };
   const { refreshToken } = await api.post('/auth/login', credentials);

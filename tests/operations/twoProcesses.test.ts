@@ -15,22 +15,22 @@ afterAll(() => second.dispose());
 const throughSecond = person => new Colleague(second.url, { user: person, accessToken: person.accessToken });
 
 test('100 quotations saved at once get 100 consecutive numbers, and a device that syncs meanwhile misses none', async () => {
-  const doors = [run.priya, throughSecond(run.priya)];
+  const clients = [run.priya, throughSecond(run.priya)];
   const [customer, product] = [await run.priya.addCustomer(), await run.owner.addProduct()];
   const heard = new Set();
   let updatedSince = (await run.priya.call('GET', '/sync')).syncedAt;
-  async function sync(door, cursor) {
-    const page = await door.call('GET', `/sync?${new URLSearchParams({ updatedSince, limit: '7', ...(cursor && { cursor }) })}`);
+  async function sync(client, cursor) {
+    const page = await client.call('GET', `/sync?${new URLSearchParams({ updatedSince, limit: '7', ...(cursor && { cursor }) })}`);
     for (const { number } of page.quotations) heard.add(number);
-    if (page.nextCursor) await sync(door, page.nextCursor);
+    if (page.nextCursor) await sync(client, page.nextCursor);
     else updatedSince = page.syncedAt;
   }
 
   let isSaving = true;
-  const saves = Array.from({ length: 100 }, (_, index) => doors[index % 2].addQuotation(customer, product));
+  const saves = Array.from({ length: 100 }, (_, index) => clients[index % 2].addQuotation(customer, product));
   const saved = Promise.all(saves).finally(() => (isSaving = false));
-  for (let turn = 0; isSaving; turn++) await sync(doors[turn % 2]);
-  await sync(doors[0]);
+  for (let turn = 0; isSaving; turn++) await sync(clients[turn % 2]);
+  await sync(clients[0]);
 
   const expected = Array.from({ length: 100 }, (_, index) => `Q-${String(index + 1).padStart(4, '0')}`);
   expect((await saved).map(({ number }) => number).sort()).toEqual(expected);
@@ -41,10 +41,10 @@ test('one idempotency key sent to both at once makes one change', async () => {
   const followUp = await run.rahul.addFollowUp(await run.rahul.addCustomer());
   const body = { outcome: 'Once', next: { id: randomUUID(), dueAt: followUp.dueAt, channel: 'visit' } };
   const headers = { 'idempotency-key': randomUUID() };
-  const doors = [run.rahul, throughSecond(run.rahul)];
+  const clients = [run.rahul, throughSecond(run.rahul)];
 
   const answers = await Promise.all(
-    [...doors, ...doors].map(door => door.call('POST', `/follow-ups/${followUp.id}/complete`, body, headers))
+    [...clients, ...clients].map(client => client.call('POST', `/follow-ups/${followUp.id}/complete`, body, headers))
   );
 
   expect(answers).toEqual(Array(4).fill({ ...answers[0], conflict: false }));
