@@ -41,8 +41,8 @@ const MANIFEST = 'manifest';
 function resumePosition({ epoch, syncedAt, shards: expected }: Manifest, shards: Shard[]): SyncPosition | null {
   const found = new Set(shards.map(shard => shard.name));
   if (shards.some(shard => shard.epoch !== epoch) || Object.keys(expected).some(name => !found.has(name))) return null;
-  const strays = shards.filter(shard => shard.syncedAt !== expected[shard.name]);
-  return { epoch, syncedAt: strays.reduce((oldest, shard) => (shard.syncedAt < oldest ? shard.syncedAt : oldest), syncedAt) };
+  const mismatched = shards.filter(shard => shard.syncedAt !== expected[shard.name]);
+  return { epoch, syncedAt: mismatched.reduce((oldest, shard) => (shard.syncedAt < oldest ? shard.syncedAt : oldest), syncedAt) };
 }
 
 /** The server's records as of this device's last sync. */

@@ -12,7 +12,7 @@ export interface FoundRecord<Item> {
   error: Error | null;
 }
 
-/** A record from the local records, fetched into it if it is missing, as an old accepted quotation may be. */
+/** One of the local records, fetched if it is missing, as an old accepted quotation may be. */
 export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | null | undefined): FoundRecord<RecordTypes[Kind]> {
   const { request, records, sync } = useUserData();
   const record = useLocalRecords(localRecords => (id ? (localRecords[kind].get(id) as RecordTypes[Kind] | undefined) : undefined));
@@ -25,7 +25,7 @@ export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | null
         method: 'GET',
         path: `${RECORD_PATHS[kind]}/${encodeURIComponent(id ?? '')}`,
       });
-      // A record still in play comes with a sync, and so does the customer whom any other belongs to.
+      // An open record comes with a sync, and so does the customer whom any other belongs to.
       await sync.run();
       if ('customerId' in item && mayBeLeftOut(item)) await records.keepHistory(item.customerId, { [kind]: [item] });
       return null;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { QueuedWrite } from '../../services/queue/QueuedWrite';
 import { RefusedWrites, versionToRevise } from '../../services/queue/RefusedWrites';
-import { sortQueue, type RefusedWrite, type SortedQueue } from '../../services/queue/sortQueue';
+import { sortQueue, withLaterEdits, type RefusedWrite, type SortedQueue } from '../../services/queue/sortQueue';
 import { useUserData } from '../records/useUserData';
 
 export function useRefusedWrites(): RefusedWrites {
@@ -10,7 +10,7 @@ export function useRefusedWrites(): RefusedWrites {
   return useMemo(() => new RefusedWrites(userData), [userData]);
 }
 
-export { versionToRevise };
+export { versionToRevise, withLaterEdits };
 export type { QueuedWrite, RefusedWrite };
 
 /** The writes that are waiting to be sent, and those that need attention. */

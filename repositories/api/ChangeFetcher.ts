@@ -10,7 +10,7 @@ import { LONG_TIMEOUT_MS, withQuery, type RequestFunction } from './callServer';
 export interface FetchProgress {
   /** Of a full sync. */
   progress: { done: number; total: number } | null;
-  /** A page is overdue. It may still come on a slow line, so only the user gives it up early. */
+  /** A page is overdue. It may still come on a slow connection, so only the user gives it up early. */
   isStalled: boolean;
 }
 

@@ -30,7 +30,7 @@ function split(value: string): string[] {
   return parts;
 }
 
-/** A named corner of the device's storage, for JSON text of any size. Calls take effect in the order made. */
+/** The device's storage under one key prefix, for JSON text of any size. Calls take effect in the order made. */
 export class NamespacedStorage {
   private readonly prefix: string;
   private readonly partKeys = new Map<string, string[]>();

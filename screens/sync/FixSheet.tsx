@@ -9,8 +9,7 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
 import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
-import { useRefusedWrites, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
-import { withLaterEdits } from '../../services/queue/sortQueue';
+import { useRefusedWrites, withLaterEdits, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
 import { joinWithDots } from '../../utils/displayFormats';
 import { refusalReason, TEXT_FIELDS, typedText, writeTitle, type TextFieldName } from './describeWrite';
 

@@ -4,6 +4,7 @@ import type { AreaRequest } from '../../domain/requests/projectRequests';
 import type { LineRequest } from '../../domain/requests/quotationRequests';
 import { rectangleArea } from '../../domain/tiles';
 import type { AreaUnit, CustomerType, LostReason } from '../../domain/vocabulary';
+import { fieldsOf, isDraftEdit } from '../../domain/writeFields';
 import { definitionOf, type Write } from '../../domain/writes';
 import type { QueuedWrite, RefusedWrite } from '../../hooks/sync/useUnsentWrites';
 import { common } from '../../locales/en/common';
@@ -13,8 +14,6 @@ import { projects } from '../../locales/en/projects';
 import { fieldNames } from '../../locales/en/validation';
 import { writeFieldNames } from '../../locales/en/writes';
 import { i18next } from '../../locales/i18n';
-import { fieldsOf } from '../../services/queue/QueuedWrite';
-import { isDraftEdit } from '../../services/queue/sortQueue';
 import { joinWithDots, showDate, showDayAndTime } from '../../utils/displayFormats';
 import { showArea, showSides } from '../../utils/measurement';
 

@@ -19,10 +19,13 @@ export class NoticeStore {
     private readonly tabs: OtherTabs
   ) {}
 
+  /** At launch, and after another tab has changed them. */
   async restore(): Promise<void> {
     const found = JSON.parse((await this.namespace.get(KEY)) ?? '[]') as StoredNotice[];
+    const unstored = this.unread.getState().filter(notice => !this.stored.includes(notice));
     this.stored = found.flatMap((notice, index) => (notice.about === 'refusal' ? [] : { id: String(index), ...notice }));
     this.unread.setState(this.stored, true);
+    this.add(unstored);
   }
 
   /** `store` makes it last. */

@@ -1,4 +1,4 @@
-// What colleagues have done that this user should hear of.
+// What colleagues have done that this user should be told of.
 import type { Activity } from '../../domain/activity';
 import type { LocalRecords, RecordTables } from '../../domain/LocalRecords';
 import type { Customer, FollowUp } from '../../domain/records';

@@ -9,6 +9,7 @@ const COMPLETIONS_KEPT = 100;
 interface Remembered {
   followUpId: string;
   customerId: string;
+  /** The summary, under the name that release 0.1 stored it by. */
   digest: InquirySummary;
 }
 

@@ -32,10 +32,6 @@ export interface AnyWriteAnswer extends WriteAnswer<AnyRecord>, Partial<Pick<Com
   versions?: VersionChange[];
 }
 
-export const fieldsOf = (write: Write): AnyBody => ('body' in write && write.body) || {};
-
-export const withBody = (write: Write, fields: AnyBody): Write => ({ ...write, body: { ...fieldsOf(write), ...fields } }) as Write;
-
 /** With the time of the save, by which the server judges it, and the version by which it tells whether a patch met someone else's change. */
 export function bodyOf({ write, savedAt }: Pick<QueuedWrite, 'write' | 'savedAt'>, seenVersion: string | undefined): AnyBody {
   const { ownTime } = definitionOf(write);

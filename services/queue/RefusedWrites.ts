@@ -3,12 +3,13 @@ import { isEditable, isRevisable } from '../../domain/quotationStatus';
 import type { Quotation } from '../../domain/records';
 import type { CustomerPatch } from '../../domain/requests/customerRequests';
 import { notFound } from '../../domain/Refusal';
+import { fieldsOf, isDraftEdit, withBody } from '../../domain/writeFields';
 import type { Write } from '../../domain/writes';
 import type { UserData } from '../session/UserData';
 import { mergedIntoCustomer } from './mergedIntoCustomer';
 import { unrefused, withValues } from './obsoleteRefusals';
-import { fieldsOf, withBody, type QueuedWrite } from './QueuedWrite';
-import { isDraftEdit, laterEdits, withLaterEdits, type RefusedWrite } from './sortQueue';
+import type { QueuedWrite } from './QueuedWrite';
+import { laterEdits, withLaterEdits, type RefusedWrite } from './sortQueue';
 import type { Replacement } from './WriteQueue';
 
 /** For an edit of a draft that was shared meanwhile: the quotation's latest version, if that is a draft or can be revised. */

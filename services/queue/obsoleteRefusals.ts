@@ -1,8 +1,9 @@
 // A refusal stops mattering when the user's own later saves, or a colleague's changes, have dealt with its cause.
 import type { RecordTables } from '../../domain/LocalRecords';
 import { readPhone } from '../../domain/phoneNumbers';
+import { fieldsOf, withBody } from '../../domain/writeFields';
 import type { Write } from '../../domain/writes';
-import { fieldsOf, withBody, type QueuedWrite } from './QueuedWrite';
+import type { QueuedWrite } from './QueuedWrite';
 import { laterEdits, sortQueue, withLaterEdits, type RefusedWrite } from './sortQueue';
 import type { Replacement } from './WriteQueue';
 

@@ -3,12 +3,13 @@ import type { LocalRecords } from '../../domain/LocalRecords';
 import type { AnyRecord, RecordEditor } from '../../domain/RecordEditor';
 import type { Customer, RecordKind } from '../../domain/records';
 import { Refusal } from '../../domain/Refusal';
+import { fieldsOf } from '../../domain/writeFields';
 import type { Write } from '../../domain/writes';
 import { newId } from '../../utils/newId';
 import { OptimisticRecords, type Writer } from '../optimistic/OptimisticRecords';
 import type { SummaryMemory } from '../optimistic/SummaryMemory';
 import { checkedWrite } from './checkedWrite';
-import { fieldsOf, type QueuedWrite } from './QueuedWrite';
+import type { QueuedWrite } from './QueuedWrite';
 
 export interface SaveContext extends Pick<QueuedWrite, 'batch' | 'savedAt'>, Pick<Writer, 'deletedProducts'> {
   localRecords: LocalRecords;

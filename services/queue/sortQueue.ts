@@ -1,5 +1,6 @@
+import { fieldsOf, isDraftEdit, withBody } from '../../domain/writeFields';
 import { idsMadeBy, idsNeededBy, type Write } from '../../domain/writes';
-import { fieldsOf, withBody, type QueuedWrite } from './QueuedWrite';
+import type { QueuedWrite } from './QueuedWrite';
 
 export interface RefusedWrite {
   refused: QueuedWrite;
@@ -12,8 +13,6 @@ export interface SortedQueue {
   sendable: QueuedWrite[];
   needsAttention: RefusedWrite[];
 }
-
-export const isDraftEdit = (write: Write): boolean => write.kind === 'quotations' && write.action === 'patch' && !write.body.status;
 
 /** What is missing while this write waits: the records that it makes, a completion to undo, and what its refusal showed to be gone. */
 function missingAfter({ write, refusal }: QueuedWrite): string[] {

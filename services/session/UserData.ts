@@ -139,7 +139,8 @@ export class UserData {
       const mayHaveArrived = wasOnline && error instanceof Unreachable;
       throw mayHaveArrived ? new Unreachable(error, failureText.unanswered) : error;
     });
-    this.versions.add((answer as Partial<AnyWriteAnswer> | null)?.versions);
+    const versions = (answer as Partial<AnyWriteAnswer> | null)?.versions;
+    if (versions) await this.versions.addAndStore(versions, this.queue.entries);
     void this.answers.refreshRemote();
     await this.sync.run();
     void this.answers.refreshTimelines();

@@ -1,4 +1,5 @@
-// Someone who is invited again after a restore can get a new user id. Their unsent work is found by server, business and e-mail.
+// Someone who joined under release 0.1 gets a new user id when invited again after a restore.
+// Their unsent work is found by server, business and e-mail.
 import type { User } from '../../domain/records';
 import { NamespacedStorage, type KeyValueStorage } from '../../repositories/storage/NamespacedStorage';
 import { userStorage } from '../storage/userStorage';

@@ -2,6 +2,13 @@ import type { NamespacedStorage } from '../../repositories/storage/NamespacedSto
 import { appLog } from '../../utils/appLog';
 import type { OtherTabs } from '../DeviceAdapters';
 
+/** Release 0.1 stored a completion's chosen next follow-up as `step`. */
+function upgradedForm(key: string, stored: unknown): unknown {
+  if (!key.startsWith('completion:')) return stored;
+  const { step, ...form } = stored as { step?: unknown };
+  return step ? { plan: step, ...form } : form;
+}
+
 /** Half-typed forms. Each has its own stored value, so two browser tabs never overwrite each other's. */
 export class SavedForms {
   private readonly values = new Map<string, unknown>();
@@ -12,7 +19,7 @@ export class SavedForms {
   ) {}
 
   async restore(): Promise<void> {
-    for (const [key, value] of await this.namespace.parsedEntries()) this.values.set(key, value);
+    for (const [key, value] of await this.namespace.parsedEntries()) this.values.set(key, upgradedForm(key, value));
   }
 
   async reread(key: string): Promise<void> {

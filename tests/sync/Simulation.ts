@@ -1,4 +1,4 @@
-// Several devices run the real sync code against the real server while dice break things.
+// Several devices run the real sync code against the real server while faults strike at random.
 import type { LocalRecords } from '../../domain/LocalRecords';
 import type { Write } from '../../domain/writes';
 import { Refusal } from '../../utils/failures';
@@ -43,7 +43,7 @@ export class Simulation {
   private readonly values: ReturnType<typeof uniqueValues>;
   /** Requests that the network may deliver once more, much later. */
   private readonly repeats: (() => Promise<Response>)[] = [];
-  private isNetworkSound = true;
+  private isNetworkReliable = true;
 
   constructor(
     readonly shop: Shop,
@@ -64,7 +64,7 @@ export class Simulation {
       device.interfere = this.faultyNetwork(seededDice(this.seed * 10 + this.participants.length));
       this.participants.push({ person, device });
     }
-    this.isNetworkSound = false;
+    this.isNetworkReliable = false;
   }
 
   openForm(participant: Participant): void {
@@ -129,9 +129,9 @@ export class Simulation {
     }
   }
 
-  /** The network mends, everyone is let back in, and all sync until nothing changes. */
+  /** The faults stop, everyone is let back in, and all sync until nothing changes. */
   async settle(): Promise<void> {
-    this.isNetworkSound = true;
+    this.isNetworkReliable = true;
     for (const participant of this.participants) {
       if (participant.isDeactivated) await this.toggleAccess(participant);
       participant.device.operationsUntilKill = Infinity;
@@ -154,13 +154,13 @@ export class Simulation {
         const response = await plainSend(headers);
         const text = await response.text();
         // A delete that finds its record gone, or quoted, has nothing left to do.
-        const isMootDelete = call.method === 'DELETE' && (response.status === 404 || text.includes('has_quotations'));
-        if (key && (response.ok || isMootDelete)) this.acceptedKeys.add(key);
+        const isNeedlessDelete = call.method === 'DELETE' && (response.status === 404 || text.includes('has_quotations'));
+        if (key && (response.ok || isNeedlessDelete)) this.acceptedKeys.add(key);
         const inRun = response.ok && call.path === '/sync/writes' ? call.body.writes.slice(0, JSON.parse(text).answers.length) : [];
         for (const { idempotencyKey } of inRun) this.acceptedKeys.add(idempotencyKey);
         return new Response(text, response);
       };
-      const roll = this.isNetworkSound ? 100 : dice.below(100);
+      const roll = this.isNetworkReliable ? 100 : dice.below(100);
       if (roll < 6) return lost();
       if (roll < 14) return send().then(lost);
       if (roll < 18) return (await Promise.all([send(), send()]))[1];

@@ -76,6 +76,7 @@ test.each([
   await device.save(undo(followUp));
   await saveProject({ siteAddress: 'New road' });
   await saveFollowUp({ dueAt: inAnHour() });
+  await device.launch();
   await device.reconnect();
 
   expect(device.notices.map(({ subject }) => subject)).toEqual(hasColleagueEdited ? ['Kitchen · Anita Rao'] : []);

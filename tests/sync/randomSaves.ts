@@ -1,4 +1,4 @@
-// The saves that a person could make from what their device shows, chosen by dice.
+// The saves that a person could make from what their device shows, chosen at random.
 import { asDay } from '../../domain/days';
 import { isUndoable } from '../../domain/followUps/transitions';
 import type { LocalRecords } from '../../domain/LocalRecords';

@@ -85,7 +85,7 @@ test('failures back off from a second to a minute, and a good sync polls every m
   expect(device.syncState.error).toBeNull();
 });
 
-test('a slow line shows as syncing, and a request that never answers is given up and sent again', async () => {
+test('a slow connection shows as syncing, and a request that never answers is given up and sent again', async () => {
   const { device, customer } = await priyaWithCustomer();
   const fire = delayMs => [...device.timers].find(timer => timer.delayMs === delayMs).call();
   await new Promise(resolve => {

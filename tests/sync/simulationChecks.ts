@@ -42,10 +42,10 @@ export async function expectEverySaveOnceOrInAttention({ shop, saved, participan
   expect(repeated.map(({ write }) => write)).toEqual([]);
 
   const waitingKeys = new Set(participants.flatMap(attentionEntries).map(({ key }) => key));
-  const isMoot = (each: SavedWrite): boolean =>
+  const isSuperseded = (each: SavedWrite): boolean =>
     isReplacedByAuthor(saved, each) ||
     (each.write.action === 'patch' && Object.keys(each.write.body).every(field => isReplacedByAuthor(saved, each, field)));
-  const missing = saved.filter(each => each.key && !acceptedKeys.has(each.key) && !waitingKeys.has(each.key) && !isMoot(each));
+  const missing = saved.filter(each => each.key && !acceptedKeys.has(each.key) && !waitingKeys.has(each.key) && !isSuperseded(each));
   expect(missing.map(({ write }) => write)).toEqual([]);
   for (const participant of participants) expect(participant.device.syncState.unsentCount).toBe(attentionEntries(participant).length);
 }
@@ -90,7 +90,30 @@ export async function expectOnlyDueAttention({ participants }: Simulation): Prom
   }
 }
 
-export async function expectTrueNotices({ shop, participants }: Simulation): Promise<void> {
+/** "Your changes were kept": each text that the user sent is in the record, unless another save set the same field. */
+function wereEditsKept({ saved, acceptedKeys }: Simulation, person: Participant['person'], record): boolean {
+  const patches = saved.filter(({ write }) => write.id === record.id && write.action === 'patch');
+  const own = patches.filter(({ by }) => by.person === person);
+  const isKept = ({ write }: SavedWrite, field: string): boolean =>
+    patches.some(other => other.write !== write && field in other.write.body) ||
+    textsIn(write.body[field]).every(text => textsIn(record[field]).includes(text));
+  // An edit of a follow-up can also come too late, which has a notice of its own.
+  const applied = own.filter(({ key, write }) => acceptedKeys.has(key) && write.kind !== 'followUps');
+  return own.length > 0 && applied.every(each => Object.keys(each.write.body).every(field => isKept(each, field)));
+}
+
+/** Whether the reason that the notice gives for storing the work differently came about. */
+function hadCauseToAdjust({ saved }: Simulation, { id, remark, assigneeId }): boolean {
+  const asked = saved.find(({ key }) => key && id.startsWith(key))?.write;
+  const deletedIds = (...kinds: string[]): string[] =>
+    saved.flatMap(({ write }) => (write.action === 'delete' && kinds.includes(write.kind) ? write.id : []));
+  if (remark === 'product_restored') return deletedIds('products').some(productId => !asked || JSON.stringify(asked).includes(productId));
+  if (remark === 'link_dropped') return deletedIds('projects', 'quotations').length > 0;
+  return !!assigneeId && assigneeId !== asked?.body.assignedUserId;
+}
+
+export async function expectTrueNotices(simulation: Simulation): Promise<void> {
+  const { shop, participants } = simulation;
   const log = await shop.owner.list<Activity>('/activities');
   for (const { person, device } of participants) {
     const records = await recordsOf(person);
@@ -100,6 +123,11 @@ export async function expectTrueNotices({ shop, participants }: Simulation): Pro
       if (notice.about === 'assigned')
         return !notice.recordId || (followUp ?? records.customers[notice.recordId])?.assignedUserId === person.id;
       if (notice.about === 'notDeleted') return !!records[notice.kind][notice.recordId];
+      if (notice.about === 'adjusted') return hadCauseToAdjust(simulation, notice);
+      if (notice.about === 'conflict') {
+        const record = records[notice.kind][notice.recordId];
+        return !record || wereEditsKept(simulation, person, record);
+      }
       // What became of the user's work stays true after the record has left them, or the device.
       if (!device.localRecords.followUps.has(notice.recordId)) return true;
       switch (notice.about) {
@@ -114,7 +142,7 @@ export async function expectTrueNotices({ shop, participants }: Simulation): Pro
         case 'neverScheduled':
           return notice.change === 'patch' || (followUp.logged && followUp.status === 'done');
         default:
-          return true;
+          return false;
       }
     };
     expect(device.notices.filter(notice => !notice.subject || !isTrue(notice))).toEqual([]);

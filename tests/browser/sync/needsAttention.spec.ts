@@ -76,7 +76,9 @@ test('a first sync that hangs says so, and Try again gets through', async ({ pag
   const isAsked = new Promise(resolve => void page.route('**/sync?*', resolve, { times: 1 }));
   const signingIn = signIn(page, shop.priya);
   await isAsked;
-  await page.clock.fastForward(16_000);
+  // The icon font has a time-out of its own.
+  await expect.poll(() => page.evaluate(() => [...document.fonts].some(font => font.status === 'loaded'))).toBe(true);
+  await page.clock.runFor(16_000);
   await expect(page.getByRole('alert')).toContainText('The server is slow to answer');
   await button(page, 'Try again').click();
   await signingIn;
