@@ -1,10 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CrashBoundary } from '../components/CrashBoundary';
-import { HiddenView } from '../components/internal/HiddenView';
 import { NextUpBar } from '../screens/followUps/NextUpBar';
 import { FollowUpSheetHost } from '../screens/followUps/sheets/FollowUpSheetHost';
 import { SyncNotices } from '../screens/sync/SyncNotices';
@@ -17,6 +15,7 @@ import { followUpRoutes } from './routes/followUpRoutes';
 import { quotationRoutes } from './routes/quotationRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 import { useBrowserBack } from './useBrowserBack';
 import { useZoneRestart } from './useZoneRestart';
 
@@ -25,24 +24,24 @@ const Screens = createNativeStackNavigator();
 const ROUTES = Object.entries({ ...followUpRoutes, ...accountRoutes, ...catalogueRoutes, ...quotationRoutes, ...syncRoutes });
 // Page draws each screen's header.
 const NO_HEADER = { headerShown: false };
+// TabScene decides when a tab is drawn.
+const TAB_OPTIONS = { ...NO_HEADER, lazy: false };
 
 const guarded = ({ children }: { children: ReactElement }): ReactElement => <CrashBoundary>{children}</CrashBoundary>;
 
-// In the browser a tab that is out of view stays in the page, where the keyboard could still reach it.
-function TabScene({ children }: { children: ReactElement }): ReactElement {
-  return <HiddenView hidden={!useIsFocused()}>{children}</HiddenView>;
-}
-
-const inScene = ({ children }: { children: ReactElement }): ReactElement => <TabScene>{children}</TabScene>;
+// The most used first, and apart, so that taps get their turn in between.
+const DRAW_AFTER_MS: Record<TabRoot, number> = { FollowUps: 1_000, Customers: 1_500, Quotations: 2_000, More: 2_500, Dashboard: 3_000 };
 
 function stackFrom(root: TabRoot): ComponentType {
   return function TabStack() {
     return (
-      <Screens.Navigator initialRouteName={root} screenOptions={NO_HEADER} screenLayout={guarded}>
-        {ROUTES.map(([name, component]) => (
-          <Screens.Screen key={name} name={name} component={component} />
-        ))}
-      </Screens.Navigator>
+      <TabScene drawAfterMs={DRAW_AFTER_MS[root]}>
+        <Screens.Navigator initialRouteName={root} screenOptions={NO_HEADER} screenLayout={guarded}>
+          {ROUTES.map(([name, component]) => (
+            <Screens.Screen key={name} name={name} component={component} />
+          ))}
+        </Screens.Navigator>
+      </TabScene>
     );
   };
 }
@@ -65,7 +64,7 @@ export function SignedInTabs(): ReactElement {
   useZoneRestart();
   return (
     <>
-      <Tabs.Navigator screenOptions={NO_HEADER} screenLayout={inScene} tabBar={renderFoot}>
+      <Tabs.Navigator screenOptions={TAB_OPTIONS} tabBar={renderFoot}>
         {STACKS.map(stack => (
           <Tabs.Screen key={stack.name} {...stack} />
         ))}

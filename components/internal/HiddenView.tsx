@@ -9,14 +9,16 @@ interface HiddenViewProps {
   depth?: number;
   /** On a phone, only what has no layout is out of a hardware keyboard's reach. */
   dropsLayout?: boolean;
+  testID?: string;
   children: ReactNode;
 }
 
 /** Fills its parent. While hidden it keeps its layout and scroll position, but cannot be seen, touched, focused or read out. */
-export function HiddenView({ hidden, covered, depth, dropsLayout, children }: HiddenViewProps): ReactElement {
+export function HiddenView({ hidden, covered, depth, dropsLayout, testID, children }: HiddenViewProps): ReactElement {
   // Not collapsable, or a phone would move the content to another native parent at each change.
   return (
     <View
+      testID={testID}
       collapsable={false}
       aria-hidden={hidden || !!covered}
       style={[styles.stage, hidden ? styles.hidden : { zIndex: depth }, hidden && dropsLayout && styles.dropped]}

@@ -3,6 +3,7 @@ import { test as base, expect, type BrowserContext, type BrowserContextOptions, 
 import { openShop, type Shop } from '../../support/openShop';
 import { startServerProcess, type ServerProcess } from '../../support/serverProcess';
 import { shopTime } from './device';
+import { ignoreHiddenTabs } from './hiddenTabs';
 
 const LONGEST_TEST_MS = 180_000;
 
@@ -19,7 +20,8 @@ interface TestFixtures {
   withinOneDay: void;
 }
 
-function collectErrors(context: BrowserContext, errors: string[]): BrowserContext {
+function prepare(context: BrowserContext, errors: string[]): BrowserContext {
+  context.on('page', ignoreHiddenTabs);
   context.on('weberror', thrown => errors.push(thrown.error().stack ?? thrown.error().message));
   context.on(
     'console',
@@ -53,11 +55,11 @@ export const test = base.extend<TestFixtures, { workerServer: ServerProcess }>({
     await use(errors);
     expect(errors, 'errors in the page').toEqual([]);
   },
-  context: ({ context, pageErrors }, use) => use(collectErrors(context, pageErrors)),
+  context: ({ context, pageErrors }, use) => use(prepare(context, pageErrors)),
   newDevice: async ({ browser, pageErrors }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async options => {
-      const context = collectErrors(await browser.newContext(options), pageErrors);
+      const context = prepare(await browser.newContext(options), pageErrors);
       contexts.push(context);
       return context.newPage();
     });
