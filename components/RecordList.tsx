@@ -2,9 +2,10 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ACTION_CLEARANCE, SPACE } from '../utils/designTokens';
-import { slideRowsIntoGap, SlidingCell } from './internal/SlidingCell';
+import { SlidingCell, SlidingRows } from './internal/SlidingCell';
 import { useIncrementalRows } from './internal/useIncrementalRows';
 import { usePullToRefresh } from './internal/usePullToRefresh';
+import { useRowSlide } from './internal/useRowSlide';
 import { useLatestCallback } from './useLatestCallback';
 
 interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
@@ -20,8 +21,6 @@ interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'
 }
 
 const idOf = (item: { id: string }): string => item.id;
-const lostItem = (before: readonly { id: string }[], now: readonly { id: string }[]): boolean =>
-  before !== now && now.length <= before.length && before.some(({ id }, index) => id !== now[index]?.id);
 // A row that arrives at the top should be seen, not scrolled past.
 const STAY_AT_OFFSET = { disabled: true };
 // FlashList's own figure for phones. It would draw twice as far in a browser.
@@ -29,36 +28,37 @@ const DRAW_DISTANCE = 250;
 
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
   const { items: all, onEndReached, renderRow, header, footer, empty, onRefresh, listKey, ...rest } = props;
-  const [items, extend] = useIncrementalRows(all, listKey, !!onEndReached);
+  const [rows, extend] = useIncrementalRows(all, listKey, !!onEndReached);
+  const [items, sliding] = useRowSlide(rows, listKey);
   const list = useRef<FlashListRef<Item>>(null);
-  const shown = useRef({ listKey, items });
-  // This has to come before the commit that moves the rows, so it cannot be an effect.
-  if (listKey !== undefined && listKey === shown.current.listKey && lostItem(shown.current.items, items)) slideRowsIntoGap();
+  const shownKey = useRef(listKey);
   useLayoutEffect(() => {
-    if (listKey !== shown.current.listKey) list.current?.scrollToOffset({ offset: 0, animated: false });
-    shown.current = { listKey, items };
-  }, [listKey, items]);
+    if (listKey !== shownKey.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownKey.current = listKey;
+  }, [listKey]);
   const renderItem = useCallback(({ item }: { item: Item }) => <View style={styles.row}>{renderRow(item)}</View>, [renderRow]);
   // FlashList measures all its rows again when any of these changes, so each is kept the same while it can be.
   return (
-    <FlashList
-      {...rest}
-      ref={list}
-      CellRendererComponent={SlidingCell}
-      drawDistance={DRAW_DISTANCE}
-      data={items}
-      keyExtractor={idOf}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListFooterComponent={extend ? undefined : footer}
-      onEndReached={useLatestCallback(extend ?? onEndReached)}
-      ListEmptyComponent={items.length ? undefined : empty}
-      refreshControl={usePullToRefresh(onRefresh)}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={styles.content}
-    />
+    <SlidingRows value={sliding}>
+      <FlashList
+        {...rest}
+        ref={list}
+        CellRendererComponent={SlidingCell}
+        drawDistance={DRAW_DISTANCE}
+        data={items}
+        keyExtractor={idOf}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListFooterComponent={extend ? undefined : footer}
+        onEndReached={useLatestCallback(extend ?? onEndReached)}
+        ListEmptyComponent={items.length ? undefined : empty}
+        refreshControl={usePullToRefresh(onRefresh)}
+        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      />
+    </SlidingRows>
   );
 }
 
