@@ -1,23 +1,15 @@
-// A double tap does what one tap does. The page keeps its real clock here, since a fake one also replaces the times of touches.
+// The double taps that would do the most harm, each with its result spelled out. The other specs here go through every control.
 import { button, fill, heading, row } from '../catalogue/catalogueSteps';
 import { reminderCard } from '../reminders/reminderSteps';
 import { openTab, shopTime, signIn, tab } from '../support/device';
 import { doubleTap, tapQuickly } from '../support/finger';
 import { expect, test } from '../support/fixtures';
+import { GAPS_MS } from './compareTaps';
+import { question, radio, sheet, withCalls } from './tapSteps';
 
 const MINUTE = 60_000;
 
-const sheet = page => page.getByRole('dialog');
-const question = page => page.getByRole('alertdialog');
-const chip = (page, name) => sheet(page).getByRole('radio', { name, exact: true });
 const statuses = async (person, path) => (await person.list(path)).map(({ status }) => status).sort();
-
-async function withCalls(person, names, fields = {}) {
-  const calls = [];
-  for (const [n, name] of names.entries())
-    calls.push(await person.addFollowUp(await person.addCustomer({ name }), { dueAt: shopTime(5, `1${n}:00`), ...fields }));
-  return calls;
-}
 
 async function openUpcoming(page, person) {
   await signIn(page, person);
@@ -31,7 +23,7 @@ async function expectOnlyFollowUps(page) {
   await expect(sheet(page).or(question(page))).toHaveCount(0);
 }
 
-for (const gap of [120, 280]) {
+for (const gap of GAPS_MS) {
   test.describe(`taps ${gap} ms apart`, () => {
     const twice = target => doubleTap(target, gap);
 
@@ -49,8 +41,8 @@ for (const gap of [120, 280]) {
         await expectOnlyFollowUps(page);
       }
       await button(page, 'Done, Anita').tap();
-      await twice(chip(page, 'Interested'));
-      await expect(chip(page, 'Interested')).toBeChecked();
+      await twice(radio(page, 'Interested'));
+      await expect(radio(page, 'Interested')).toBeChecked();
       await twice(sheet(page).getByRole('switch', { name: 'Schedule next' }));
       await expect(sheet(page).getByRole('switch', { name: 'Schedule next' })).not.toBeChecked();
       await twice(button(sheet(page), 'Save'));
@@ -89,10 +81,11 @@ for (const gap of [120, 280]) {
       await withCalls(shop.priya, ['Anita']);
       await openUpcoming(page, shop.priya);
       await button(page, 'Done, Anita').tap();
-      await tapQuickly([chip(page, 'No answer'), chip(page, 'Interested'), chip(page, 'Next week'), button(sheet(page), 'Save')], gap);
+      const chips = ['No answer', 'Interested', /^Tomorrow/].map(name => radio(page, name));
+      await tapQuickly([...chips, button(sheet(page), 'Save')], gap);
       await expect.poll(() => shop.priya.list('/follow-ups', { status: 'done' })).toMatchObject([{ result: 'interested' }]);
       const [next] = await shop.priya.list('/follow-ups', { status: 'pending' });
-      expect(Date.parse(next.dueAt)).toBeGreaterThan(+shopTime(7, '00:00'));
+      expect(next.dueAt).toBe(shopTime(1, '10:00').toISOString());
     });
 
     test('a new customer, a form’s question and Back', async ({ page, shop }) => {
@@ -135,8 +128,8 @@ for (const gap of [120, 280]) {
 
       await button(page, 'Back').tap();
       await button(page, /Q-0001/).tap();
-      await twice(button(page, /rejected/i));
-      await twice(button(question(page), /rejected/i));
+      await twice(button(page, 'Rejected'));
+      await twice(button(sheet(page), 'Mark rejected'));
       await expect(question(page)).toContainText('pending follow-up');
       await expect.poll(() => statuses(shop.priya, '/quotations')).toEqual(['draft', 'rejected']);
       expect(await statuses(shop.priya, '/follow-ups')).toEqual(['pending']);
@@ -148,9 +141,9 @@ for (const gap of [120, 280]) {
       await shop.priya.addFollowUp(customer, { dueAt: shopTime(5, '10:00'), quotationId: id });
       await openUpcoming(page, shop.priya);
       await button(page, 'Done, Anita Rao').tap();
-      await chip(page, 'Ordered').tap();
+      await radio(page, 'Ordered').tap();
       await twice(button(sheet(page), 'Save'));
-      await twice(button(sheet(page).or(question(page)), /accept/i));
+      await twice(button(sheet(page), 'Mark accepted'));
       await expectOnlyFollowUps(page);
       await expect.poll(() => statuses(shop.priya, '/quotations')).toEqual(['accepted']);
     });
