@@ -10,7 +10,6 @@ interface SwipeActionsProps extends Record<SwipeSide, Omit<SwipeLabelProps, 'sid
   enabled: boolean;
   /** Pass a stable function. */
   onSwipe: (side: SwipeSide) => void;
-  testID?: string;
   children: ReactNode;
 }
 
@@ -20,14 +19,14 @@ const ACTS_AT = 72;
 const STOPS_AT = 120;
 const QUICK_RETURN = { mass: 0.5, damping: 40, stiffness: 800 };
 
-const renderRoom = (): ReactElement => <View style={styles.room} />;
+const renderSpacer = (): ReactElement => <View style={styles.spacer} />;
 
 /** Shortcuts for buttons that the row also has. It springs back, so a recycled row holds no state. */
 export function SwipeActions({ right, left, enabled, onSwipe, children }: SwipeActionsProps): ReactElement {
   const row = useRef<SwipeableMethods>(null);
   const [isPulled, setIsPulled] = useState(false);
   const pull = useCallback(() => setIsPulled(true), []);
-  const settle = useCallback(() => setIsPulled(false), []);
+  const release = useCallback(() => setIsPulled(false), []);
   const act = useCallback(
     (side: SwipeSide) => {
       row.current?.close();
@@ -46,11 +45,11 @@ export function SwipeActions({ right, left, enabled, onSwipe, children }: SwipeA
       overshootLeft={false}
       overshootRight={false}
       animationOptions={QUICK_RETURN}
-      renderLeftActions={isPulled ? () => <SwipeLabel {...right} side="right" width={STOPS_AT} /> : renderRoom}
-      renderRightActions={isPulled ? () => <SwipeLabel {...left} side="left" width={STOPS_AT} /> : renderRoom}
+      renderLeftActions={isPulled ? () => <SwipeLabel {...right} side="right" width={STOPS_AT} /> : renderSpacer}
+      renderRightActions={isPulled ? () => <SwipeLabel {...left} side="left" width={STOPS_AT} /> : renderSpacer}
       onSwipeableOpenStartDrag={pull}
       onSwipeableWillOpen={act}
-      onSwipeableClose={settle}
+      onSwipeableClose={release}
       containerStyle={isPulled && styles.frame}
     >
       {/* Letting go must not also press what is under the pointer. A flattened view would re-parent the row mid-swipe. */}
@@ -62,7 +61,7 @@ export function SwipeActions({ right, left, enabled, onSwipe, children }: SwipeA
 }
 
 const styles = StyleSheet.create({
-  room: { width: STOPS_AT },
+  spacer: { width: STOPS_AT },
   frame: { borderRadius: RADIUS.row },
   untouchable: { pointerEvents: 'none' },
 });

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { NextUpBar } from '../screens/followUps/NextUpBar';
 import { FollowUpSheetHost } from '../screens/followUps/sheets/FollowUpSheetHost';
-import { SyncNotices } from '../screens/sync/SyncNotices';
 import { SyncStrip } from '../screens/sync/SyncStrip';
 import { clearFeedback, liftToasts } from '../stores/feedback';
 import { TAB_ROOTS, type TabRoot } from '../utils/screenParams/screens';
@@ -27,7 +26,7 @@ const NO_HEADER = { headerShown: false };
 // TabScene decides when a tab is drawn.
 const TAB_OPTIONS = { ...NO_HEADER, lazy: false };
 
-const guarded = ({ children }: { children: ReactElement }): ReactElement => <CrashBoundary>{children}</CrashBoundary>;
+const withCrashBoundary = ({ children }: { children: ReactElement }): ReactElement => <CrashBoundary>{children}</CrashBoundary>;
 
 // The most used first, and apart, so that taps get their turn in between.
 const DRAW_AFTER_MS: Record<TabRoot, number> = { FollowUps: 1_000, Customers: 1_500, Quotations: 2_000, More: 2_500, Dashboard: 3_000 };
@@ -36,7 +35,7 @@ function stackFrom(root: TabRoot): ComponentType {
   return function TabStack() {
     return (
       <TabScene drawAfterMs={DRAW_AFTER_MS[root]}>
-        <Screens.Navigator initialRouteName={root} screenOptions={NO_HEADER} screenLayout={guarded}>
+        <Screens.Navigator initialRouteName={root} screenOptions={NO_HEADER} screenLayout={withCrashBoundary}>
           {ROUTES.map(([name, component]) => (
             <Screens.Screen key={name} name={name} component={component} />
           ))}
@@ -48,7 +47,7 @@ function stackFrom(root: TabRoot): ComponentType {
 
 const STACKS = TAB_ROOTS.map(root => ({ name: `${root}Tab`, component: stackFrom(root) }));
 
-const renderFoot = (props: BottomTabBarProps): ReactElement => (
+const renderBottomBars = (props: BottomTabBarProps): ReactElement => (
   <>
     <View onLayout={({ nativeEvent }) => liftToasts(nativeEvent.layout.height)}>
       <NextUpBar />
@@ -64,13 +63,12 @@ export function SignedInTabs(): ReactElement {
   useZoneRestart();
   return (
     <>
-      <Tabs.Navigator screenOptions={TAB_OPTIONS} tabBar={renderFoot}>
+      <Tabs.Navigator screenOptions={TAB_OPTIONS} tabBar={renderBottomBars}>
         {STACKS.map(stack => (
           <Tabs.Screen key={stack.name} {...stack} />
         ))}
       </Tabs.Navigator>
       <FollowUpSheetHost />
-      <SyncNotices />
     </>
   );
 }

@@ -13,7 +13,7 @@ import { phoneTimeZone } from '../utils/phoneTimeZone';
 
 // Read as the bundle loads, which a background task can bring about long before any screen.
 const STARTED_IN = phoneTimeZone();
-const LOOK_EVERY_MS = 500;
+const CHECK_EVERY_MS = 500;
 
 /** Nothing is being typed, asked, or offered for undoing. */
 const isIdle = (): boolean =>
@@ -29,24 +29,24 @@ export function useZoneRestart(): void {
   const navigation = useContext(NavigationContainerRefContext);
   const { reminders, adapters } = useServices();
   useEffect(() => {
-    let cancelLook: (() => void) | undefined;
+    let cancelCheck: (() => void) | undefined;
     const isOnFirstScreen = (): boolean => {
       const tabs = navigation?.getRootState();
       return !tabs?.routes[tabs.index]?.state?.index;
     };
-    // Calm twice running, since a tapped reminder or a second question arrives a moment after the app looks idle.
-    const look = (wasCalm = false): void => {
-      cancelLook?.();
+    // Two checks in a row must pass, since a tapped reminder or a second question arrives a moment after the app looks idle.
+    const check = (couldRestart = false): void => {
+      cancelCheck?.();
       if (phoneTimeZone() === STARTED_IN) return;
-      const isCalm = isIdle() && isOnFirstScreen() && !reminders.state.getState().response;
-      if (wasCalm && isCalm) void reloadAppAsync('The time zone changed');
-      else cancelLook = adapters.clock.after(LOOK_EVERY_MS, () => look(isCalm));
+      const canRestart = isIdle() && isOnFirstScreen() && !reminders.state.getState().response;
+      if (couldRestart && canRestart) void reloadAppAsync('The time zone changed');
+      else cancelCheck = adapters.clock.after(CHECK_EVERY_MS, () => check(canRestart));
     };
-    look();
-    const stopTicks = onTick(() => look());
+    check();
+    const stopTicks = onTick(() => check());
     return () => {
       stopTicks();
-      cancelLook?.();
+      cancelCheck?.();
     };
   }, [navigation, reminders, adapters]);
 }

@@ -21,7 +21,7 @@ export function HiddenView({ hidden, covered, depth, dropsLayout, testID, childr
       testID={testID}
       collapsable={false}
       aria-hidden={hidden || !!covered}
-      style={[styles.stage, hidden ? styles.hidden : { zIndex: depth }, hidden && dropsLayout && styles.dropped]}
+      style={[styles.fill, hidden ? styles.hidden : { zIndex: depth }, hidden && dropsLayout && styles.dropped]}
     >
       {children}
     </View>
@@ -35,7 +35,7 @@ const UNSEEN: object = Platform.OS === 'web' ? { contentVisibility: 'hidden', zI
 const SELF_CONTAINED: object = Platform.OS === 'web' ? { contain: 'strict' } : {};
 
 const styles = StyleSheet.create({
-  stage: { position: 'absolute', inset: 0, ...SELF_CONTAINED },
+  fill: { position: 'absolute', inset: 0, ...SELF_CONTAINED },
   hidden: UNSEEN,
   dropped: Platform.OS === 'web' ? {} : { display: 'none' },
 });

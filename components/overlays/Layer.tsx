@@ -16,7 +16,7 @@ export const useLayers = create<Layers>(() => ({ contents: new Map(), open: new 
 /** Tells a layer's content whether it is open, or only kept. */
 export const LayerIsOpen = createContext(true);
 
-const Keeping = createContext<{ id: string; isOpen: boolean } | null>(null);
+const KeptLayerContext = createContext<{ id: string; isOpen: boolean } | null>(null);
 
 const without = <Value,>(map: ReadonlyMap<string, Value>, id: string): ReadonlyMap<string, Value> =>
   map.has(id) ? new Map([...map].filter(([key]) => key !== id)) : map;
@@ -27,7 +27,7 @@ const discard = (id: string): void =>
 
 export function Layer({ children, onClose }: { children: ReactNode; onClose: () => void }): null {
   const ownId = useId();
-  const { id, isOpen } = useContext(Keeping) ?? { id: ownId, isOpen: true };
+  const { id, isOpen } = useContext(KeptLayerContext) ?? { id: ownId, isOpen: true };
   useLayoutEffect(() => {
     useLayers.setState(({ contents, open }) => ({
       contents: new Map(contents).set(id, children),
@@ -52,5 +52,5 @@ export function Layer({ children, onClose }: { children: ReactNode; onClose: () 
 export function KeptLayer({ isOpen, children }: { isOpen: boolean; children: ReactNode }): ReactElement {
   const id = useId();
   useLayoutEffect(() => () => discard(id), [id]);
-  return <Keeping value={useMemo(() => ({ id, isOpen }), [id, isOpen])}>{children}</Keeping>;
+  return <KeptLayerContext value={useMemo(() => ({ id, isOpen }), [id, isOpen])}>{children}</KeptLayerContext>;
 }

@@ -1,2 +1,0 @@
-/** Notices now show in `SyncStrip`. */
-export const SyncNotices = (): null => null;
