@@ -60,7 +60,7 @@ export const dashboard = {
     },
     conversion: {
       title: 'Conversion rate',
-      basis: 'Of {{shared}} first shared on these days, {{accepted}} accepted so far',
+      basis: '{{accepted}} accepted so far, of {{shared}} first shared on these days',
       empty: 'No quotations were shared on these days',
     },
     byStaff: {

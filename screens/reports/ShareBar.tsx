@@ -8,7 +8,7 @@ export function ShareBar({ parts, whole }: { parts: { size: number; tone: Tone }
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <View aria-hidden style={styles.track}>
+    <View aria-hidden testID="share-bar" style={styles.track}>
       {parts.map(
         ({ size, tone }) => size > 0 && <View key={tone} style={{ width: `${(100 * size) / whole}%`, backgroundColor: palette[tone] }} />
       )}

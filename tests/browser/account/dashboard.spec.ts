@@ -70,6 +70,91 @@ test('a salesperson sees only their own figures, with no staff switch', async ({
   await expect(button(page, /^Staff: /)).toHaveCount(0);
 });
 
+test('N7: the owner has a line for each person, and each figure opens its list', async ({ page, shop }) => {
+  const { owner, priya } = shop;
+  await fillShop(shop);
+  const called = await priya.addFollowUp(await priya.addCustomer({ name: 'Buyer called' }));
+  await priya.call('POST', `/follow-ups/${called.id}/complete`, { result: 'interested' });
+  await signIn(page, owner);
+  await expectAccessible(page);
+  const lists: [figure: string, row: RegExp, buyers: string[]][] = [
+    ['1 done today, Priya Nair', /Interested/, ['called']],
+    ['1 left today, Priya Nair', ROWS['Due today'], ['0']],
+    ['1 overdue, Priya Nair', ROWS.Overdue, ['1']],
+    ['1 with no next step, Priya Nair', ROWS['No next step'], ['called']],
+    ['0 done today, Rahul Verma', /Interested/, []],
+    ['1 overdue, Rahul Verma', ROWS.Overdue, ['4']],
+    ['0 left today, Rahul Verma', ROWS['Due today'], []],
+    ['1 with no next step, Rahul Verma', ROWS['No next step'], ['5']],
+  ];
+  for (const [figure, row, buyers] of lists) {
+    await button(page, figure).click();
+    await expect(heading(page, 'Dashboard')).toBeHidden();
+    await expect(button(page, row), figure).toHaveCount(buyers.length);
+    for (const buyer of buyers) await expect(button(page, row), figure).toHaveAccessibleName(new RegExp(`Buyer ${buyer}`));
+    await (figure.includes('next step') ? button(page, 'Back').click() : openTab(page, 'Dashboard'));
+  }
+});
+
+test('N7: a salesperson completes their next follow-up from the dashboard, and the one after takes its place', async ({ page, shop }) => {
+  await fillShop(shop);
+  await signIn(page, shop.priya);
+  await expect(heading(page, 'Today, by person')).toHaveCount(0);
+  await button(page, 'Done, Buyer 0').click();
+  await page.getByRole('radio', { name: 'Needs time', exact: true }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, '0 Due today')).toBeVisible();
+  await expect(button(page, /^Done, /)).toHaveAccessibleName('Done, Buyer 1');
+});
+
+test('a reassignment leaves a salesperson’s sale with them, and its list says where it went', async ({ page, shop }) => {
+  const { owner, priya, rahul } = shop;
+  await fillShop(shop);
+  const [{ customerId }] = await priya.list('/quotations', { status: 'accepted' });
+  await owner.call('PATCH', `/customers/${customerId}`, { assignedUserId: rahul.id });
+  await signIn(page, priya);
+  await expect(button(page, '₹16,992.00 Accepted value')).toBeVisible();
+  await button(page, '1 Accepted').click();
+  await expect(page.getByText('1 more is now with a colleague.')).toBeVisible();
+  await expect(button(page, ROWS.Accepted)).toHaveCount(0);
+});
+
+test('a list that a tile opens shows its filters, and each can be cleared', async ({ page, shop }) => {
+  await fillShop(shop);
+  await signIn(page, shop.priya);
+  await button(page, '1 Draft').click();
+  await expect(page.getByRole('radio', { name: 'Draft' })).toBeChecked();
+  await page.getByText('Made by me').click();
+  await expect(button(page, ROWS.Draft)).toHaveCount(2);
+  await page.getByRole('radio', { name: 'All' }).click();
+  await expect(button(page, /^Q-\d/)).toHaveCount(3);
+});
+
+test('offline, Accepted equals its list before a sync, and starts from nothing in a new month', async ({ page, shop }) => {
+  await fillShop(shop);
+  await page.clock.install();
+  await signIn(page, shop.owner);
+  await expect(page.getByRole('img', { name: /^Accepted value, 6 months/ })).toBeVisible();
+  await goOffline(page);
+  await button(page, '1 Sent').click();
+  await button(page, ROWS.Sent).click();
+  await button(page, 'Accepted').click();
+  await button(page.getByRole('alertdialog'), 'Mark accepted').click();
+  await expect(page.getByText(/^Accepted on /)).toBeVisible();
+  await page.reload();
+  await expect(button(page, '₹35,872.00 Accepted value')).toBeVisible();
+  await button(page, '2 Accepted').click();
+  await expect(button(page, ROWS.Accepted)).toHaveCount(2);
+
+  await page.clock.setSystemTime(shopTime(31, '12:00'));
+  await page.reload();
+  await expect(button(page, '₹0.00 Accepted value')).toBeVisible();
+  await expect(button(page, '0 Draft')).toBeVisible();
+  await button(page, '0 Accepted').click();
+  await expect(heading(page, 'Quotations')).toBeVisible();
+  await expect(button(page, ROWS.Accepted)).toHaveCount(0);
+});
+
 test('offline, the last figures stay and unsent work is counted', async ({ page, shop }) => {
   await signIn(page, shop.priya);
   await expect(button(page, '₹0.00 Accepted value')).toBeVisible();

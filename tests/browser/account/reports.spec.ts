@@ -34,11 +34,11 @@ test('N6: the follow-up report shows each person’s due, done, late, open and c
   await field(page, 'From').fill(day(-10));
   await expectLines(
     card(page, 'Follow-ups: Priya Nair'),
-    'Priya Nair 3 of 4 done 75% 5 due On the day 2 Done late 1 Still open 1 Cancelled 1 Outcomes No answer 1 Interested 1 None given 1'
+    'Priya Nair 3 of 4 done 75% 5 due On the day 2 Done late 1 Still open 1 Cancelled 1 Times put off 0 Outcomes No answer 1 Interested 1 None given 1'
   );
   await expectLines(
     card(page, 'Follow-ups: Rahul Verma'),
-    'Rahul Verma 1 of 1 done 100% 1 due On the day 0 Done late 1 Still open 0 Cancelled 0 Outcomes Ordered 1'
+    'Rahul Verma 1 of 1 done 100% 1 due On the day 0 Done late 1 Still open 0 Cancelled 0 Times put off 1 Outcomes Ordered 1'
   );
   await expect(card(page, 'Follow-ups: All staff')).toContainText('4 of 5 done80%');
   await expectAccessible(page);
@@ -64,13 +64,42 @@ test('quotations by status, conversion and value by staff', async ({ page, shop 
     card(page, 'Quotations by status'),
     'Draft · 1 ₹16,992.00 Sent · 1 ₹16,992.00 Accepted · 1 ₹16,992.00 Rejected · 1 ₹16,992.00 Expired · 0 ₹0.00'
   );
-  await expectLines(card(page, 'Conversion rate'), 'Conversion rate 1 accepted of 3 shared 33.3%');
+  await expectLines(card(page, 'Conversion rate'), 'Conversion rate 1 accepted so far, of 3 first shared on these days 33.3%');
   await expect(card(page, 'Accepted value by staff')).toContainText('Priya Nair · 1₹16,992.00');
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Last month' }).click();
   await expect(page.getByText('No quotations were made on these days.')).toBeVisible();
   await expect(page.getByText('No follow-ups were due on these days.')).toBeVisible();
+});
+
+test('today’s report keeps the dashboard’s person, and has their losses, new inquiries and projects', async ({ page, shop }) => {
+  const { owner, priya, rahul } = shop;
+  for (const [seller, lostReason] of [
+    [priya, 'price'],
+    [priya, 'price'],
+    [rahul, 'bought_elsewhere'],
+  ] as const) {
+    const customer = await seller.addCustomer();
+    await seller.addProject(customer, { status: 'measured' });
+    const contact = { id: randomUUID(), customerId: customer.id, channel: 'call', result: 'not_interested', lostReason };
+    await seller.call('POST', '/follow-ups/log', contact);
+  }
+  await priya.addFollowUp(await priya.addCustomer(), { dueAt: shopTime(0, '12:00') });
+
+  await signIn(page, owner);
+  await chooseStaff(page, 'Priya Nair');
+  await button(page, 'Reports').click();
+  await page.getByRole('radio', { name: 'Today' }).click();
+  await expect(field(page, 'From')).toHaveValue(day(0));
+  await expect(button(page, 'Staff: Priya Nair')).toBeVisible();
+  await expectLines(card(page, 'Why sales were lost'), 'Price 2');
+  await expectLines(card(page, 'New inquiries'), 'New inquiries Customers added on these days 3');
+  await expect(card(page, 'Projects by status')).toContainText('Measured2');
+  const nothingDone = card(page, 'Follow-ups: Priya Nair');
+  await expect(nothingDone).toContainText('0 of 1 done0%');
+  await expect(nothingDone.getByTestId('share-bar')).toHaveJSProperty('childElementCount', 0);
+  await expectAccessible(page);
 });
 
 test('a backwards range is refused, and a new one needs a connection', async ({ page, shop }) => {

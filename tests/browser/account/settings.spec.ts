@@ -34,7 +34,7 @@ test('the business profile sends only what changed, and keeps it through a faile
   expect(await owner.item('GET', '/business')).toMatchObject({ defaultUnit: 'sqm', nextQuoteNo: 2 });
 });
 
-test('the next quotation number can be raised, but not lowered', async ({ page, shop }) => {
+test('the next quotation number can be any that has not been given out', async ({ page, shop }) => {
   const { owner } = shop;
   const [customer, product] = [await owner.addCustomer(), await owner.addProduct()];
   await owner.addQuotation(customer, product);
@@ -47,6 +47,20 @@ test('the next quotation number can be raised, but not lowered', async ({ page, 
   await button(page, 'Save').click();
   await expect(heading(page, 'Settings')).toBeVisible();
   expect((await owner.addQuotation(customer, product)).number).toBe('Q-1200');
+});
+
+test('the tax can be named, and the currency is fixed once a quotation has been shared', async ({ page, shop }) => {
+  const { owner } = shop;
+  await owner.share(await owner.addQuotation(await owner.addCustomer(), await owner.addProduct()));
+  await signIn(page, owner);
+  await openFromMore(page, 'Settings', 'Business profile');
+  await expect(page.getByText('Fixed, since a quotation has been shared.')).toBeVisible();
+  await expect(field(page, 'Currency')).toHaveCount(0);
+  await field(page, 'Tax name (optional)').fill('GST');
+  await field(page, 'Tax registration number (optional)').fill('29ABCDE1234F1Z5');
+  await button(page, 'Save').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+  expect(await owner.item('GET', '/business')).toMatchObject({ currency: 'INR', taxName: 'GST', taxNumber: '29ABCDE1234F1Z5' });
 });
 
 test('opening hours must run forwards and leave a day open', async ({ page, shop }) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { hire, signInByApi, uniqueEmail } from '../../support/openShop';
+import { acceptLink, hire, signInByApi, uniqueEmail } from '../../support/openShop';
 import { expectAccessible } from '../support/accessibility';
 import { goOffline, goOnline, scrollToEnd, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
@@ -50,6 +50,54 @@ test('an invite link is shown, copied, shared and revoked', async ({ page, shop,
   const invitee = await newDevice();
   await invitee.goto(link);
   await expect(heading(invitee, 'This link does not work')).toBeVisible();
+});
+
+test('an e-mail that is invited twice is listed once, and only under People after joining', async ({ page, shop, server }) => {
+  const email = uniqueEmail('kiran');
+  await shop.owner.call('POST', '/invites', { id: randomUUID(), email, role: 'sales' });
+  await signIn(page, shop.owner);
+  await openFromMore(page, 'Team', 'Invite someone');
+  await field(page, 'E-mail').fill(email.toUpperCase());
+  await button(page, 'Create invite link').click();
+  const link = await shownLink(page);
+  await page.reload();
+  await openFromMore(page, 'Team');
+  await expect(button(page, `Revoke the invite for ${email}`)).toHaveCount(1);
+
+  await acceptLink(server.url, link, 'Kiran Das');
+  await page.reload();
+  await openFromMore(page, 'Team');
+  await expect(button(page, /^Kiran Das/)).toBeVisible();
+  await expect(heading(page, 'Invited')).toHaveCount(0);
+});
+
+test('an owner corrects a name and a role, which the log spells out, and the last owner cannot step down', async ({ page, shop }) => {
+  await signIn(page, shop.owner);
+  await openFromMore(page, 'Team', 'Meera Shah', 'Edit name or role');
+  await page.getByRole('radio', { name: /^Sales/ }).click();
+  await button(page, 'Save').click();
+  await button(page, 'Change my role').click();
+  await expect(page.getByRole('alert')).toContainText('owner');
+  expect(await shop.owner.item('GET', '/me')).toMatchObject({ role: 'owner' });
+  await page.getByRole('radio', { name: 'Owner' }).click();
+  await button(page.getByRole('dialog'), 'Close').click();
+  await button(page, 'Back').click();
+
+  await button(page, /^Priya Nair/).click();
+  await button(page, 'Edit name or role').click();
+  await field(page, 'Name').fill('Priya Menon');
+  await page.getByRole('radio', { name: 'Owner' }).click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await shop.priya.item('GET', '/me')).toMatchObject({ name: 'Priya Menon', role: 'owner' });
+
+  await shop.owner.call('PATCH', '/business', { taxPercent: 12 });
+  await button(page, 'Back').click();
+  await button(page, /^Activity log/).click();
+  for (const line of ['Tax %: 18 → 12', 'Name: Priya Nair → Priya Menon', /^Role: Sales\w* → Owner$/])
+    await expect(page.getByText(line)).toBeVisible();
+  await expect(page.getByText('Joined the team').first()).toBeVisible();
 });
 
 test('a reset link lets its user choose a new password', async ({ page, shop, newDevice }) => {
@@ -130,7 +178,7 @@ test('the activity log shows who did what, what was sent to the owner in full, a
   const note = page.getByText('<b>Line 11</b>');
   await expect(note).toHaveText(text);
   expect(await note.evaluate(element => element.scrollHeight - element.clientHeight)).toBe(0);
-  await expect(page.getByText('Quotation shared').locator('..')).toContainText(/Q-0001.*Priya Nair/);
+  await expect(page.getByText('Quotation shared').locator('..')).toContainText(/Q-0001.*Anita Rao.*Priya Nair/);
   await expectAccessible(page);
 
   await button(page, 'Show older').click();
