@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Panel, Section } from '../../components/Panel';
 import { Column } from '../../components/Stack';
-import { ReportLine } from './ReportLine';
+import { ReportRow } from './ReportRow';
 import { ShareBar } from './ShareBar';
 
 interface Bar {
@@ -34,7 +34,7 @@ export function BarList({ subject, bars, isEmpty = bars.every(({ size }) => !siz
           <Panel>
             {bars.map(({ id, label, size, figure }) => (
               <Column key={id} gap="xs">
-                <ReportLine label={label} value={figure ?? size} />
+                <ReportRow label={label} value={figure ?? size} />
                 <ShareBar whole={longest} parts={[{ size, tone: 'primary' }]} />
               </Column>
             ))}

@@ -6,7 +6,7 @@ import { Column, Row } from '../../components/Stack';
 import { CONTACT_RESULTS, LOST_REASONS } from '../../domain/vocabulary';
 import { joinWithDots } from '../../utils/displayFormats';
 import { HeadlineFigure, showPercent } from './HeadlineFigure';
-import { ReportLine } from './ReportLine';
+import { ReportRow } from './ReportRow';
 import { ShareBar } from './ShareBar';
 import type { StoredFigures } from './storedReport';
 
@@ -42,18 +42,18 @@ export function CompletionCard({ name, figures }: { name: string; figures: Store
               {t('reports.followUps.due', { count: due })}
             </AppText>
             {DONE_STATES.map(({ state, tone }) => (
-              <ReportLine key={state} tone={tone} label={t(`reports.followUps.${state}`)} value={figures[state]} />
+              <ReportRow key={state} tone={tone} label={t(`reports.followUps.${state}`)} value={figures[state]} />
             ))}
-            <ReportLine label={t('reports.followUps.open')} value={figures.open} />
-            <ReportLine label={t('reports.followUps.cancelled')} value={cancelled} />
-            {moved !== undefined && <ReportLine label={t('reports.followUps.moved')} value={moved} />}
+            <ReportRow label={t('reports.followUps.open')} value={figures.open} />
+            <ReportRow label={t('reports.followUps.cancelled')} value={cancelled} />
+            {moved !== undefined && <ReportRow label={t('reports.followUps.moved')} value={moved} />}
           </Column>
           <Column fill gap="xs">
             <AppText variant="label" color="muted">
               {t(done ? 'reports.followUps.outcomes' : 'reports.followUps.noOutcomes')}
             </AppText>
             {outcomes.map(outcome => (
-              <ReportLine key={outcome.label} {...outcome} />
+              <ReportRow key={outcome.label} {...outcome} />
             ))}
           </Column>
         </Row>

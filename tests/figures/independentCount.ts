@@ -1,4 +1,4 @@
-// The figures, counted the slow way from a notebook of what people did. It shares no code with the product.
+// The figures, counted the slow way from a record of what people did. It shares no code with the product.
 import { DAY, HOUR } from '../api/harness';
 
 /** The showroom is in India, where the clocks never change. */
@@ -21,17 +21,17 @@ const countedPlan = ({ plans }) => plans.find(({ due, endedAt = Infinity }) => d
 const statusOn = ({ status, validUntil }, today) => (status === 'sent' && validUntil < today ? 'expired' : status);
 
 /** `person` is left out for all staff. */
-export function expectedReport(notebook, { from, to, today, person }) {
+export function expectedReport(recordedWork, { from, to, today, person }) {
   const counts = (time, who) => time !== undefined && dayOf(time) >= from && dayOf(time) <= to && (!person || who === person);
-  const due = notebook.followUps.filter(each => !each.takenBack && counts(countedPlan(each).due, countedPlan(each).person));
+  const due = recordedWork.followUps.filter(each => !each.takenBack && counts(countedPlan(each).due, countedPlan(each).person));
   const done = due.filter(({ status }) => status === 'done');
   const late = done.filter(each => dayOf(each.doneAt) > dayOf(countedPlan(each).due));
   const cancelled = due.filter(({ status }) => status === 'cancelled');
-  const quotationsBy = time => notebook.quotations.filter(quotation => counts(quotation[time], quotation.author));
+  const quotationsBy = time => recordedWork.quotations.filter(quotation => counts(quotation[time], quotation.author));
   const shared = quotationsBy('sharedAt');
   const converted = shared.filter(({ status }) => status === 'accepted');
-  const losses = notebook.losses.filter(({ at, person: who }) => counts(at, who));
-  const projects = notebook.projects.filter(({ madeAt, author }) => counts(madeAt, author));
+  const losses = recordedWork.losses.filter(({ at, person: who }) => counts(at, who));
+  const projects = recordedWork.projects.filter(({ madeAt, author }) => counts(madeAt, author));
   return {
     followUps: {
       due: due.length,
@@ -49,20 +49,20 @@ export function expectedReport(notebook, { from, to, today, person }) {
     ),
     conversion: { shared: shared.length, accepted: converted.length, percent: percent(converted.length, shared.length) },
     accepted: countAndValue(quotationsBy('acceptedAt')),
-    newInquiries: notebook.customers.filter(({ madeAt, author }) => counts(madeAt, author)).length,
+    newInquiries: recordedWork.customers.filter(({ madeAt, author }) => counts(madeAt, author)).length,
     projectsByStatus: table(PROJECT_STATUSES, status => projects.filter(project => project.status === status).length),
   };
 }
 
-export function expectedDashboard(notebook, { today, person, months }) {
-  const report = month => expectedReport(notebook, { from: `${month}-01`, to: `${month}-31`, today, person });
+export function expectedDashboard(recordedWork, { today, person, months }) {
+  const report = month => expectedReport(recordedWork, { from: `${month}-01`, to: `${month}-31`, today, person });
   const { quotationsByStatus, accepted } = report(today.slice(0, 7));
-  const dueDays = notebook.followUps
+  const dueDays = recordedWork.followUps
     .filter(({ status, plans }) => status === 'pending' && (!person || plans.at(-1).person === person))
     .map(({ plans }) => dayOf(plans.at(-1).due));
   const isActive = ({ status, customer }) => status !== 'won' && status !== 'lost' && (!person || customer.holder === person);
   return {
-    activeProjects: notebook.projects.filter(isActive).length,
+    activeProjects: recordedWork.projects.filter(isActive).length,
     quotationsThisMonth: { draft: quotationsByStatus.draft.count, sent: quotationsByStatus.sent.count, accepted: accepted.count },
     followUpsToday: dueDays.filter(day => day === today).length,
     followUpsOverdue: dueDays.filter(day => day < today).length,

@@ -2,7 +2,7 @@ import { HOUR, withApi } from '../api/harness';
 import { hire, uniqueEmail } from '../support/openShop';
 import { seededDice } from '../support/seededRandom';
 import { daysAfter, expectedDashboard, expectedReport, midnightOf } from './independentCount';
-import { PlayedShowroom } from './PlayedShowroom';
+import { SalesSimulation } from './SalesSimulation';
 
 const api = withApi();
 const SEEDS = Array.from({ length: Number(process.env.FIGURE_SEEDS ?? 2) }, (_, index) => index + 1);
@@ -18,34 +18,34 @@ const WORK = [
   ...['logContact', 'quote', 'quote', 'share', 'share', 'share', 'decide', 'decide', 'renewAndAccept'],
 ];
 /** None of these may change a closed month. */
-const REARRANGING = ['move', 'move', 'move', 'move', 'passFollowUp', 'reassign', 'reassign', 'handOver', 'revise', 'revise'];
+const REARRANGING = ['move', 'move', 'move', 'move', 'reassignFollowUp', 'reassign', 'reassign', 'handOver', 'revise', 'revise'];
 
 const get = (person, path, query) => person.call('GET', `${path}?${new URLSearchParams(query)}`);
 
-async function expectEveryFigure({ notebook, owner, salespeople }, today) {
+async function expectEveryFigure({ recordedWork, owner, salespeople }, today) {
   const everyone = [owner, ...salespeople];
   const views = [[owner], ...everyone.map(person => [owner, person]), ...salespeople.map(person => [person, person])];
   for (const [viewer, person] of views) {
     const whose = viewer === owner && person ? { userId: person.id } : {};
     for (const range of [...MONTHS, { from: today, to: today }, { from: '2026-06-01', to: '2028-01-01' }]) {
       const { valueByStaff, followUpsByStaff, ...totals } = await get(viewer, '/reports', { ...range, ...whose });
-      const { accepted: _accepted, ...expected } = expectedReport(notebook, { ...range, today, person });
+      const { accepted: _accepted, ...expected } = expectedReport(recordedWork, { ...range, today, person });
       expect(totals).toEqual(expected);
       const people = person ? [person] : everyone;
       expect([valueByStaff.length, followUpsByStaff.length]).toEqual([people.length, people.length]);
       for (const each of people) {
-        const { accepted, followUps, lostReasons } = expectedReport(notebook, { ...range, today, person: each });
+        const { accepted, followUps, lostReasons } = expectedReport(recordedWork, { ...range, today, person: each });
         expect(valueByStaff).toContainEqual({ userId: each.id, name: each.name, ...accepted });
         expect(followUpsByStaff).toContainEqual({ userId: each.id, name: each.name, ...followUps, lostReasons });
       }
     }
     const dashboard = await get(viewer, '/dashboard', whose);
     const months = dashboard.acceptedByMonth.map(({ month }) => month);
-    expect(dashboard).toMatchObject(expectedDashboard(notebook, { today, person, months }));
+    expect(dashboard).toMatchObject(expectedDashboard(recordedWork, { today, person, months }));
   }
 }
 
-async function settledFigures(owner, month) {
+async function closedMonthFigures(owner, month) {
   const { followUpsByStaff, quotationsByStatus, valueByStaff, conversion, newInquiries } = await get(owner, '/reports', month);
   return {
     // Work that is done late still raises the completion, but nothing changes the rest.
@@ -65,7 +65,7 @@ test.each(SEEDS)('three months of work agree with an independent count, and clos
   const { owner, priya, rahul } = await api.openShop();
   const salespeople = [priya, rahul, await hire(owner, 'Kiran Das', uniqueEmail('kiran'))];
   const dice = seededDice(seed);
-  const shop = new PlayedShowroom(api, dice, { owner, salespeople, tile: await owner.addProduct() });
+  const shop = new SalesSimulation(api, dice, { owner, salespeople, tile: await owner.addProduct() });
   const atClosing = new Map();
 
   for (let today = FIRST_DAY; today <= LAST_DAY; today = daysAfter(today, 1)) {
@@ -76,7 +76,7 @@ test.each(SEEDS)('three months of work agree with an independent count, and clos
 
     // Offline work arrives within two days.
     const closed = MONTHS.filter(({ to }) => daysAfter(to, 2) <= today);
-    const readClosed = () => Promise.all(closed.map(month => settledFigures(owner, month)));
+    const readClosed = () => Promise.all(closed.map(month => closedMonthFigures(owner, month)));
     const before = await readClosed();
     for (let turn = 0; turn < 3; turn++) await shop.play(dice.pick(REARRANGING));
     expect(await readClosed()).toEqual(before);

@@ -6,7 +6,7 @@ import { usePalette } from '../../contexts/appearance';
 import { RADIUS, type Tone } from '../../utils/designTokens';
 
 /** One line of a breakdown. With a tone, it is also the key to a ShareBar. */
-export function ReportLine({ label, value, tone }: { label: string; value: string | number; tone?: Tone }): ReactElement {
+export function ReportRow({ label, value, tone }: { label: string; value: string | number; tone?: Tone }): ReactElement {
   const palette = usePalette();
   return (
     <Row accessible>

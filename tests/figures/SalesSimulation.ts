@@ -1,4 +1,4 @@
-// Random work, done through the API and written down in a notebook for the independent count.
+// Random work, done through the API and recorded for the independent count.
 import { DAY, HOUR, MINUTE } from '../api/harness';
 import { dayOf, daysAfter, PROJECT_STATUSES, REASONS, RESULTS } from './independentCount';
 
@@ -6,8 +6,8 @@ const iso = time => new Date(time).toISOString();
 /** 1,000 a box, with 18% tax. */
 const RUPEES_A_BOX = 1_180;
 
-export class PlayedShowroom {
-  notebook = { customers: [], projects: [], quotations: [], followUps: [], losses: [] };
+export class SalesSimulation {
+  recordedWork = { customers: [], projects: [], quotations: [], followUps: [], losses: [] };
   /** How often each kind of work was really done. */
   played = {};
   /** Work done offline. Nobody else touches its customer until it has arrived. */
@@ -28,7 +28,7 @@ export class PlayedShowroom {
 
   pick(kind, isWanted = () => true) {
     const isFree = item => !this.unsent.some(({ customer }) => customer === (item.customer ?? item));
-    const recent = this.notebook[kind].filter(item => isFree(item) && isWanted(item)).slice(this.dice.below(4) ? -8 : 0);
+    const recent = this.recordedWork[kind].filter(item => isFree(item) && isWanted(item)).slice(this.dice.below(4) ? -8 : 0);
     return recent.length ? this.dice.pick(recent) : undefined;
   }
 
@@ -51,7 +51,7 @@ export class PlayedShowroom {
 
   notePlanned(id, customer, due, person) {
     const followUp = { id, customer, status: 'pending', plans: [{ due, person }] };
-    this.notebook.followUps.push(followUp);
+    this.recordedWork.followUps.push(followUp);
     return followUp;
   }
 
@@ -62,7 +62,7 @@ export class PlayedShowroom {
   }
 
   noteReassigned(customer, receiver) {
-    for (const followUp of this.notebook.followUps) {
+    for (const followUp of this.recordedWork.followUps) {
       const goesAlong = followUp.customer === customer && followUp.status === 'pending' && followUp.plans.at(-1).person === customer.holder;
       if (goesAlong) this.noteReplanned(followUp, { person: receiver });
     }
@@ -73,14 +73,14 @@ export class PlayedShowroom {
     const holder = this.dice.pick(this.salespeople);
     const author = this.holderOrOwner({ holder });
     const { id } = await author.addCustomer({ assignedUserId: holder.id });
-    this.notebook.customers.push({ id, holder, author, madeAt: this.now });
+    this.recordedWork.customers.push({ id, holder, author, madeAt: this.now });
   }
 
   async addProject(customer = this.pick('customers')) {
     if (!customer) return false;
     const [author, status] = [this.holderOrOwner(customer), this.dice.pick(PROJECT_STATUSES)];
     await author.addProject(customer, { status });
-    this.notebook.projects.push({ customer, author, status, madeAt: this.now });
+    this.recordedWork.projects.push({ customer, author, status, madeAt: this.now });
   }
 
   async schedule(customer = this.pick('customers')) {
@@ -93,7 +93,7 @@ export class PlayedShowroom {
   outcome(customer, person) {
     const result = this.dice.pick(RESULTS);
     const lostReason = result === 'not_interested' ? this.dice.pick(REASONS) : undefined;
-    if (lostReason) this.notebook.losses.push({ customer, person, reason: lostReason, at: this.now });
+    if (lostReason) this.recordedWork.losses.push({ customer, person, reason: lostReason, at: this.now });
     return { result, lostReason, completedAt: iso(this.now) };
   }
 
@@ -142,7 +142,7 @@ export class PlayedShowroom {
     await this.sendNowOrLater(followUp.customer, () => person.call('PATCH', `/follow-ups/${followUp.id}`, body));
   }
 
-  async passFollowUp(followUp = this.pickPending()) {
+  async reassignFollowUp(followUp = this.pickPending()) {
     if (!followUp) return false;
     const person = followUp.plans.at(-1).person === this.owner ? followUp.customer.holder : this.owner;
     this.noteReplanned(followUp, { person });
@@ -161,7 +161,7 @@ export class PlayedShowroom {
     const giver = this.dice.pick(this.salespeople);
     const receiver = this.someoneOtherThan(giver);
     if (this.unsent.some(({ customer }) => customer.holder === giver)) return false;
-    for (const customer of this.notebook.customers) if (customer.holder === giver) this.noteReassigned(customer, receiver);
+    for (const customer of this.recordedWork.customers) if (customer.holder === giver) this.noteReassigned(customer, receiver);
     await this.owner.call('POST', `/users/${giver.id}/handover`, { handoverTo: receiver.id });
   }
 
@@ -179,7 +179,7 @@ export class PlayedShowroom {
     if (!customer) return false;
     const quotation = { customer, author: this.holderOrOwner(customer), madeAt: this.now };
     quotation.id = (await quotation.author.addQuotation(customer, this.tile, this.newTerms(quotation))).id;
-    this.notebook.quotations.push(quotation);
+    this.recordedWork.quotations.push(quotation);
   }
 
   isValid = ({ validUntil }) => validUntil >= dayOf(this.now);
@@ -198,7 +198,7 @@ export class PlayedShowroom {
     if (body.status === 'accepted') quotation.acceptedAt = this.now;
     else {
       body.lostReason = this.dice.pick(REASONS);
-      this.notebook.losses.push({ customer, person: author, reason: body.lostReason, at: this.now });
+      this.recordedWork.losses.push({ customer, person: author, reason: body.lostReason, at: this.now });
     }
     await this.sendNowOrLater(customer, () => customer.holder.call('PATCH', `/quotations/${id}`, body));
   }
