@@ -34,7 +34,7 @@ export function useReminderActions(): (response: ReminderResponse) => void {
         case 'message':
           // The tray keeps the button that it was given, though the follow-up may since have become "Message: do not call".
           if (action === 'call' && followUp.channel === 'message') return sheets.show(id);
-          return contact({ customerId: followUp.customerId, followUpId: id }, action === 'call' ? 'call' : 'sms');
+          return contact({ customerId: followUp.customerId, followUpId: id }, action);
         case 'inOneHour':
           return void saves.move([{ followUp, dueAt: inOneHour(new Date()).toISOString() }]).catch(toastFailure);
       }

@@ -13,7 +13,7 @@ export function useReminderLifecycle(): void {
   useEffect(() => {
     const stopListening = reminders.listen();
     const stopWatching = adapters.onForeground(inFront => void reminders.setAppOpen(inFront));
-    // iOS mounts the screens even when it starts the app for a background task.
+    // The user may have left again before the screens were mounted.
     void reminders.setAppOpen(AppState.currentState !== 'background');
     return () => {
       stopListening();

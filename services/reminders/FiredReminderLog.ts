@@ -1,4 +1,5 @@
 import type { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
+import { parseStored } from '../../utils/parseStored';
 import type { Reminder } from './ReminderChannel';
 
 export type ReminderStorage = Pick<NamespacedStorage, 'get' | 'set'>;
@@ -22,7 +23,7 @@ export class FiredReminderLog {
   /** Reads afresh each time, since another browser tab may have fired some. */
   async read(): Promise<void> {
     this.stored = await this.storage.get(KEY);
-    const { fired = [], handedOver = [] }: { fired?: Entries; handedOver?: Entries } = JSON.parse(this.stored ?? '{}');
+    const { fired = [], handedOver = [] } = parseStored<{ fired?: Entries; handedOver?: Entries }>(this.stored, {});
     for (const [occasion, at] of fired) this.fired.set(occasion, at);
     this.handedOver ??= handedOver;
   }

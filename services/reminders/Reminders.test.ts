@@ -287,6 +287,19 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(await alertsUntil(local('10:05'))).toEqual([[local('09:50'), 'card', AT_TEN]]);
     quiet.mockRestore();
   });
+
+  test('damaged stored values do not stop the reminders', async () => {
+    const quiet = jest.spyOn(console, 'log').mockImplementation();
+    await openAt(platform, local('09:30'));
+    await phone.app.prefer({ wasAsked: true });
+    expect(phone.stored.size).toBe(2);
+    for (const [key, text] of phone.stored) phone.stored.set(key, text.slice(0, -3));
+    await phone.restart();
+    await phone.learn(priyaHas(call('a', local('10:00'))));
+    phone.kill();
+    expect(await alertsUntil(local('10:05'))).toEqual([[local('09:45'), 'system', AT_TEN]]);
+    quiet.mockRestore();
+  });
 });
 
 describe('Android’s faults', () => {

@@ -5,6 +5,7 @@ import { currentSubject } from '../../domain/reminders/subjects';
 import { RINGING_MS, TEST_DELAY_SECONDS } from '../../domain/reminders/timings';
 import { appLog } from '../../utils/appLog';
 import type { Clock } from '../../utils/Clock';
+import { parseStored } from '../../utils/parseStored';
 import { FiredReminderLog, type ReminderStorage } from './FiredReminderLog';
 import { MemoryReminderChannel } from './MemoryReminderChannel';
 import type { Reminder, ReminderChannel, ReminderPermission, ReminderResponse } from './ReminderChannel';
@@ -183,7 +184,7 @@ export class Reminders {
     this.refreshCards();
     if (readLocalRecords() === null) this.takeResponse();
     try {
-      if (!this.hasPreferences) this.state.setState(JSON.parse((await storage.get(PREFERENCES_KEY)) ?? '{}'));
+      if (!this.hasPreferences) this.state.setState(parseStored<Partial<Preferences>>(await storage.get(PREFERENCES_KEY), {}));
       this.hasPreferences = true;
       const outcome = await this.reconciler.reconcile(this.readSituation);
       if (outcome) {

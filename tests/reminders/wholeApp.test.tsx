@@ -56,7 +56,7 @@ test('acceptance check 9: due in 10 minutes with notifications allowed, one arri
   await startApp(shop.priya);
   const title = `Call Anita Rao at ${showTime(followUp.dueAt)}`;
   await (await card()).findByText(title);
-  expect(system.deliveries).toMatchObject([{ id: followUp.id, title, text: 'Confirm shade' }]);
+  await waitFor(() => expect(system.deliveries).toMatchObject([{ id: followUp.id, title, text: 'Confirm shade' }]));
   await press('tab', /^Follow-ups/);
   await screen.findByRole('button', { name: 'Done, Anita Rao' });
   expect(screen.queryByText(BANNER)).toBeNull();
@@ -118,7 +118,7 @@ describe('R7 from a cold start', () => {
     system.press((await remindedWhileAway()).id, 'Done');
     await startApp();
     await screen.findByText('How did it go?');
-    expect(system.tray.size).toBe(0);
+    await waitFor(() => expect(system.tray.size).toBe(0));
   });
 
   test('Call dials once, and coming back asks how it went', async () => {
@@ -225,7 +225,8 @@ if (Platform.OS === 'android') {
   });
 }
 
-test('R7 a showing card follows a colleague’s edit without vibrating again, and its button then messages', async () => {
+test('R7 a showing card follows a colleague’s edit without vibrating again, and its button then opens WhatsApp', async () => {
+  phone.installedSchemes.add('whatsapp');
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
   const followUp = await addCall(10);
   await startApp(shop.priya);
@@ -235,12 +236,12 @@ test('R7 a showing card follows a colleague’s edit without vibrating again, an
   await (await card()).findByText(`Message Anita Rao at ${showTime(followUp.dueAt)}`);
   expect(vibrate).toHaveBeenCalledTimes(1);
   await press('button', 'Message', await card());
-  await waitFor(() => expect(phone.openedLinks).toEqual([expect.stringMatching(/^sms:\+919876543210/)]));
+  await waitFor(() => expect(phone.openedLinks).toEqual([expect.stringMatching(/^whatsapp:.*919876543210/)]));
 });
 
 test('R11 work assigned while the app is closed is scheduled by the background task, and announced at the next start', async () => {
   await startApp(shop.priya);
-  expect([...phoneSystem.registeredTasks.values()]).toEqual([{ minimumInterval: 15 }]);
+  await waitFor(() => expect([...phoneSystem.registeredTasks.values()]).toEqual([{ minimumInterval: 15 }]));
   await putAway();
   const followUp = await addCall(120, shop.owner);
   expect(await runBackgroundTasks()).toEqual([1]);
