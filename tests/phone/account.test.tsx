@@ -3,10 +3,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Platform, RefreshControl, Share } from 'react-native';
 import { appLinkFor, readAccountLink } from '../../domain/accountLinks';
+import { userStorage } from '../../services/storage/userStorage';
 import { uniqueEmail } from '../support/openShop';
+import { runBackgroundTasks } from './fakeNotifications';
 import { phone } from './fakePhone';
 import { passTime } from './phoneClock';
-import { closeApp, press, restartApp, setConnected, startApp, syncNow, type, withServer } from './startApp';
+import { addWalkIn, closeApp, press, putAway, restartApp, setConnected, startApp, syncNow, type, withServer } from './startApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -75,6 +77,29 @@ test('after more than 15 minutes away, a start refreshes the token once and open
   await press('tab', 'Customers');
   await screen.findByText('Vikram Shah');
   expect(phone.requests.filter(request => request.includes('/auth/'))).toEqual(['POST /auth/login', 'POST /auth/refresh']);
+});
+
+test('a gateway’s 401 and a damaged saved form sign nobody out, and the queued work is sent afterwards', async () => {
+  const quiet = jest.spyOn(console, 'log').mockImplementation();
+  const { priya } = await backend.openShop();
+  await startApp(priya);
+  phone.gatewayStatus = 401;
+  await addWalkIn('Vikram Shah', '098450 12345');
+  await putAway();
+  await passTime(20 * 60_000);
+  expect(await runBackgroundTasks()).toHaveLength(1);
+  await closeApp();
+  await userStorage(phone.storage, priya.id, 'drafts').set('note', '{"half');
+  await startApp();
+  await syncNow();
+  await press('tab', 'Customers');
+  await screen.findByText('Vikram Shah');
+  expect(await priya.list('/customers')).toEqual([]);
+
+  phone.gatewayStatus = null;
+  await syncNow();
+  expect(await priya.list('/customers')).toMatchObject([{ name: 'Vikram Shah' }]);
+  quiet.mockRestore();
 });
 
 test('an app link that starts the app is acted on until it is used, fills in the server address, and never comes back', async () => {

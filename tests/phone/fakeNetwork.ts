@@ -15,6 +15,7 @@ jest.mock('@react-native-community/netinfo', () => mockNetInfo);
 
 // The preset's fetch is a stub, so Node's is borrowed from outside the sandbox.
 const nodeFetch: typeof fetch = runInThisContext('fetch');
+const NodeResponse: typeof Response = runInThisContext('Response');
 const failure = () => new TypeError('Network request failed');
 
 /** Android reports a body that was cut off as complete (NativeResponse.kt). */
@@ -29,6 +30,7 @@ async function appFetch(address: string, request: RequestInit): Promise<Response
   const isBlockedAsPlainHttp = Platform.OS === 'android' && !__DEV__ && address.startsWith('http:');
   if (!phone.isConnected || isBlockedAsPlainHttp) throw failure();
   phone.requests.push(`${request.method} ${new URL(address).pathname}`);
+  if (phone.gatewayStatus) return NodeResponse.json({ code: 'unauthenticated', message: 'Sign in' }, { status: phone.gatewayStatus });
   const response = await nodeFetch(address, request);
   await nativePause();
   if (!phone.cutsPictures || !response.headers.get('content-type')?.startsWith('image/')) return response;

@@ -23,7 +23,7 @@ export async function runBackgroundTasks(): Promise<number[]> {
   return Promise.all([...phoneSystem.registeredTasks.keys()].map(name => mockDefinedTasks.get(name)()));
 }
 
-afterEach(() => {
+beforeEach(() => {
   phoneSystem.notifications.switchOff();
   Object.assign(phoneSystem, freshPhone());
 });

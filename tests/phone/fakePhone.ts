@@ -10,6 +10,8 @@ const freshPhone = () => ({
   /** Whose every call fails for now, as before the first unlock. */
   failing: new Set<'storage' | 'keychain'>(),
   isConnected: true,
+  /** A gateway answers every request itself, with this status and a JSON body. */
+  gatewayStatus: null as number | null,
   /** The signal goes halfway through each picture. */
   cutsPictures: false,
   /** The app's requests, as `POST /auth/login`. */

@@ -40,7 +40,8 @@ const clockFor = (isApps: boolean): Clock => ({
   after(delayMs, task) {
     const cancel = () => (clearTimeout(handle), void timers.delete(timer));
     const timer = { dueAt: Date.now() + delayMs, isApps, cancel, fire: () => (cancel(), task()) };
-    const handle = setTimeout(timer.fire, Math.min(delayMs, LONGEST_TIMER));
+    // An alarm for tomorrow must not keep Jest from ending.
+    const handle = setTimeout(timer.fire, Math.min(delayMs, LONGEST_TIMER)).unref();
     timers.add(timer);
     return cancel;
   },

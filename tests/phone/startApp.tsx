@@ -1,5 +1,5 @@
 // The whole app under a jest-expo preset, against a real server.
-import { act, cleanupAsync, configure, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, fireEvent, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import App from '../../App';
 import { acquireServices, type DeviceServices } from '../../services/deviceServices';
@@ -18,6 +18,10 @@ beforeEach(() => {
   // A real server and real timers update the app at moments that no act() can enclose. Tests wait with findBy and waitFor.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+let started: DeviceServices | undefined;
+// Or the app's last calls would reach the next test's phone.
+afterEach(closeApp);
 
 /** Call at the top of a test file: one server for the file, on the phone's clock, and `openShop()` for a business of each test's own. */
 export function withServer(): { readonly server: ServerProcess; openShop(): Promise<Shop> } {
@@ -47,6 +51,7 @@ export async function startApp(person?: Colleague): Promise<void> {
   phoneSystem.notifications.app = 'foreground';
   await renderAsync(<App />);
   const acquired = acquireServices();
+  started = acquired.services;
   await act(() => acquired.started);
   acquired.release();
   if (!person) return;
@@ -57,10 +62,11 @@ export async function startApp(person?: Colleague): Promise<void> {
 
 /** Ends the app's process, if it is running. */
 export async function closeApp(): Promise<void> {
-  if (phoneSystem.notifications.app === 'closed') return;
-  const services = runningServices();
+  if (!started) return;
+  const { session, reminders } = started;
+  started = undefined;
   await cleanupAsync();
-  await Promise.all([services.session.suspend(), services.reminders.reconcile()]);
+  await Promise.all([session.suspend(), reminders.reconcile()]);
   clearAppMemory();
   phoneSystem.notifications.kill();
 }
@@ -98,3 +104,12 @@ export async function press(role: string, name: string | RegExp, scope = screen)
 
 export const type = async (label: string, text: string): Promise<void> =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);
+
+export async function addWalkIn(name: string, number: string) {
+  await press('tab', 'Customers');
+  await press('button', 'Add customer');
+  await type('Name', name);
+  await type('Phone', number);
+  await press('button', 'Save');
+  await waitFor(() => expect(screen.queryByLabelText('Phone')).not.toBeOnTheScreen());
+}
