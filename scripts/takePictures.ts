@@ -28,7 +28,10 @@ async function workTheMorning(page: Page): Promise<void> {
       .toFile(join(FOLDER, `${name}.png`));
   }
   await signIn(page, DEMO_STAFF.priya);
-  await button('Dismiss reminder').tap();
+  await page
+    .getByRole('button', { name: /^Dismiss (reminder|all)$/ })
+    .last()
+    .tap();
   await picture('dashboard');
   await openTab(page, 'Quotations');
   await button(/Anita Rao/).tap();

@@ -7,6 +7,8 @@ type Moment = Date | string;
 // parseISO reads a bare YYYY-MM-DD as a local day, where `new Date` would read it as UTC.
 const toDate = (moment: Moment): Date => (typeof moment === 'string' ? parseISO(moment) : moment);
 
+export const NO_BREAK = '\u00A0';
+
 let twelveHours = false;
 
 export const isTwelveHourClock = (): boolean => twelveHours;
@@ -28,7 +30,7 @@ export const showDate = (moment: Moment): string => format(toDate(moment), 'd MM
 /** Thu 7 Jan, 10:30 */
 export const showDayAndTime = (moment: Moment): string => `${showDay(moment)}, ${showTime(moment)}`;
 /** For a narrow place, where a line would otherwise break between "5:15" and "pm". */
-export const withWholeTimes = (text: string): string => text.replace(/(\d) (?=[ap]m\b)/g, '$1\u00A0');
+export const withWholeTimes = (text: string): string => text.replace(/(\d) (?=[ap]m\b)/g, `$1${NO_BREAK}`);
 /** Thursday */
 export const showWeekday = (moment: Moment): string => format(toDate(moment), 'EEEE');
 

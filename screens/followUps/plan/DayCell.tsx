@@ -7,7 +7,7 @@ import { Tappable } from '../../../components/Tappable';
 import { themedStyles } from '../../../contexts/appearance';
 import type { StripDay } from '../../../domain/followUps/dayStrip';
 import { RADIUS, SPACE } from '../../../utils/designTokens';
-import { showDay } from '../../../utils/displayFormats';
+import { NO_BREAK, showDay } from '../../../utils/displayFormats';
 
 interface DayCellProps extends StripDay {
   width: number;
@@ -49,7 +49,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps): ReactElement 
       </AppText>
       <AppText variant="caption" color={footnoteColor} numberOfLines={1} style={styles.footnote}>
         {isLastDay && <Icon name="flag" size={11} color={footnoteColor} />}
-        {footnote || '\u00A0'}
+        {footnote || NO_BREAK}
       </AppText>
     </Tappable>
   );

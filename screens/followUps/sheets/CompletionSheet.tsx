@@ -10,7 +10,7 @@ import type { ContactOrigin } from '../../../domain/followUps/contacts';
 import type { FollowUpPlan } from '../../../domain/followUps/proposals';
 import { useContactForm } from '../../../hooks/followUps/useContactForm';
 import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpWords';
-import { joinWithDots } from '../../../utils/displayFormats';
+import { joinWithDots, NO_BREAK } from '../../../utils/displayFormats';
 import { agoText, channelName, planText, quoted } from '../../../utils/followUpText';
 import { ChannelChips } from '../plan/ChannelChips';
 import { PlanDetails } from '../plan/PlanDetails';
@@ -69,7 +69,10 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
     >
       {!!lastNote && !!lastNoteAt && (
         <AppText variant="detail" numberOfLines={2}>
-          {t('completion.lastNote', { note: quoted(lastNote), when: agoText(lastNoteAt, appointment.calendar.now) })}
+          {t('completion.lastNote', {
+            note: quoted(lastNote),
+            when: agoText(lastNoteAt, appointment.calendar.now).replaceAll(' ', NO_BREAK),
+          })}
         </AppText>
       )}
       <OutcomeTiles value={values.result} onChange={result => change({ result })} />
