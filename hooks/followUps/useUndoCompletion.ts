@@ -19,11 +19,10 @@ export function canUndo(followUps: LocalRecords['followUps'], followUp: FollowUp
 }
 
 /** An undo does not take back what was decided on the strength of the outcome. */
-function staysDecided({ quotations, unsentIds }: LocalRecords, customerId: string, { result, undoInfo }: Completion): string[] {
+function staysDecided({ quotations }: LocalRecords, customerId: string, { result, completedAt }: Completion): string[] {
   if (!closesInquiry(result)) return [];
   return quotationsOf(quotations, customerId)
-    .filter(({ status }) => status === 'accepted' || status === 'rejected')
-    .filter(({ id, updatedAt }) => unsentIds.has(id) || updatedAt >= undoInfo.receivedAt)
+    .filter(({ status, acceptedAt, rejectedAt }) => status !== 'superseded' && (acceptedAt ?? rejectedAt ?? '') >= completedAt)
     .map(quotation => {
       const status = i18next.t(`quotationStatus.${quotation.status}`);
       return i18next.t('followUps:completion.staysDecided', { quotation: quotationReference(quotation), status });
