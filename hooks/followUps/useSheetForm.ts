@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
-  useFormState,
   useWatch,
   type DefaultValues,
   type FieldValues,
+  type FormState,
   type Path,
   type PathValue,
   type UseFormReturn,
@@ -30,6 +30,17 @@ export interface SheetForm<Values extends FieldValues> {
   forget: () => void;
 }
 
+/** By field. `formState.errors` would redraw the sheet at each check and on saving, also when nothing is wrong. */
+function useErrorMessages<Values extends FieldValues>({ subscribe }: UseFormReturn<Values>): Partial<Record<string, string>> {
+  const [messages, setMessages] = useState('{}');
+  useEffect(() => {
+    const callback = ({ errors = {} }: Partial<FormState<Values>>): void =>
+      setMessages(JSON.stringify(Object.fromEntries(Object.entries(errors).map(([name, error]) => [name, error?.message]))));
+    return subscribe({ formState: { errors: true }, callback });
+  }, [subscribe]);
+  return JSON.parse(messages);
+}
+
 /** Where what the user sets is kept, so that it survives closing the sheet and restarting the app. The key must not change. */
 interface Keeping {
   key: string;
@@ -45,7 +56,7 @@ export function useSheetForm<Values extends FieldValues>(texts: z.ZodType, initi
   const form = useForm<Values>({ resolver, defaultValues: defaultValues as DefaultValues<Values> });
   const { control, setValue, trigger } = form;
   const values = useWatch({ control }) as Values;
-  const { errors } = useFormState({ control });
+  const errors = useErrorMessages(form);
   const isForgotten = useRef(false);
 
   function change(changed: Partial<Values>): void {
@@ -64,7 +75,7 @@ export function useSheetForm<Values extends FieldValues>(texts: z.ZodType, initi
     change,
     text: (name, lenient) => ({
       value: values[name] ?? '',
-      error: errors[name]?.message as string | undefined,
+      error: errors[name],
       onChangeText(typed) {
         change({ [name]: typed } as Partial<Values>);
         if (!lenient || errors[name]) void trigger(name);

@@ -24,7 +24,8 @@ const ignore = (): void => undefined;
 /** Drawn out of sight when there is time, and wiped again after each use, so that a tap only has to fill it in. */
 const KeptSheet = memo(function KeptSheet({ blank }: { blank: FollowUpSheet }): ReactElement {
   const placed = useOpenSheets(({ sheets }) => sheets.find(({ sheet, isFirstOfKind }) => isFirstOfKind && sheet.kind === blank.kind));
-  const hasTime = useDeferredValue(useAfterPaint(!placed), false);
+  // The frame after a save belongs to the list.
+  const hasTime = useDeferredValue(useAfterPaint(useAfterPaint(!placed)), false);
   return (
     <KeptLayer isOpen={!!placed}>{placed ? <Placed placed={placed} /> : hasTime && <AnySheet sheet={blank} onClose={ignore} />}</KeptLayer>
   );
