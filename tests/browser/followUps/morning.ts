@@ -73,7 +73,7 @@ export const rowsTopDown = (page: Page): Promise<string[]> =>
 
 export async function openCustomer(page: Page, name: string): Promise<void> {
   await openTab(page, 'Customers');
-  await page.getByRole('button', { name: new RegExp(name) }).click();
+  await page.getByRole('button', { name: new RegExp(`^${name} .*\\d`) }).click();
   await expect(button(page, 'Log a contact')).toBeVisible();
 }
 
