@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Activity } from '../../domain/activity';
 import { customerTimeline } from '../../services/optimistic/customerTimeline';
+import { useIsInView } from '../api/useIsInView';
 import { useUserData } from '../records/useUserData';
 
 export interface CustomerHistory {
@@ -15,12 +16,12 @@ export interface CustomerHistory {
 
 export function useCustomerHistory(customerId: string): CustomerHistory {
   const { answers, view } = useUserData();
-  const overlay = useStore(view);
+  const current = useStore(view);
   // A customer who is still in the queue has no history but what is queued with them.
-  const isOnServer = overlay.records.customers.has(customerId);
-  const { data, isFetching, isError } = useQuery({ ...answers.timeline(customerId), enabled: isOnServer });
+  const isOnServer = current.records.customers.has(customerId);
+  const { data, isFetching, isError } = useQuery({ ...answers.timeline(customerId), enabled: isOnServer, subscribed: useIsInView() });
   const isFresh = !isFetching && !isError;
-  const entries = useMemo(() => customerTimeline(overlay, customerId, data ?? [], isFresh), [overlay, customerId, data, isFresh]);
+  const entries = useMemo(() => customerTimeline(current, customerId, data ?? [], isFresh), [current, customerId, data, isFresh]);
   return { entries, isFetching, isPartial: isError };
 }
 
