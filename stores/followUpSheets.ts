@@ -6,7 +6,7 @@ import type { FinalResult } from '../domain/followUps/settlement';
 import type { Customer, FollowUp, Quotation } from '../domain/records';
 import type { LostReason } from '../domain/vocabulary';
 
-export interface Subject {
+export interface FollowUpWithCustomer {
   followUp: FollowUp;
   customer: Customer;
 }
@@ -47,9 +47,9 @@ export type FollowUpSheet =
   | ({ kind: 'settle' } & SettleQuestion)
   | ({ kind: 'moveMany' } & MoveManyRequest)
   | ({ kind: 'correctNote' } & NoteToCorrect)
-  | ({ kind: 'detail' | 'edit' | 'move' | 'cancel' } & Subject);
+  | ({ kind: 'detail' | 'edit' | 'move' | 'cancel' } & FollowUpWithCustomer);
 
-export interface PlacedSheet {
+export interface SheetEntry {
   key: string;
   sheet: FollowUpSheet;
   /** No other of its kind was open when it opened. */
@@ -64,7 +64,7 @@ export interface JustSaved {
 
 interface OpenSheets {
   /** A reminder can open one over another. */
-  sheets: readonly PlacedSheet[];
+  sheets: readonly SheetEntry[];
   /** The completion just saved, while the next one due is on offer. */
   justSaved: JustSaved | null;
 }

@@ -1,10 +1,11 @@
 // What the completion sheet saves, worked out from the little that the user has set.
+import { asDay } from '../days';
 import { closesInquiry } from '../inquiry';
 import type { Customer, FollowUp } from '../records';
 import type { Channel, ContactResult, LostReason } from '../vocabulary';
 import type { Write } from '../writes';
 import { hasLinks, linksOf, linksOrDefault, plannedFollowUp, type InquiryWork, type Links } from './inquiryWork';
-import { DEFAULT_PLAN, planAfter, type FollowUpPlan } from './proposals';
+import { DEFAULT_PLAN, planAfter, type FollowUpPlan, type When } from './proposals';
 
 /** Null is "not set by the user", which follows the outcome and the records. Devices store this, so its names stay. */
 export interface ContactForm {
@@ -28,6 +29,14 @@ export const BLANK_CONTACT_FORM: ContactForm = {
   ...{ wantsNext: null, plan: null, purpose: null, assignedUserId: null, otherPhone: '', otherPhoneName: '' },
 };
 
+function hasPassed(when: When, now: Date): boolean {
+  if (when.kind === 'picked') return new Date(when.at) <= now;
+  return when.kind === 'day' && (when.day < asDay(now) || (when.day === asDay(now) && (when.hour ?? 24) < now.getHours()));
+}
+
+const areOpen = ({ projectId, quotationId }: Links, { projects, quotations }: InquiryWork): boolean =>
+  quotationId ? quotations.some(({ id }) => id === quotationId) : !projectId || projects.some(({ id }) => id === projectId);
+
 /** Where the sheet was opened from. Without a follow-up, the contact was not planned. */
 export interface ContactOrigin {
   customer: Customer;
@@ -36,6 +45,14 @@ export interface ContactOrigin {
   /** The call or message that the user has just come back from. */
   channel?: Channel;
 }
+
+/** A sheet that was left unsaved keeps its text, but not a time that has passed, a closed link or an earlier contact's channel. */
+export const restoredContactForm = (form: ContactForm, origin: ContactOrigin, work: InquiryWork, now: Date): ContactForm => ({
+  ...form,
+  channel: origin.channel ? null : form.channel,
+  plan: form.plan && !hasPassed(form.plan.when, now) ? form.plan : null,
+  links: form.links && areOpen(form.links, work) ? form.links : null,
+});
 
 export interface Contact {
   /** The pending follow-up that an unplanned contact can stand in for. */

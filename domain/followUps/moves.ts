@@ -37,7 +37,7 @@ export function staleReason(seen: FollowUp, current: FollowUp | undefined): Stal
 export const onNewlyClosedDays = (followUps: readonly FollowUp[], before: Closures, now: Closures): FollowUp[] =>
   followUps.filter(({ dueAt }) => !isOpenOn(new Date(dueAt), now) && isOpenOn(new Date(dueAt), before));
 
-/** Spreads follow-ups over a day, each in its own assignee's diary, keeping their order. Empty if the day has no slot left. */
+/** Spreads follow-ups over a day, each in its own assignee's calendar, keeping their order. Empty if the day has no slot left. */
 export function movesTo(day: Date, moving: readonly FollowUp[], pending: readonly FollowUp[], clock: Omit<Calendar, 'bookings'>): Move[] {
   const ids = new Set(moving.map(({ id }) => id));
   return [...new Set(moving.map(({ assignedUserId }) => assignedUserId))].flatMap(assigneeId => {

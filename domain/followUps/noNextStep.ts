@@ -12,15 +12,15 @@ export interface UnattendedInquiry {
   quotation: Quotation | undefined;
 }
 
-const answers = new WeakMap<RecordTables['followUps'], { customers: RecordTables['customers']; found: readonly Customer[] }>();
+const cache = new WeakMap<RecordTables['followUps'], { customers: RecordTables['customers']; found: readonly Customer[] }>();
 
-/** Worked out once for all who ask. */
+/** Cached, since several screens count it. */
 export function withNoNextStep({ customers, followUps }: Pick<RecordTables, 'customers' | 'followUps'>): readonly Customer[] {
-  const known = answers.get(followUps);
+  const known = cache.get(followUps);
   if (known?.customers === customers) return known.found;
   const attended = new Set(pendingFollowUps(followUps).map(({ customerId }) => customerId));
   const found = customers.all.filter(customer => needsNextStep(customer) && !attended.has(customer.id));
-  answers.set(followUps, { customers, found });
+  cache.set(followUps, { customers, found });
   return found;
 }
 

@@ -135,7 +135,7 @@ describe.each(ZONES)('in %s', zone => {
     expect([shown(appointment.at), appointment.broughtForward]).toEqual([time, broughtForward]);
   });
 
-  test('L6: a bulk move starts 20 minutes ahead, keeps the order, and uses each assignee’s own diary', () => {
+  test('L6: a bulk move starts 20 minutes ahead, keeps the order, and uses each assignee’s own calendar', () => {
     const moving = [
       sampleFollowUp('2027-01-02T10:00'),
       sampleFollowUp('2027-01-03T10:00', { assignedUserId: 'rahul' }),

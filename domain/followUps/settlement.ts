@@ -6,7 +6,7 @@ import { hasLinks, inquiryWorkOf, type InquiryWork, type Links } from './inquiry
 
 export type FinalResult = 'ordered' | 'not_interested';
 
-export type LooseEnd = { ticked: boolean } & (
+export type SettlementItem = { ticked: boolean } & (
   { action: 'reject'; record: Quotation } | { action: 'win' | 'lose'; record: Project } | { action: 'cancel'; record: FollowUp }
 );
 
@@ -44,7 +44,7 @@ function settledProjectId(work: InquiryWork, result: FinalResult, links: Links, 
 }
 
 /** All else that is open with the customer. Work on their other projects is listed unticked. */
-export function looseEnds(work: InquiryWork, result: FinalResult, links: Links, accepted?: Quotation): LooseEnd[] {
+export function settlementItems(work: InquiryWork, result: FinalResult, links: Links, accepted?: Quotation): SettlementItem[] {
   const settledId = settledProjectId(work, result, links, accepted);
   const isSettled = (projectId: string | null): boolean => settledId === undefined || projectId === settledId;
   const hasOtherWork = work.projects.some(({ id }) => !isSettled(id)) || work.quotations.some(({ projectId }) => !isSettled(projectId));
@@ -57,9 +57,13 @@ export function looseEnds(work: InquiryWork, result: FinalResult, links: Links, 
   const others = work.quotations.filter(({ id }) => id !== accepted?.id);
   const projects = isLost ? work.projects : accepted ? [] : unquotedProjects(work);
   return [
-    ...others.map((record): LooseEnd => ({ action: 'reject', record, ticked: (isLost || !!accepted) && isSettled(record.projectId) })),
-    ...projects.map((record): LooseEnd => ({ action: isLost ? 'lose' : 'win', record, ticked: isSettled(record.id) })),
-    ...work.pending.map((record): LooseEnd => ({ action: 'cancel', record, ticked: isConcerned(record) })),
+    ...others.map((record): SettlementItem => ({
+      action: 'reject',
+      record,
+      ticked: (isLost || !!accepted) && isSettled(record.projectId),
+    })),
+    ...projects.map((record): SettlementItem => ({ action: isLost ? 'lose' : 'win', record, ticked: isSettled(record.id) })),
+    ...work.pending.map((record): SettlementItem => ({ action: 'cancel', record, ticked: isConcerned(record) })),
   ];
 }
 
@@ -67,9 +71,9 @@ export const hasAnythingToSettle = ({ quotations, projects, pending }: InquiryWo
   quotations.length + projects.length + pending.length > 0;
 
 /** `renewedId` is used only if the accepted quotation has ended. */
-export function settleRequestFor(ends: readonly LooseEnd[], accepted: Quotation | undefined, renewedId: string): SettleRequest {
-  const idsTo = (wanted: LooseEnd['action']): string[] =>
-    ends.filter(({ action, ticked }) => ticked && action === wanted).map(({ record }) => record.id);
+export function settleRequestFor(items: readonly SettlementItem[], accepted: Quotation | undefined, renewedId: string): SettleRequest {
+  const idsTo = (wanted: SettlementItem['action']): string[] =>
+    items.filter(({ action, ticked }) => ticked && action === wanted).map(({ record }) => record.id);
   return {
     accept: accepted && { quotationId: accepted.id, renewedId },
     rejectQuotationIds: idsTo('reject'),

@@ -24,7 +24,7 @@ export function useWorkAtOpening(customerId: string): InquiryWork {
   return useState(() => inquiryWorkOf(read(), customerId))[0];
 }
 
-/** The diary of one person or several. `exceptId` is the follow-up being moved or completed, which no longer takes up its slot. */
+/** The calendar of one person or several. `exceptId` is the follow-up being moved or completed, which no longer takes up its slot. */
 export function useCalendar(assignees: string | ReadonlySet<string>, exceptId?: string): Calendar {
   const pending = usePendingAtOpening();
   const hours = useLocalRecords(({ business }) => business);

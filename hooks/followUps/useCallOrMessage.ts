@@ -33,7 +33,7 @@ export function useCallOrMessage(): (target: ContactTarget, way: ContactWay) => 
   const savedForms = useSavedForms();
   const textFor = useMessageText();
   return useMemo(() => {
-    async function reach(target: ContactTarget, customer: Customer, number: PhoneChoice, way: ContactWay): Promise<void> {
+    async function openPhoneApp(target: ContactTarget, customer: Customer, number: PhoneChoice, way: ContactWay): Promise<void> {
       const lastApp = savedForms.read<MessageApp>(MESSAGE_APP_KEY);
       const app = way === 'message' ? (lastApp ?? (await firstMessageApp())) : way;
       if (app !== 'call') savedForms.write(MESSAGE_APP_KEY, app);
@@ -44,14 +44,14 @@ export function useCallOrMessage(): (target: ContactTarget, way: ContactWay) => 
       } catch {
         savedForms.write(MESSAGE_APP_KEY, lastApp === app ? undefined : lastApp);
         savedForms.clear(ONGOING_CONTACT_KEY);
-        const bySms = { label: i18next.t('followUps:contact.bySms'), onPress: () => void reach(target, customer, number, 'sms') };
+        const bySms = { label: i18next.t('followUps:contact.bySms'), onPress: () => void openPhoneApp(target, customer, number, 'sms') };
         showToast({ message: i18next.t('followUps:contact.failed', number), action: app === 'whatsapp' ? bySms : undefined });
       }
     }
     return (target, way) => {
       const customer = read().customers.get(target.customerId);
       if (!customer) return;
-      const onPick = (number: PhoneChoice): void => void reach(target, customer, number, way);
+      const onPick = (number: PhoneChoice): void => void openPhoneApp(target, customer, number, way);
       if (customer.otherPhoneE164) openSheet({ kind: 'pickNumber', customer, isCall: way === 'call', onPick });
       else onPick({ phone: customer.phone, e164: customer.phoneE164 });
     };

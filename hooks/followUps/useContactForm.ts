@@ -4,6 +4,7 @@ import {
   BLANK_CONTACT_FORM,
   contactOf,
   contactWrites,
+  restoredContactForm,
   type Contact,
   type ContactForm,
   type ContactOrigin,
@@ -54,7 +55,10 @@ export function useContactForm(origin: ContactOrigin, onSaved: () => void): Cont
   const country = useLocalRecords(({ business }) => business.country);
   const work = useWorkAtOpening(customer.id);
   const texts = useMemo(() => textsFor(country, customer.phoneE164), [country, customer.phoneE164]);
-  const { form, forget, ...fields } = useSheetForm(texts, BLANK_CONTACT_FORM, { key: `completion:${(followUp ?? customer).id}` });
+  const { form, forget, ...fields } = useSheetForm(texts, BLANK_CONTACT_FORM, {
+    key: `completion:${(followUp ?? customer).id}`,
+    restore: stored => restoredContactForm(stored, origin, work, new Date()),
+  });
   const contact = contactOf(fields.values, origin, work, userId);
   const appointment = useAppointment(contact.plan, useCalendar(contact.assignedUserId, contact.completes?.id), contact.links.quotationId);
 

@@ -26,7 +26,7 @@ export function useDoneToday(staffId?: string): readonly FollowUp[] {
   );
 }
 
-/** It looks at every customer, so it follows a save when there is time. */
+/** It looks at every customer, so it is worked out at low priority. */
 export function useNoNextStep(staffId?: string): readonly Customer[] {
   const customers = useDeferredValue(useLocalRecordsAfterPaint(localRecords => localRecords.customers));
   const followUps = useDeferredValue(useLocalRecordsAfterPaint(localRecords => localRecords.followUps));

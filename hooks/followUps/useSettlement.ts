@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { quotationsOf } from '../../domain/followUps/customerRecords';
 import { isUndecided, type InquiryWork } from '../../domain/followUps/inquiryWork';
-import { looseEnds, proposedOrder, settleRequestFor, workToSettle, type LooseEnd } from '../../domain/followUps/settlement';
+import { settlementItems, proposedOrder, settleRequestFor, workToSettle, type SettlementItem } from '../../domain/followUps/settlement';
 import { statusOn } from '../../domain/quotationStatus';
 import type { Customer, Quotation } from '../../domain/records';
 import { RuleError } from '../../domain/RuleError';
@@ -20,9 +20,9 @@ interface Settlement {
   accepted: Quotation | undefined;
   /** The accepted one has ended. */
   renews: boolean;
-  ends: LooseEnd[];
+  items: SettlementItem[];
   accept: (quotation: Quotation | undefined) => void;
-  toggle: (end: LooseEnd) => void;
+  toggle: (item: SettlementItem) => void;
   submit: () => void;
   failure: string | null;
 }
@@ -42,19 +42,19 @@ export function useSettlement({ customer, result, links, lostReason, contactId }
     return { work, accepted: result === 'ordered' ? proposedOrder(work, links) : undefined, ticks: {} };
   };
   const [{ work, accepted, ticks }, setState] = useState(startOver);
-  const ends = looseEnds(work, result, links, accepted).map(end => ({ ...end, ticked: ticks[end.record.id] ?? end.ticked }));
+  const items = settlementItems(work, result, links, accepted).map(item => ({ ...item, ticked: ticks[item.record.id] ?? item.ticked }));
   const renews = !!accepted && statusOn(accepted, today) === 'expired';
 
   async function settle(): Promise<void> {
     const fresh = startOver();
     const stillOpen = idsOf(fresh.work);
-    const acted = [...(accepted ? [accepted] : []), ...ends.filter(({ ticked }) => ticked).map(({ record }) => record)];
+    const acted = [...(accepted ? [accepted] : []), ...items.filter(({ ticked }) => ticked).map(({ record }) => record)];
     if (acted.some(({ id }) => !stillOpen.includes(id))) {
       setState(fresh);
       throw new RuleError('status', i18next.t('followUps:settle.changed'));
     }
     await save([
-      { kind: 'customers', action: 'settle', id: customer.id, body: { ...settleRequestFor(ends, accepted, newId()), lostReason } },
+      { kind: 'customers', action: 'settle', id: customer.id, body: { ...settleRequestFor(items, accepted, newId()), lostReason } },
     ]);
     onSaved();
     const quotation = accepted && quotationReference(accepted);
@@ -63,7 +63,7 @@ export function useSettlement({ customer, result, links, lostReason, contactId }
   }
 
   return {
-    ...{ work, accepted, renews, ends, failure },
+    ...{ work, accepted, renews, items, failure },
     accept: quotation => setState({ work, accepted: quotation, ticks: {} }),
     toggle: ({ record, ticked }) => setState({ work, accepted, ticks: { ...ticks, [record.id]: !ticked } }),
     submit: () => run(settle),

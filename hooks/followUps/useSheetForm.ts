@@ -42,16 +42,21 @@ function useErrorMessages<Values extends FieldValues>({ subscribe }: UseFormRetu
 }
 
 /** Where what the user sets is kept, so that it survives closing the sheet and restarting the app. The key must not change. */
-interface Keeping {
+interface Persistence<Values> {
   key: string;
   /** Every field, unless given. */
   only?: readonly string[];
+  /** Drops what has gone out of date since it was stored. */
+  restore?: (stored: Values) => Values;
 }
 
 /** A sheet's form. `texts` checks the typed fields. */
-export function useSheetForm<Values extends FieldValues>(texts: z.ZodType, initial: Values, kept?: Keeping): SheetForm<Values> {
+export function useSheetForm<Values extends FieldValues>(texts: z.ZodType, initial: Values, kept?: Persistence<Values>): SheetForm<Values> {
   const savedForms = useSavedForms();
-  const [defaultValues] = useState(() => ({ ...initial, ...(kept && savedForms.read<Partial<Values>>(kept.key)) }));
+  const [defaultValues] = useState(() => {
+    const stored = { ...initial, ...(kept && savedForms.read<Partial<Values>>(kept.key)) };
+    return kept?.restore?.(stored) ?? stored;
+  });
   const resolver = zodResolver(texts as z.ZodType<Values, Values>, undefined, { raw: true });
   const form = useForm<Values>({ resolver, defaultValues: defaultValues as DefaultValues<Values> });
   const { control, setValue, trigger } = form;

@@ -37,7 +37,7 @@ export function NextUpOffer({ followUp: finished, completedAt, message }: JustSa
   useEffect(() => navigation.addListener('state', dismiss), [navigation]);
   if (!next) return null;
   const { followUp, position, total } = next;
-  const reach = followUp.channel === 'message' ? 'message' : 'call';
+  const way = followUp.channel === 'message' ? 'message' : 'call';
   return (
     <View role="region" aria-label={t('pass.label')} style={styles.bar}>
       <Row gap="none" style={styles.line}>
@@ -57,9 +57,9 @@ export function NextUpOffer({ followUp: finished, completedAt, message }: JustSa
           </AppText>
         </Tappable>
         <ActionButton
-          icon={CHANNEL_ICONS[reach]}
-          label={t(`contact.${reach}`)}
-          onPress={() => contact({ customerId: followUp.customerId, followUpId: followUp.id }, reach)}
+          icon={CHANNEL_ICONS[way]}
+          label={t(`contact.${way}`)}
+          onPress={() => contact({ customerId: followUp.customerId, followUpId: followUp.id }, way)}
         />
       </Row>
     </View>

@@ -6,7 +6,7 @@ import { inquiryWorkOf, isUndecided, linksOf, linksOrDefault, linksTo, NO_LINKS 
 import { pendingFollowUps } from '../../domain/followUps/lists';
 import { withNoNextStep } from '../../domain/followUps/noNextStep';
 import { appointmentFor } from '../../domain/followUps/proposals';
-import { looseEnds, proposedOrder, settleRequestFor, workToSettle } from '../../domain/followUps/settlement';
+import { settlementItems, proposedOrder, settleRequestFor, workToSettle } from '../../domain/followUps/settlement';
 import { bookingsOf } from '../../domain/followUps/slots';
 import { addDaysTo, statusOn } from '../../domain/quotationStatus';
 import { CONTACT_RESULTS, LOST_REASONS } from '../../domain/vocabulary';
@@ -41,8 +41,8 @@ async function workTheInquiries(seed) {
     const work = workToSettle(records(), customerId, contactId);
     const proposed = result === 'ordered' ? proposedOrder(work, links) : undefined;
     const accepted = proposed && oneIn(4) ? dice.pick(work.quotations) : proposed;
-    const ends = looseEnds(work, result, links, accepted).map(end => (oneIn(6) ? { ...end, ticked: !end.ticked } : end));
-    const body = { ...settleRequestFor(ends, accepted, dice.id()), lostReason };
+    const items = settlementItems(work, result, links, accepted).map(item => (oneIn(6) ? { ...item, ticked: !item.ticked } : item));
+    const body = { ...settleRequestFor(items, accepted, dice.id()), lostReason };
     await device.save({ kind: 'customers', action: 'settle', id: customerId, body });
 
     const renews = accepted && statusOn(accepted, asDay(now())) === 'expired';
@@ -52,7 +52,7 @@ async function workTheInquiries(seed) {
       expect(decided).toMatchObject({ status: 'accepted', total: accepted.total, version: accepted.version + (renews ? 1 : 0) });
     }
     const left = Object.values(workOf(customerId)).flatMap(items => items.map(({ id }) => id));
-    expect(ends.filter(({ ticked, record }) => ticked && left.includes(record.id))).toEqual([]);
+    expect(items.filter(({ ticked, record }) => ticked && left.includes(record.id))).toEqual([]);
   }
 
   async function contact(route, origin) {
@@ -111,7 +111,7 @@ async function workTheInquiries(seed) {
       await device.save({ kind: 'quotations', id: quotation.id, ...(hasEnded ? { action: 'renew', body: { id: dice.id() } } : decision) });
       count(hasEnded ? 'renewal on its page' : 'decision on its page');
     },
-    toggleLine: () => (device.online ? (device.online = false) : device.reconnect()),
+    toggleConnection: () => (device.online ? (device.online = false) : device.reconnect()),
   };
 
   function expectOrdersInSight() {

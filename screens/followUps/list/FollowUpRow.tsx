@@ -10,7 +10,7 @@ import { Tappable } from '../../../components/Tappable';
 import type { FollowUp } from '../../../domain/records';
 import { useRedrawInNewZone, useToday } from '../../../hooks/app/useClock';
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
-import { useAssigneeText } from '../../../hooks/followUps/useFollowUpWords';
+import { useAssigneeText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
 import { useLocalRecordsAfterPaint } from '../../../hooks/records/useLocalRecords';
 import { SPACE } from '../../../utils/designTokens';

@@ -12,7 +12,7 @@ import { useSyncNow } from '../../../hooks/sync/useSyncState';
 import { SPACE } from '../../../utils/designTokens';
 import { ReminderPermissionBanner } from '../../reminders/ReminderPermissionBanner';
 import { DayHeading } from './DayHeading';
-import { DoneFold } from './DoneFold';
+import { DoneTodayToggle } from './DoneTodayToggle';
 import { DoneRow } from './DoneRow';
 import { EmptyList } from './EmptyList';
 import { FollowUpRow } from './FollowUpRow';
@@ -46,7 +46,7 @@ export const FollowUpRows = memo(function FollowUpRows({
     (item: ListItem) => {
       if (item.status === 'pending') return <FollowUpRow followUp={item} selected={selection?.has(item.id)} onSelect={onSelect} />;
       if (item.status === 'day') return <DayHeading dueAt={item.dueAt} />;
-      if (item.status === 'fold') return <DoneFold count={item.count} open={showsDone} onToggle={() => setShowsDone(!showsDone)} />;
+      if (item.status === 'fold') return <DoneTodayToggle count={item.count} open={showsDone} onToggle={() => setShowsDone(!showsDone)} />;
       if (item.status === 'empty') return <EmptyList list={list} lists={item.lists} onOpen={onOpen} />;
       return <DoneRow followUp={item} />;
     },

@@ -9,11 +9,11 @@ import { cancellationRequest } from '../../../domain/requests/followUpRequests';
 import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
 import { useSheetForm } from '../../../hooks/followUps/useSheetForm';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
-import type { Subject } from '../../../stores/followUpSheets';
+import type { FollowUpWithCustomer } from '../../../stores/followUpSheets';
 import { joinWithDots } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
 
-export function CancelSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
+export function CancelSheet({ followUp, customer, onClose }: FollowUpWithCustomer & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { cancel } = useFollowUpSaves();
   const { form, text, hasErrors, forget } = useSheetForm(cancellationRequest, { reason: '' }, { key: `cancellation:${followUp.id}` });

@@ -9,7 +9,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import type { ContactOrigin } from '../../../domain/followUps/contacts';
 import type { FollowUpPlan } from '../../../domain/followUps/proposals';
 import { useContactForm } from '../../../hooks/followUps/useContactForm';
-import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpWords';
+import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpLabels';
 import { joinWithDots, NO_BREAK } from '../../../utils/displayFormats';
 import { agoText, channelName, planText, quoted } from '../../../utils/followUpText';
 import { ChannelChips } from '../plan/ChannelChips';

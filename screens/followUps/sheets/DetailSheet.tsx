@@ -11,20 +11,20 @@ import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
 import { useToday } from '../../../hooks/app/useClock';
 import { useFetchHistory } from '../../../hooks/followUps/useCustomerHistory';
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
-import { useAssigneeText } from '../../../hooks/followUps/useFollowUpWords';
+import { useAssigneeText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
 import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
 import { showToast } from '../../../stores/feedback';
-import type { Subject } from '../../../stores/followUpSheets';
+import type { FollowUpWithCustomer } from '../../../stores/followUpSheets';
 import { directionsLink } from '../../../utils/contactLinks';
 import { joinWithDots } from '../../../utils/displayFormats';
 import { planText, quotationText } from '../../../utils/followUpText';
 import { ContactButtons } from '../ContactButtons';
-import { BriefingLine } from './BriefingLine';
+import { DetailLine } from './DetailLine';
 import { RecentContacts } from './RecentContacts';
 
 /** Briefs whoever is about to call or visit, with all that can be done. A tapped reminder opens this. */
-export function DetailSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
+export function DetailSheet({ followUp, customer, onClose }: FollowUpWithCustomer & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['followUps', 'common']);
   const sheets = useFollowUpSheets();
   const { open } = useAppNavigation();
@@ -61,12 +61,12 @@ export function DetailSheet({ followUp, customer, onClose }: Subject & { onClose
       {(!!customer.notes || !!customer.lastContactAt) && (
         <Panel>
           <RecentContacts customer={customer} />
-          {!!customer.notes && <BriefingLine icon="sticky-note-2" text={customer.notes} />}
+          {!!customer.notes && <DetailLine icon="sticky-note-2" text={customer.notes} />}
         </Panel>
       )}
       <Column gap="none">
         {!!address && (
-          <BriefingLine
+          <DetailLine
             icon="place"
             text={address}
             trailing={
@@ -81,20 +81,20 @@ export function DetailSheet({ followUp, customer, onClose }: Subject & { onClose
           />
         )}
         {quotation && (
-          <BriefingLine
+          <DetailLine
             icon="request-quote"
             text={quotationText(quotation, today, showMoney)}
             onPress={leaveFor(() => open('QuotationPreview', { id: quotation.id }))}
           />
         )}
         {project && (
-          <BriefingLine
+          <DetailLine
             icon="home-work"
             text={joinWithDots(project.name, t(`common:projectStatus.${project.status}`))}
             onPress={leaveFor(() => open('ProjectDetail', { id: project.id }))}
           />
         )}
-        <BriefingLine
+        <DetailLine
           icon="person-outline"
           text={[customer.phone, otherNumber].filter(Boolean).join('\n')}
           trailing={

@@ -15,7 +15,7 @@ import { DAYS_AHEAD, openDayFor, type Appointment } from '../../../domain/follow
 import { isOpenOn } from '../../../domain/followUps/slots';
 import { closedDayRemark, useCalendar, usePendingAtOpening } from '../../../hooks/followUps/useAppointment';
 import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
-import { useWhoseText } from '../../../hooks/followUps/useFollowUpWords';
+import { useWhoseText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
 import { i18next } from '../../../locales/i18n';
 import type { MoveManyRequest } from '../../../stores/followUpSheets';

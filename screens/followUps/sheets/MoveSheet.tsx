@@ -9,7 +9,7 @@ import { futureDueAt, timeRemarks, useAppointment, useCalendar } from '../../../
 import { useFollowUpSaves, useIsFinished } from '../../../hooks/followUps/useFollowUpSaves';
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
-import type { Subject } from '../../../stores/followUpSheets';
+import type { FollowUpWithCustomer } from '../../../stores/followUpSheets';
 import { joinWithDots, showDayAndTime } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
 import { PlanSummary } from '../plan/PlanSummary';
@@ -20,7 +20,7 @@ const ONE_TAP = ['hour', 'tomorrow', 'threeDays', 'week'] as const;
 
 const whenOf = (name: (typeof ONE_TAP)[number]): When => (name === 'hour' ? { kind: 'hour' } : { kind: 'days', days: DAYS_AHEAD[name] });
 
-export function MoveSheet({ followUp, customer, onClose }: Subject & { onClose: () => void }): ReactElement {
+export function MoveSheet({ followUp, customer, onClose }: FollowUpWithCustomer & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { move } = useFollowUpSaves();
   const { schedule } = useFollowUpSheets();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
-import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpWords';
+import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useScheduleForm, type ScheduleOrigin } from '../../../hooks/followUps/useScheduleForm';
 import { joinWithDots } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';

@@ -15,7 +15,7 @@ import { joinWithDots } from '../../../utils/displayFormats';
 import { validityText } from '../../../utils/followUpText';
 import { quotationReference } from '../../../utils/quotationLabels';
 import { ChoiceRow } from './ChoiceRow';
-import { LooseEndRow } from './LooseEndRow';
+import { SettlementItemRow } from './SettlementItemRow';
 
 /** Lists all that follows from Ordered or Not interested, and saves it as one. */
 export function SettleSheet({ onClose: close, ...question }: SettleQuestion & { onClose: () => void }): ReactElement {
@@ -25,7 +25,7 @@ export function SettleSheet({ onClose: close, ...question }: SettleQuestion & { 
     close();
     question.onClosed?.();
   };
-  const { work, accepted, renews, ends, accept, toggle, submit, failure } = useSettlement(question, onClose);
+  const { work, accepted, renews, items, accept, toggle, submit, failure } = useSettlement(question, onClose);
   const [today, showMoney, projects] = [useToday(), useAmountFormat(), useLocalRecords(localRecords => localRecords.projects)];
   const quotations = result === 'ordered' ? orderableQuotations(work, links) : [];
   const won = projects.get(accepted?.projectId ?? '');
@@ -48,7 +48,7 @@ export function SettleSheet({ onClose: close, ...question }: SettleQuestion & { 
             <ActionButton
               grow
               label={accepted ? acceptLabel : t('settle.confirm')}
-              disabled={!accepted && !ends.some(({ ticked }) => ticked)}
+              disabled={!accepted && !items.some(({ ticked }) => ticked)}
               onPress={submit}
             />
           </Row>
@@ -73,11 +73,11 @@ export function SettleSheet({ onClose: close, ...question }: SettleQuestion & { 
           )}
         </Column>
       )}
-      {ends.length > 0 && (
+      {items.length > 0 && (
         <Column gap="none">
           {quotations.length > 0 && <AppText variant="label">{t('settle.rest')}</AppText>}
-          {ends.map(end => (
-            <LooseEndRow key={end.record.id} end={end} onPress={() => toggle(end)} />
+          {items.map(item => (
+            <SettlementItemRow key={item.record.id} item={item} onPress={() => toggle(item)} />
           ))}
         </Column>
       )}

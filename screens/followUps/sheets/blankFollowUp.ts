@@ -2,7 +2,7 @@ import { newFollowUp } from '../../../domain/followUps/transitions';
 import { NEW_INQUIRY_SUMMARY } from '../../../domain/inquiry';
 import { stampsOf, type WriteContext } from '../../../domain/recordChanges';
 import type { Customer } from '../../../domain/records';
-import type { Subject } from '../../../stores/followUpSheets';
+import type { FollowUpWithCustomer } from '../../../stores/followUpSheets';
 
 const at = new Date(0).toISOString();
 const nobody: WriteContext = { business: { id: '', country: '', taxPercent: '0' }, userId: '', at, newId: () => '' };
@@ -15,7 +15,7 @@ const customer: Customer = {
 };
 
 /** What a kept sheet is drawn for while it is out of sight, so that it holds nobody's name or note. */
-export const BLANK_SUBJECT: Subject = {
+export const BLANK_FOLLOW_UP: FollowUpWithCustomer = {
   customer,
   followUp: newFollowUp({ id: '', customerId: '', dueAt: at, channel: 'call' }, customer, nobody),
 };

@@ -6,7 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Tappable } from '../../../components/Tappable';
 import { SPACE } from '../../../utils/designTokens';
 
-export function DoneFold({ count, open, onToggle }: { count: number; open: boolean; onToggle: () => void }): ReactElement {
+export function DoneTodayToggle({ count, open, onToggle }: { count: number; open: boolean; onToggle: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   return (
     <Tappable aria-expanded={open} onPress={onToggle} style={styles.line}>

@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { linksOf } from '../../../domain/followUps/inquiryWork';
-import type { LooseEnd } from '../../../domain/followUps/settlement';
-import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpWords';
+import type { SettlementItem } from '../../../domain/followUps/settlement';
+import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
 import { joinWithDots, showDay } from '../../../utils/displayFormats';
 import { quotationReference } from '../../../utils/quotationLabels';
 import { ChoiceRow } from './ChoiceRow';
 
-export function LooseEndRow({ end, onPress }: { end: LooseEnd; onPress: () => void }): ReactElement {
+export function SettlementItemRow({ item, onPress }: { item: SettlementItem; onPress: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const showMoney = useAmountFormat();
-  const about = useLinksText(linksOf('projectId' in end.record ? end.record : {}));
-  const assignee = useAssigneeText(end.action === 'cancel' ? end.record.assignedUserId : undefined);
+  const about = useLinksText(linksOf('projectId' in item.record ? item.record : {}));
+  const assignee = useAssigneeText(item.action === 'cancel' ? item.record.assignedUserId : undefined);
   const words = (): { label: string; hint?: string } => {
-    const { action, record } = end;
+    const { action, record } = item;
     if (action === 'reject')
       return { label: t('settle.reject', { quotation: quotationReference(record) }), hint: joinWithDots(showMoney(record.total), about) };
     if (action === 'cancel')
@@ -24,5 +24,5 @@ export function LooseEndRow({ end, onPress }: { end: LooseEnd; onPress: () => vo
       };
     return { label: t(`settle.${action}`, { project: record.name }) };
   };
-  return <ChoiceRow role="checkbox" {...words()} chosen={end.ticked} onPress={onPress} />;
+  return <ChoiceRow role="checkbox" {...words()} chosen={item.ticked} onPress={onPress} />;
 }

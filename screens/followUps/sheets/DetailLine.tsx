@@ -6,7 +6,7 @@ import { Row } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { SPACE } from '../../../utils/designTokens';
 
-interface BriefingLineProps {
+interface DetailLineProps {
   icon: IconName;
   text: string;
   /** A chevron, unless given. */
@@ -14,7 +14,7 @@ interface BriefingLineProps {
   onPress?: () => void;
 }
 
-export function BriefingLine({ icon, text, trailing, onPress }: BriefingLineProps): ReactElement {
+export function DetailLine({ icon, text, trailing, onPress }: DetailLineProps): ReactElement {
   const content = (
     <>
       <Icon name={icon} size={20} />
