@@ -22,7 +22,7 @@ import {
   startMorning,
   withFollowUp,
   withSentQuotation,
-} from './morning';
+} from './followUpScreens';
 
 test('C1: chip and note are optional, and the next one starts on for tomorrow', async ({ page, shop }) => {
   await withFollowUp(shop.priya, 'Anita Rao', at(0, '10:30'));

@@ -1,6 +1,6 @@
 // The common sheets keep their views between openings.
 import { expect, test } from '../support/fixtures';
-import { at, button, chip, sheet, startMorning, withFollowUp } from './morning';
+import { at, button, chip, sheet, startMorning, withFollowUp } from './followUpScreens';
 
 test('a sheet carries nothing over to the next customer, and holds nothing once closed', async ({ page, shop }) => {
   await page.setViewportSize({ width: 320, height: 480 });

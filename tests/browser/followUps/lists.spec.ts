@@ -19,7 +19,7 @@ import {
   startMorning,
   withFollowUp,
   withSentQuotation,
-} from './morning';
+} from './followUpScreens';
 
 test('L1, L2: three lists in due order, with counts that roll over at midnight', async ({ page, shop }) => {
   const due = { Later: at(0, '17:00'), Late: at(0, '10:30'), Old: at(-3), Yesterday: at(-1, '23:59'), Tomorrow: at(1), Third: at(3) };
@@ -148,7 +148,7 @@ test('L5, N7: the dashboard’s “done today” opens only those, says so, and 
   await openTab(page, 'Dashboard');
   await page.getByRole('button', { name: /Priya Nair.*done|done.*Priya Nair/i }).click();
   await expect(page.getByText('Showing only what was done today')).toBeVisible();
-  await expect(button(page, /10:30 · Visit/)).toContainText('Anita Rao');
+  await expect(button(page, /10:30 · Visit/)).toHaveText([/Anita Rao/]);
   await expect(button(page, /^Done, /)).toHaveCount(0);
   await expectAccessible(page);
   await button(page, 'Show all').click();

@@ -23,7 +23,7 @@ import {
   weekdayNumber,
   withFollowUp,
   withSentQuotation,
-} from './morning';
+} from './followUpScreens';
 
 async function scheduleFromTab(page, name) {
   await button(page, 'Schedule').click();

@@ -21,7 +21,7 @@ import {
   timeline,
   withFollowUp,
   withSentQuotation,
-} from './morning';
+} from './followUpScreens';
 
 async function logOutcome(page, outcome) {
   await button(page, 'Log a contact').click();

@@ -18,7 +18,7 @@ import {
   startMorning,
   tapsFor,
   withFollowUp,
-} from './morning';
+} from './followUpScreens';
 
 const PENDING = { status: 'pending' };
 

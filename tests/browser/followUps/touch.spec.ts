@@ -3,7 +3,7 @@ import { openCustomer } from '../catalogue/catalogueSteps';
 import { signIn } from '../support/device';
 import { drag, fingerOn } from '../support/finger';
 import { expect, test } from '../support/fixtures';
-import { at, button, chip, listTab, question, row, sheet, startMorning, withFollowUp } from './morning';
+import { at, button, chip, listTab, question, row, sheet, startMorning, withFollowUp } from './followUpScreens';
 
 const placeOf = async target => {
   const { x, y } = await target.boundingBox();

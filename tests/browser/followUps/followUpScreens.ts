@@ -1,4 +1,4 @@
-// A salesperson's morning. The phone's clock stands at 11:00 yesterday, so no test depends on when it runs,
+// The phone's clock stands at 11:00 yesterday, so no test depends on when it runs,
 // and the server, which never accepts a completion from the future, takes its times as they are.
 import { TZDate } from '@date-fns/tz';
 import { expect, type Locator, type Page } from '@playwright/test';
@@ -25,8 +25,9 @@ export async function startMorning(page: Page, person, clock = '11:00'): Promise
   await expect(listTab(page, 'Today')).toBeVisible();
 }
 
-/** Lets the phone's once-a-minute sync come round. */
-export const nextSync = (page: Page): Promise<void> => page.clock.fastForward('01:05');
+/** Lets the phone's once-a-minute sync begin. Its minute starts only when the one before has ended. */
+export const nextSync = (page: Page): Promise<void> =>
+  expect(() => Promise.all([page.waitForRequest(/\/sync\?/, { timeout: 3_000 }), page.clock.fastForward('01:05')])).toPass();
 
 export async function withFollowUp(person, name: string, dueAt: Date, fields = {}) {
   const customer = await person.addCustomer({ name });

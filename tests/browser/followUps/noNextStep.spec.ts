@@ -11,7 +11,7 @@ import {
   tapsFor,
   withFollowUp,
   withSentQuotation,
-} from './morning';
+} from './followUpScreens';
 
 test('N1: an inquiry with no next step is listed, and schedules in 2 taps', async ({ page, shop }) => {
   await shop.priya.addCustomer({ name: 'Silent Shah' });

@@ -18,7 +18,7 @@ import {
   tick,
   withFollowUp,
   withSentQuotation,
-} from './morning';
+} from './followUpScreens';
 
 test('L4, L10: a row’s Message uses the app chosen last, with the text that fits', async ({ page, shop }) => {
   const { customer } = await withFollowUp(shop.priya, 'Rao & Sons #1', at(0, '10:30'), { channel: 'message' });
