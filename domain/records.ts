@@ -206,6 +206,7 @@ const completionSchema = z.object({
       receivedAt: instant,
       nextId: id.nullable(),
       wasCancelled: z.boolean(),
+      channelBefore: z.enum(CHANNELS).optional().describe('Given if the contact was made another way than planned'),
     })
     .describe('What it takes to undo this completion alone'),
 });

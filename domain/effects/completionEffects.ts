@@ -2,7 +2,15 @@
 import { refusals } from '../../locales/en/refusals';
 import { isOwner } from '../access';
 import type { CompletionAnswer, WriteAnswer } from '../answers';
-import { cancelled, completed, completionsOf, namedCompletion, newFollowUp, withCompletions } from '../followUps/transitions';
+import {
+  cancelled,
+  completed,
+  completionsOf,
+  namedCompletion,
+  newFollowUp,
+  withCompletions,
+  withoutCompletion,
+} from '../followUps/transitions';
 import { withFields } from '../recordChanges';
 import type { Completion, Customer, FollowUp } from '../records';
 import { conflictError, forbidden } from '../Refusal';
@@ -82,7 +90,7 @@ export function completeFollowUp(context: EffectContext, id: string, request: Co
       earlierSuccessor: null,
     };
   }
-  const contacted = withFields(before, { channel: request.channel, ...checkedLinks(context, before.customerId, request, before) });
+  const contacted = withFields(before, checkedLinks(context, before.customerId, request, before));
   const item = context.records.save(
     'followUps',
     completed(contacted, request, context, ownTime(context, request.completedAt, before.scheduledAt))
@@ -150,7 +158,7 @@ export function undoCompletion(context: EffectContext, id: string, { completedAt
   }
 
   undoNextStep(context, undone, standing, successors);
-  const rest = withCompletions(before, standing);
+  const rest = withoutCompletion(before, undone);
   // A logged contact was never pending, and a withdrawn successor would give its predecessor a second one.
   const staysClosed = before.logged || before.withdrawn || undone.undoInfo.wasCancelled;
   const followUp =

@@ -51,7 +51,7 @@ export function completed(
   context: WriteContext,
   completedAt = request.completedAt ?? context.at
 ): FollowUp {
-  const { result = null, outcome = null, lostReason = null, next } = request;
+  const { result = null, outcome = null, lostReason = null, channel = followUp.channel, next } = request;
   const wasCancelled = followUp.status === 'cancelled' || !!followUp.undoInfo?.wasCancelled;
   const undoInfo = { requestedAt: request.completedAt ?? completedAt, receivedAt: context.at, nextId: next?.id ?? null, wasCancelled };
   const completion = {
@@ -60,9 +60,21 @@ export function completed(
     lostReason: result === 'not_interested' ? lostReason : null,
     completedAt,
     completedBy: context.userId,
-    undoInfo,
+    undoInfo: channel === followUp.channel ? undoInfo : { ...undoInfo, channelBefore: followUp.channel },
   };
-  return withCompletions(followUp, [...completionsOf(followUp), completion]);
+  return withCompletions({ ...followUp, channel }, [...completionsOf(followUp), completion]);
+}
+
+/** The channel goes back to what it was. If a later completion stands, it does so once that one is undone too. */
+export function withoutCompletion(followUp: FollowUp, { undoInfo }: Completion): FollowUp {
+  const completions = completionsOf(followUp);
+  const index = completions.findIndex(each => each.undoInfo === undoInfo);
+  const standing = completions.filter((_, place) => place !== index);
+  const { channelBefore } = undoInfo;
+  const later = standing[index];
+  if (!later) return withCompletions({ ...followUp, channel: channelBefore ?? followUp.channel }, standing);
+  if (channelBefore) standing[index] = { ...later, undoInfo: { ...later.undoInfo, channelBefore } };
+  return withCompletions(followUp, standing);
 }
 
 /** By its time as stored or as sent; the last to arrive if none is given. */

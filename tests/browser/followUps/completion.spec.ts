@@ -120,6 +120,17 @@ test('S8: unticking the planned one leaves it as the next step, and a colleagueâ
   await expectOnServer(shop.priya, { status: 'pending' }, [{ id: followUp.id }]);
 });
 
+test('S8, C5: undoing an inbound call brings back the visit that it stood in for', async ({ page, shop }) => {
+  const { followUp } = await withFollowUp(shop.priya, 'Anita Rao', at(3), { channel: 'visit' });
+  await startMorning(page, shop.priya);
+  await openCustomer(page, 'Anita Rao');
+  await button(page, 'Log a contact').click();
+  await button(sheet(page), 'Save').click();
+  await expectOnServer(shop.priya, { status: 'done' }, [{ id: followUp.id, channel: 'call' }]);
+  await button(timeline(page), 'Undo').click();
+  await expectOnServer(shop.priya, { status: 'pending' }, [{ id: followUp.id, channel: 'visit' }]);
+});
+
 test('C10: the author corrects a note offline, and the timeline keeps the earlier words; a colleagueâ€™s is not theirs to correct', async ({
   page,
   shop,
