@@ -29,8 +29,11 @@ export const showDay = (moment: Moment): string => format(toDate(moment), isThis
 export const showDate = (moment: Moment): string => format(toDate(moment), 'd MMM yyyy');
 /** Thu 7 Jan, 10:30 */
 export const showDayAndTime = (moment: Moment): string => `${showDay(moment)}, ${showTime(moment)}`;
-/** For a narrow place, where a line would otherwise break between "5:15" and "pm". */
-export const withWholeTimes = (text: string): string => text.replace(/(\d) (?=[ap]m\b)/g, `$1${NO_BREAK}`);
+/** For a narrow place, where a line would otherwise break inside "5:15 pm" or "Thu 7 Jan". */
+export const withWholeTimes = (text: string): string =>
+  text
+    .replace(/(\d) (?=[ap]m\b)/g, `$1${NO_BREAK}`)
+    .replace(/\b([A-Z][a-z]{2}) (\d\d?) (?=[A-Z][a-z]{2}\b)/g, `$1${NO_BREAK}$2${NO_BREAK}`);
 /** Thursday */
 export const showWeekday = (moment: Moment): string => format(toDate(moment), 'EEEE');
 

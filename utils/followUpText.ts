@@ -6,7 +6,7 @@ import { statusOn } from '../domain/quotationStatus';
 import type { Customer, FollowUp, Quotation } from '../domain/records';
 import type { Channel } from '../domain/vocabulary';
 import { i18next } from '../locales/i18n';
-import { joinWithDots, showDay, showDayAndTime } from './displayFormats';
+import { joinWithDots, showDay, showDayAndTime, withWholeTimes } from './displayFormats';
 import { quotationReference } from './quotationLabels';
 
 export const channelName = (channel: Channel): string => i18next.t(`channel.${channel}`);
@@ -35,7 +35,7 @@ export const quoted = (note: string): string => i18next.t('followUps:row.note', 
 
 export function validityText(quotation: Quotation, today: string): string {
   const status = statusOn(quotation, today);
-  const day = showDay(quotation.validUntil);
+  const day = withWholeTimes(showDay(quotation.validUntil));
   if (status === 'expired') return i18next.t('followUps:row.ended', { day });
   if (status !== 'sent') return i18next.t(`quotationStatus.${status}`);
   return quotation.validUntil === today ? i18next.t('followUps:row.endsToday') : i18next.t('followUps:row.ends', { day });

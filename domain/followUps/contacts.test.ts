@@ -1,4 +1,4 @@
-import { BLANK_CONTACT_FORM, restoredContactForm } from './contacts';
+import { BLANK_CONTACT_FORM, contactOf, restoredContactForm } from './contacts';
 import { NO_LINKS } from './inquiryWork';
 
 const NOW = new Date(2027, 0, 11, 14, 30);
@@ -26,4 +26,12 @@ test.each([
 
 test('C6: coming back from a call overrides the channel of a sheet left unsaved', () => {
   expect(restored({ channel: 'visit' }, { channel: 'call' })).toEqual(TYPED);
+});
+
+test.each([
+  ['2027-01-11', 'visit'],
+  ['2027-01-08', 'call'],
+])('S8: with a visit planned for 2027-01-11, a contact logged on %s starts as a %s', (today, channel) => {
+  const pending = [{ channel: 'visit', dueAt: NOW.toISOString(), assignedUserId: 'priya' }];
+  expect(contactOf(BLANK_CONTACT_FORM, { customer: {} }, { ...WORK, pending }, 'priya', today).channel).toBe(channel);
 });

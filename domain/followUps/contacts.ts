@@ -67,16 +67,17 @@ export interface Contact {
   assignedUserId: string;
 }
 
-export function contactOf(form: ContactForm, origin: ContactOrigin, work: InquiryWork, userId: string): Contact {
+export function contactOf(form: ContactForm, origin: ContactOrigin, work: InquiryWork, userId: string, today: string): Contact {
   const { customer, followUp, links = {} } = origin;
   const planned = followUp ? undefined : plannedFollowUp(work.pending, userId, links.quotationId);
   const completes = followUp ?? ((form.completesPlanned ?? planned?.assignedUserId === userId) ? planned : undefined);
   // A planned follow-up that stays is the next step already.
   const hasNextStep = !!planned && !completes;
+  const isExpectedVisit = planned?.channel === 'visit' && asDay(planned.dueAt) === today;
   return {
     planned,
     completes,
-    channel: form.channel ?? origin.channel ?? followUp?.channel ?? 'call',
+    channel: form.channel ?? origin.channel ?? followUp?.channel ?? (isExpectedVisit ? 'visit' : 'call'),
     links: form.links ?? (completes && hasLinks(completes) ? linksOf(completes) : linksOrDefault(links, work)),
     wantsNext: form.wantsNext ?? (!closesInquiry(form.result) && !hasNextStep),
     plan: form.plan ?? planAfter(form.result, customer.noAnswerRun) ?? DEFAULT_PLAN,

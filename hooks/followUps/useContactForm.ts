@@ -16,6 +16,7 @@ import { completionRequest, followUpCreate } from '../../domain/requests/followU
 import { i18next } from '../../locales/i18n';
 import { afterPaint } from '../../utils/afterPaint';
 import { newId } from '../../utils/newId';
+import { useToday } from '../app/useClock';
 import { useFormSubmit } from '../forms/useFormSubmit';
 import { useLocalRecords } from '../records/useLocalRecords';
 import { useAfterCompletion } from './useAfterCompletion';
@@ -59,7 +60,7 @@ export function useContactForm(origin: ContactOrigin, onSaved: () => void): Cont
     key: `completion:${(followUp ?? customer).id}`,
     restore: stored => restoredContactForm(stored, origin, work, new Date()),
   });
-  const contact = contactOf(fields.values, origin, work, userId);
+  const contact = contactOf(fields.values, origin, work, userId, useToday());
   const appointment = useAppointment(contact.plan, useCalendar(contact.assignedUserId, contact.completes?.id), contact.links.quotationId);
 
   const { submit, failure } = useFormSubmit(form, async values => {

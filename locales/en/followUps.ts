@@ -88,7 +88,7 @@ export const followUps = {
     span: '{{from}} to {{to}}',
   },
   plan: {
-    channel: 'How',
+    channel: 'Follow up by',
     purpose: 'Purpose (optional)',
     purposeExample: 'Such as: confirm the kitchen shade',
     assignee: 'Assignee',

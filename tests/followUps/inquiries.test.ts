@@ -61,7 +61,7 @@ async function workTheInquiries(seed) {
     const choices = oneIn(4) ? { completesPlanned: dice.pick([null, true, false]), wantsNext: dice.pick([null, true, false]) } : {};
     const form = { ...BLANK_CONTACT_FORM, result, lostReason: dice.pick(LOST_REASONS), ...choices };
     const before = workOf(customerId);
-    const made = contactOf(form, origin, before, user.id);
+    const made = contactOf(form, origin, before, user.id, asDay(now()));
     const bookings = bookingsOf(pendingFollowUps(records().followUps), made.assignedUserId, new Set());
     const dueAt = made.wantsNext ? appointmentFor(made.plan, { now: now(), hours: records().business, bookings }).at.toISOString() : null;
     const writes = contactWrites(form, made, customerId, { completedAt: now().toISOString(), dueAt, newId: dice.id });

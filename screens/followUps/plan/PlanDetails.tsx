@@ -35,7 +35,7 @@ export function PlanDetails({
   const { t } = useTranslation('followUps');
   return (
     <Column gap="ms">
-      <ChannelChips label={t('plan.channel')} value={channel} onChange={onChannel} />
+      <ChannelChips hideLabel={false} label={t('plan.channel')} value={channel} onChange={onChannel} />
       <TextField label={t('plan.purpose')} placeholder={t('plan.purposeExample')} {...purpose} />
       <LinkChips work={work} value={links} onChange={chosen => onChange({ links: chosen })} />
       <AssigneeChips customer={customer} value={assignedUserId} onChange={id => onChange({ assignedUserId: id })} />

@@ -42,7 +42,7 @@ export function PlanSummary({ channel, appointment: { at, remarks, isPast }, det
         )}
       </Row>
       {(isPast ? [t('when.past')] : remarks).map(remark => (
-        <AppText key={remark} variant="detail" color={isPast ? 'danger' : 'warning'} numberOfLines={3}>
+        <AppText key={remark} variant="detail" color={isPast ? 'danger' : 'warning'} role={isPast ? 'alert' : undefined} numberOfLines={3}>
           {remark}
         </AppText>
       ))}

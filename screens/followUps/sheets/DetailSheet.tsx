@@ -96,7 +96,7 @@ export function DetailSheet({ followUp, customer, onClose }: FollowUpWithCustome
         )}
         <DetailLine
           icon="person-outline"
-          text={[customer.phone, otherNumber].filter(Boolean).join('\n')}
+          text={customer.phone}
           trailing={
             <ActionButton
               small
@@ -106,6 +106,7 @@ export function DetailSheet({ followUp, customer, onClose }: FollowUpWithCustome
             />
           }
         />
+        {!!otherNumber && <DetailLine icon="people-outline" text={otherNumber} />}
       </Column>
       <Row wrap>
         <ActionButton small grow variant="quiet" icon="edit" label={t('common:edit')} onPress={leaveFor(() => sheets.edit(id))} />

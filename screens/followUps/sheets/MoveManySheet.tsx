@@ -19,7 +19,7 @@ import { useWhoseText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
 import { i18next } from '../../../locales/i18n';
 import type { MoveManyRequest } from '../../../stores/followUpSheets';
-import { showDay, showTime, showWeekday } from '../../../utils/displayFormats';
+import { showDay, showTime, showWeekday, withWholeTimes } from '../../../utils/displayFormats';
 import { DayStrip } from '../plan/DayStrip';
 import { MoveChoices, type MoveChoice } from './MoveChoices';
 
@@ -28,7 +28,7 @@ function spanOf(moves: readonly Move[], afterDay = ', '): string | undefined {
   const [first, last] = [times[0], times.at(-1)];
   if (!first || !last) return undefined;
   const span = first === last ? showTime(first) : i18next.t('followUps:when.span', { from: showTime(first), to: showTime(last) });
-  return showDay(first) + afterDay + span;
+  return withWholeTimes(showDay(first) + afterDay + span);
 }
 
 export function MoveManySheet({ followUps, proposedDay, onMoved, onClose }: MoveManyRequest & { onClose: () => void }): ReactElement {
@@ -71,7 +71,7 @@ export function MoveManySheet({ followUps, proposedDay, onMoved, onClose }: Move
       footer={
         <>
           <Notice tone="danger" message={failure} />
-          <AppText variant="strong" color={moves.length ? 'text' : 'danger'} aria-live="polite">
+          <AppText variant="strong" color={moves.length ? 'text' : 'danger'} role={moves.length ? undefined : 'alert'} aria-live="polite">
             {spanOf(moves) ?? t('when.noSlot')}
           </AppText>
           {!!remark && (

@@ -10,7 +10,7 @@ import { useFollowUpSaves, useIsFinished } from '../../../hooks/followUps/useFol
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
 import type { FollowUpWithCustomer } from '../../../stores/followUpSheets';
-import { joinWithDots, showDayAndTime } from '../../../utils/displayFormats';
+import { joinWithDots, showDayAndTime, withWholeTimes } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
 import { PlanSummary } from '../plan/PlanSummary';
 import { TimeControl } from '../plan/TimeControl';
@@ -45,7 +45,7 @@ export function MoveSheet({ followUp, customer, onClose }: FollowUpWithCustomer 
   return (
     <BottomSheet
       title={t('moving.title')}
-      subtitle={joinWithDots(customer.name, planText(followUp))}
+      subtitle={joinWithDots(customer.name, withWholeTimes(planText(followUp)))}
       onClose={onClose}
       footer={
         <>

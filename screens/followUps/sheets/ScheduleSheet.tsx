@@ -5,7 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useScheduleForm, type ScheduleOrigin } from '../../../hooks/followUps/useScheduleForm';
-import { joinWithDots } from '../../../utils/displayFormats';
+import { joinWithDots, withWholeTimes } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
 import { PlanDetails } from '../plan/PlanDetails';
 import { PlanSummary } from '../plan/PlanSummary';
@@ -49,7 +49,7 @@ export function ScheduleSheet({ onClose, ...origin }: ScheduleOrigin & { onClose
       {existing && (
         <Notice
           icon="event-repeat"
-          message={t('scheduling.existing', { what: joinWithDots(planText(existing), existing.purpose, existingFor) })}
+          message={t('scheduling.existing', { what: joinWithDots(withWholeTimes(planText(existing)), existing.purpose, existingFor) })}
           action={isRefused ? undefined : { label: t('scheduling.moveExisting'), onPress: moveExisting }}
         />
       )}

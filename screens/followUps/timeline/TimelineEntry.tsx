@@ -8,7 +8,7 @@ import type { IconName } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
 import { isCompletion, type TimelineItem } from '../../../domain/followUps/timeline';
 import { SPACE, type Tone } from '../../../utils/designTokens';
-import { joinWithDots, showDayAndTime } from '../../../utils/displayFormats';
+import { joinWithDots, showDayAndTime, withWholeTimes } from '../../../utils/displayFormats';
 import { quoted } from '../../../utils/followUpText';
 import { entryLines, entryTitle, titledEvent, type TitledEvent } from './entryText';
 
@@ -44,7 +44,7 @@ export function TimelineEntry({ entry, note, isNoteEdited, isUndone, onUndo, onC
       <Avatar icon={icon} tone={tone} />
       <Column fill gap="none">
         <AppText variant="label" color={isUndone ? 'muted' : 'text'} style={isUndone && styles.struck}>
-          {entryTitle(entry)}
+          {withWholeTimes(entryTitle(entry))}
         </AppText>
         {!!note && (
           <AppText variant="detail" color={isUndone ? 'muted' : 'text'} selectable>
@@ -57,7 +57,12 @@ export function TimelineEntry({ entry, note, isNoteEdited, isUndone, onUndo, onC
           </AppText>
         ))}
         <AppText variant="detail" color="muted">
-          {joinWithDots(entry.userName, showDayAndTime(at), isNoteEdited && t('timeline.noteEdited'), isUndone && t('timeline.undone'))}
+          {joinWithDots(
+            entry.userName,
+            withWholeTimes(showDayAndTime(at)),
+            isNoteEdited && t('timeline.noteEdited'),
+            isUndone && t('timeline.undone')
+          )}
         </AppText>
         {(onUndo ?? onCorrect) && (
           <Row wrap style={styles.actions}>
