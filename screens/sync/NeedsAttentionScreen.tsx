@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,9 +9,11 @@ import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
 import { useSyncState } from '../../hooks/sync/useSyncState';
 import { useUnsentWrites, type QueuedWrite, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
+import { SPACE } from '../../utils/designTokens';
 import { failureMessage } from '../../utils/failures';
 import { FixSheet } from './FixSheet';
 import { RefusedWriteCard } from './RefusedWriteCard';
+import { useReportInView } from './screenInView';
 import { WaitingWriteRow } from './WaitingWriteRow';
 
 type Item = { id: string } & (
@@ -25,6 +28,7 @@ export function NeedsAttentionScreen(): ReactElement {
   const { needsAttention, sendable } = useUnsentWrites();
   const { online, error, syncing, syncNow } = useSyncState();
   const [fixing, setFixing] = useState<RefusedWrite | null>(null);
+  useReportInView('NeedsAttention');
 
   const items = useMemo(() => {
     const refused = needsAttention.map((each): Item => ({ id: each.refused.key, type: 'refused', refusedWrite: each }));
@@ -44,20 +48,27 @@ export function NeedsAttentionScreen(): ReactElement {
   }, []);
 
   const trouble = online ? error && failureMessage(error) : t('offline');
+  const header = trouble ? (
+    <View style={styles.header}>
+      <Notice tone={online ? 'warning' : 'muted'} icon={online ? undefined : 'cloud-off'} message={trouble} />
+    </View>
+  ) : undefined;
   return (
     <Page
       fixed
       title={t('title')}
-      top={trouble && <Notice tone={online ? 'warning' : 'muted'} icon={online ? undefined : 'cloud-off'} message={trouble} />}
       footer={<ActionButton variant="tonal" icon="sync" label={t('syncNow')} busy={syncing} onPress={() => void syncNow()} />}
     >
       <RecordList
         items={items}
         renderRow={renderRow}
         getItemType={typeOf}
+        header={header}
         empty={<EmptyState icon="cloud-done" title={t('empty.title')} message={t('empty.message')} />}
       />
       {fixing && <FixSheet item={fixing} onClose={() => setFixing(null)} />}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: SPACE.sm } });

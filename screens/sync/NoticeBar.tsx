@@ -11,11 +11,11 @@ import { Tappable } from '../../components/Tappable';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { useSyncNotices } from '../../hooks/sync/useSyncNotices';
 import { SPACE } from '../../utils/designTokens';
-import { useNoticesInView } from './noticesInView';
 import { noticeText, offersSchedule } from './noticeText';
+import { useIsScreenInView } from './screenInView';
 import { useOpenOnce } from './useOpenOnce';
 
-const LINES_OF_ONE = 5;
+const LINES = { whole: 5, preview: 2 };
 
 /** One notice is spelled out, and several are counted and named. Either way, a tap opens them all. */
 export function NoticeBar(): ReactElement | null {
@@ -23,7 +23,7 @@ export function NoticeBar(): ReactElement | null {
   const { notices, dismiss } = useSyncNotices();
   const staff = useLocalRecords(all => all.staff);
   const openNotices = useOpenOnce('Notices');
-  const isListInView = useNoticesInView();
+  const isListInView = useIsScreenInView('Notices');
   const tints = useTints();
   const only = notices.length === 1 ? notices[0] : undefined;
   const subjects = [...new Set(notices.map(({ subject }) => subject).filter(Boolean))].reverse().join(', ');
@@ -37,7 +37,7 @@ export function NoticeBar(): ReactElement | null {
     <Row role="status" gap="none" style={tints.primary}>
       <Tappable aria-label={text} onPress={openNotices} style={styles.message}>
         <Icon name="info-outline" size={18} color="primary" />
-        <AppText variant="detail" numberOfLines={only ? LINES_OF_ONE : 1} style={styles.text}>
+        <AppText variant="detail" numberOfLines={isComplete ? LINES.whole : LINES.preview} style={styles.text}>
           {text}
         </AppText>
         {!isComplete && <Icon name="chevron-right" size={18} color="primary" />}

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
@@ -8,21 +7,16 @@ import { RecordList } from '../../components/RecordList';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useSyncNotices, type SyncNotice } from '../../hooks/sync/useSyncNotices';
 import { NoticeCard } from './NoticeCard';
-import { useNoticesInView } from './noticesInView';
+import { useReportInView } from './screenInView';
 
 const renderRow = (notice: SyncNotice): ReactElement => <NoticeCard notice={notice} />;
-
-function hideBar(): () => void {
-  useNoticesInView.setState(true, true);
-  return () => useNoticesInView.setState(false, true);
-}
 
 export function NoticesScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const { notices, dismiss } = useSyncNotices();
   const { back } = useAppNavigation();
   const newestFirst = useMemo(() => [...notices].reverse(), [notices]);
-  useFocusEffect(hideBar);
+  useReportInView('Notices');
   const dismissAll = (): void => {
     dismiss(notices);
     back();

@@ -11,6 +11,7 @@ import { useSyncState } from '../../hooks/sync/useSyncState';
 import { SPACE } from '../../utils/designTokens';
 import { joinWithDots } from '../../utils/displayFormats';
 import { StorageFailure } from '../../utils/failures';
+import { useIsScreenInView } from './screenInView';
 import { useOpenOnce } from './useOpenOnce';
 
 /** The app's one indicator of the connection. It draws nothing while all is well, and is a button only when a tap is needed. */
@@ -20,6 +21,8 @@ export function SyncStatusBar(): ReactElement | null {
   const openUnsentWork = useOpenOnce('NeedsAttention');
   const tints = useTints();
   const palette = usePalette();
+  const isListInView = useIsScreenInView('NeedsAttention');
+  if (isListInView) return null;
 
   if (attentionCount) {
     const label = joinWithDots(!online && t('strip.offline'), t('strip.attention', { count: attentionCount }));

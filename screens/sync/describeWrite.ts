@@ -85,7 +85,9 @@ export function typedValues(write: Write, localRecords: LocalRecords): TypedValu
     ...entry('result', fieldNames.result, word),
     ...entry('channel', fieldNames.channel, word),
     ...entry('dueAt', fieldNames.dueAt, showDayAndTime),
-    ...Object.entries(TEXT_FIELDS).flatMap(([name, label]) => entry(name, label)),
+    ...Object.entries(TEXT_FIELDS).flatMap(([name, label]) =>
+      entry(name, label, (text: string) => (name.endsWith('Percent') ? `${text}%` : text))
+    ),
     ...entry('type', fieldNames.type, (type: CustomerType) =>
       type === 'walk_in' && write.action === 'create' ? undefined : customers.type[type]
     ),

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { phone } from '../../tests/phone/fakePhone';
-import { restartApp, setAppState, setConnected, startApp, syncNow, withServer } from '../../tests/phone/startApp';
+import { press, restartApp, runningServices, setAppState, setConnected, startApp, syncNow, withServer } from '../../tests/phone/startApp';
+import { walkIn } from '../../tests/sync/writes';
 
 const backend = withServer();
-const press = async (role: string, name: string | RegExp) => fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 
 test('a walk-in saved offline outlives a restart, is refused on reconnect, and goes through once fixed', async () => {
   const { priya, rahul } = await backend.openShop();
@@ -37,4 +37,29 @@ test('R11: work assigned while the app is in the background is told on its retur
   await syncNow();
   await setAppState('active');
   expect(await screen.findByText('Vikram Shah is now your customer.')).toBeTruthy();
+});
+
+test('tabs that are out of view fetch nothing after a save, and each catches up when it is opened', async () => {
+  const { priya } = await backend.openShop();
+  await priya.addCustomer();
+  const requestOfTab = { Dashboard: /^GET \/dashboard/, Quotations: /^GET \/quotations/, Customers: /^GET .*\/timeline/ };
+  const fetched = (tab: string) => waitFor(() => expect(phone.requests).toContainEqual(expect.stringMatching(requestOfTab[tab])));
+  await startApp(priya);
+  for (const tab of Object.keys(requestOfTab)) {
+    await press('tab', new RegExp(`^${tab}`));
+    if (tab === 'Customers') await press('button', /Anita Rao/);
+    await fetched(tab);
+  }
+  await press('tab', /^More/);
+  await syncNow();
+  phone.requests.length = 0;
+  await act(() => runningServices().session.current.save(walkIn()));
+  await syncNow();
+  expect(await priya.list('/customers')).toHaveLength(2);
+  expect(phone.requests.filter(request => /^GET (?!\/sync)/.test(request))).toEqual([]);
+
+  for (const tab of Object.keys(requestOfTab)) {
+    await press('tab', new RegExp(`^${tab}`));
+    await fetched(tab);
+  }
 });

@@ -1,9 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { ScreenName } from '../../utils/screenParams/screens';
+import type { SyncScreenName } from './screenInView';
 
 /** For a bar that can be tapped from any screen: it navigates where a push would stack up copies. */
-export function useOpenOnce(name: Extract<ScreenName, 'NeedsAttention' | 'Notices'>): () => void {
+export function useOpenOnce(name: SyncScreenName): () => void {
   const navigation = useNavigation();
   return useCallback(() => navigation.dispatch(CommonActions.navigate(name)), [navigation, name]);
 }
