@@ -7,17 +7,22 @@ class YieldingSqliteDriver extends SqliteDriver {
   /** When the first statement of this turn of the event loop began. */
   private turnBeganAt: number | null = null;
 
-  override async acquireConnection(): Promise<DatabaseConnection> {
-    while (this.turnBeganAt !== null && performance.now() - this.turnBeganAt > LONGEST_TURN_MS) {
-      // The second turn lets requests that were read during the first go ahead.
-      await nextTurn();
-      await nextTurn();
-    }
+  override acquireConnection(): Promise<DatabaseConnection> {
     if (this.turnBeganAt === null) {
       this.turnBeganAt = performance.now();
       setImmediate(() => (this.turnBeganAt = null));
     }
     return super.acquireConnection();
+  }
+
+  /** It is the request that used up the turn that waits, and not those that arrived meanwhile. */
+  override async releaseConnection(): Promise<void> {
+    await super.releaseConnection();
+    if (this.turnBeganAt === null || performance.now() - this.turnBeganAt < LONGEST_TURN_MS) return;
+    this.turnBeganAt = null;
+    // Two, so that the sockets are read in between wherever in the loop this began.
+    await nextTurn();
+    await nextTurn();
   }
 }
 

@@ -1,4 +1,5 @@
 import { mkdtempSync, rmSync } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -45,12 +46,18 @@ test('a write that fails after others is judged by what they stored, and each of
   expect(committed()).toEqual(['a', 'b', 'c', 'd']);
 });
 
-test('a long run of reads lets other work in between its statements', async () => {
-  let [otherWorkRan, statements] = [false, 0];
-  setImmediate(() => (otherWorkRan = true));
-  const slow = sql`with recursive n(i) as (select 1 union all select i + 1 from n where i < 50000) select count(*) from n`;
-  for (; statements < 200 && !otherWorkRan; statements++) await slow.execute(store.sql);
-  expect(statements).toBeLessThan(200);
+test('a long run of reads lets another request’s statements in between', async () => {
+  let [isOtherDone, statements] = [false, 0];
+  const slow = sql`with recursive n(i) as (select 1 union all select i + 1 from n where i < 300000) select count(*) from n`;
+  async function otherRequest() {
+    await stat(folder);
+    for (const _statement of [1, 2, 3]) await sql`select 1`.execute(store.sql);
+    isOtherDone = true;
+  }
+  const other = otherRequest();
+  for (; statements < 50 && !isOtherDone; statements++) await slow.execute(store.sql);
+  await other;
+  expect(statements).toBeLessThan(50);
 });
 
 test('when the disk fills, exactly the writes that were answered are kept, and later ones work', async () => {

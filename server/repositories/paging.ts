@@ -6,7 +6,7 @@ const eb = expressionBuilder<Tables, 'customers'>();
 /** Bounds the memory that one answer takes, on the server and on a phone. */
 export const PAGE_CHARACTERS = 1_000_000;
 const BATCH_ROWS = 100;
-const SCANNED_ROWS = 10_000;
+const SCANNED_ROWS = 5_000;
 
 /** Ties are broken by id. */
 export interface Ordering {
@@ -44,8 +44,12 @@ export interface PageRequest {
   scanned?: Scan;
 }
 
+/** Past every row with that key. A page that starts here seeks in the index, where a condition would make SQLite start each batch over. */
+export const positionPast = (sortKey: Position['sortKey']): Position => ({ sortKey, id: '~' });
+
 export const stampedAfter = (since: number): Condition => eb('stamp', '>', since);
-export const stampedUpTo = (clock: number): Condition => eb('stamp', '<=', clock);
+/** Compared as an expression, so that it does not draw SQLite away from the page's own index and range. */
+export const stampedUpTo = (clock: number): Condition => eb(eb('stamp', '+', eb.lit(0)), '<=', clock);
 
 /** The rows after `after` and up to `last`, in order, with their positions. */
 function between<Table extends keyof Tables, Row>(
@@ -71,7 +75,10 @@ function between<Table extends keyof Tables, Row>(
 
 /** Where the part of the index that follows `after` ends. Undefined for the last part. */
 const endOfPart = (scanned: Scan, ordering: Ordering, after: Position | null): Promise<Position | undefined> =>
-  between(scanned, ordering, after).limit(1).offset(SCANNED_ROWS).executeTakeFirst();
+  between(scanned, ordering, after)
+    .limit(1)
+    .offset(SCANNED_ROWS - 1)
+    .executeTakeFirst();
 
 /** Reads in batches, since a document's length is not known until it has been read. */
 export async function readPage<Table extends keyof Tables, Row>(
@@ -97,8 +104,11 @@ export async function readPage<Table extends keyof Tables, Row>(
 }
 
 /** `query` selects nothing. */
-export async function countRows(query: Scan, { ordering, scanned }: Pick<PageRequest, 'ordering' | 'scanned'>): Promise<number> {
-  let [total, after]: [number, Position | null] = [0, null];
+export async function countRows(
+  query: Scan,
+  { ordering, scanned, after: start = null }: Pick<PageRequest, 'ordering' | 'scanned'> & { after?: Position | null }
+): Promise<number> {
+  let [total, after]: [number, Position | null] = [0, start];
   do {
     const last: Position | undefined = scanned && (await endOfPart(scanned, ordering, after));
     const part = between(query, ordering, after, last).clearSelect().clearOrderBy();

@@ -62,7 +62,8 @@ export function projectFilter(scope: ReadScope, query: Partial<ProjectQuery>): R
     ...given(query.status, status => eb('status', '=', status)),
     ...given(query.active, active => (active ? isActive : eb.not(isActive))),
   ];
-  return { kind: 'projects', conditions, ordering: { column: 'createdAt' } };
+  const scanned = query.customerId || query.status || query.active ? undefined : ofBusiness(scope, 'projects');
+  return { kind: 'projects', conditions, scanned, ordering: { column: 'createdAt' } };
 }
 
 export function productFilter(scope: ReadScope, query: Partial<ProductQuery>): RecordFilter<'products'> {

@@ -1,6 +1,6 @@
 import { expressionBuilder, sql as raw, type SelectQueryBuilder } from 'kysely';
 import type { RecordKind, RecordTypes } from '../../domain/records';
-import type { Condition, Tables } from '../database/tables';
+import type { Tables } from '../database/tables';
 import type { RecordFilter } from './recordFilters';
 import type { ReadScope } from './scope';
 
@@ -14,15 +14,6 @@ export function docsQuery(
 ): SelectQueryBuilder<Tables, RecordKind, { doc: string }> {
   const table = candidates ? (raw`${candidates}`.as(kind) as unknown as RecordKind) : kind;
   return sql.selectFrom(table).select('doc').where(eb.and(conditions));
-}
-
-export async function countRecords({ sql }: ReadScope, { kind, conditions }: Selection, ...more: Condition[]): Promise<number> {
-  const { count } = await sql
-    .selectFrom(kind)
-    .select(eb.fn.countAll<number>().as('count'))
-    .where(eb.and([...conditions, ...more]))
-    .executeTakeFirstOrThrow();
-  return count;
 }
 
 export async function filteredRecords<Kind extends RecordKind>(scope: ReadScope, filter: RecordFilter<Kind>): Promise<RecordTypes[Kind][]> {

@@ -1,8 +1,8 @@
-// The queries that GET /sync pages through, one after another. Each follows an index, so a page costs the same at any size.
+// The queries that GET /sync pages through, one after another. Each follows an index, and reads it once over all its pages.
 import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import { RECORD_KINDS, type RecordKind } from '../../domain/records';
 import type { Condition, Tables } from '../database/tables';
-import { BY_STAMP, countRows, stampedAfter, type Ordering, type Scan } from './paging';
+import { BY_STAMP, countRows, positionPast, stampedAfter, stampedUpTo, type Ordering, type Position, type Scan } from './paging';
 import { removalsQuery } from './removals';
 import { inScope, ofBusiness, type ReadScope } from './scope';
 
@@ -12,6 +12,8 @@ export interface SyncSource {
   /** A row without a `doc` is a removal. */
   query: SelectQueryBuilder<Tables, RecordKind, { doc?: string }>;
   ordering: Ordering;
+  /** Where its rows begin, if not at the start of the index. */
+  after?: Position;
   scanned?: Scan;
   /** Whether rows stop at the first page's clock. Customers do not, so that no record arrives without its customer. */
   stopsAtClock: boolean;
@@ -76,30 +78,34 @@ export function firstSyncSources(scope: ReadScope, { doneSince, validSince, acce
     ...(['products', 'customers', 'projects'] as const).map(kind => records(scope, kind, kind, BY_STAMP)),
     records(scope, 'draftQuotations', 'quotations', BY_CREATION, [isDraft]),
     records(scope, 'sentQuotations', 'quotations', BY_CREATION, [isSent], eb('validUntil', '>=', validSince)),
-    records(scope, 'acceptedQuotations', 'quotations', { column: 'acceptedAt' }, [isAcceptedLately]),
+    {
+      ...records(scope, 'acceptedQuotations', 'quotations', { column: 'acceptedAt' }, [eb('acceptedAt', 'is not', null)]),
+      after: { sortKey: acceptedSince, id: '' },
+    },
     linkedQuotations(pending, eb.or([isDraft, isSentAndValidSince(validSince), eb.and([eb('status', '=', 'accepted'), isAcceptedLately])])),
     pending,
-    records(scope, 'doneFollowUps', 'followUps', BY_STAMP, [stampedAfter(Date.parse(doneSince) - 1)], eb('completedAt', '>=', doneSince)),
+    {
+      ...records(scope, 'doneFollowUps', 'followUps', BY_STAMP, [], eb('completedAt', '>=', doneSince)),
+      after: positionPast(Date.parse(doneSince) - 1),
+    },
   ];
 }
 
 export function changeSources(scope: ReadScope, { validSince }: WorkingSetLimits, since: number): SyncSource[] {
-  const changed = stampedAfter(since);
   const removals = (kind: RecordKind): SyncSource => {
-    const query = removalsQuery(scope, kind).where(changed) as unknown as SyncSource['query'];
+    const query = removalsQuery(scope, kind) as unknown as SyncSource['query'];
     return { name: `removed.${kind}`, kind, query, ordering: BY_STAMP, stopsAtClock: true };
   };
   // Compared as an expression, so that SQLite reads the few changed rows and not every pending one.
-  const pending = records(scope, 'followUps', 'followUps', BY_STAMP, [changed], eb(eb.cast<string>('status', 'text'), '=', 'pending'));
+  const pending = records(scope, 'followUps', 'followUps', BY_STAMP, [], eb(eb.cast<string>('status', 'text'), '=', 'pending'));
   return [
-    ...RECORD_KINDS.map(kind => records(scope, kind, kind, BY_STAMP, [changed])),
-    linkedQuotations(pending, eb.or([changed, isDraft, isSentAndValidSince(validSince)])),
+    ...RECORD_KINDS.map(kind => records(scope, kind, kind, BY_STAMP)),
+    linkedQuotations(pending, eb.or([stampedAfter(since), isDraft, isSentAndValidSince(validSince)])),
     ...RECORD_KINDS.map(removals),
-  ];
+  ].map(source => ({ ...source, after: positionPast(since) }));
 }
 
-/** The stamp is compared as an expression, so that it does not lure SQLite away from the ordering's index. */
 export const rowsUpTo = ({ query, stopsAtClock }: SyncSource, clock: number): SyncSource['query'] =>
-  stopsAtClock ? query.where(eb(eb('stamp', '+', eb.lit(0)), '<=', clock)) : query;
+  stopsAtClock ? query.where(stampedUpTo(clock)) : query;
 
 export const countSource = (source: SyncSource): Promise<number> => countRows(source.query.clearSelect() as Scan, source);

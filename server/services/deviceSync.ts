@@ -41,7 +41,7 @@ async function fillPage(scope: ReadScope, sources: SyncSource[], start: Cursor, 
   for (const source of sources.slice(first)) {
     const { name: sourceName, kind, ordering, scanned } = source;
     if (!room.limit || room.characters <= 0) return { ...page, nextCursor: encodeCursor({ ...start, sourceName, after: null }) };
-    const after = sourceName === start.sourceName ? start.after : null;
+    const after = (sourceName === start.sourceName && start.after) || (source.after ?? null);
     const { rows, characters, next } = await readPage(rowsUpTo(source, start.clock), { ordering, scanned, after, ...room });
     for (const { id, doc } of rows) {
       if (doc) page.docs[kind].push(answeredDoc(scope, kind, doc));

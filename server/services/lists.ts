@@ -4,7 +4,16 @@ import type { ActivityQuery, PageQuery } from '../../domain/requests/listQueries
 import { instantOf } from '../calendar';
 import type { Tables } from '../database/tables';
 import { activitiesQuery, activitiesScanned, activityOf, NEWEST_FIRST } from '../repositories/activities';
-import { BY_STAMP, readPage, stampedAfter, stampedUpTo, type Ordering, type Position, type Scan } from '../repositories/paging';
+import {
+  BY_STAMP,
+  positionPast,
+  readPage,
+  stampedAfter,
+  stampedUpTo,
+  type Ordering,
+  type Position,
+  type Scan,
+} from '../repositories/paging';
 import type { RecordFilter } from '../repositories/recordFilters';
 import { docsQuery } from '../repositories/recordLists';
 import { removalsQuery } from '../repositories/removals';
@@ -40,11 +49,12 @@ export async function listAnswer<Table extends keyof Tables, Row>(
   { limit, cursor, updatedSince }: PageQuery
 ): Promise<string> {
   const since = updatedSince === undefined ? null : Date.parse(updatedSince);
-  const ordering = since !== null && kind ? BY_STAMP : usualOrdering;
-  const scanned = since !== null && kind ? ofBusiness(scope, kind).where(stampedAfter(since)) : usualScan;
-  const { clock, after } = cursor ? decodeCursor(cursor, () => ordering) : { clock: scope.clock, after: null };
-  const wanted = since === null ? query : query.where(stampedAfter(since)).where(stampedUpTo(clock));
-  const { rows, next } = await readPage(wanted, { ordering, after, limit, scanned });
+  const isByStamp = since !== null && kind !== undefined;
+  const [ordering, scanned] = isByStamp ? [BY_STAMP, ofBusiness(scope, kind)] : [usualOrdering, usualScan];
+  const start = { clock: scope.clock, after: isByStamp ? positionPast(since) : null };
+  const { clock, after } = cursor ? decodeCursor(cursor, () => ordering) : start;
+  const changed = since === null || isByStamp ? query : query.where(stampedAfter(since));
+  const { rows, next } = await readPage(since === null ? query : changed.where(stampedUpTo(clock)), { ordering, after, limit, scanned });
   return answerWithLists(
     { items: rows.map(toJson) },
     {

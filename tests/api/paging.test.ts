@@ -7,7 +7,7 @@ test.each([false, true])('a sparse query gives each row once across the parts of
   const { sql } = server.backend.store;
   await raw`create table numbers as with recursive n(i) as (select 1 union all select i + 1 from n where i < 25000)
     select i, i / 7 as stamp, cast(100000 + i as text) as id from n`.execute(sql);
-  const wanted = [1, 10_000, 10_001, 10_002, 14_999, 15_000, 15_001, 20_002, 20_003, 25_000];
+  const wanted = [1, 4_999, 5_000, 5_001, 15_000, 15_001, 15_002, 20_000, 20_001, 25_000];
   const scanned = sql.selectFrom('numbers');
   const query = scanned.where('i', 'in', wanted);
   const request = { ordering: { column: 'stamp', descending }, scanned };
