@@ -17,16 +17,16 @@ export interface Restored {
 const codeOf = (error: unknown): string => (error as NodeJS.ErrnoException).code ?? '';
 const isDamage = (error: unknown): boolean => /^SQLITE_(NOTADB|CORRUPT)/.test(codeOf(error));
 
-function copyIfSound(file: string, target: string): void {
+function copyIfValid(file: string, target: string): void {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new Error(`There is no file at ${file}.`);
-  const unsound = new Error(`${file} is not a Tile Sales backup, or is damaged. Nothing was changed.`);
+  const invalid = new Error(`${file} is not a Tile Sales backup, or is damaged. Nothing was changed.`);
   const backup = new Sqlite(file, { readonly: true });
   try {
     const isOurs = backup.prepare(`select 1 from sqlite_master where name = 'serverFacts'`).get();
-    if (!isOurs || backup.pragma('integrity_check', { simple: true }) !== 'ok') throw unsound;
+    if (!isOurs || backup.pragma('integrity_check', { simple: true }) !== 'ok') throw invalid;
     copyDatabase(backup, target);
   } catch (error) {
-    throw isDamage(error) ? unsound : error;
+    throw isDamage(error) ? invalid : error;
   } finally {
     backup.close();
   }
@@ -86,7 +86,7 @@ export async function restoreBackup(dataDir: string, file: string): Promise<Rest
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const staging = mkdtempSync(join(dataDir, 'restoring-'));
   try {
-    copyIfSound(file, sqliteFile(staging));
+    copyIfValid(file, sqliteFile(staging));
     const live = sqliteFile(dataDir);
     const businesses = await prepareStaged(staging, live);
     const replacedFile = existsSync(live) ? setAside(live) : null;

@@ -15,7 +15,7 @@ class YieldingSqliteDriver extends SqliteDriver {
     return super.acquireConnection();
   }
 
-  /** It is the request that used up the turn that waits, and not those that arrived meanwhile. */
+  /** A request that has blocked the event loop for long pauses here, so that those which arrived meanwhile go first. */
   override async releaseConnection(): Promise<void> {
     await super.releaseConnection();
     if (this.turnBeganAt === null || performance.now() - this.turnBeganAt < LONGEST_TURN_MS) return;

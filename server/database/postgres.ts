@@ -18,7 +18,7 @@ function openPool(config: PoolConfig): Pool {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
   const pool = new Pool({ ...config, types: parsers, keepAlive: true });
-  // A lost connection fails its own query and leaves the pool. Unheard, these events would end the process.
+  // A lost connection fails its own query and leaves the pool. Without listeners, these events would end the process.
   return pool.on('error', () => {}).on('connect', client => client.on('error', () => {}));
 }
 

@@ -2,17 +2,17 @@ import type { Compilable, CompiledQuery, QueryResult } from 'kysely';
 import type { Sql } from './tables';
 
 /** Stands in for one value while a query is built. */
-class Slot {
+class Placeholder {
   constructor(readonly name: string) {}
 }
 
-/** Far more than the code makes. It only keeps a mistake from eating memory. */
+/** Far more than the code makes. It only keeps a mistake from using up memory. */
 const MOST_SHAPES = 200;
 
 /**
  * For the queries on hot paths, where building the SQL costs more than running it.
  *
- * `build` runs once for each `variant` and set of value names. It is given stand-ins, so it may pass a value to the query
+ * `build` runs once for each `variant` and set of value names. It is given placeholders, so it may pass a value to the query
  * but never look at one: whatever decides the SQL goes in `variant`.
  */
 export function precompiledQuery<Values extends object, Row, Variant extends string[]>(
@@ -27,10 +27,12 @@ export function precompiledQuery<Values extends object, Row, Variant extends str
     let query = shapes.get(shape);
     if (!query) {
       if (shapes.size === MOST_SHAPES) shapes.clear();
-      query = build(sql, Object.fromEntries(names.map(name => [name, new Slot(name)])) as Values, ...variant).compile();
+      query = build(sql, Object.fromEntries(names.map(name => [name, new Placeholder(name)])) as Values, ...variant).compile();
       shapes.set(shape, query);
     }
-    const parameters = query.parameters.map(parameter => (parameter instanceof Slot ? values[parameter.name as keyof Values] : parameter));
+    const parameters = query.parameters.map(parameter =>
+      parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter
+    );
     return sql.executeQuery({ ...query, parameters });
   };
 }

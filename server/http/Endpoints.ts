@@ -33,7 +33,7 @@ export interface Endpoint<Query, Body> {
   answer: z.ZodType;
 }
 
-export interface Call<Query, Body> {
+export interface RouteInput<Query, Body> {
   id: string;
   query: Query;
   body: Body;
@@ -58,14 +58,14 @@ export function idempotencyKeyOf({ headers, caller, method, routeOptions, params
   return key ? idempotency(caller, String(key), `${method} ${routeOptions.url}`, id) : null;
 }
 
-interface Writer {
+interface WriteRoute {
   endpoint: Endpoint<never, unknown>;
-  handle(scope: WriteScope, call: Call<never, unknown>): Promise<object>;
+  handle(scope: WriteScope, call: RouteInput<never, unknown>): Promise<object>;
 }
 
 /** Every route is declared through one of these four methods, which settle who may call it before its body is read. */
 export class Endpoints {
-  private readonly writers = new Map<string, Writer>();
+  private readonly writeRoutes = new Map<string, WriteRoute>();
 
   constructor(
     private readonly app: FastifyInstance,
@@ -73,22 +73,22 @@ export class Endpoints {
   ) {}
 
   /** Needs no token. */
-  open<Query, Body>(endpoint: Endpoint<Query, Body>, handle: (call: Call<Query, Body>) => Answer): void {
+  open<Query, Body>(endpoint: Endpoint<Query, Body>, handle: (call: RouteInput<Query, Body>) => Answer): void {
     this.declare(endpoint, null, handle);
   }
 
   /** Needs a token, but no business yet. */
-  account<Query, Body>(endpoint: Endpoint<Query, Body>, handle: (caller: Caller, call: Call<Query, Body>) => Answer): void {
+  account<Query, Body>(endpoint: Endpoint<Query, Body>, handle: (caller: Caller, call: RouteInput<Query, Body>) => Answer): void {
     this.declare(endpoint, { needsBusiness: false }, call => handle(call.request.caller, call));
   }
 
-  read<Query>(endpoint: Endpoint<Query, never>, handle: (scope: ReadScope, call: Call<Query, never>) => Answer): void {
+  read<Query>(endpoint: Endpoint<Query, never>, handle: (scope: ReadScope, call: RouteInput<Query, never>) => Answer): void {
     this.declare(endpoint, { needsBusiness: true }, call => handle(readScopeFor(this.backend, call.request.caller), call));
   }
 
   /** Runs in one transaction, and once for each Idempotency-Key. */
-  write<Body>(endpoint: Endpoint<never, Body>, handle: (scope: WriteScope, call: Call<never, Body>) => Promise<object>): void {
-    this.writers.set(endpoint.route, { endpoint, handle });
+  write<Body>(endpoint: Endpoint<never, Body>, handle: (scope: WriteScope, call: RouteInput<never, Body>) => Promise<object>): void {
+    this.writeRoutes.set(endpoint.route, { endpoint, handle });
     this.declare(endpoint, { needsBusiness: true }, call =>
       writeAs(this.backend, call.request.caller, idempotencyKeyOf(call.request), scope => handle(scope, call))
     );
@@ -96,20 +96,20 @@ export class Endpoints {
 
   /** Makes a write that came inside another request, under its own route's rules. Null if that route would refuse its form. */
   async writeWithin(
-    outer: Call<unknown, unknown>,
+    outer: RouteInput<unknown, unknown>,
     { method, path, idempotencyKey, body: sent }: WriteRunRequest['writes'][number]
   ): Promise<string | null> {
     const { caller } = outer.request;
     const pathId = idParams.safeParse({ id: path.split('/')[2] }).data?.id;
     const route = `${method} ${pathId ? path.toLowerCase().replace(pathId, ':id') : path}`;
-    const writer = this.writers.get(route);
-    if (!writer || path.includes(':')) return null;
-    if (writer.endpoint.ownerOnly) requireOwner(caller.user);
-    const checked = writer.endpoint.body ? validate(writer.endpoint.body, sent) : { value: {} };
+    const writeRoute = this.writeRoutes.get(route);
+    if (!writeRoute || path.includes(':')) return null;
+    if (writeRoute.endpoint.ownerOnly) requireOwner(caller.user);
+    const checked = writeRoute.endpoint.body ? validate(writeRoute.endpoint.body, sent) : { value: {} };
     if ('error' in checked) return null;
     const id = pathId ?? (checked.value as { id?: string }).id ?? '';
     const call = { ...outer, id, query: undefined as never, body: checked.value };
-    return writeAs(this.backend, caller, idempotency(caller, idempotencyKey, route, id), scope => writer.handle(scope, call));
+    return writeAs(this.backend, caller, idempotency(caller, idempotencyKey, route, id), scope => writeRoute.handle(scope, call));
   }
 
   private signInIdOf({ headers }: FastifyRequest): string {
@@ -125,10 +125,10 @@ export class Endpoints {
   private declare<Query, Body>(
     { route, summary, ownerOnly, query, body, answer }: Endpoint<Query, Body>,
     access: { needsBusiness: boolean } | null,
-    handle: (call: Call<Query, Body>) => Answer
+    handle: (call: RouteInput<Query, Body>) => Answer
   ): void {
     const [method, url] = route.split(' ') as [HTTPMethods, string];
-    const admit = async (request: FastifyRequest): Promise<void> => {
+    const authorize = async (request: FastifyRequest): Promise<void> => {
       request.caller = await identify(this.backend.store.sql, this.signInIdOf(request));
       if (access?.needsBusiness) requireBusiness(request.caller);
       if (ownerOnly) requireOwner(request.caller.user);
@@ -144,7 +144,7 @@ export class Endpoints {
         ...(body && { body }),
         response: { 200: answer, default: serverErrorSchema },
       },
-      onRequest: access ? [admit] : [],
+      onRequest: access ? [authorize] : [],
       handler: (request, reply) =>
         handle({
           id: request.params.id,

@@ -11,7 +11,7 @@ export function withoutTypedText(doc: string): string {
 }
 
 /** Of a customer and all their records, or of the one project that is named. */
-export async function forgetDeletedText({ sql }: WriteScope, customerId: string, projectId?: string): Promise<void> {
+export async function eraseDeletedText({ sql }: WriteScope, customerId: string, projectId?: string): Promise<void> {
   const activities = await sql
     .selectFrom('activities')
     .select(['id', 'doc', 'entity'])

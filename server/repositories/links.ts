@@ -11,8 +11,8 @@ const eb = expressionBuilder<Tables, 'links'>();
 export const whichLinks = {
   withId: (id: string): Condition => eb('id', '=', id),
   resetting: (userId: string): Condition => eb('userId', '=', userId),
-  inviting: (businessId: string | null, email: string): Condition =>
-    eb.and([eb('businessId', businessId ? '=' : 'is', businessId), eb('email', '=', email), eb('userId', 'is', null)]),
+  inviting: (businessId: string, email: string): Condition =>
+    eb.and([eb('businessId', '=', businessId), eb('email', '=', email), eb('userId', 'is', null)]),
   madeBy: (userId: string): Condition => eb('createdBy', '=', userId),
   printedAtStart: eb('email', 'is', null) as Condition,
 };

@@ -3,7 +3,7 @@ import { expressionBuilder, type Insertable } from 'kysely';
 import type { Project, Quotation, RecordKind, RecordTypes } from '../../domain/records';
 import { precompiledQuery } from '../database/precompiledQuery';
 import type { Flag, Tables } from '../database/tables';
-import { forgetDeletedText } from './deletedText';
+import { eraseDeletedText } from './deletedText';
 import { columnsOf, type Columns } from './recordColumns';
 import { noteRemovals } from './removals';
 import { CHILD_KINDS, scopeColumnsOf, type ReadScope, type ScopeColumns, type WriteScope } from './scope';
@@ -78,8 +78,8 @@ export async function deleteRecord(scope: WriteScope, kind: RecordKind, record: 
   const { id, businessId } = record;
   await (kind === 'customers' ? noteCustomerRemovals(scope, [id]) : noteRemovals(scope, kind, eb('id', '=', id)));
   await scope.sql.deleteFrom(kind).where('id', '=', id).execute();
-  if (kind === 'customers') await forgetDeletedText(scope, id);
-  if (kind === 'projects') await forgetDeletedText(scope, (record as Project).customerId, id);
+  if (kind === 'customers') await eraseDeletedText(scope, id);
+  if (kind === 'projects') await eraseDeletedText(scope, (record as Project).customerId, id);
   if (kind !== 'products') return;
   const row = { id, businessId, doc: JSON.stringify({ ...record, imageUrl: null }) };
   await scope.sql

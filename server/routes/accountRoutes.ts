@@ -14,13 +14,15 @@ export function accountRoutes(api: Endpoints): void {
   }));
   api.account(
     { route: 'PATCH /me', summary: 'Change one’s own name or push token', body: profilePatch, answer: writeAnswerOf(userSchema) },
-    (seen, { request, body }) =>
-      writeToAccount(api.backend, seen, idempotencyKeyOf(request), (sql, caller) => editProfile(sql, caller, api.backend.now(), body))
+    (authorized, { request, body }) =>
+      writeToAccount(api.backend, authorized, idempotencyKeyOf(request), (sql, caller) => editProfile(sql, caller, api.backend.now(), body))
   );
 
   const change = { ownerOnly: true, answer: writeAnswerOf(businessSchema) };
-  api.account({ route: 'POST /business', summary: 'Set up the business', body: businessCreate, ...change }, (seen, { request, body }) =>
-    writeToAccount(api.backend, seen, idempotencyKeyOf(request), (sql, caller) => setUpBusiness(sql, caller, body))
+  api.account(
+    { route: 'POST /business', summary: 'Set up the business', body: businessCreate, ...change },
+    (authorized, { request, body }) =>
+      writeToAccount(api.backend, authorized, idempotencyKeyOf(request), (sql, caller) => setUpBusiness(sql, caller, body))
   );
   api.read({ route: 'GET /business', summary: 'Read the business', answer: itemAnswer(businessSchema) }, async ({ business }) => ({
     item: business,

@@ -39,7 +39,7 @@ export async function inspectLink(backend: Backend, token: string): Promise<Link
 const userIdFor = (businessId: string | null, email: string): string =>
   businessId ? idFromName(`${businessId} ${email}`, NIL) : randomUUID();
 
-async function join(sql: Sql, link: Link, request: Acceptance, passwordHash: string, stamp: number, now: number): Promise<SignIn> {
+async function createAccount(sql: Sql, link: Link, request: Acceptance, passwordHash: string, stamp: number, now: number): Promise<SignIn> {
   const { businessId, role } = link;
   const email = link.email ?? request.email;
   if (!request.name) throw new RuleError('name', problems.required(fieldNames.name));
@@ -55,7 +55,7 @@ async function join(sql: Sql, link: Link, request: Acceptance, passwordHash: str
 }
 
 /** Null if the link is not pending. */
-async function spendLink(backend: Backend, link: Link, request: Acceptance): Promise<SignIn | null> {
+async function redeemLink(backend: Backend, link: Link, request: Acceptance): Promise<SignIn | null> {
   const passwordHash = await hashPassword(request.password);
   return backend.store.write(async sql => {
     const now = backend.now();
@@ -63,7 +63,7 @@ async function spendLink(backend: Backend, link: Link, request: Acceptance): Pro
     if (!(await closeLinks(sql, whichLinks.withId(link.id), 'accepted', stamp))) return null;
     if (request.idempotencyKey) await setAcceptKey(sql, link.id, hashOf(request.idempotencyKey));
     const account = link.userId && (await findAccount(sql, 'id', link.userId));
-    if (!account) return join(sql, link, request, passwordHash, stamp, now);
+    if (!account) return createAccount(sql, link, request, passwordHash, stamp, now);
     const signIn = await startSignIn(sql, account.user, now);
     await replacePassword(sql, await identify(sql, signIn.signInId), passwordHash, now);
     return signIn;
@@ -74,7 +74,7 @@ async function spendLink(backend: Backend, link: Link, request: Acceptance): Pro
 export async function acceptLink(backend: Backend, request: Acceptance): Promise<SignIn> {
   const { token, idempotencyKey, password, address } = request;
   const link = await findLink(backend, token);
-  const signIn = link?.status === 'pending' && (await spendLink(backend, link, request));
+  const signIn = link?.status === 'pending' && (await redeemLink(backend, link, request));
   if (signIn) return signIn;
   const email = link?.email ?? request.email;
   if (!email || !idempotencyKey || (await findLink(backend, token))?.acceptKeyHash !== hashOf(idempotencyKey)) throw deadLink();

@@ -1,6 +1,6 @@
 import type { Business } from '../../domain/records';
 import type { Store } from '../database/tables';
-import { allBusinesses, updateBusiness } from '../repositories/businesses';
+import { allBusinesses, findBusiness, lockClock, updateBusiness } from '../repositories/businesses';
 import { rebuildSearchIndex } from '../repositories/customerSearchIndex';
 import { renewEpoch } from '../repositories/serverState';
 import { skipNumbersSinceBackup, type ReplacedNumbering } from './quotationNumbers';
@@ -19,10 +19,13 @@ export const prepareRestoredData = (store: Store, replaced: Map<string, Replaced
     await renewEpoch(sql);
     await rebuildSearchIndex(sql);
     const restored: RestoredBusiness[] = [];
-    for (const business of await allBusinesses(sql)) {
-      const nextQuoteNo = await skipNumbersSinceBackup(sql, business, replaced.get(business.id));
+    for (const { id } of await allBusinesses(sql)) {
+      // After a failover, servers may be saving meanwhile.
+      await lockClock(sql, id);
+      const business = await findBusiness(sql, id);
+      const nextQuoteNo = await skipNumbersSinceBackup(sql, business, replaced.get(id));
       await updateBusiness(sql, { ...business, nextQuoteNo });
-      restored.push({ business, nextQuoteNo, isExact: replaced.has(business.id) });
+      restored.push({ business, nextQuoteNo, isExact: replaced.has(id) });
     }
     return restored;
   });

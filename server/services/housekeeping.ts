@@ -1,4 +1,4 @@
-// Clears out what is past keeping, in steps small enough that no request waits long.
+// Clears out what is past keeping, in batches small enough that no request waits long.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
@@ -16,37 +16,37 @@ const ANSWERS_KEPT_MS = 30 * DAY_MS;
 /** A product saved offline may name an upload long after it was made. */
 const UNUSED_UPLOADS_KEPT_MS = 30 * DAY_MS;
 const REMOVALS_KEPT_MS = 90 * DAY_MS;
-const ROWS_IN_STEP = 100;
+const BATCH_ROWS = 100;
 
 /** Resolves to how many rows it cleared. It is repeated until that is none. */
-type Step = (sql: Sql) => Promise<number>;
+type Cleanup = (sql: Sql) => Promise<number>;
 
 const dropOldAnswers =
-  (before: string): Step =>
+  (before: string): Cleanup =>
   async sql => {
-    const receipts = await receiptsMadeBefore(sql, before, ROWS_IN_STEP);
+    const receipts = await receiptsMadeBefore(sql, before, BATCH_ROWS);
     await dropAnswers(sql, receipts);
     return receipts.length;
   };
 
 const deleteOldRemovals =
-  (businessId: string, before: number): Step =>
+  (businessId: string, before: number): Cleanup =>
   async sql => {
-    const stamps = await deleteRemovals(sql, businessId, before, ROWS_IN_STEP);
+    const stamps = await deleteRemovals(sql, businessId, before, BATCH_ROWS);
     if (stamps.length) await addStaleStamps(sql, { businessId, after: Number.MIN_SAFE_INTEGER, before: Math.max(...stamps) });
     return stamps.length;
   };
 
 export async function runHousekeeping({ store, now }: Backend, signal?: AbortSignal): Promise<void> {
   const ago = (milliseconds: number): string => instantOf(now() - milliseconds);
-  const steps: Step[] = [
+  const cleanups: Cleanup[] = [
     // For links made while the clock was fast. The extra hour allows for another process's clock.
     sql => shortenLinks(sql, ago(-LINK_LIFE_MS - INTERVAL_MS), ago(-LINK_LIFE_MS)),
     dropOldAnswers(ago(ANSWERS_KEPT_MS)),
-    sql => deleteUnusedImages(sql, ago(UNUSED_UPLOADS_KEPT_MS), ROWS_IN_STEP),
+    sql => deleteUnusedImages(sql, ago(UNUSED_UPLOADS_KEPT_MS), BATCH_ROWS),
     ...(await allBusinesses(store.sql)).map(({ id }) => deleteOldRemovals(id, now() - REMOVALS_KEPT_MS)),
   ];
-  for (const step of steps) while (!signal?.aborted && (await store.write(step)));
+  for (const cleanup of cleanups) while (!signal?.aborted && (await store.write(cleanup)));
   await store.emptyLog?.();
 }
 

@@ -18,10 +18,10 @@ export interface PasswordAttempt {
 }
 
 // Keyboards differ in how they compose accents.
-const composed = (password: string): string => password.normalize('NFKC');
+const normalized = (password: string): string => password.normalize('NFKC');
 
 /** Argon2id, the library's default. */
-export const hashPassword = (password: string): Promise<string> => hash(composed(password));
+export const hashPassword = (password: string): Promise<string> => hash(normalized(password));
 
 /** Limits are per account, so a colleague on the same network is never locked out. */
 async function countAgainstLimits(
@@ -35,7 +35,7 @@ async function countAgainstLimits(
 }
 
 /** Counting before the password is checked stops parallel guesses too. */
-async function spendAttempt({ store, now, unsavedAttempts }: Backend, { email, address: from }: PasswordAttempt): Promise<void> {
+async function recordAttempt({ store, now, unsavedAttempts }: Backend, { email, address: from }: PasswordAttempt): Promise<void> {
   const [at, expiresAt] = [instantOf(now()), instantOf(now() + WINDOW_MS)];
   const saving = store.write(async sql => {
     await deleteLapsedAttempts(sql, at, instantOf(now() + 2 * WINDOW_MS));
@@ -54,9 +54,9 @@ async function spendAttempt({ store, now, unsavedAttempts }: Backend, { email, a
 }
 
 export async function isRightPassword(backend: Backend, attempt: PasswordAttempt, passwordHash: string | undefined): Promise<boolean> {
-  await spendAttempt(backend, attempt);
+  await recordAttempt(backend, attempt);
   // An unknown e-mail takes as long to refuse as a wrong password.
-  const isRight = passwordHash ? await verify(passwordHash, composed(attempt.password)) : !(await hashPassword(attempt.password));
+  const isRight = passwordHash ? await verify(passwordHash, normalized(attempt.password)) : !(await hashPassword(attempt.password));
   if (!isRight) return false;
   const addresses = [attempt.address, ANYWHERE];
   backend.unsavedAttempts.clear(attempt.email, addresses);

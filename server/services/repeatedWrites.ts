@@ -29,7 +29,7 @@ const kindOf = ({ request }: IdempotencyKey): RecordKind | undefined =>
 const keyReused = (): Error => conflictError('key_reused', refusals.keyReused);
 
 /** Once the first answer has been dropped, a repeat gets its record as that stands now. */
-async function presentAnswer(sql: Sql, caller: Caller, now: number, kind: RecordKind | undefined, id: string | null): Promise<string> {
+async function currentAnswer(sql: Sql, caller: Caller, now: number, kind: RecordKind | undefined, id: string | null): Promise<string> {
   if (!kind || !id) throw new ApiError(404, { code: 'not_found', message: refusals.answerDropped });
   const { item } = await readRecord(scopeOf(sql, caller, now), kind, id);
   return JSON.stringify({ item, conflict: false, ...(kind === 'followUps' && { next: null, earlierSuccessor: null }) });
@@ -54,11 +54,11 @@ export async function earlierAnswer(
   const used = await findUsedKey(sql, keyHash);
   if (!used) return undefined;
   if (used.requestHash !== requestHashOf(idempotency.request)) throw keyReused();
-  return presentAnswer(sql, caller, now, kindOf(idempotency), used.recordId);
+  return currentAnswer(sql, caller, now, kindOf(idempotency), used.recordId);
 }
 
 /** Keeps the answer for a repeat, unless it holds the details of a customer or project that the write deleted. Resolves to it as JSON. */
-export async function keepAnswer(sql: Sql, now: number, idempotency: IdempotencyKey | null, result: Answer): Promise<string> {
+export async function saveAnswer(sql: Sql, now: number, idempotency: IdempotencyKey | null, result: Answer): Promise<string> {
   const [answer, { item }] = [JSON.stringify(result), result];
   if (!idempotency) return answer;
   const receipt = { keyHash: hashOf(idempotency.key), request: idempotency.request, answer };

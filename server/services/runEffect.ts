@@ -27,13 +27,13 @@ import { advanceQuotationNumber } from './quotationNumbers';
 /** Each version of a record has its own `updatedAt`, even if the clock stands still or is set back. */
 const versionAfter = (at: string, { updatedAt }: AnyRecord): string => (at > updatedAt ? at : instantOf(Date.parse(updatedAt) + 1));
 
-interface Outcome<Result> {
+interface EffectRun<Result> {
   result: Result;
   context: EffectContext;
   isNumberTaken: boolean;
 }
 
-function attempt<Result>(scope: WriteScope, source: DatabaseSource, effect: (context: EffectContext) => Result): Outcome<Result> {
+function runOnce<Result>(scope: WriteScope, source: DatabaseSource, effect: (context: EffectContext) => Result): EffectRun<Result> {
   const { business, user, userId, at, newId } = scope;
   let isNumberTaken = false;
   const context: EffectContext = {
@@ -89,10 +89,10 @@ function withChangedPending(changes: StagedChange[]): string[] {
   return [...gained].flatMap(([customerId, gain]) => (gain ? customerId : []));
 }
 
-async function store(scope: WriteScope, outcomes: Outcome<unknown>[]): Promise<void> {
-  const reassigned = reassignedCustomers(outcomes.flatMap(({ context }) => context.records.changes));
+async function storeRuns(scope: WriteScope, runs: EffectRun<unknown>[]): Promise<void> {
+  const reassigned = reassignedCustomers(runs.flatMap(({ context }) => context.records.changes));
   for (const [assigneeId, customerIds] of reassigned) await moveCustomerRecords(scope, customerIds, assigneeId);
-  for (const { context, isNumberTaken } of outcomes) {
+  for (const { context, isNumberTaken } of runs) {
     const { changes } = context.records;
     for (const change of changes) await storeChange(scope, context, change);
     for (const customerId of withChangedPending(changes)) await refreshHasNextStep(scope, customerId);
@@ -104,14 +104,14 @@ async function store(scope: WriteScope, outcomes: Outcome<unknown>[]): Promise<v
   }
 }
 
-async function run<Result>(
+async function runUntilLoaded<Result>(
   scope: WriteScope,
   source: DatabaseSource,
   effect: (context: EffectContext) => Result
-): Promise<Outcome<Result>> {
+): Promise<EffectRun<Result>> {
   for (;;) {
     try {
-      return attempt(scope, source, effect);
+      return runOnce(scope, source, effect);
     } catch (thrown) {
       if (!(thrown instanceof NotLoaded)) throw thrown;
       await thrown.load();
@@ -119,10 +119,10 @@ async function run<Result>(
   }
 }
 
-async function runAndStore<Result>(scope: WriteScope, effect: (context: EffectContext) => Result): Promise<Outcome<Result>> {
-  const outcome = await run(scope, new DatabaseSource(scope), effect);
-  await store(scope, [outcome]);
-  return outcome;
+async function runAndStore<Result>(scope: WriteScope, effect: (context: EffectContext) => Result): Promise<EffectRun<Result>> {
+  const run = await runUntilLoaded(scope, new DatabaseSource(scope), effect);
+  await storeRuns(scope, [run]);
+  return run;
 }
 
 const CUSTOMERS_AT_ONCE = 500;
@@ -135,11 +135,11 @@ export async function runEffectOnCustomers(
 ): Promise<void> {
   for (let from = 0; from < ids.length; from += CUSTOMERS_AT_ONCE) {
     const source = new DatabaseSource(scope);
-    const outcomes = [];
+    const runs = [];
     for (const customer of await source.loadCustomers(ids.slice(from, from + CUSTOMERS_AT_ONCE))) {
-      outcomes.push(await run(scope, source, context => effect(context, customer)));
+      runs.push(await runUntilLoaded(scope, source, context => effect(context, customer)));
     }
-    await store(scope, outcomes);
+    await storeRuns(scope, runs);
   }
 }
 

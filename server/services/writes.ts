@@ -1,4 +1,4 @@
-// The one path of every signed-in write: take the clock, make sure of the caller, do the work once.
+// The one path of every signed-in write: lock the business's clock, check the caller again, and do the work once.
 import { randomUUID } from 'node:crypto';
 import { isOwner } from '../../domain/access';
 import { instantOf } from '../calendar';
@@ -9,34 +9,34 @@ import type { Caller } from '../repositories/signIns';
 import { lockUser } from '../repositories/users';
 import type { Backend } from './backend';
 import { identify, requireOwner, scopeOf } from './callers';
-import { earlierAnswer, keepAnswer, type IdempotencyKey } from './repeatedWrites';
+import { earlierAnswer, saveAnswer, type IdempotencyKey } from './repeatedWrites';
 
 /** Resolves to the answer as JSON. `caller.clock` is the write's stamp. */
 export function writeToAccount(
   { store, now }: Backend,
-  seen: Caller,
+  authorized: Caller,
   idempotency: IdempotencyKey | null,
   work: (sql: Sql, caller: Caller) => Promise<object>
 ): Promise<string> {
-  async function takeTurn(sql: Sql): Promise<Caller> {
-    if (!seen.business) {
-      await lockUser(sql, seen.user.id);
-      const caller = await identify(sql, seen.signInId);
+  async function lockAndRecheck(sql: Sql): Promise<Caller> {
+    if (!authorized.business) {
+      await lockUser(sql, authorized.user.id);
+      const caller = await identify(sql, authorized.signInId);
       return { ...caller, clock: caller.business ? (await advanceClock(sql, caller.business.id, now())).clock : now() };
     }
-    const { clock, accountStamp } = await advanceClock(sql, seen.business.id, now());
-    if (accountStamp === seen.accountStamp) return { ...seen, clock };
+    const { clock, accountStamp } = await advanceClock(sql, authorized.business.id, now());
+    if (accountStamp === authorized.accountStamp) return { ...authorized, clock };
     // The business or its staff changed while this write waited.
-    const caller = await identify(sql, seen.signInId);
-    if (isOwner(seen.user)) requireOwner(caller.user);
+    const caller = await identify(sql, authorized.signInId);
+    if (isOwner(authorized.user)) requireOwner(caller.user);
     return caller;
   }
 
   return store.write(async sql => {
-    const caller = await takeTurn(sql);
+    const caller = await lockAndRecheck(sql);
     const earlier = await earlierAnswer(sql, caller, now(), idempotency);
-    return earlier ?? keepAnswer(sql, now(), idempotency, await work(sql, caller));
-  }, seen.business?.id);
+    return earlier ?? saveAnswer(sql, now(), idempotency, await work(sql, caller));
+  }, authorized.business?.id);
 }
 
 const BURST_MS = 1_000;
@@ -54,9 +54,9 @@ export function writeScopeFor(sql: Sql, caller: Caller, now: number): WriteScope
 /** Resolves to the answer as JSON. */
 export function writeAs(
   backend: Backend,
-  seen: Caller,
+  authorized: Caller,
   idempotency: IdempotencyKey | null,
   work: (scope: WriteScope) => Promise<object>
 ): Promise<string> {
-  return writeToAccount(backend, seen, idempotency, (sql, caller) => work(writeScopeFor(sql, caller, backend.now())));
+  return writeToAccount(backend, authorized, idempotency, (sql, caller) => work(writeScopeFor(sql, caller, backend.now())));
 }

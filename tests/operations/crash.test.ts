@@ -10,7 +10,7 @@ const WRITERS = 6;
 const run = runningShop();
 
 /** One customer's chain of calls, each completed with a successor, as a device's queue would send them. */
-function caller(seller, first) {
+function completionChain(salesperson, first) {
   const acknowledged = [];
   let write = nextWrite(first.id);
   function nextWrite(id) {
@@ -18,7 +18,7 @@ function caller(seller, first) {
     return { id, key: randomUUID(), body: { outcome: `Note ${acknowledged.length}`, next } };
   }
   async function send() {
-    const answer = await seller.call('POST', `/follow-ups/${write.id}/complete`, write.body, { 'idempotency-key': write.key });
+    const answer = await salesperson.call('POST', `/follow-ups/${write.id}/complete`, write.body, { 'idempotency-key': write.key });
     expect(answer.conflict).toBe(false);
     acknowledged.push(write);
     write = nextWrite(answer.next.id);
@@ -38,21 +38,21 @@ test(
   async () => {
     const { server, priya } = run;
     const dice = seededDice(9);
-    const callers = [];
-    for (let made = 0; made < WRITERS; made++) callers.push(caller(priya, await priya.addFollowUp(await priya.addCustomer())));
+    const chains = [];
+    for (let made = 0; made < WRITERS; made++) chains.push(completionChain(priya, await priya.addFollowUp(await priya.addCustomer())));
 
     for (let round = 0; round < ROUNDS; round++) {
       // The first write of a round repeats the one that the kill interrupted.
-      await Promise.all(callers.map(({ send }) => send()));
+      await Promise.all(chains.map(({ send }) => send()));
       await Promise.all([
-        ...callers.map(({ sendUntilKilled }) => sendUntilKilled()),
+        ...chains.map(({ sendUntilKilled }) => sendUntilKilled()),
         sleep(dice.below(80)).then(() => server.stop('SIGKILL')),
       ]);
       await server.start();
 
       const stored = await priya.list('/follow-ups');
       const notes = new Map(stored.map(({ id, outcome }) => [id, outcome]));
-      const lost = callers.flatMap(({ acknowledged }) => acknowledged).filter(({ id, body }) => notes.get(id) !== body.outcome);
+      const lost = chains.flatMap(({ acknowledged }) => acknowledged).filter(({ id, body }) => notes.get(id) !== body.outcome);
       expect(lost).toEqual([]);
       const done = stored.filter(({ status }) => status === 'done').map(({ id }) => id);
       expect(stored.flatMap(({ previousId }) => previousId ?? []).sort()).toEqual(done.sort());

@@ -1,13 +1,14 @@
+import Sqlite from 'better-sqlite3';
 import { z } from 'zod';
 import { timelineAnswerSchema } from '../../domain/answers';
-import { customerSchema, followUpSchema, productSchema, projectSchema, quotationSchema } from '../../domain/records';
+import { customerSchema, followUpSchema, productSchema, projectSchema, quotationSchema, RECORD_KINDS } from '../../domain/records';
 import { openBackend } from '../../server/services/backend';
 import { runHousekeeping } from '../../server/services/housekeeping';
 import { readSettings } from '../../server/settings';
 import { everythingStored } from '../support/everythingStored';
 import { signInByApi } from '../support/openShop';
 import { ServerProcess } from '../support/serverProcess';
-import { releasedDatabase, RELEASES } from './releasedDatabase';
+import { releasedBytes, releasedDatabase, RELEASES } from './releasedDatabase';
 
 describe.each(RELEASES)('the database in %s', name => {
   let database, server;
@@ -44,6 +45,24 @@ describe.each(RELEASES)('the database in %s', name => {
     const pending = timeline.followUps.find(({ status }) => status === 'pending');
     expect(await owner.item('POST', `/follow-ups/${pending.id}/complete`, { result: 'ordered' })).toMatchObject({ status: 'done' });
     expect(await owner.addQuotation(anita, products[0])).toMatchObject({ number: 'Q-0036' });
+  });
+
+  test('keeps every row, and every field of every record', async () => {
+    await openAsOwner();
+    const released = new Sqlite(releasedBytes(name));
+    const { store } = await openBackend(readSettings(database.env));
+    const parsed = rows => rows.map(row => (row.doc ? JSON.parse(row.doc) : JSON.parse(JSON.stringify(row))));
+    try {
+      for (const table of ['businesses', 'users', 'links', 'images', 'activities', ...RECORD_KINDS]) {
+        // `lastNote` has become the last note that has words.
+        const before = parsed(released.prepare(`select * from ${table} order by id`).all()).map(({ lastNote: _lastNote, ...kept }) => kept);
+        expect(before.length).toBeGreaterThan(0);
+        expect(parsed(await store.sql.selectFrom(table).selectAll().orderBy('id').execute())).toMatchObject(before);
+      }
+    } finally {
+      released.close();
+      await store.close();
+    }
   });
 
   test('forgets a customer who was deleted, and keeps every photo in use', async () => {

@@ -1,25 +1,20 @@
 // The fixture was written by release 0.1.0. It holds what that release kept beside the records, which the sample showroom lacks.
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
-import { sqliteFile } from '../../server/database/sqlite';
 import { PASSWORD } from '../support/Colleague';
 import { signInByApi } from '../support/openShop';
 import { startTestServer } from '../support/testServer';
+import { releasedDatabase } from './releasedDatabase';
 
-let dataDir, server, owner, priya;
+let database, server, owner, priya;
 
 beforeAll(async () => {
-  dataDir = mkdtempSync(join(tmpdir(), 'tile-sales-'));
-  writeFileSync(sqliteFile(dataDir), gunzipSync(readFileSync(join(__dirname, 'releasedCases/0.1.0.sqlite.gz'))));
-  server = await startTestServer({ now: () => Date.parse('2027-01-06T05:00:00Z'), env: { DATA_DIR: dataDir, DATABASE_URL: '' } });
+  database = await releasedDatabase('releasedCases/0.1.0.sqlite.gz');
+  server = await startTestServer({ now: () => Date.parse('2027-01-06T05:00:00Z'), env: database.env });
   owner = await signInByApi(server.url, { email: 'meera.527d59f2@example.com', password: PASSWORD });
   priya = await signInByApi(server.url, { email: 'priya.3f714779@example.com', password: PASSWORD });
 });
 afterAll(async () => {
   await server.stop();
-  rmSync(dataDir, { recursive: true });
+  await database.remove();
 });
 
 test('both completions of one follow-up stand, and one can be undone alone', async () => {

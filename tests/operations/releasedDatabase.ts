@@ -11,8 +11,9 @@ import { POSTGRES } from '../../server/database/postgres';
 import { sqliteFile } from '../../server/database/sqlite';
 import { scratchDatabase } from '../support/testServer';
 
-const FOLDER = join(__dirname, 'releases');
-export const RELEASES = readdirSync(FOLDER);
+export const RELEASES = readdirSync(join(__dirname, 'releases')).map(name => `releases/${name}`);
+
+export const releasedBytes = fixture => gunzipSync(readFileSync(join(__dirname, fixture)));
 
 /** Makes that release's tables, and copies every row into them. */
 async function copyToPostgres(source, connectionString) {
@@ -33,9 +34,9 @@ async function copyToPostgres(source, connectionString) {
 }
 
 /** The release's data after `statements`, in PostgreSQL when TEST_DATABASE_URL is set. */
-export async function releasedDatabase(name, statements = '') {
+export async function releasedDatabase(fixture, statements = '') {
   const dataDir = mkdtempSync(join(tmpdir(), 'tile-sales-'));
-  writeFileSync(sqliteFile(dataDir), gunzipSync(readFileSync(join(FOLDER, name))));
+  writeFileSync(sqliteFile(dataDir), releasedBytes(fixture));
   const [source, target] = [new Sqlite(sqliteFile(dataDir)).exec(statements), await scratchDatabase()];
   if (target.url) await copyToPostgres(source, target.url);
   source.close();

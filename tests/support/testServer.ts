@@ -14,10 +14,11 @@ async function administer(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-export async function scratchDatabase() {
+/** Empty, or a copy of the database at `copiedUrl`, which must not be in use. */
+export async function scratchDatabase(copiedUrl = '') {
   if (!process.env.TEST_DATABASE_URL) return { url: undefined, drop: async () => {} };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} template ${copiedUrl ? new URL(copiedUrl).pathname.slice(1) : 'default'}`);
   const url = new URL(process.env.TEST_DATABASE_URL);
   url.pathname = name;
   return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };

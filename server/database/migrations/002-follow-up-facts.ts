@@ -1,4 +1,4 @@
-// Moves what stood beside the records (each completion, withdrawn successors, a number's first version) into them,
+// Moves what was stored outside the records (each completion, withdrawn successors, a number's first version) into them,
 // so that a device can work out a write's effect as the server does.
 import { sql, type Kysely } from 'kysely';
 import { completionsOf, withCompletions } from '../../../domain/followUps/transitions';

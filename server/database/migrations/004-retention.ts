@@ -1,4 +1,4 @@
-// What lets the server forget safely, and clears out what earlier releases kept of deleted records.
+// Adds the tables that housekeeping needs, and clears out what earlier releases kept of deleted records.
 import { sql, type Kysely, type RawBuilder } from 'kysely';
 import type { Business } from '../../../domain/records';
 import { withoutTypedText } from '../../repositories/deletedText';
@@ -81,7 +81,7 @@ async function noteGivenNumbers(database: Database): Promise<void> {
   }
 }
 
-async function forgetDeletedRecords(database: Database): Promise<void> {
+async function eraseDeletedRecords(database: Database): Promise<void> {
   const ofDeletedCustomer = (table: string): string => `("customerId" is not null and ${isDeleted('customers', `${table}."customerId"`)})`;
   for await (const { id, doc } of rowsOf(database, 'activities', sql.raw(ofDeletedCustomer('activities')))) {
     await sql`update activities set doc = ${withoutTypedText(doc)} where id = ${id}`.execute(database);
@@ -97,5 +97,5 @@ export async function addRetention(database: Database, { key, keyedTable }: Dial
   }
   await noteImageUses(database);
   await noteGivenNumbers(database);
-  await forgetDeletedRecords(database);
+  await eraseDeletedRecords(database);
 }
