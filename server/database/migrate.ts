@@ -5,6 +5,7 @@ import { moveFactsIntoRecords } from './migrations/002-follow-up-facts';
 import { addFigureFacts } from './migrations/003-figure-facts';
 import { addRetention } from './migrations/004-retention';
 import { addSearchIndex } from './migrations/005-search-index';
+import { scopeByCustomer } from './migrations/006-scope-by-customer';
 import type { Sql } from './tables';
 
 export const migrationsFor = (types: Dialect): Record<string, Migration> => ({
@@ -13,6 +14,7 @@ export const migrationsFor = (types: Dialect): Record<string, Migration> => ({
   '003-figure-facts': { up: database => addFigureFacts(database, types) },
   '004-retention': { up: database => addRetention(database, types) },
   '005-search-index': { up: addSearchIndex },
+  '006-scope-by-customer': { up: database => scopeByCustomer(database, types) },
 });
 
 export async function migrate(sql: Sql, types: Dialect): Promise<void> {

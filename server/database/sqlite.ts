@@ -47,6 +47,8 @@ export async function openSqlite(dataDir: string): Promise<Store> {
       onCommit: deferredCheckpoints(connection, whenFree),
     });
     await write(transaction => migrate(transaction, { key: 'text', bytes: 'blob', keyedTable: 'without rowid' }));
+    // A statement's undo journal would otherwise go to a file. Not before the migrations, which sort whole tables.
+    connection.pragma('temp_store = MEMORY');
     return { sql, write, emptyLog: () => whenFree(() => truncateLog(connection)), close: () => sql.destroy() };
   } catch (error) {
     connection.close();

@@ -19,12 +19,7 @@ interface Stored extends Stamped {
   doc: string;
 }
 
-interface WithHolder extends Stored {
-  /** The customer's assignee: the one salesperson who may see the record. */
-  holderId: string;
-}
-
-interface OfCustomer extends WithHolder {
+interface OfCustomer extends Stored {
   customerId: string;
   createdAt: string;
 }
@@ -70,7 +65,9 @@ export interface Tables {
   givenNumbers: { businessId: string; first: number; last: number };
   staleStamps: { businessId: string; after: number; before: number };
   products: Stored & { sortName: string; active: Flag };
-  customers: WithHolder & {
+  customers: Stored & {
+    /** The customer's assignee: the one salesperson who may see them and their records. */
+    holderId: string;
     phoneE164: string;
     searchText: string;
     archived: Flag;
@@ -119,7 +116,13 @@ export interface Tables {
   activities: Stored &
     Pick<Activity, 'userId' | 'entity' | 'entityId' | 'action'> & { customerId: string | null; recipient: string | null };
   /** A record that was deleted, or taken from its holder. */
-  removals: Stamped & { businessId: string; kind: string; holderId: string };
+  removals: Stamped & {
+    businessId: string;
+    kind: string;
+    holderId: string;
+    /** A reassigned customer's removal also stands for their records made up to this instant. */
+    recordsUpTo: Generated<string>;
+  };
 }
 
 export type Sql = Kysely<Tables>;

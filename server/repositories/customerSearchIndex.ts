@@ -1,14 +1,13 @@
 // On SQLite, a trigram index finds a rare word without reading every customer. It only narrows: the search rule still decides.
-import { sql as raw, SqliteIntrospector, type Expression } from 'kysely';
+import { sql as raw, type Expression } from 'kysely';
 import { searchWords } from '../../domain/search';
+import { isSqlite } from '../database/Dialect';
 import { precompiledQuery } from '../database/precompiledQuery';
 import type { Sql } from '../database/tables';
 
 /** With more matches than this, reading customers in name order fills a page sooner than sorting them would. */
 const MOST_CANDIDATES = 400;
 const TRIGRAM = 3;
-
-const hasIndex = (sql: Sql): boolean => sql.introspection instanceof SqliteIntrospector;
 
 const selectCandidates = precompiledQuery((sql, { phrases }: { phrases: string }) => {
   const matches = raw`select rowid from "customerSearch" where "customerSearch" match ${phrases} limit ${raw.lit(MOST_CANDIDATES + 1)}`;
@@ -20,7 +19,7 @@ const selectCandidates = precompiledQuery((sql, { phrases }: { phrases: string }
 /** A table of the few customers who may match. Undefined if the index cannot narrow them that far. */
 export async function searchCandidates(sql: Sql, typed: string): Promise<Expression<unknown> | undefined> {
   const words = searchWords(typed).filter(spellings => spellings.every(spelling => [...spelling].length >= TRIGRAM));
-  if (!words.length || !hasIndex(sql)) return undefined;
+  if (!words.length || !isSqlite(sql)) return undefined;
   const phrases = words
     .map(spellings => `(${spellings.map(spelling => `"${spelling.replaceAll('"', '""')}"`).join(' OR ')})`)
     .join(' AND ');
@@ -31,5 +30,5 @@ export async function searchCandidates(sql: Sql, typed: string): Promise<Express
 
 /** The index goes by row number, which a copy of the database need not keep. */
 export async function rebuildSearchIndex(sql: Sql): Promise<void> {
-  if (hasIndex(sql)) await raw`insert into "customerSearch" ("customerSearch") values ('rebuild')`.execute(sql);
+  if (isSqlite(sql)) await raw`insert into "customerSearch" ("customerSearch") values ('rebuild')`.execute(sql);
 }

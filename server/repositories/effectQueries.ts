@@ -68,6 +68,7 @@ export async function projectsSelecting(scope: ReadScope, productId: string): Pr
   return projects.filter(project => project.productIds.includes(productId));
 }
 
-export async function followUpsOfCustomers({ sql }: ReadScope, customerIds: string[]): Promise<FollowUp[]> {
-  return (await sql.selectFrom('followUps').select('doc').where('customerId', 'in', customerIds).execute()).map(row => JSON.parse(row.doc));
+export async function pendingFollowUpsOf({ sql }: ReadScope, customerIds: string[]): Promise<FollowUp[]> {
+  const query = sql.selectFrom('followUps').select('doc').where('customerId', 'in', customerIds).where('status', '=', 'pending');
+  return (await query.execute()).map(row => JSON.parse(row.doc));
 }

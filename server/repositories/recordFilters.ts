@@ -8,7 +8,7 @@ import { businessDay } from '../calendar';
 import { flagOf, type Condition, type Tables } from '../database/tables';
 import { isActiveProjectOf } from './figures/dashboardCounts';
 import type { Ordering, Scan } from './paging';
-import { inScope, ofBusiness, ofVisibleCustomer, type ChildKind, type CustomerId, type ReadScope } from './scope';
+import { inScope, isHeldBy, ofBusiness, ofVisibleCustomer, type ChildKind, type CustomerId, type ReadScope } from './scope';
 
 export interface RecordFilter<Kind extends RecordKind = RecordKind> {
   kind: Kind;
@@ -58,7 +58,7 @@ export function projectFilter(scope: ReadScope, query: Partial<ProjectQuery>): R
   const isActive = isActiveProjectOf(scope.business.id);
   const conditions = [
     within(scope, 'projects', query.customerId),
-    ...given(query.assignedUserId, id => eb('holderId', '=', id)),
+    ...given(query.assignedUserId, id => isHeldBy('projects', id)),
     ...given(query.status, status => eb('status', '=', status)),
     ...given(query.active, active => (active ? isActive : eb.not(isActive))),
   ];
@@ -98,13 +98,16 @@ export function quotationFilter(scope: ReadScope, query: Partial<QuotationQuery>
 }
 
 export function followUpFilter(scope: ReadScope, query: Partial<FollowUpQuery>): RecordFilter<'followUps'> {
+  const isDue = [...given(query.dueFrom, from => eb('dueAt', '>=', from)), ...given(query.dueBefore, before => eb('dueAt', '<', before))];
   const conditions = [
     within(scope, 'followUps', query.customerId),
     // The index by due time has the status first, so it is named even when any will do.
     query.status ? eb('status', '=', query.status) : eb(raw.ref<string>('status'), 'in', FOLLOW_UP_STATUSES),
-    ...given(query.dueFrom, from => eb('dueAt', '>=', from)),
-    ...given(query.dueBefore, before => eb('dueAt', '<', before)),
+    ...isDue,
     ...given(query.assignedUserId, id => eb('assignedUserId', '=', id)),
   ];
-  return { kind: 'followUps', conditions, ordering: { column: 'dueAt' } };
+  // Nearly all are done, so those set the parts where any status will do.
+  const isFew = query.customerId || query.status === 'pending';
+  const scanned = isFew ? undefined : ofBusiness(scope, 'followUps').where(eb.and([eb('status', '=', query.status ?? 'done'), ...isDue]));
+  return { kind: 'followUps', conditions, scanned, ordering: { column: 'dueAt' } };
 }

@@ -5,13 +5,13 @@ import { precompiledQuery } from '../database/precompiledQuery';
 import type { Flag, Tables } from '../database/tables';
 import { eraseDeletedText } from './deletedText';
 import { columnsOf, type Columns } from './recordColumns';
-import { noteRemovals } from './removals';
-import { CHILD_KINDS, scopeColumnsOf, type ReadScope, type ScopeColumns, type WriteScope } from './scope';
+import { noteDeletion } from './removals';
+import { limitsOf, withinLimits, type ReadScope, type ScopeLimits, type WriteScope } from './scope';
 
 const eb = expressionBuilder<Tables, RecordKind>();
 
-const selectOne = precompiledQuery((sql, wanted: ScopeColumns & { id: string }, kind: RecordKind) =>
-  sql.selectFrom(kind).select('doc').where(eb.and(wanted))
+const selectOne = precompiledQuery((sql, { id, ...limits }: ScopeLimits & { id: string }, kind: RecordKind) =>
+  sql.selectFrom(kind).select('doc').where('id', '=', id).where(withinLimits(limits, kind))
 );
 
 const insertOne = precompiledQuery((sql, row: Insertable<Tables[RecordKind]>, kind: RecordKind) =>
@@ -30,27 +30,30 @@ export async function findRecord<Kind extends RecordKind>(
   kind: Kind,
   id: string
 ): Promise<RecordTypes[Kind] | undefined> {
-  const [row] = (await selectOne(scope.sql, { id, ...scopeColumnsOf(scope, kind) }, kind)).rows;
+  const [row] = (await selectOne(scope.sql, { id, ...limitsOf(scope, kind) }, kind)).rows;
   return row && JSON.parse(row.doc);
 }
 
-export async function findRecords<Kind extends RecordKind>(scope: ReadScope, kind: Kind, ids: string[]): Promise<RecordTypes[Kind][]> {
+export async function findRecords<Kind extends 'customers' | 'products'>(
+  scope: ReadScope,
+  kind: Kind,
+  ids: string[]
+): Promise<RecordTypes[Kind][]> {
   if (!ids.length) return [];
   // The scope is checked on the rows, since SQLite would rather walk the business's index than look up many ids.
   const rows = await scope.sql.selectFrom<RecordKind>(kind).selectAll().where('id', 'in', ids).execute();
-  const wanted = Object.entries(scopeColumnsOf(scope, kind));
+  const wanted = Object.entries(limitsOf(scope, kind));
   return rows.filter(row => wanted.every(([column, value]) => row[column as keyof typeof row] === value)).map(row => JSON.parse(row.doc));
 }
 
-/** False if the id is taken. `holderId` is the customer's assignee, for a record that belongs to a customer. */
+/** False if the id is taken. */
 export async function insertRecord<Kind extends RecordKind>(
   { sql, clock }: WriteScope,
   kind: Kind,
-  record: RecordTypes[Kind],
-  holderId?: string
+  record: RecordTypes[Kind]
 ): Promise<boolean> {
   const { id, businessId } = record;
-  const row = { id, businessId, stamp: clock, doc: JSON.stringify(record), ...columnsOf[kind](record), ...(holderId && { holderId }) };
+  const row = { id, businessId, stamp: clock, doc: JSON.stringify(record), ...columnsOf[kind](record) };
   const { numAffectedRows } = await insertOne(sql, row as Insertable<Tables[RecordKind]>, kind);
   return Boolean(numAffectedRows);
 }
@@ -68,15 +71,10 @@ export async function replaceRecord<Kind extends RecordKind>(
   await updateOne(sql, { ...columns, id: after.id }, kind);
 }
 
-async function noteCustomerRemovals(scope: WriteScope, customerIds: string[]): Promise<void> {
-  await noteRemovals(scope, 'customers', eb('id', 'in', customerIds));
-  for (const kind of CHILD_KINDS) await noteRemovals(scope, kind, eb('customerId', 'in', customerIds));
-}
-
 /** A customer takes their records along. */
 export async function deleteRecord(scope: WriteScope, kind: RecordKind, record: RecordTypes[RecordKind]): Promise<void> {
   const { id, businessId } = record;
-  await (kind === 'customers' ? noteCustomerRemovals(scope, [id]) : noteRemovals(scope, kind, eb('id', '=', id)));
+  await noteDeletion(scope, kind, id);
   await scope.sql.deleteFrom(kind).where('id', '=', id).execute();
   if (kind === 'customers') await eraseDeletedText(scope, id);
   if (kind === 'projects') await eraseDeletedText(scope, (record as Project).customerId, id);
@@ -103,12 +101,4 @@ export async function setQuotedProducts({ sql }: WriteScope, { id: quotationId, 
   await sql.deleteFrom('quotedProducts').where('quotationId', '=', quotationId).execute();
   const uses = [...new Set(lines.map(line => line.productId))].map(productId => ({ quotationId, productId }));
   if (uses.length) await sql.insertInto('quotedProducts').values(uses).execute();
-}
-
-/** The former holder's next sync removes the customers and their records; the new holder's brings them all, however old. */
-export async function moveCustomerRecords(scope: WriteScope, customerIds: string[], holderId: string): Promise<void> {
-  await noteCustomerRemovals(scope, customerIds);
-  for (const kind of CHILD_KINDS) {
-    await scope.sql.updateTable(kind).set({ holderId, stamp: scope.clock }).where('customerId', 'in', customerIds).execute();
-  }
 }

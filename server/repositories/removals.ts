@@ -1,31 +1,58 @@
-import { expressionBuilder, sql as raw, type SelectQueryBuilder } from 'kysely';
+import { expressionBuilder, sql as raw, type Expression, type SelectQueryBuilder } from 'kysely';
 import { RECORD_KINDS, type RecordKind } from '../../domain/records';
-import type { Condition, Sql, Tables } from '../database/tables';
-import { inScope, type ReadScope, type WriteScope } from './scope';
+import { instantOf } from '../calendar';
+import type { Sql, Tables } from '../database/tables';
+import { CHILD_KINDS, inScope, isChildKind, limitsOf, type ChildKind, type ReadScope, type WriteScope } from './scope';
 
 const eb = expressionBuilder<Tables, RecordKind | 'removals'>();
 
-/** Call this while the records still exist with the holder who is losing them. */
-export async function noteRemovals({ sql, clock }: WriteScope, kind: RecordKind, which: Condition): Promise<void> {
-  const holder = kind === 'products' ? raw.lit('') : raw.ref<string>('holderId');
-  const leaving = eb
-    .selectFrom(kind)
-    .select(['businessId', 'id', raw.lit(kind).as('kind'), holder.as('holderId'), eb.cast(eb.val(clock), 'bigint').as('stamp')])
-    .where(which);
+const COLUMNS = ['businessId', 'id', 'kind', 'holderId', 'stamp', 'recordsUpTo'] as const;
+
+/** `rows` selects the columns above. */
+async function insertRemovals(sql: Sql, rows: Expression<unknown>): Promise<void> {
   await sql
     .insertInto('removals')
-    .columns(['businessId', 'id', 'kind', 'holderId', 'stamp'])
-    .expression(leaving)
-    .onConflict(conflict => conflict.columns(['id', 'kind', 'businessId', 'holderId']).doUpdateSet({ stamp: clock }))
+    .columns(COLUMNS)
+    .expression(rows)
+    .onConflict(conflict =>
+      conflict
+        .columns(['id', 'kind', 'businessId', 'holderId'])
+        .doUpdateSet(({ ref }) => ({ stamp: ref('excluded.stamp'), recordsUpTo: ref('excluded.recordsUpTo') }))
+    )
     .execute();
 }
 
-/** What the viewer once could see and now cannot. A record that has since come back is left out. */
+/** Call this while the customers are still with the holder who is losing them. No record is dated later than its write's stamp. */
+export const noteCustomerRemovals = ({ sql, clock }: WriteScope, ids: string[]): Promise<void> =>
+  insertRemovals(
+    sql,
+    raw`select "businessId", id, 'customers', "holderId", ${clock}, ${instantOf(clock)} from customers where id in (${raw.join(ids)})`
+  );
+
+/** Former holders get a removal too, since their customer's can no longer lead them to the record. */
+async function noteChildDeletions({ sql, clock }: WriteScope, kind: ChildKind, column: 'id' | 'customerId', id: string): Promise<void> {
+  const rowsFor = (holders: 'removals' | 'customers', stamp: unknown): Expression<unknown> =>
+    raw`select record."businessId", record.id, ${raw.lit(kind)}, holder."holderId", ${stamp}, ''
+      from ${raw.table(kind)} record cross join ${raw.table(holders)} holder
+      where ${raw.id('record', column)} = ${id} and holder.id = record."customerId"`;
+  await insertRemovals(sql, raw`${rowsFor('removals', raw.ref('holder.stamp'))} and record."createdAt" <= holder."recordsUpTo"`);
+  await insertRemovals(sql, rowsFor('customers', clock));
+}
+
+/** Call this while the record still exists. A customer takes their records along. */
+export async function noteDeletion(scope: WriteScope, kind: RecordKind, id: string): Promise<void> {
+  if (isChildKind(kind)) return noteChildDeletions(scope, kind, 'id', id);
+  if (kind === 'products') return insertRemovals(scope.sql, raw`values (${scope.business.id}, ${id}, 'products', '', ${scope.clock}, '')`);
+  for (const childKind of CHILD_KINDS) await noteChildDeletions(scope, childKind, 'customerId', id);
+  await noteCustomerRemovals(scope, [id]);
+}
+
+/** What the viewer once could see and now cannot, other than `lostRecords`. A record that has since come back is left out. */
 export function removalsQuery(scope: ReadScope, kind: RecordKind): SelectQueryBuilder<Tables, 'removals', object> {
   const present = eb.selectFrom(kind).select('id').whereRef('id', '=', 'removals.id').where(inScope(scope, kind));
   return scope.sql
     .selectFrom('removals')
-    .where(inScope(scope, kind))
+    .where(eb.and(limitsOf(scope, kind)))
     .where('kind', '=', kind)
     .where(eb.not(eb.exists(present)));
 }

@@ -1,5 +1,5 @@
 // Who may see what, as SQL. Every read of a business's records goes through here.
-import { expressionBuilder, type Expression } from 'kysely';
+import { expressionBuilder, sql as raw, type Expression } from 'kysely';
 import { isOwner } from '../../domain/access';
 import type { WriteContext } from '../../domain/recordChanges';
 import type { Business, RecordKind, User } from '../../domain/records';
@@ -26,18 +26,31 @@ export interface WriteScope extends ReadScope, WriteContext {
 export type ChildKind = Exclude<RecordKind, 'customers' | 'products'>;
 export const CHILD_KINDS: readonly ChildKind[] = ['projects', 'quotations', 'followUps'];
 
+export const isChildKind = (kind: RecordKind): kind is ChildKind => CHILD_KINDS.includes(kind as ChildKind);
+
 const eb = expressionBuilder<Tables, RecordKind | 'activities'>();
 
-/** The values that a record's columns must have for the caller to see it. */
-export interface ScopeColumns {
+/** Whether the row is that user's customer, or belongs to one. `is true` stops SQLite from making it a join, which it would test last. */
+export const isHeldBy = (kind: RecordKind, userId: string): Condition =>
+  kind === 'customers'
+    ? eb('holderId', '=', userId)
+    : raw`exists (select 1 from customers where customers."holderId" = ${userId} and customers.id = ${raw.id(kind, 'customerId')}) is true`;
+
+/** What limits a caller's view of one kind of record. */
+export interface ScopeLimits {
   businessId: string;
   holderId?: string;
 }
 
-export const scopeColumnsOf = ({ user, business }: ReadScope, kind: RecordKind): ScopeColumns =>
+export const limitsOf = ({ user, business }: ReadScope, kind: RecordKind): ScopeLimits =>
   isOwner(user) || kind === 'products' ? { businessId: business.id } : { businessId: business.id, holderId: user.id };
 
-export const inScope = (scope: ReadScope, kind: RecordKind): Condition => eb.and(scopeColumnsOf(scope, kind));
+export function withinLimits({ businessId, holderId }: ScopeLimits, kind: RecordKind): Condition {
+  const inBusiness = eb('businessId', '=', businessId);
+  return holderId ? eb.and([inBusiness, isHeldBy(kind, holderId)]) : inBusiness;
+}
+
+export const inScope = (scope: ReadScope, kind: RecordKind): Condition => withinLimits(limitsOf(scope, kind), kind);
 
 /** All of the business's rows, whoever may see them. It is for finding positions in an index, never for reading records. */
 export const ofBusiness = ({ sql, business }: ReadScope, table: RecordKind | 'activities'): Scan =>

@@ -3,8 +3,17 @@ import { expressionBuilder, type SelectQueryBuilder } from 'kysely';
 import { RECORD_KINDS, type RecordKind } from '../../domain/records';
 import type { Condition, Tables } from '../database/tables';
 import { BY_STAMP, countRows, positionPast, stampedAfter, stampedUpTo, type Ordering, type Position, type Scan } from './paging';
+import {
+  BY_REASSIGNMENT,
+  gainedRecords,
+  lostRecords,
+  movesWithCustomer,
+  reassignedAfter,
+  reassignedUpTo,
+  reassignmentsScanned,
+} from './reassignedRecords';
 import { removalsQuery } from './removals';
-import { inScope, ofBusiness, type ReadScope } from './scope';
+import { inScope, isChildKind, ofBusiness, type ChildKind, type ReadScope } from './scope';
 
 export interface SyncSource {
   name: string;
@@ -15,8 +24,8 @@ export interface SyncSource {
   /** Where its rows begin, if not at the start of the index. */
   after?: Position;
   scanned?: Scan;
-  /** Whether rows stop at the first page's clock. Customers do not, so that no record arrives without its customer. */
-  stopsAtClock: boolean;
+  /** Leaves what happened after the first page's clock to the next sync. */
+  upTo: (clock: number) => Condition[];
 }
 
 /** How far back a device's records go. */
@@ -38,6 +47,13 @@ const isDraft = eb('status', '=', 'draft');
 const isSent = eb('status', '=', 'sent');
 const isSentAndValidSince = (day: string): Condition => eb.and([isSent, eb('validUntil', '>=', day)]);
 
+/** Customers do not stop at the clock, so that no record arrives without its customer. */
+function unchangedAfter(scope: ReadScope, kind: RecordKind, clock: number): Condition[] {
+  // As one condition it is tested after the scope, so SQLite fetches no colleague's row for its stamp.
+  if (movesWithCustomer(scope, kind)) return [eb.not(eb.or([stampedAfter(clock), reassignedAfter(kind, clock)]))];
+  return isChildKind(kind) ? [stampedUpTo(clock)] : [];
+}
+
 /** `indexed` is what the ordering's index can seek to, and `filters` the rest. */
 function records(
   scope: ReadScope,
@@ -57,7 +73,7 @@ function records(
     query,
     ordering,
     scanned: ofBusiness(scope, kind).where(eb.and(indexed)),
-    stopsAtClock: kind !== 'customers' && kind !== 'products',
+    upTo: clock => unchangedAfter(scope, kind, clock),
   };
 }
 
@@ -91,21 +107,32 @@ export function firstSyncSources(scope: ReadScope, { doneSince, validSince, acce
   ];
 }
 
+function reassigned(scope: ReadScope, name: string, kind: RecordKind, query: SyncSource['query']): SyncSource {
+  return { name, kind, query, ordering: BY_REASSIGNMENT, scanned: reassignmentsScanned(scope), upTo: clock => [reassignedUpTo(clock)] };
+}
+
+export const gainedSource = (scope: ReadScope, kind: ChildKind, since: number, filters: Condition[] = []): SyncSource =>
+  reassigned(scope, `gained.${kind}`, kind, gainedRecords(scope, kind, since).select('doc').where(eb.and(filters)));
+
 export function changeSources(scope: ReadScope, { validSince }: WorkingSetLimits, since: number): SyncSource[] {
   const removals = (kind: RecordKind): SyncSource => {
     const query = removalsQuery(scope, kind) as unknown as SyncSource['query'];
-    return { name: `removed.${kind}`, kind, query, ordering: BY_STAMP, stopsAtClock: true };
+    return { name: `removed.${kind}`, kind, query, ordering: BY_STAMP, upTo: clock => [stampedUpTo(clock)] };
   };
   // Compared as an expression, so that SQLite reads the few changed rows and not every pending one.
   const pending = records(scope, 'followUps', 'followUps', BY_STAMP, [], eb(eb.cast<string>('status', 'text'), '=', 'pending'));
+  const movedKinds = RECORD_KINDS.filter(kind => movesWithCustomer(scope, kind));
+  const isGained = movesWithCustomer(scope, 'quotations') ? [reassignedAfter('quotations', since)] : [];
   return [
     ...RECORD_KINDS.map(kind => records(scope, kind, kind, BY_STAMP)),
-    linkedQuotations(pending, eb.or([stampedAfter(since), isDraft, isSentAndValidSince(validSince)])),
+    ...movedKinds.map(kind => gainedSource(scope, kind, since)),
+    linkedQuotations(pending, eb.or([stampedAfter(since), isDraft, isSentAndValidSince(validSince), ...isGained])),
+    // Before the removals, to which a lost record passes if it is deleted meanwhile.
+    ...movedKinds.map(kind => reassigned(scope, `lost.${kind}`, kind, lostRecords(scope, kind))),
     ...RECORD_KINDS.map(removals),
   ].map(source => ({ ...source, after: positionPast(since) }));
 }
 
-export const rowsUpTo = ({ query, stopsAtClock }: SyncSource, clock: number): SyncSource['query'] =>
-  stopsAtClock ? query.where(stampedUpTo(clock)) : query;
+export const rowsUpTo = ({ query, upTo }: SyncSource, clock: number): SyncSource['query'] => query.where(eb.and(upTo(clock)));
 
 export const countSource = (source: SyncSource): Promise<number> => countRows(source.query.clearSelect() as Scan, source);

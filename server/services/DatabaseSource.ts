@@ -70,11 +70,11 @@ export class DatabaseSource implements RecordSource {
     return id === this.scope.user.id ? this.scope.user : this.read(`user ${id}`, () => findColleague(this.scope, id));
   }
 
-  /** Reads many customers and their follow-ups at once, which effects would otherwise ask for one by one. */
+  /** Reads many customers and their pending follow-ups at once, which effects would otherwise ask for one by one. */
   async loadCustomers(ids: string[]): Promise<Customer[]> {
     const customers = this.remember('customers', await findRecords(this.scope, 'customers', ids));
     const followUpsOf = new Map(ids.map((id): [string, FollowUp[]] => [id, []]));
-    for (const followUp of this.remember('followUps', await queries.followUpsOfCustomers(this.scope, ids))) {
+    for (const followUp of this.remember('followUps', await queries.pendingFollowUpsOf(this.scope, ids))) {
       followUpsOf.get(followUp.customerId)?.push(followUp);
     }
     for (const [id, followUps] of followUpsOf) this.loaded.set(`followUps of ${id}`, followUps);

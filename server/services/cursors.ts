@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
 import { BY_STAMP, type Ordering, type Position } from '../repositories/paging';
+import { BY_REASSIGNMENT } from '../repositories/reassignedRecords';
 
 export interface Cursor {
   /** The business's clock at the first page. Whatever changes while the pages are read is later, so the next sync brings it. */
   clock: number;
-  /** The name of the sync source that the page stopped in. A list has none. */
+  /** The source that the page stopped in, where several are read in turn. */
   sourceName?: string;
   after: Position | null;
 }
@@ -16,11 +17,11 @@ const text = z.string().regex(/^[^\0]*$/);
 const cursorSchema = z.object({
   clock: stamp,
   sourceName: z.string().optional(),
-  after: z.object({ sortKey: z.union([stamp, text]), id: text }).nullable(),
+  after: z.object({ sortKey: z.union([stamp, text]), groupKey: text.optional(), id: text }).nullable(),
 });
 
 export function encodeCursor({ clock, sourceName, after }: Cursor): string {
-  const cursor = { clock, sourceName, after: after && { sortKey: after.sortKey, id: after.id } };
+  const cursor = { clock, sourceName, after: after && { sortKey: after.sortKey, groupKey: after.groupKey, id: after.id } };
   return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }
 
@@ -29,7 +30,8 @@ export function decodeCursor(encoded: string, orderingOf: (cursor: Cursor) => Or
   try {
     const cursor = cursorSchema.parse(JSON.parse(Buffer.from(encoded, 'base64url').toString()));
     const ordering = orderingOf(cursor);
-    if (ordering && (!cursor.after || (typeof cursor.after.sortKey === 'number') === (ordering === BY_STAMP))) return cursor;
+    if (ordering && (!cursor.after || (typeof cursor.after.sortKey === 'number') === [BY_STAMP, BY_REASSIGNMENT].includes(ordering)))
+      return cursor;
   } catch {
     // Refused below, like one that belongs to another query.
   }

@@ -10,6 +10,7 @@ import { customerFilter, followUpFilter, productFilter, projectFilter, quotation
 import { filteredRecords } from '../repositories/recordLists';
 import { findRecord } from '../repositories/records';
 import type { ReadScope } from '../repositories/scope';
+import { listChangedRecords } from './changedRecords';
 import { asOfToday } from './expiry';
 import { listRecords } from './lists';
 
@@ -24,7 +25,9 @@ const FILTERS = {
 /** A ListAnswer, as JSON. `query` has passed the kind's own schema. */
 export async function readList(scope: ReadScope, kind: RecordKind, query: PageQuery & { search?: string }): Promise<string> {
   const candidates = kind === 'customers' && query.search ? await searchCandidates(scope.sql, query.search) : undefined;
-  return listRecords(scope, { ...FILTERS[kind](scope, query), candidates }, query);
+  const filter = { ...FILTERS[kind](scope, query), candidates };
+  const { updatedSince } = query;
+  return updatedSince ? listChangedRecords(scope, filter, Date.parse(updatedSince), query) : listRecords(scope, filter, query);
 }
 
 export async function readRecord(scope: ReadScope, kind: RecordKind, id: string): Promise<ItemAnswer<AnyRecord>> {

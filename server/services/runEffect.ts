@@ -11,14 +11,8 @@ import { refusals } from '../../locales/en/refusals';
 import { dayIn, instantOf } from '../calendar';
 import { logActivity } from '../repositories/activities';
 import { setImageUses } from '../repositories/images';
-import {
-  deleteRecord,
-  insertRecord,
-  moveCustomerRecords,
-  refreshHasNextStep,
-  replaceRecord,
-  setQuotedProducts,
-} from '../repositories/records';
+import { deleteRecord, insertRecord, refreshHasNextStep, replaceRecord, setQuotedProducts } from '../repositories/records';
+import { noteCustomerRemovals } from '../repositories/removals';
 import type { WriteScope } from '../repositories/scope';
 import { DatabaseSource, NotLoaded } from './DatabaseSource';
 import { asOfToday } from './expiry';
@@ -58,25 +52,17 @@ function runOnce<Result>(scope: WriteScope, source: DatabaseSource, effect: (con
   return { result, context, isNumberTaken };
 }
 
-async function storeChange(scope: WriteScope, { records }: EffectContext, { kind, id, before, after }: StagedChange): Promise<void> {
+async function storeChange(scope: WriteScope, { kind, id, before, after }: StagedChange): Promise<void> {
   if (!after) await deleteRecord(scope, kind, before as AnyRecord);
   else if (before) await replaceRecord(scope, kind, before, after);
-  else {
-    const holder = 'customerId' in after ? records.require('customers', after.customerId) : undefined;
-    if (!(await insertRecord(scope, kind, after, holder?.assignedUserId))) throw conflictError('duplicate_id', refusals.idTaken);
-  }
+  else if (!(await insertRecord(scope, kind, after))) throw conflictError('duplicate_id', refusals.idTaken);
   if (after && 'lines' in after && after.lines !== (before as Quotation | undefined)?.lines) await setQuotedProducts(scope, after);
   if (kind === 'products' || kind === 'quotations') await setImageUses(scope.sql, id, after ? JSON.stringify(after) : '');
 }
 
-/** The ids of reassigned customers, by their new assignee. */
-function reassignedCustomers(changes: StagedChange[]): Map<string, string[]> {
-  const byAssignee = new Map<string, string[]>();
-  for (const { before, after } of changes.filter(({ kind }) => kind === 'customers') as { before?: Customer; after?: Customer }[]) {
-    if (!before || !after || before.assignedUserId === after.assignedUserId) continue;
-    byAssignee.set(after.assignedUserId, [...(byAssignee.get(after.assignedUserId) ?? []), after.id]);
-  }
-  return byAssignee;
+function reassignedCustomerIds(changes: StagedChange[]): string[] {
+  const customers = changes.filter(({ kind }) => kind === 'customers') as { before?: Customer; after?: Customer }[];
+  return customers.flatMap(({ before, after }) => (before && after && before.assignedUserId !== after.assignedUserId ? after.id : []));
 }
 
 /** The customers who gained or lost a pending follow-up. One that gives way to its successor changes nothing. */
@@ -90,11 +76,11 @@ function withChangedPending(changes: StagedChange[]): string[] {
 }
 
 async function storeRuns(scope: WriteScope, runs: EffectRun<unknown>[]): Promise<void> {
-  const reassigned = reassignedCustomers(runs.flatMap(({ context }) => context.records.changes));
-  for (const [assigneeId, customerIds] of reassigned) await moveCustomerRecords(scope, customerIds, assigneeId);
+  const reassigned = reassignedCustomerIds(runs.flatMap(({ context }) => context.records.changes));
+  if (reassigned.length) await noteCustomerRemovals(scope, reassigned);
   for (const { context, isNumberTaken } of runs) {
     const { changes } = context.records;
-    for (const change of changes) await storeChange(scope, context, change);
+    for (const change of changes) await storeChange(scope, change);
     for (const customerId of withChangedPending(changes)) await refreshHasNextStep(scope, customerId);
     if (isNumberTaken) await advanceQuotationNumber(scope);
     for (const { kind, id, customerId, detail, recipientId } of context.events) {
@@ -127,7 +113,7 @@ async function runAndStore<Result>(scope: WriteScope, effect: (context: EffectCo
 
 const CUSTOMERS_AT_ONCE = 500;
 
-/** Reads and stores in batches. The effect must keep to its own customer's records. */
+/** Reads and stores in batches. The effect must keep to its own customer, and sees only their pending follow-ups. */
 export async function runEffectOnCustomers(
   scope: WriteScope,
   ids: string[],

@@ -53,14 +53,14 @@ const REPLACED_INDEXES = [
 // unless it was missed or lost a sale.
 const INDEXES: Record<string, [columns: string, condition?: string]> = {
   customers_by_added: ['businessId createdAt createdBy'],
-  customers_by_archived: ['businessId id', 'archived <> 0'],
-  projects_by_status: ['businessId status holderId customerId createdAt createdBy'],
-  quotations_by_status: ['businessId status createdAt id holderId firstCreatedBy validUntil'],
-  quotations_by_first_made: ['businessId status firstCreatedAt firstCreatedBy validUntil holderId totalMinor'],
-  quotations_by_accepted: ['businessId acceptedAt id firstCreatedBy holderId totalMinor', '"acceptedAt" is not null'],
+  customers_by_archived: ['businessId archived id', 'archived = 1'],
+  projects_by_status: ['businessId status customerId createdAt createdBy'],
+  quotations_by_status: ['businessId status createdAt id customerId firstCreatedBy validUntil'],
+  quotations_by_first_made: ['businessId status firstCreatedAt firstCreatedBy validUntil customerId totalMinor'],
+  quotations_by_accepted: ['businessId acceptedAt id firstCreatedBy customerId totalMinor', '"acceptedAt" is not null'],
   quotations_by_shared: ['businessId firstSentAt firstCreatedBy status'],
   quotations_by_lost: ['businessId rejectedAt firstCreatedBy customerId lostReason', '"lostReason" is not null'],
-  followUps_by_due: ['businessId status dueAt id holderId assignedUserId completedAt result logged withdrawn moveCount missedAt'],
+  followUps_by_due: ['businessId status dueAt id assignedUserId customerId completedAt result logged withdrawn moveCount missedAt'],
   followUps_by_missed: ['businessId missedAt missedBy status completedAt result logged withdrawn moveCount', '"missedAt" is not null'],
   followUps_by_lost: ['businessId completedAt assignedUserId customerId lostReason', '"lostReason" is not null'],
 };

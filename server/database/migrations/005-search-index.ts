@@ -1,4 +1,5 @@
-import { sql, SqliteIntrospector, type Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
+import { isSqlite } from '../Dialect';
 
 const ADD = 'insert into customerSearch (rowid, searchText) values (new.rowid, new.searchText);';
 const REMOVE = `insert into customerSearch (customerSearch, rowid, searchText) values ('delete', old.rowid, old.searchText);`;
@@ -15,5 +16,5 @@ const STATEMENTS = [
 
 /** SQLite only. PostgreSQL's equivalent is an extension, which a server may not be allowed to install. */
 export async function addSearchIndex(database: Kysely<unknown>): Promise<void> {
-  if (database.introspection instanceof SqliteIntrospector) for (const statement of STATEMENTS) await sql.raw(statement).execute(database);
+  if (isSqlite(database)) for (const statement of STATEMENTS) await sql.raw(statement).execute(database);
 }

@@ -1,9 +1,11 @@
 // The dashboard's figures, in one statement that reads only indexes.
 import { sql as raw, type RawBuilder } from 'kysely';
 import { isActiveProject } from '../../../domain/inquiry';
+import type { RecordKind } from '../../../domain/records';
 import { PROJECT_STATUSES } from '../../../domain/vocabulary';
 import { precompiledQuery } from '../../database/precompiledQuery';
 import type { Condition, Sql } from '../../database/tables';
+import { isHeldBy, withinLimits } from '../scope';
 
 export const CHART_MONTHS = [0, 1, 2, 3, 4, 5] as const;
 type ChartMonth = (typeof CHART_MONTHS)[number];
@@ -30,7 +32,7 @@ const SUM = raw`cast(sum("totalMinor") as text)`;
 
 export const isActiveProjectOf = (businessId: string): Condition =>
   raw`(status in (${raw.join(ACTIVE_STATUSES)})
-    and "customerId" not in (select id from customers where "businessId" = ${businessId} and archived <> 0))`;
+    and "customerId" not in (select id from customers where "businessId" = ${businessId} and archived = 1))`;
 
 function figureOf(
   subject: Subject,
@@ -62,7 +64,8 @@ function quotationFigures(subject: Subject, narrowing: RawBuilder<unknown>) {
 
 const selectCounts = precompiledQuery((sql, subject: Subject) => {
   const { businessId, midnight, nextMidnight } = subject;
-  const held = (table: string, condition: unknown): RawBuilder<unknown> => figureOf(subject, table, 'holderId', COUNT, condition);
+  const held = (kind: RecordKind, condition: unknown): RawBuilder<unknown> =>
+    raw`(select count(*) from ${raw.table(kind)} where ${withinLimits({ businessId, holderId: subject.userId }, kind)} and ${condition})`;
   const pending = (due: RawBuilder<unknown>): RawBuilder<unknown> =>
     figureOf(subject, 'followUps', 'assignedUserId', COUNT, raw`status = 'pending' and ${due}`);
   const { counts, valueIn } = quotationFigures(subject, raw``);
@@ -80,7 +83,7 @@ const selectCounts = precompiledQuery((sql, subject: Subject) => {
 });
 
 const selectWithColleagues = precompiledQuery((sql, subject: Subject) => {
-  const { counts, valueIn } = quotationFigures(subject, raw`and "holderId" <> ${subject.userId}`);
+  const { counts, valueIn } = quotationFigures(subject, raw`and not ${isHeldBy('quotations', subject.userId as string)}`);
   return sql.selectNoFrom([...counts, valueIn(5).as('value')]).$castTo<MonthCounts & { value: Amount }>();
 });
 
