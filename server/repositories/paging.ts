@@ -100,7 +100,8 @@ export async function readPage<Table extends keyof Tables, Row>(
   for (;;) {
     // The row past the limit shows that there is another page.
     const wanted = Math.min(limit - rows.length, BATCH_ROWS) + 1;
-    const batch = (await between(query, ordering, after, last).limit(asExpression(wanted)).execute()) as (Row & Position & { doc?: string })[];
+    const batch = (await between(query, ordering, after, last).limit(asExpression(wanted)).execute()) as (Row &
+      Position & { doc?: string })[];
     for (const row of batch) {
       if (rows.length === limit || characters >= room) return { rows, characters, next: rows.at(-1) ?? null };
       rows.push(row);

@@ -94,7 +94,9 @@ export function quotationFilter(scope: ReadScope, query: Partial<QuotationQuery>
   ];
   const indexed = [...madeSince, ...given(status, wanted => eb('status', '=', wanted === 'expired' ? 'sent' : wanted))];
   const scanned = customerId || projectId ? undefined : ofBusiness(scope, 'quotations').where(eb.and(indexed));
-  return { kind: 'quotations', conditions, scanned, ordering: { column: 'createdAt', descending: query.order === 'newest' } };
+  // Each part searches the customers again. With no status, the index holds all that is tested, so parts can be longer.
+  const partRows = query.search && !status && !query.acceptedFrom && !query.createdFrom ? 25_000 : undefined;
+  return { kind: 'quotations', conditions, scanned, ordering: { column: 'createdAt', partRows, descending: query.order === 'newest' } };
 }
 
 export function followUpFilter(scope: ReadScope, query: Partial<FollowUpQuery>): RecordFilter<'followUps'> {
