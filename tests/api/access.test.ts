@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { hire, uniqueEmail } from '../support/openShop';
 import { expectRefused, idsOf, nextStep, withApi } from './harness';
-import { requestFor, ROUTES, send, stockedShop } from './routeTable';
+import { requestFor, ROUTES, send, shopWithFactories } from './routeTable';
 
 const api = withApi();
 let shop, stranger, people, openApi;
 
 beforeAll(async () => {
-  shop = await stockedShop(api);
-  stranger = await stockedShop(api);
+  shop = await shopWithFactories(api);
+  stranger = await shopWithFactories(api);
   const leaver = await hire(shop.owner, 'Left', uniqueEmail('left'));
   await shop.owner.call('PATCH', `/users/${leaver.id}`, { active: false });
   people = [shop.owner, shop.priya, shop.rahul, stranger.owner, leaver, null];

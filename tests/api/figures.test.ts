@@ -5,7 +5,7 @@ const api = withApi();
 const get = (person, path, query = {}) => person.call('GET', `${path}?${new URLSearchParams(query)}`);
 
 /** Two months of quotations, each for 18,880.00, ending at START. */
-async function tradingShop() {
+async function shopWithQuotations() {
   api.setTime('2027-02-10T06:00:00Z');
   const shop = await api.openShop();
   const { owner, priya, rahul } = shop;
@@ -40,7 +40,7 @@ test('a new business’s dashboard is all zeros', async () => {
 });
 
 test('each dashboard figure equals the length of its list, for every viewer', async () => {
-  const { owner, priya, rahul } = await tradingShop();
+  const { owner, priya, rahul } = await shopWithQuotations();
   for (const person of [priya, rahul, priya]) {
     const customer = await person.addCustomer();
     for (const status of ['measured', 'lost']) await person.addProject(customer, { status });
@@ -76,7 +76,7 @@ test('each dashboard figure equals the length of its list, for every viewer', as
 });
 
 test('accepted value counts by the day of acceptance in the zone asked for, and goes to the creator', async () => {
-  const { owner, rahul } = await tradingShop();
+  const { owner, rahul } = await shopWithQuotations();
   const lastTwo = async (person, query) => (await get(person, '/dashboard', query)).acceptedByMonth.slice(-2).map(({ value }) => value);
   expect(await lastTwo(owner)).toEqual(['18880.00', '37760.00']);
   expect(await lastTwo(owner, { timeZone: 'UTC' })).toEqual(['56640.00', '0.00']);
@@ -103,7 +103,7 @@ test.each([
 });
 
 test('a report counts each number once, and conversion among those first shared in the range', async () => {
-  const { owner, priya, rahul } = await tradingShop();
+  const { owner, priya, rahul } = await shopWithQuotations();
   const one = { count: 1, value: '18880.00' };
   expect(await get(owner, '/reports')).toMatchObject({
     quotationsByStatus: { draft: one, sent: one, accepted: { count: 0 }, rejected: one, expired: one },
@@ -189,7 +189,7 @@ test('a reason that is given with the contact and again with the rejection is on
 });
 
 test('a salesperson’s figures outlast a reassignment, and say how much is now with a colleague', async () => {
-  const { owner, priya, rahul } = await tradingShop();
+  const { owner, priya, rahul } = await shopWithQuotations();
   const before = await get(priya, '/dashboard');
   expect(before.withColleagues).toEqual({ draft: 0, sent: 0, accepted: 0, acceptedValue: '0.00' });
   await owner.call('POST', `/users/${priya.id}/handover`, { handoverTo: rahul.id });

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { runHousekeeping } from '../../server/services/housekeeping';
 import { DAY, expectRefused, nextStep, withApi } from './harness';
-import { requestFor, ROUTES, send, stockedShop } from './routeTable';
+import { requestFor, ROUTES, send, shopWithFactories } from './routeTable';
 
 const api = withApi();
 let shop;
 
 beforeAll(async () => {
-  shop = await stockedShop(api);
+  shop = await shopWithFactories(api);
 });
 
 const keyed = (key = randomUUID()) => ({ 'idempotency-key': key });

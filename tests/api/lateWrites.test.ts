@@ -1,4 +1,4 @@
-// Writes that arrive after the world has moved on.
+// Writes that arrive after their records have changed.
 import { randomUUID } from 'node:crypto';
 import { complete, DAY, expectInvalid, expectRefused, HOUR, idsOf, MINUTE, nextStep, START, withApi } from './harness';
 

@@ -55,8 +55,8 @@ test('a photo over 15 MB or 100 megapixels is refused', async () => {
   const png = await picture().png().toBuffer();
   const padded = size => Buffer.concat([png], size);
   await owner.uploadImage(padded(15 * 1024 * 1024));
-  const tooHeavy = await refusal(owner.uploadImage(padded(15 * 1024 * 1024 + 1)));
-  expect(tooHeavy).toEqual({ status: 413, code: 'too_large', message: 'Photo can be at most 15 MB' });
+  const tooLarge = await refusal(owner.uploadImage(padded(15 * 1024 * 1024 + 1)));
+  expect(tooLarge).toEqual({ status: 413, code: 'too_large', message: 'Photo can be at most 15 MB' });
   // Only the header claims the size, so the refusal comes before any decoding.
   png.writeUInt32BE(10_001, 16);
   png.writeUInt32BE(10_000, 20);

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import { withApi } from './harness';
-import { requestFor, ROUTES, send, stockedShop } from './routeTable';
+import { requestFor, ROUTES, send, shopWithFactories } from './routeTable';
 
 const api = withApi();
 const RUNS = Number(process.env.FUZZ_RUNS ?? 25);
 let shop, openApi;
 
 beforeAll(async () => {
-  shop = await stockedShop(api);
+  shop = await shopWithFactories(api);
   openApi = await (await fetch(`${api.server.url}/openapi.json`)).json();
 });
 
 const encoded = value => Buffer.from(JSON.stringify(value)).toString('base64url');
-const AWKWARD = [
+const EDGE_VALUES = [
   ...['', ' ', '\0', 'a\0b', '\ud800', '%', "'; drop table users; --", '__proto__', 'x'.repeat(10_001), 'ﷺ'.repeat(200)],
   ...[0, -1, 0.1, 1e21, 1e308, 5e-324, 2 ** 53, '1e999', '-0', '999999999999.99', '999999.999999', 'NaN', true, null, [], {}, [[]], [null]],
   ...['2027-02-30', '0000-01-01', '2199-12-31', '1970-01-01', '1970-01-01T00:00:00+14:00', '2027-03-10T24:00:00Z', 'Mars/Olympus'],
@@ -29,13 +29,17 @@ const RAW_BODIES = [
   ['multipart/form-data', 'no boundary'],
   ['multipart/form-data; boundary=x', '--x\r\ncontent-disposition: form-data; name="file"; filename="a"\r\n\r\ncut short'],
 ];
-const junk = fc.oneof({ weight: 4, arbitrary: fc.constantFrom(...AWKWARD) }, fc.jsonValue({ maxDepth: 2 }), fc.string({ unit: 'binary' }));
+const badValue = fc.oneof(
+  { weight: 4, arbitrary: fc.constantFrom(...EDGE_VALUES) },
+  fc.jsonValue({ maxDepth: 2 }),
+  fc.string({ unit: 'binary' })
+);
 
 /** The path of every value inside a body. */
 const pathsIn = (value, path = []) =>
   value && typeof value === 'object' ? Object.keys(value).flatMap(key => [[...path, key], ...pathsIn(value[key], [...path, key])]) : [];
 
-function spoil(request, operation, pick, value) {
+function corrupt(request, operation, pick, value) {
   const documented = Object.keys(operation.requestBody?.content['application/json'].schema.properties ?? {});
   const inBody = request.body instanceof FormData ? [] : [...documented.map(name => [name]), ...pathsIn(request.body)];
   const text = encodeURIComponent(
@@ -57,7 +61,7 @@ function spoil(request, operation, pick, value) {
   return { ...request, ...ways[pick % ways.length]() };
 }
 
-/** Resolves to whether the request was taken. */
+/** Resolves to whether the request was accepted. */
 async function expectNoFailure(request) {
   const response = await send(api.server.url, shop.owner.accessToken, request);
   const text = await response.text();
@@ -73,14 +77,14 @@ const routes = Object.keys(ROUTES).sort((a, b) => Number(a === 'POST /auth/passw
 test.each(routes)('%s never fails on malformed input', async route => {
   const [method, pattern] = route.split(' ');
   const operation = openApi.paths[pattern][method.toLowerCase()];
-  const samples = fc.sample(fc.tuple(fc.noBias(fc.nat(9_999)), junk), { seed: routes.indexOf(route), numRuns: RUNS });
+  const samples = fc.sample(fc.tuple(fc.noBias(fc.nat(9_999)), badValue), { seed: routes.indexOf(route), numRuns: RUNS });
   let valid = await requestFor(route, shop);
   if (method !== 'GET') {
     for (const [type, raw] of RAW_BODIES) await expectNoFailure({ ...valid, body: Buffer.from(raw), headers: { 'content-type': type } });
   }
   for (const [pick, value] of samples) {
-    const wasTaken = await expectNoFailure(spoil(valid, operation, pick, value));
-    if (wasTaken && method !== 'GET') valid = await requestFor(route, shop);
+    const wasAccepted = await expectNoFailure(corrupt(valid, operation, pick, value));
+    if (wasAccepted && method !== 'GET') valid = await requestFor(route, shop);
   }
 });
 

@@ -106,18 +106,18 @@ test('removals are kept for 90 days, and only a device that has missed one must 
 
 test('a device that saw writes which the database has lost syncs afresh, even after new ones', async () => {
   const { priya, business } = await api.openShop();
-  const sound = await priya.call('GET', '/sync');
+  const behind = await priya.call('GET', '/sync');
   api.pass(HOUR);
   await priya.addCustomer();
   const ahead = await priya.call('GET', '/sync');
-  const clock = Date.parse(sound.syncedAt);
+  const clock = Date.parse(behind.syncedAt);
   await api.server.backend.store.write(sql => sql.updateTable('businesses').set({ clock }).where('id', '=', business.id).execute());
   api.pass(HOUR);
   await api.server.restart();
   await priya.addCustomer();
   const epochSince = async ({ syncedAt }) => (await priya.call('GET', `/sync?updatedSince=${syncedAt}`)).epoch;
-  expect(await epochSince(ahead)).not.toBe(sound.epoch);
-  expect(await epochSince(sound)).toBe(sound.epoch);
+  expect(await epochSince(ahead)).not.toBe(behind.epoch);
+  expect(await epochSince(behind)).toBe(behind.epoch);
 });
 
 test('a mistyped next number can be lowered to an unused one, and used ones are then stepped over', async () => {

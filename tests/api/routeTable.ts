@@ -1,4 +1,4 @@
-// Every route, with a request that is valid for the records that `stockedShop` makes. The access and malformed-input tests both walk it.
+// Every route, with a request that is valid for the records that `shopWithFactories` makes. The access and malformed-input tests both walk it.
 import { randomUUID } from 'node:crypto';
 import { PASSWORD } from '../support/Colleague';
 import { BUSINESS, uniqueEmail } from '../support/openShop';
@@ -7,8 +7,8 @@ import { complete, DAY, nextStep, picture, START, upload } from './harness';
 let phonesUsed = 0;
 const newPhone = () => String(8_000_000_000 + ++phonesUsed);
 
-/** Makers of fresh records, all belonging to Priya's customers. */
-export async function stockedShop(api) {
+/** Factories of fresh records, all belonging to Priya's customers. */
+export async function shopWithFactories(api) {
   const shop = await api.openShop();
   const { owner, priya } = shop;
   const png = await picture().png().toBuffer();

@@ -153,7 +153,7 @@ test.each([1, 2, 3])('devices that sync in small pages during concurrent writes 
   const add = async (kind, request) => made[kind].push(await request);
   const any = (kind, n) => made[kind].at(-1 - (n % Math.min(6, made[kind].length))) ?? made.customers[0];
   const path = (kind, n) => `${RECORD_PATHS[kind]}/${any(kind, n).id}`;
-  const steps = [
+  const actions = [
     n => add('customers', [priya, rahul][n % 2].addCustomer()),
     n => add('projects', owner.addProject(any('customers', n))),
     n => add('followUps', owner.addFollowUp(any('customers', n))),
@@ -168,7 +168,7 @@ test.each([1, 2, 3])('devices that sync in small pages during concurrent writes 
     n => owner.share(any('quotations', n)),
     n => add('quotations', owner.item('POST', `${path('quotations', n)}/revise`)),
   ];
-  const script = fc.sample(fc.noBias(fc.tuple(fc.constantFrom(...steps), fc.nat(999))), { seed, numRuns: 200 });
+  const script = fc.sample(fc.noBias(fc.tuple(fc.constantFrom(...actions), fc.nat(999))), { seed, numRuns: 200 });
   async function write() {
     for (let turn = script.pop(); turn; turn = script.pop()) {
       await turn[0](turn[1]).catch(error => expect(error instanceof ApiRefusal && error.status).toBeLessThan(500));
@@ -177,7 +177,7 @@ test.each([1, 2, 3])('devices that sync in small pages during concurrent writes 
   async function keepPulling(mirror) {
     while (script.length) await mirror.pull();
   }
-  // The last mirror sleeps through it all, so customers leave it and come back unseen.
+  // The last device does not sync meanwhile, so customers leave it and come back unseen.
   await Promise.all([write(), write(), write(), write(), ...mirrors.slice(0, 2).map(keepPulling)]);
   for (const mirror of mirrors) {
     await mirror.pull();

@@ -124,10 +124,10 @@ test('N5: deactivating hands the work to the acting owner, or to whoever is name
 test('N5: a handover alone leaves the user active, and a colleague’s customer’s follow-up goes to that colleague', async () => {
   const { owner, priya, rahul } = await api.openShop();
   const own = await owner.addCustomer();
-  const borrowed = await owner.addFollowUp(await priya.addCustomer(), { assignedUserId: owner.id });
+  const ownersFollowUp = await owner.addFollowUp(await priya.addCustomer(), { assignedUserId: owner.id });
   expect(await owner.item('POST', `/users/${owner.id}/handover`, { handoverTo: rahul.id })).toMatchObject({ active: true });
   expect(idsOf(await rahul.list('/customers'))).toEqual([own.id]);
-  expect(await assigneeOf(owner, '/follow-ups', borrowed)).toBe(priya.id);
+  expect(await assigneeOf(owner, '/follow-ups', ownersFollowUp)).toBe(priya.id);
 });
 
 test('no write that races a deactivation leaves a customer with the leaver', async () => {

@@ -5,9 +5,9 @@ import { join } from 'node:path';
 import { hire, signInByApi } from '../support/openShop';
 import { ServerProcess } from '../support/serverProcess';
 import { scratchDatabase } from '../support/testServer';
-import { runningShop } from './runningShop';
+import { withServerProcess } from './withServerProcess';
 
-const run = runningShop();
+const run = withServerProcess();
 let customer, product, database, restored;
 
 beforeAll(async () => {

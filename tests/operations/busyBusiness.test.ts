@@ -1,11 +1,11 @@
 import { Client } from 'pg';
 import { openShop } from '../support/openShop';
-import { runningShop } from './runningShop';
+import { withServerProcess } from './withServerProcess';
 
 const onPostgres = process.env.TEST_DATABASE_URL ? describe : describe.skip;
 
 onPostgres('a business in the middle of a long write', () => {
-  const run = runningShop();
+  const run = withServerProcess();
 
   test('holds up its own saves, and no other business’s', async () => {
     const other = await openShop(run.server);

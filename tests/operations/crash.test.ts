@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiRefusal } from '../support/Colleague';
 import { seededDice } from '../support/seededRandom';
-import { runningShop } from './runningShop';
+import { withServerProcess } from './withServerProcess';
 
 const ROUNDS = Number(process.env.CRASH_ROUNDS ?? 8);
 const WRITERS = 6;
 
-const run = runningShop();
+const run = withServerProcess();
 
 /** One customer's chain of calls, each completed with a successor, as a device's queue would send them. */
 function completionChain(salesperson, first) {

@@ -1,7 +1,7 @@
 import { acceptLink, signInByApi } from '../support/openShop';
-import { runningShop } from './runningShop';
+import { withServerProcess } from './withServerProcess';
 
-const run = runningShop();
+const run = withServerProcess();
 
 test('reset-password lets the only owner back in while the server runs, and ends their earlier sign-ins', async () => {
   const { server, owner } = run;

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { findProgram } from '../../scripts/lib/findProgram';
 import { callApi } from '../support/Colleague';
 import { signInByApi } from '../support/openShop';
-import { runningShop } from './runningShop';
+import { withServerProcess } from './withServerProcess';
 
 // A limit on file size makes the server's own writes fail, with no need to be root or to fill a real disk.
 const onLinux = findProgram('prlimit') ? describe : describe.skip;
 
 onLinux('a disk with no room', () => {
-  const run = runningShop('sqlite');
+  const run = withServerProcess('sqlite');
   const limitFiles = bytes => execFileSync('prlimit', ['--pid', String(run.server.pid), `--fsize=${bytes}:`]);
   const health = () => callApi(`${run.server.url}/health`, 'GET');
 

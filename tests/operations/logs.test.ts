@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { callApi, PASSWORD } from '../support/Colleague';
 import { acceptLink } from '../support/openShop';
-import { runningShop } from './runningShop';
+import { withServerProcess } from './withServerProcess';
 
-const run = runningShop();
+const run = withServerProcess();
 
 test('the log holds no password, and no token but the first owner’s link', async () => {
   const { server, owner, priya } = run;

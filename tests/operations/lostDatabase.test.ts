@@ -3,7 +3,7 @@ import { connect, createServer } from 'node:net';
 import { callApi } from '../support/Colleague';
 import { signInByApi } from '../support/openShop';
 import { startServerProcess } from '../support/serverProcess';
-import { runningShop } from './runningShop';
+import { withServerProcess } from './withServerProcess';
 
 /** A proxy to the database that the test can cut, at once or when the server next sends some words, or make silent. */
 async function proxyTo(databaseUrl) {
@@ -46,7 +46,7 @@ async function proxyTo(databaseUrl) {
 const onPostgres = process.env.TEST_DATABASE_URL ? describe : describe.skip;
 
 onPostgres('a lost connection to PostgreSQL', () => {
-  const run = runningShop();
+  const run = withServerProcess();
   const UNAVAILABLE = { status: 503, answer: { message: expect.stringMatching(/database/) } };
   let proxy, server, priya;
 

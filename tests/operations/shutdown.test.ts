@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { callApi } from '../support/Colleague';
-import { runningShop } from './runningShop';
+import { withServerProcess } from './withServerProcess';
 
-const run = runningShop();
+const run = withServerProcess();
 
 test('SIGTERM stops taking requests, finishes the open one, and exits cleanly', async () => {
   const { server, priya } = run;

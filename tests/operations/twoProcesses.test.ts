@@ -3,9 +3,9 @@ import sharp from 'sharp';
 import { Colleague } from '../support/Colleague';
 import { signInByApi } from '../support/openShop';
 import { startServerProcess } from '../support/serverProcess';
-import { runningShop } from './runningShop';
+import { withServerProcess } from './withServerProcess';
 
-const run = runningShop();
+const run = withServerProcess();
 let second;
 
 beforeAll(async () => (second = await startServerProcess({ env: run.env })));
@@ -17,11 +17,11 @@ const throughSecond = person => new Colleague(second.url, { user: person, access
 test('100 quotations saved at once get 100 consecutive numbers, and a device that syncs meanwhile misses none', async () => {
   const clients = [run.priya, throughSecond(run.priya)];
   const [customer, product] = [await run.priya.addCustomer(), await run.owner.addProduct()];
-  const heard = new Set();
+  const synced = new Set();
   let updatedSince = (await run.priya.call('GET', '/sync')).syncedAt;
   async function sync(client, cursor) {
     const page = await client.call('GET', `/sync?${new URLSearchParams({ updatedSince, limit: '7', ...(cursor && { cursor }) })}`);
-    for (const { number } of page.quotations) heard.add(number);
+    for (const { number } of page.quotations) synced.add(number);
     if (page.nextCursor) await sync(client, page.nextCursor);
     else updatedSince = page.syncedAt;
   }
@@ -34,7 +34,7 @@ test('100 quotations saved at once get 100 consecutive numbers, and a device tha
 
   const expected = Array.from({ length: 100 }, (_, index) => `Q-${String(index + 1).padStart(4, '0')}`);
   expect((await saved).map(({ number }) => number).sort()).toEqual(expected);
-  expect([...heard].sort()).toEqual(expected);
+  expect([...synced].sort()).toEqual(expected);
 });
 
 test('one idempotency key sent to both at once makes one change', async () => {

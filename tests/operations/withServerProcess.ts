@@ -6,7 +6,7 @@ import { startServerProcess } from '../support/serverProcess';
 import { scratchDatabase } from '../support/testServer';
 
 /** A server process with one business, for the tests of a file. It is on PostgreSQL when TEST_DATABASE_URL is set, unless told. */
-export function runningShop(engine?: 'sqlite') {
+export function withServerProcess(engine?: 'sqlite') {
   const run = {};
   let database;
   beforeAll(async () => {
