@@ -4,7 +4,7 @@ import { unlessOutage } from './database/outages';
 import { buildApp } from './http/buildApp';
 import { openBackend, type Backend } from './services/backend';
 import { scheduleHousekeeping } from './services/housekeeping';
-import { noteUnusedStamps } from './services/lostWrites';
+import { noteUnusedStamps } from './services/rollbackDetection';
 import type { ServerSettings } from './settings';
 
 const GRACE_MS = 20_000;

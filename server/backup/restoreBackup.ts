@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, statSync } from
 import { join } from 'node:path';
 import type { Business } from '../../domain/records';
 import { openSqlite, sqliteFile } from '../database/sqlite';
-import type { NumberRange } from '../repositories/givenNumbers';
+import type { NumberRange } from '../repositories/usedQuotationNumbers';
 import { prepareRestoredData, type RestoredBusiness } from '../services/afterRestore';
 import type { ReplacedNumbering } from '../services/quotationNumbers';
 import { copyDatabase } from './takeBackup';
@@ -38,8 +38,10 @@ function readNumbering(file: string): Map<string, ReplacedNumbering> {
   requireUnused(file);
   const database = new Sqlite(file, { readonly: true });
   try {
-    const hasRanges = database.prepare(`select 1 from sqlite_master where name = 'givenNumbers'`).get();
-    const ranges = hasRanges ? database.prepare<[string], NumberRange>('select first, last from givenNumbers where businessId = ?') : null;
+    const hasRanges = database.prepare(`select 1 from sqlite_master where name = 'usedQuotationNumbers'`).get();
+    const ranges = hasRanges
+      ? database.prepare<[string], NumberRange>('select first, last from usedQuotationNumbers where businessId = ?')
+      : null;
     const businesses = database.prepare<[], string>('select doc from businesses').pluck().all();
     return new Map(
       businesses.map((doc): Business => JSON.parse(doc)).map(({ id, nextQuoteNo }) => [id, { nextQuoteNo, given: ranges?.all(id) }])

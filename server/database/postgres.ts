@@ -52,7 +52,7 @@ export async function openPostgres(connectionString: string, timeoutMs: number):
   const pool = openPool({
     ...connection,
     statement_timeout: Math.ceil(timeoutMs * STATEMENT_SHARE),
-    // A process that freezes inside a write must not hold its business's clock for ever.
+    // A process that freezes inside a write must not lock its business for ever.
     idle_in_transaction_session_timeout: timeoutMs,
   });
   dropSilentConnections(pool, timeoutMs);

@@ -10,7 +10,7 @@ export const flagOf = (value: boolean): Flag => (value ? 1 : 0);
 
 interface Stamped {
   id: string;
-  /** The business's clock at the last write that a device must hear of. */
+  /** Of the last write that a device must hear of. Stamps put one business's writes in order. */
   stamp: number;
 }
 
@@ -26,6 +26,7 @@ interface OfCustomer extends Stored {
 
 export interface Tables {
   serverFacts: { name: 'secret' | 'epoch' | 'healthCheck'; value: string };
+  /** `clock` is the latest stamp given out. */
   businesses: { id: string; clock: number; accountStamp: number; doc: string };
   users: Stamped & {
     businessId: string | null;
@@ -62,8 +63,8 @@ export interface Tables {
   images: { id: string; uploadedBy: string; small: Buffer; full: Buffer; createdAt: string };
   /** The record is a product, a quotation or a business. */
   imageUses: { recordId: string; imageId: string };
-  givenNumbers: { businessId: string; first: number; last: number };
-  staleStamps: { businessId: string; after: number; before: number };
+  usedQuotationNumbers: { businessId: string; first: number; last: number };
+  resyncRanges: { businessId: string; after: number; before: number };
   products: Stored & { sortName: string; active: Flag };
   customers: Stored & {
     /** The customer's assignee: the one salesperson who may see them and their records. */
@@ -133,7 +134,7 @@ export interface Store {
   sql: Sql;
   /**
    * All of `work` or none of it. Resolves once it is on disk. `work` may be run again after a rollback.
-   * Give `businessId` if it takes that business's clock.
+   * Give `businessId` if it takes a stamp of that business.
    */
   write<Result>(work: (sql: Sql) => Promise<Result>, businessId?: string | null): Promise<Result>;
   /** SQLite only. Its log can hold earlier copies of deleted rows. */

@@ -11,7 +11,7 @@ import { overviewRoutes } from '../routes/overviewRoutes';
 import { photoRoutes } from '../routes/photoRoutes';
 import { recordRoutes } from '../routes/recordRoutes';
 import { teamRoutes } from '../routes/teamRoutes';
-import { writeRunRoutes } from '../routes/writeRunRoutes';
+import { bulkWriteRoutes } from '../routes/bulkWriteRoutes';
 import type { Backend } from '../services/backend';
 import type { ServerSettings } from '../settings';
 import { Endpoints } from './Endpoints';
@@ -65,7 +65,7 @@ export async function buildApp(backend: Backend, settings: ServerSettings): Prom
   });
 
   const api = new Endpoints(app, backend);
-  for (const routes of [authRoutes, accountRoutes, recordRoutes, overviewRoutes, writeRunRoutes]) routes(api);
+  for (const routes of [authRoutes, accountRoutes, recordRoutes, overviewRoutes, bulkWriteRoutes]) routes(api);
   teamRoutes(api, settings.publicUrl);
   await app.register(async uploads => {
     await uploads.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1_024 } });

@@ -16,7 +16,7 @@ export const OWNERS = 'owners';
 
 const eb = expressionBuilder<Tables, 'activities'>();
 
-/** Ids sort by the business's clock, then by order within a write. */
+/** Ids sort by stamp, then by order within a write. */
 export const NEWEST_FIRST: Ordering = { column: 'id', descending: true };
 
 const COLUMNS = ['id', 'businessId', 'userId', 'entity', 'entityId', 'action', 'doc'] as const;
@@ -36,9 +36,9 @@ export const activityOf = ({ id, businessId, userId, entity, entityId, action, d
 const insertOne = precompiledQuery((sql, row: Tables['activities']) => sql.insertInto('activities').values(row));
 
 export async function logActivity(scope: WriteScope, { customerId, recipient, detail, ...subject }: ActivityEntry): Promise<Activity> {
-  const { sql, user, business, clock, at } = scope;
+  const { sql, user, business, latestStamp, at } = scope;
   const shared = {
-    id: timeOrderedId({ msecs: clock, seq: scope.nextInSequence() }),
+    id: timeOrderedId({ msecs: latestStamp, seq: scope.nextInSequence() }),
     businessId: business.id,
     userId: user.id,
     ...subject,
@@ -48,7 +48,7 @@ export async function logActivity(scope: WriteScope, { customerId, recipient, de
     ...shared,
     customerId: customerId ?? null,
     recipient: recipient ?? null,
-    stamp: clock,
+    stamp: latestStamp,
     doc: JSON.stringify(rest),
   });
   return { ...shared, ...rest };

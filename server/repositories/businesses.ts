@@ -1,9 +1,9 @@
 import type { Business } from '../../domain/records';
 import { precompiledQuery } from '../database/precompiledQuery';
-import type { Sql, Tables } from '../database/tables';
+import type { Sql } from '../database/tables';
 import type { WriteScope } from './scope';
 
-const updateClock = precompiledQuery((sql, { id, now }: { id: string; now: number }) =>
+const updateLatestStamp = precompiledQuery((sql, { id, now }: { id: string; now: number }) =>
   sql
     .updateTable('businesses')
     .set(eb => ({
@@ -15,15 +15,15 @@ const updateClock = precompiledQuery((sql, { id, now }: { id: string; now: numbe
         .end(),
     }))
     .where('id', '=', id)
-    .returning(['clock', 'accountStamp'])
+    .returning(['clock as latestStamp', 'accountStamp'])
 );
 
 /**
- * Moves the clock to now, or on by a millisecond. The row stays locked until the commit, so a business's writes
+ * The next stamp is now, or a millisecond after the latest. The row stays locked until the commit, so a business's writes
  * commit in the order of their stamps, and a sync that has seen one stamp has missed no earlier one.
  */
-export async function advanceClock(sql: Sql, id: string, now: number): Promise<Pick<Tables['businesses'], 'clock' | 'accountStamp'>> {
-  const [row] = (await updateClock(sql, { id, now })).rows;
+export async function takeNextStamp(sql: Sql, id: string, now: number): Promise<{ latestStamp: number; accountStamp: number }> {
+  const [row] = (await updateLatestStamp(sql, { id, now })).rows;
   if (!row) throw new Error(`There is no business ${id}`);
   return row;
 }
@@ -38,8 +38,8 @@ export async function insertBusiness(sql: Sql, business: Business, clock: number
   return Boolean(numInsertedOrUpdatedRows);
 }
 
-/** Holds the clock as `advanceClock` does, and reads it. */
-export async function lockClock(sql: Sql, id: string): Promise<number> {
+/** Locks the business as `takeNextStamp` does, without taking a stamp. */
+export async function lockLatestStamp(sql: Sql, id: string): Promise<number> {
   const query = sql.updateTable('businesses').set(eb => ({ clock: eb.ref('clock') }));
   return (await query.where('id', '=', id).returning('clock').executeTakeFirstOrThrow()).clock;
 }

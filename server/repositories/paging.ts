@@ -56,7 +56,7 @@ export const positionPast = (sortKey: Position['sortKey']): Position => ({ sortK
 
 export const stampedAfter = (since: number): Condition => eb('stamp', '>', since);
 /** Compared as an expression, so that it does not draw SQLite away from the page's own index and range. */
-export const stampedUpTo = (clock: number): Condition => eb(eb('stamp', '+', eb.lit(0)), '<=', clock);
+export const stampedUpTo = (latestStamp: number): Condition => eb(eb('stamp', '+', eb.lit(0)), '<=', latestStamp);
 
 /** The rows after `after` and up to `last`, in order, with their positions. */
 function between<Table extends keyof Tables, Row>(

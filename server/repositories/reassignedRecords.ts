@@ -23,7 +23,7 @@ export function reassignmentsScanned({ sql, business }: ReadScope): Scan {
   return sql.selectFrom(ends.as('ends')) as unknown as Scan;
 }
 
-export const reassignedUpTo = (clock: number): Condition => raw`"removalStamp" <= ${clock}`;
+export const reassignedUpTo = (latestStamp: number): Condition => raw`"removalStamp" <= ${latestStamp}`;
 
 // The business is compared as an expression, so that SQLite looks the customer up by id.
 const hasRemovalAfter = (table: string, idColumn: string, stamp: unknown): Condition =>

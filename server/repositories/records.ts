@@ -48,26 +48,26 @@ export async function findRecords<Kind extends 'customers' | 'products'>(
 
 /** False if the id is taken. */
 export async function insertRecord<Kind extends RecordKind>(
-  { sql, clock }: WriteScope,
+  { sql, latestStamp }: WriteScope,
   kind: Kind,
   record: RecordTypes[Kind]
 ): Promise<boolean> {
   const { id, businessId } = record;
-  const row = { id, businessId, stamp: clock, doc: JSON.stringify(record), ...columnsOf[kind](record) };
+  const row = { id, businessId, stamp: latestStamp, doc: JSON.stringify(record), ...columnsOf[kind](record) };
   const { numAffectedRows } = await insertOne(sql, row as Insertable<Tables[RecordKind]>, kind);
   return Boolean(numAffectedRows);
 }
 
 /** Sets only the columns that changed, since SQLite rewrites the index entries of every column that is set. */
 export async function replaceRecord<Kind extends RecordKind>(
-  { sql, clock }: WriteScope,
+  { sql, latestStamp }: WriteScope,
   kind: Kind,
   before: RecordTypes[Kind],
   after: RecordTypes[Kind]
 ): Promise<void> {
   const earlier: Record<string, unknown> = columnsOf[kind](before);
   const changed = Object.entries(columnsOf[kind](after)).filter(([column, value]) => value !== earlier[column]);
-  const columns: Columns<RecordKind> = { stamp: clock, doc: JSON.stringify(after), ...Object.fromEntries(changed) };
+  const columns: Columns<RecordKind> = { stamp: latestStamp, doc: JSON.stringify(after), ...Object.fromEntries(changed) };
   await updateOne(sql, { ...columns, id: after.id }, kind);
 }
 

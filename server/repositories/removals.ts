@@ -23,26 +23,32 @@ async function insertRemovals(sql: Sql, rows: Expression<unknown>): Promise<void
 }
 
 /** Call this while the customers are still with the holder who is losing them. No record is dated later than its write's stamp. */
-export const noteCustomerRemovals = ({ sql, clock }: WriteScope, ids: string[]): Promise<void> =>
+export const noteCustomerRemovals = ({ sql, latestStamp }: WriteScope, ids: string[]): Promise<void> =>
   insertRemovals(
     sql,
-    raw`select "businessId", id, 'customers', "holderId", ${clock}, ${instantOf(clock)} from customers where id in (${raw.join(ids)})`
+    raw`select "businessId", id, 'customers', "holderId", ${latestStamp}, ${instantOf(latestStamp)} from customers where id in (${raw.join(ids)})`
   );
 
 /** Former holders get a removal too, since their customer's can no longer lead them to the record. */
-async function noteChildDeletions({ sql, clock }: WriteScope, kind: ChildKind, column: 'id' | 'customerId', id: string): Promise<void> {
+async function noteChildDeletions(
+  { sql, latestStamp }: WriteScope,
+  kind: ChildKind,
+  column: 'id' | 'customerId',
+  id: string
+): Promise<void> {
   const rowsFor = (holders: 'removals' | 'customers', stamp: unknown): Expression<unknown> =>
     raw`select record."businessId", record.id, ${raw.lit(kind)}, holder."holderId", ${stamp}, ''
       from ${raw.table(kind)} record cross join ${raw.table(holders)} holder
       where ${raw.id('record', column)} = ${id} and holder.id = record."customerId"`;
   await insertRemovals(sql, raw`${rowsFor('removals', raw.ref('holder.stamp'))} and record."createdAt" <= holder."recordsUpTo"`);
-  await insertRemovals(sql, rowsFor('customers', clock));
+  await insertRemovals(sql, rowsFor('customers', latestStamp));
 }
 
 /** Call this while the record still exists. A customer takes their records along. */
 export async function noteDeletion(scope: WriteScope, kind: RecordKind, id: string): Promise<void> {
   if (isChildKind(kind)) return noteChildDeletions(scope, kind, 'id', id);
-  if (kind === 'products') return insertRemovals(scope.sql, raw`values (${scope.business.id}, ${id}, 'products', '', ${scope.clock}, '')`);
+  if (kind === 'products')
+    return insertRemovals(scope.sql, raw`values (${scope.business.id}, ${id}, 'products', '', ${scope.latestStamp}, '')`);
   for (const childKind of CHILD_KINDS) await noteChildDeletions(scope, childKind, 'customerId', id);
   await noteCustomerRemovals(scope, [id]);
 }

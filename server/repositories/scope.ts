@@ -11,12 +11,12 @@ export interface ReadScope {
   sql: Sql;
   user: User;
   business: Business;
-  /** The business's clock when the request began: every write stamped up to it has been committed. */
-  clock: number;
+  /** As of when the request began: every write stamped up to it has been committed. In a write, it is that write's own. */
+  latestStamp: number;
   now: number;
 }
 
-/** A write holds its business's clock, so no other write to that business runs until it ends. */
+/** A write locks its business, so no other write to that business runs until it ends. */
 export interface WriteScope extends ReadScope, WriteContext {
   business: Business;
   /** Counts up, to order what one write logs. */

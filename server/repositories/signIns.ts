@@ -8,8 +8,8 @@ export interface Caller {
   signInId: string;
   user: User;
   business: Business | null;
-  clock: number;
-  /** The clock when the business or its staff last changed. */
+  latestStamp: number;
+  /** The stamp of the last change to the business or its staff. */
   accountStamp: number;
   roleChanges: number;
 }
@@ -40,7 +40,7 @@ export async function findCaller(
     signInId,
     user: userOf(row),
     business,
-    clock: row.clock ?? 0,
+    latestStamp: row.clock ?? 0,
     accountStamp: row.accountStamp ?? 0,
     roleChanges: row.roleChanges,
   };

@@ -24,8 +24,8 @@ export interface SyncSource {
   /** Where its rows begin, if not at the start of the index. */
   after?: Position;
   scanned?: Scan;
-  /** Leaves what happened after the first page's clock to the next sync. */
-  upTo: (clock: number) => Condition[];
+  /** Leaves what happened after the first page's stamp to the next sync. */
+  upTo: (latestStamp: number) => Condition[];
 }
 
 /** How far back a device's records go. */
@@ -47,11 +47,11 @@ const isDraft = eb('status', '=', 'draft');
 const isSent = eb('status', '=', 'sent');
 const isSentAndValidSince = (day: string): Condition => eb.and([isSent, eb('validUntil', '>=', day)]);
 
-/** Customers do not stop at the clock, so that no record arrives without its customer. */
-function unchangedAfter(scope: ReadScope, kind: RecordKind, clock: number): Condition[] {
+/** Customers do not stop at the stamp, so that no record arrives without its customer. */
+function unchangedAfter(scope: ReadScope, kind: RecordKind, latestStamp: number): Condition[] {
   // As one condition it is tested after the scope, so SQLite fetches no colleague's row for its stamp.
-  if (movesWithCustomer(scope, kind)) return [eb.not(eb.or([stampedAfter(clock), reassignedAfter(kind, clock)]))];
-  return isChildKind(kind) ? [stampedUpTo(clock)] : [];
+  if (movesWithCustomer(scope, kind)) return [eb.not(eb.or([stampedAfter(latestStamp), reassignedAfter(kind, latestStamp)]))];
+  return isChildKind(kind) ? [stampedUpTo(latestStamp)] : [];
 }
 
 /** `indexed` is what the ordering's index can seek to, and `filters` the rest. */
@@ -73,7 +73,7 @@ function records(
     query,
     ordering,
     scanned: ofBusiness(scope, kind).where(eb.and(indexed)),
-    upTo: clock => unchangedAfter(scope, kind, clock),
+    upTo: latestStamp => unchangedAfter(scope, kind, latestStamp),
   };
 }
 
@@ -108,7 +108,14 @@ export function firstSyncSources(scope: ReadScope, { doneSince, validSince, acce
 }
 
 function reassigned(scope: ReadScope, name: string, kind: RecordKind, query: SyncSource['query']): SyncSource {
-  return { name, kind, query, ordering: BY_REASSIGNMENT, scanned: reassignmentsScanned(scope), upTo: clock => [reassignedUpTo(clock)] };
+  return {
+    name,
+    kind,
+    query,
+    ordering: BY_REASSIGNMENT,
+    scanned: reassignmentsScanned(scope),
+    upTo: latestStamp => [reassignedUpTo(latestStamp)],
+  };
 }
 
 export const gainedSource = (scope: ReadScope, kind: ChildKind, since: number, filters: Condition[] = []): SyncSource =>
@@ -117,7 +124,7 @@ export const gainedSource = (scope: ReadScope, kind: ChildKind, since: number, f
 export function changeSources(scope: ReadScope, { validSince }: WorkingSetLimits, since: number): SyncSource[] {
   const removals = (kind: RecordKind): SyncSource => {
     const query = removalsQuery(scope, kind) as unknown as SyncSource['query'];
-    return { name: `removed.${kind}`, kind, query, ordering: BY_STAMP, upTo: clock => [stampedUpTo(clock)] };
+    return { name: `removed.${kind}`, kind, query, ordering: BY_STAMP, upTo: latestStamp => [stampedUpTo(latestStamp)] };
   };
   // Compared as an expression, so that SQLite reads the few changed rows and not every pending one.
   const pending = records(scope, 'followUps', 'followUps', BY_STAMP, [], eb(eb.cast<string>('status', 'text'), '=', 'pending'));
@@ -133,6 +140,6 @@ export function changeSources(scope: ReadScope, { validSince }: WorkingSetLimits
   ].map(source => ({ ...source, after: positionPast(since) }));
 }
 
-export const rowsUpTo = ({ query, upTo }: SyncSource, clock: number): SyncSource['query'] => query.where(eb.and(upTo(clock)));
+export const rowsUpTo = ({ query, upTo }: SyncSource, latestStamp: number): SyncSource['query'] => query.where(eb.and(upTo(latestStamp)));
 
 export const countSource = (source: SyncSource): Promise<number> => countRows(source.query.clearSelect() as Scan, source);

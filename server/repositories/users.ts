@@ -78,7 +78,7 @@ export async function setPasswordHash(sql: Sql, id: string, passwordHash: string
   await sql.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
 }
 
-/** Makes writes that concern one user take turns, where they hold no business's clock. */
+/** Makes writes that concern one user take turns, where they lock no business. */
 export async function lockUser(sql: Sql, id: string): Promise<void> {
   await sql
     .updateTable('users')

@@ -7,7 +7,7 @@ import { refusals } from '../../locales/en/refusals';
 import { fieldNames, problems } from '../../locales/en/validation';
 import { instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
-import { advanceClock, findBusiness } from '../repositories/businesses';
+import { takeNextStamp, findBusiness } from '../repositories/businesses';
 import { closeLinks, findUnexpiredLink, setAcceptKey, whichLinks, type Link } from '../repositories/links';
 import { findAccount, insertUser } from '../repositories/users';
 import { logUserEvent } from './accountEvents';
@@ -59,7 +59,7 @@ async function redeemLink(backend: Backend, link: Link, request: Acceptance): Pr
   const passwordHash = await hashPassword(request.password);
   return backend.store.write(async sql => {
     const now = backend.now();
-    const stamp = link.businessId ? (await advanceClock(sql, link.businessId, now)).clock : now;
+    const stamp = link.businessId ? (await takeNextStamp(sql, link.businessId, now)).latestStamp : now;
     if (!(await closeLinks(sql, whichLinks.withId(link.id), 'accepted', stamp))) return null;
     if (request.idempotencyKey) await setAcceptKey(sql, link.id, hashOf(request.idempotencyKey));
     const account = link.userId && (await findAccount(sql, 'id', link.userId));

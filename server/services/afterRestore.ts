@@ -1,6 +1,6 @@
 import type { Business } from '../../domain/records';
 import type { Store } from '../database/tables';
-import { allBusinesses, findBusiness, lockClock, updateBusiness } from '../repositories/businesses';
+import { allBusinesses, findBusiness, lockLatestStamp, updateBusiness } from '../repositories/businesses';
 import { rebuildSearchIndex } from '../repositories/customerSearchIndex';
 import { renewEpoch } from '../repositories/serverState';
 import { skipNumbersSinceBackup, type ReplacedNumbering } from './quotationNumbers';
@@ -21,7 +21,7 @@ export const prepareRestoredData = (store: Store, replaced: Map<string, Replaced
     const restored: RestoredBusiness[] = [];
     for (const { id } of await allBusinesses(sql)) {
       // After a failover, servers may be saving meanwhile.
-      await lockClock(sql, id);
+      await lockLatestStamp(sql, id);
       const business = await findBusiness(sql, id);
       const nextQuoteNo = await skipNumbersSinceBackup(sql, business, replaced.get(id));
       await updateBusiness(sql, { ...business, nextQuoteNo });

@@ -1,7 +1,7 @@
 import { openDatabase, type DatabaseSettings } from '../database/openDatabase';
 import type { Store } from '../database/tables';
 import { ensureServerState, readServerState } from '../repositories/serverState';
-import { UnsavedAttempts } from './UnsavedAttempts';
+import { InMemoryPasswordAttempts } from './InMemoryPasswordAttempts';
 
 /** What every service needs. It is built once and holds nothing that another process could change. */
 export interface Backend {
@@ -10,7 +10,7 @@ export interface Backend {
   now: () => number;
   /** Null on PostgreSQL. */
   dataDir: string | null;
-  unsavedAttempts: UnsavedAttempts;
+  inMemoryAttempts: InMemoryPasswordAttempts;
 }
 
 export async function openBackend(settings: DatabaseSettings, now = () => Date.now()): Promise<Backend> {
@@ -21,6 +21,6 @@ export async function openBackend(settings: DatabaseSettings, now = () => Date.n
     secret: await readServerState(store.sql, 'secret'),
     now,
     dataDir: settings.databaseUrl ? null : settings.dataDir,
-    unsavedAttempts: new UnsavedAttempts(),
+    inMemoryAttempts: new InMemoryPasswordAttempts(),
   };
 }

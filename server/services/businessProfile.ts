@@ -29,15 +29,15 @@ async function checkProfile(scope: Pick<ReadScope, 'sql' | 'user'>, business: Bu
 
 export async function setUpBusiness(sql: Sql, caller: Caller, request: BusinessCreate): Promise<WriteAnswer<Business>> {
   if (caller.business) throw conflictError('wrong_status', refusals.alreadySetUp);
-  const { user, clock } = caller;
-  const at = instantOf(clock);
+  const { user, latestStamp } = caller;
+  const at = instantOf(latestStamp);
   const defaults = { id: randomUUID(), ...BUSINESS_DEFAULTS };
   const business: Business = { ...defaults, ...request, nextQuoteNo: 1, createdAt: at, updatedAt: at };
   await checkProfile({ sql, user }, business);
-  if (!(await insertBusiness(sql, business, clock))) throw conflictError('duplicate_id', refusals.idTaken);
-  await saveUser(sql, { ...user, businessId: business.id, updatedAt: at }, clock);
+  if (!(await insertBusiness(sql, business, latestStamp))) throw conflictError('duplicate_id', refusals.idTaken);
+  await saveUser(sql, { ...user, businessId: business.id, updatedAt: at }, latestStamp);
   await setImageUses(sql, business.id, JSON.stringify(business));
-  await logBusinessEvent(writeScopeFor(sql, { ...caller, business }, clock), { event: 'created' });
+  await logBusinessEvent(writeScopeFor(sql, { ...caller, business }, latestStamp), { event: 'created' });
   return written(business);
 }
 

@@ -35,7 +35,7 @@ export const scopeOf = (sql: Sql, caller: Caller, now: number): ReadScope => ({
   sql,
   user: caller.user,
   business: requireBusiness(caller),
-  clock: caller.clock,
+  latestStamp: caller.latestStamp,
   now,
 });
 

@@ -7,7 +7,7 @@ import { noticesFor } from '../repositories/activities';
 import type { ReadScope } from '../repositories/scope';
 import { readServerState } from '../repositories/serverState';
 import type { Caller } from '../repositories/signIns';
-import { isStaleStamp } from '../repositories/staleStamps';
+import { needsResync } from '../repositories/resyncRanges';
 import { changeSources, countSource, firstSyncSources, type SyncSource } from '../repositories/syncSources';
 import { staffOf } from '../repositories/users';
 import { answerWithLists } from './lists';
@@ -34,24 +34,24 @@ async function countAll(sources: SyncSource[]): Promise<number> {
 async function epochFor(scope: ReadScope, caller: Caller, since: number | null): Promise<string> {
   // A new role is a new scope, which only a fresh sync can bring.
   const epoch = `${await readServerState(scope.sql, 'epoch')}.${caller.roleChanges}`;
-  return since !== null && (await isStaleStamp(scope, since)) ? `${epoch}.stale` : epoch;
+  return since !== null && (await needsResync(scope, since)) ? `${epoch}.stale` : epoch;
 }
 
 /** A SyncAnswer, as JSON. */
 export async function syncPage(scope: ReadScope, caller: Caller, { updatedSince, cursor, limit }: PageQuery): Promise<string> {
   const since = updatedSince === undefined ? null : Date.parse(updatedSince);
-  const sources = since !== null && since >= scope.clock && !cursor ? [] : sourcesFor(scope, since);
-  const { docs, removed, nextCursor, clock } = await readSources(scope, sources, { cursor, limit });
+  const sources = since !== null && since >= scope.latestStamp && !cursor ? [] : sourcesFor(scope, since);
+  const { docs, removed, nextCursor, latestStamp } = await readSources(scope, sources, { cursor, limit });
 
   const hasAccount = !cursor && (since === null || caller.accountStamp > since);
   const rest: Omit<SyncAnswer, RecordKind> = {
     epoch: await epochFor(scope, caller, since),
     account: hasAccount ? { me: scope.user, business: scope.business, staff: await staffOf(scope) } : null,
     removed,
-    notices: !cursor && since !== null && since < clock ? await noticesFor(scope, since, clock) : [],
+    notices: !cursor && since !== null && since < latestStamp ? await noticesFor(scope, since, latestStamp) : [],
     total: !cursor && (since === null || nextCursor) ? await countAll(sources) : null,
     nextCursor,
-    syncedAt: instantOf(clock),
+    syncedAt: instantOf(latestStamp),
   };
   return answerWithLists(docs, rest);
 }

@@ -7,7 +7,7 @@ import { deleteUnusedImages } from '../repositories/images';
 import { shortenLinks } from '../repositories/links';
 import { dropAnswers, receiptsMadeBefore } from '../repositories/receipts';
 import { deleteRemovals } from '../repositories/removals';
-import { addStaleStamps } from '../repositories/staleStamps';
+import { addResyncRange } from '../repositories/resyncRanges';
 import type { Backend } from './backend';
 import { LINK_LIFE_MS } from './issuingLinks';
 
@@ -33,7 +33,7 @@ const deleteOldRemovals =
   (businessId: string, before: number): Cleanup =>
   async sql => {
     const stamps = await deleteRemovals(sql, businessId, before, BATCH_ROWS);
-    if (stamps.length) await addStaleStamps(sql, { businessId, after: Number.MIN_SAFE_INTEGER, before: Math.max(...stamps) });
+    if (stamps.length) await addResyncRange(sql, { businessId, after: Number.MIN_SAFE_INTEGER, before: Math.max(...stamps) });
     return stamps.length;
   };
 

@@ -22,8 +22,8 @@ import { hashOf, randomToken, signatureOf } from './tokens';
 
 export const LINK_LIFE_MS = 7 * DAY_MS;
 
-/** `clock` orders the link among its business's changes, and `now` dates it. */
-type LinkContext = Pick<WriteScope, 'sql' | 'clock' | 'now'>;
+/** `latestStamp` orders the link among its business's changes, and `now` dates it. */
+type LinkContext = Pick<WriteScope, 'sql' | 'latestStamp' | 'now'>;
 
 export const linkTo = (origin: string, token: string): string => `${origin}/app/invite?token=${token}`;
 
@@ -31,8 +31,8 @@ export const linkTo = (origin: string, token: string): string => `${origin}/app/
 export const linkToken = ({ secret }: Backend, idempotency: IdempotencyKey | null): string =>
   idempotency ? signatureOf(secret, `link ${idempotency.key}`) : randomToken();
 
-async function addLink({ sql, clock, now }: LinkContext, token: string, fields: Partial<Link>): Promise<void> {
-  const times = { stamp: clock, createdAt: instantOf(now), expiresAt: instantOf(now + LINK_LIFE_MS) };
+async function addLink({ sql, latestStamp, now }: LinkContext, token: string, fields: Partial<Link>): Promise<void> {
+  const times = { stamp: latestStamp, createdAt: instantOf(now), expiresAt: instantOf(now + LINK_LIFE_MS) };
   const unbound = { businessId: null, userId: null, email: null, createdBy: null, acceptKeyHash: null };
   const link: Link = { id: randomUUID(), tokenHash: hashOf(token), role: 'owner', status: 'pending', ...times, ...unbound, ...fields };
   if (!(await insertLink(sql, link))) throw conflictError('duplicate_id', refusals.idTaken);
@@ -43,7 +43,7 @@ async function checkEmailIsFree(sql: Sql, email: string): Promise<void> {
 }
 
 async function addResetLink(context: LinkContext, token: string, user: User, createdBy: string | null): Promise<void> {
-  await closeLinks(context.sql, whichLinks.resetting(user.id), 'revoked', context.clock);
+  await closeLinks(context.sql, whichLinks.resetting(user.id), 'revoked', context.latestStamp);
   await addLink(context, token, { userId: user.id, businessId: user.businessId, email: user.email, role: user.role, createdBy });
 }
 
@@ -62,7 +62,7 @@ async function logInvite(scope: WriteScope, id: string, event: 'created' | 'canc
 export async function inviteColleague(scope: WriteScope, request: InviteRequest, token: string): Promise<WriteAnswer<Invite>> {
   await checkEmailIsFree(scope.sql, request.email);
   // A link is shown only once, so inviting again is how a lost one is replaced.
-  await closeLinks(scope.sql, whichLinks.inviting(scope.business.id, request.email), 'revoked', scope.clock);
+  await closeLinks(scope.sql, whichLinks.inviting(scope.business.id, request.email), 'revoked', scope.latestStamp);
   await addLink(scope, token, { ...request, businessId: scope.business.id, createdBy: scope.userId });
   return logInvite(scope, request.id, 'created');
 }
@@ -70,7 +70,7 @@ export async function inviteColleague(scope: WriteScope, request: InviteRequest,
 export async function revokeInvite(scope: WriteScope, id: string): Promise<WriteAnswer<Invite>> {
   const invite = await requireInvite(scope, id);
   if (invite.status === 'accepted') throw conflictError('wrong_status', refusals.inviteAccepted);
-  const wasPending = await closeLinks(scope.sql, whichLinks.withId(id), 'revoked', scope.clock);
+  const wasPending = await closeLinks(scope.sql, whichLinks.withId(id), 'revoked', scope.latestStamp);
   return wasPending ? logInvite(scope, id, 'cancelled') : written(invite);
 }
 
@@ -91,7 +91,7 @@ export async function inviteOwner({ store, now }: Backend, email: string | null)
   const token = randomToken();
   await store.write(async sql => {
     if (email) await checkEmailIsFree(sql, email);
-    await addLink({ sql, clock: now(), now: now() }, token, { email });
+    await addLink({ sql, latestStamp: now(), now: now() }, token, { email });
   });
   return token;
 }
@@ -103,6 +103,6 @@ export async function resetTokenFor({ store, now }: Backend, email: string): Pro
   const account = await findAccount(store.sql, 'email', email);
   if (!account) throw new Error(refusals.noSuchAccount(email));
   const token = randomToken();
-  await store.write(sql => addResetLink({ sql, clock: now(), now: now() }, token, account.user, null));
+  await store.write(sql => addResetLink({ sql, latestStamp: now(), now: now() }, token, account.user, null));
   return token;
 }

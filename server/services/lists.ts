@@ -29,12 +29,12 @@ export async function listAnswer<Table extends keyof Tables, Row>(
   { query, ordering, toJson, scanned }: ListSource<Table, Row>,
   { limit, cursor, updatedSince }: PageQuery
 ): Promise<string> {
-  const { clock, after } = cursor ? decodeCursor(cursor, () => ordering) : { clock: scope.clock, after: null };
-  const wanted = updatedSince === undefined ? query : query.where(stampedAfter(Date.parse(updatedSince))).where(stampedUpTo(clock));
+  const { latestStamp, after } = cursor ? decodeCursor(cursor, () => ordering) : { latestStamp: scope.latestStamp, after: null };
+  const wanted = updatedSince === undefined ? query : query.where(stampedAfter(Date.parse(updatedSince))).where(stampedUpTo(latestStamp));
   const { rows, next } = await readPage(wanted, { ordering, after, limit, scanned });
   return answerWithLists(
     { items: rows.map(toJson) },
-    { nextCursor: next && encodeCursor({ clock, after: next }), removedIds: [], syncedAt: instantOf(clock) }
+    { nextCursor: next && encodeCursor({ latestStamp, after: next }), removedIds: [], syncedAt: instantOf(latestStamp) }
   );
 }
 

@@ -35,14 +35,14 @@ async function countAgainstLimits(
 }
 
 /** Counting before the password is checked stops parallel guesses too. */
-async function recordAttempt({ store, now, unsavedAttempts }: Backend, { email, address: from }: PasswordAttempt): Promise<void> {
+async function recordAttempt({ store, now, inMemoryAttempts }: Backend, { email, address: from }: PasswordAttempt): Promise<void> {
   const [at, expiresAt] = [instantOf(now()), instantOf(now() + WINDOW_MS)];
   const saving = store.write(async sql => {
     await deleteLapsedAttempts(sql, at, instantOf(now() + 2 * WINDOW_MS));
     return countAgainstLimits(from, address => countAttempt(sql, { email, address, expiresAt }));
   });
   const countUnsaved = async (address: string): Promise<PasswordAttempts> =>
-    unsavedAttempts.count({ email, address, expiresAt }, await findAttempts(store.sql, email, address, at), at);
+    inMemoryAttempts.count({ email, address, expiresAt }, await findAttempts(store.sql, email, address, at), at);
   const { lockedUntil } = (await unlessOutage(saving)) ?? (await countAgainstLimits(from, countUnsaved));
   if (!lockedUntil) return;
   const seconds = Math.max(1, Math.ceil((Date.parse(lockedUntil) - now()) / 1000));
@@ -59,7 +59,7 @@ export async function isRightPassword(backend: Backend, attempt: PasswordAttempt
   const isRight = passwordHash ? await verify(passwordHash, normalized(attempt.password)) : !(await hashPassword(attempt.password));
   if (!isRight) return false;
   const addresses = [attempt.address, ANYWHERE];
-  backend.unsavedAttempts.clear(attempt.email, addresses);
+  backend.inMemoryAttempts.clear(attempt.email, addresses);
   await unlessOutage(backend.store.write(sql => clearAttempts(sql, attempt.email, addresses)));
   return true;
 }

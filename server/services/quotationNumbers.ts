@@ -4,7 +4,7 @@ import { RuleError } from '../../domain/RuleError';
 import { refusals } from '../../locales/en/refusals';
 import type { Sql } from '../database/tables';
 import { saveBusiness } from '../repositories/businesses';
-import { addGivenNumbers, givenNumbersOf, type NumberRange } from '../repositories/givenNumbers';
+import { addUsedNumbers, usedNumbersOf, type NumberRange } from '../repositories/usedQuotationNumbers';
 import type { ReadScope, WriteScope } from '../repositories/scope';
 
 /** The numbers skipped by a restore that cannot tell which were given out since its backup. */
@@ -22,18 +22,18 @@ const firstUnused = (ranges: NumberRange[], from: number): number =>
 /** Call this once the business's next number has gone to a quotation. */
 export async function advanceQuotationNumber(scope: WriteScope): Promise<void> {
   const { id, nextQuoteNo } = scope.business;
-  const ranges = await addGivenNumbers(scope.sql, id, [{ first: nextQuoteNo, last: nextQuoteNo }]);
+  const ranges = await addUsedNumbers(scope.sql, id, [{ first: nextQuoteNo, last: nextQuoteNo }]);
   await saveBusiness(scope, { ...scope.business, nextQuoteNo: firstUnused(ranges, nextQuoteNo) });
 }
 
 export async function checkNumberIsUnused({ sql, business }: ReadScope, number: number): Promise<void> {
-  const range = (await givenNumbersOf(sql, business.id)).find(({ first, last }) => first <= number && number <= last);
+  const range = (await usedNumbersOf(sql, business.id)).find(({ first, last }) => first <= number && number <= last);
   if (range) throw new RuleError('nextQuoteNo', refusals.numberGiven(range.first, range.last));
 }
 
 /** Marks as given what may have been since the backup, and resolves to the next number after that. */
 export async function skipNumbersSinceBackup(sql: Sql, { id, nextQuoteNo }: Business, replaced?: ReplacedNumbering): Promise<number> {
   const next = replaced?.nextQuoteNo ?? nextQuoteNo + RESTORE_GAP;
-  const ranges = await addGivenNumbers(sql, id, replaced?.given ?? [{ first: nextQuoteNo, last: next - 1 }]);
+  const ranges = await addUsedNumbers(sql, id, replaced?.given ?? [{ first: nextQuoteNo, last: next - 1 }]);
   return firstUnused(ranges, next);
 }

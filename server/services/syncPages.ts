@@ -7,7 +7,7 @@ import { rowsUpTo, type SyncSource } from '../repositories/syncSources';
 import { decodeCursor, encodeCursor, type Cursor } from './cursors';
 import { answeredDoc } from './expiry';
 
-interface SyncPage extends Pick<SyncAnswer, 'removed' | 'nextCursor'>, Pick<Cursor, 'clock'> {
+interface SyncPage extends Pick<SyncAnswer, 'removed' | 'nextCursor'>, Pick<Cursor, 'latestStamp'> {
   docs: Record<RecordKind, string[]>;
 }
 
@@ -15,11 +15,11 @@ interface SyncPage extends Pick<SyncAnswer, 'removed' | 'nextCursor'>, Pick<Curs
 export async function readSources(scope: ReadScope, sources: SyncSource[], { cursor, limit }: PageQuery): Promise<SyncPage> {
   const start: Cursor = cursor
     ? decodeCursor(cursor, ({ sourceName }) => sources.find(({ name }) => name === sourceName)?.ordering)
-    : { clock: scope.clock, after: null };
+    : { latestStamp: scope.latestStamp, after: null };
   const page: Omit<SyncPage, 'nextCursor'> = {
     docs: { products: [], customers: [], projects: [], quotations: [], followUps: [] },
     removed: [],
-    clock: start.clock,
+    latestStamp: start.latestStamp,
   };
   const room = { limit, characters: PAGE_CHARACTERS };
   const first = start.sourceName ? sources.findIndex(({ name }) => name === start.sourceName) : 0;
@@ -27,7 +27,7 @@ export async function readSources(scope: ReadScope, sources: SyncSource[], { cur
     const { name: sourceName, kind, ordering, scanned } = source;
     if (!room.limit || room.characters <= 0) return { ...page, nextCursor: encodeCursor({ ...start, sourceName, after: null }) };
     const after = (sourceName === start.sourceName && start.after) || (source.after ?? null);
-    const { rows, characters, next } = await readPage(rowsUpTo(source, start.clock), { ordering, scanned, after, ...room });
+    const { rows, characters, next } = await readPage(rowsUpTo(source, start.latestStamp), { ordering, scanned, after, ...room });
     for (const { id, doc } of rows) {
       if (doc) page.docs[kind].push(answeredDoc(scope, kind, doc));
       else page.removed.push({ kind, id });

@@ -32,15 +32,15 @@ export function listUsers(scope: ReadScope, page: PageQuery): Promise<string> {
 }
 
 export async function editProfile(sql: Sql, caller: Caller, now: number, patch: ProfilePatch): Promise<WriteAnswer<User>> {
-  const user = { ...withFields(caller.user, patch), updatedAt: timeOfWrite(caller.clock, now) };
-  await saveUser(sql, user, caller.clock);
+  const user = { ...withFields(caller.user, patch), updatedAt: timeOfWrite(caller.latestStamp, now) };
+  await saveUser(sql, user, caller.latestStamp);
   return written(user);
 }
 
 /** Deactivation ends links and sign-ins for good. The sign-ins stay until a reactivation, so that a phone is told why it is refused. */
-async function endAccess({ sql, clock }: WriteScope, user: User): Promise<void> {
+async function endAccess({ sql, latestStamp }: WriteScope, user: User): Promise<void> {
   if (user.active) await endSignIns(sql, user.id);
-  else await closeLinks(sql, whichLinks.resetting(user.id), 'revoked', clock);
+  else await closeLinks(sql, whichLinks.resetting(user.id), 'revoked', latestStamp);
 }
 
 export async function editUser(scope: WriteScope, id: string, { handoverTo, ...changes }: UserPatch): Promise<WriteAnswer<User>> {
@@ -52,12 +52,12 @@ export async function editUser(scope: WriteScope, id: string, { handoverTo, ...c
     if (!otherOwner) throw conflictError('last_owner', refusals.lastOwner);
     if (id === scope.userId) defaultAssigneeId = otherOwner.id;
     // A link that they kept would be a way back in.
-    await closeLinks(scope.sql, whichLinks.madeBy(id), 'revoked', scope.clock);
+    await closeLinks(scope.sql, whichLinks.madeBy(id), 'revoked', scope.latestStamp);
   }
   if (before.active && !user.active) await handOver(scope, before, handoverTo ?? defaultAssigneeId);
   else if (isOwner(before) && !isOwner(user)) await releaseFollowUps(scope, before);
   if (before.active !== user.active) await endAccess(scope, user);
-  await saveUser(scope.sql, user, scope.clock);
+  await saveUser(scope.sql, user, scope.latestStamp);
   const switched = user.active ? 'reactivated' : 'deactivated';
   const edits = changedFields(before, { ...user, active: before.active });
   await logUserEvent(scope, user, {

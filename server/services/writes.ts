@@ -1,9 +1,9 @@
-// The one path of every signed-in write: lock the business's clock, check the caller again, and do the work once.
+// The one path of every signed-in write: take the next stamp, check the caller again, and do the work once.
 import { randomUUID } from 'node:crypto';
 import { isOwner } from '../../domain/access';
 import { instantOf } from '../calendar';
 import type { Sql } from '../database/tables';
-import { advanceClock } from '../repositories/businesses';
+import { takeNextStamp } from '../repositories/businesses';
 import type { WriteScope } from '../repositories/scope';
 import type { Caller } from '../repositories/signIns';
 import { lockUser } from '../repositories/users';
@@ -11,7 +11,7 @@ import type { Backend } from './backend';
 import { identify, requireOwner, scopeOf } from './callers';
 import { earlierAnswer, saveAnswer, type IdempotencyKey } from './repeatedWrites';
 
-/** Resolves to the answer as JSON. `caller.clock` is the write's stamp. */
+/** Resolves to the answer as JSON. `caller.latestStamp` is the write's stamp. */
 export function writeToAccount(
   { store, now }: Backend,
   authorized: Caller,
@@ -22,10 +22,10 @@ export function writeToAccount(
     if (!authorized.business) {
       await lockUser(sql, authorized.user.id);
       const caller = await identify(sql, authorized.signInId);
-      return { ...caller, clock: caller.business ? (await advanceClock(sql, caller.business.id, now())).clock : now() };
+      return { ...caller, latestStamp: caller.business ? (await takeNextStamp(sql, caller.business.id, now())).latestStamp : now() };
     }
-    const { clock, accountStamp } = await advanceClock(sql, authorized.business.id, now());
-    if (accountStamp === authorized.accountStamp) return { ...authorized, clock };
+    const { latestStamp, accountStamp } = await takeNextStamp(sql, authorized.business.id, now());
+    if (accountStamp === authorized.accountStamp) return { ...authorized, latestStamp };
     // The business or its staff changed while this write waited.
     const caller = await identify(sql, authorized.signInId);
     if (isOwner(authorized.user)) requireOwner(caller.user);
@@ -45,9 +45,9 @@ const BURST_MS = 1_000;
 export const timeOfWrite = (stamp: number, now: number): string => instantOf(stamp - now < BURST_MS ? stamp : now);
 
 export function writeScopeFor(sql: Sql, caller: Caller, now: number): WriteScope {
-  const { user, clock } = caller;
+  const { user, latestStamp } = caller;
   let sequence = 0;
-  const context = { userId: user.id, at: timeOfWrite(clock, now), newId: randomUUID, nextInSequence: () => sequence++ };
+  const context = { userId: user.id, at: timeOfWrite(latestStamp, now), newId: randomUUID, nextInSequence: () => sequence++ };
   return { ...scopeOf(sql, caller, now), ...context };
 }
 

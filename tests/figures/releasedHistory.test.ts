@@ -7,7 +7,7 @@ import { startTestServer } from '../support/testServer';
 let database, server, owner;
 
 beforeAll(async () => {
-  database = await releasedDatabase('../../figures/movesAndHandovers-0.1.0.sqlite.gz');
+  database = await releasedDatabase('../figures/movesAndHandovers-0.1.0.sqlite.gz');
   server = await startTestServer({ now: () => Date.parse('2027-01-09T06:00:00Z'), env: database.env });
   owner = await signInByApi(server.url, { email: 'meera@example.com', password: PASSWORD });
 });

@@ -22,8 +22,8 @@ const schemaFor = (now: string): string[] => [
   'create table "usedKeys" ("keyHash" KEY primary key, "requestHash" KEY not null, "recordId" KEY) KEYED',
   'create table "imageUses" ("recordId" KEY, "imageId" KEY, primary key ("recordId", "imageId")) KEYED',
   'create index "imageUses_by_image" on "imageUses" ("imageId")',
-  'create table "givenNumbers" ("businessId" KEY references businesses, first bigint, last bigint not null, primary key ("businessId", first))',
-  'create table "staleStamps" ("businessId" KEY references businesses, after bigint not null, before bigint, primary key ("businessId", before))',
+  'create table "usedQuotationNumbers" ("businessId" KEY references businesses, first bigint, last bigint not null, primary key ("businessId", first))',
+  'create table "resyncRanges" ("businessId" KEY references businesses, after bigint not null, before bigint, primary key ("businessId", before))',
 ];
 
 const isDeleted = (table: string, column: string): string => `not exists (select 1 from ${table} where ${table}.id = ${column})`;
@@ -62,7 +62,7 @@ function sequenceOf(number: string, { quotePrefix, nextQuoteNo }: Business): num
 }
 
 /** The log has the numbers of deleted drafts too. */
-async function noteGivenNumbers(database: Database): Promise<void> {
+async function noteUsedNumbers(database: Database): Promise<void> {
   const businesses = new Map<string, { business: Business; given: Set<number> }>();
   for await (const { id, doc } of rowsOf(database, 'businesses', sql`1 = 1`))
     businesses.set(id, { business: JSON.parse(doc), given: new Set() });
@@ -76,7 +76,7 @@ async function noteGivenNumbers(database: Database): Promise<void> {
       if (given.has(first - 1)) continue;
       let last = first;
       while (given.has(last + 1)) last++;
-      await sql`insert into "givenNumbers" values (${id}, ${first}, ${last})`.execute(database);
+      await sql`insert into "usedQuotationNumbers" values (${id}, ${first}, ${last})`.execute(database);
     }
   }
 }
@@ -96,6 +96,6 @@ export async function addRetention(database: Database, { key, keyedTable }: Dial
     await sql.raw(statement.replace('KEYED', keyedTable).replaceAll('KEY', key)).execute(database);
   }
   await noteImageUses(database);
-  await noteGivenNumbers(database);
+  await noteUsedNumbers(database);
   await eraseDeletedRecords(database);
 }

@@ -1,7 +1,7 @@
 import type { PasswordAttempts } from '../repositories/passwordAttempts';
 
 /** Counts password attempts in this process while the database takes no writes, so that a full disk lifts no limit. */
-export class UnsavedAttempts {
+export class InMemoryPasswordAttempts {
   private readonly counts = new Map<string, PasswordAttempts>();
 
   /** `stored` is the count that the database had when it stopped. */

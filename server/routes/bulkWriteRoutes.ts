@@ -6,7 +6,7 @@ import { toApiError } from '../http/errorAnswers';
 const isRecordPath = (path: string): boolean => Object.values(RECORD_PATHS).includes(`/${path.split('/')[1]}`);
 
 /** Saves a long queue a round trip for each write. Whatever stops the run is left for its own route to answer. */
-export function writeRunRoutes(api: Endpoints): void {
+export function bulkWriteRoutes(api: Endpoints): void {
   api.account(
     { route: 'POST /sync/writes', summary: 'Make several writes, in order', body: writeRunRequest, answer: writeRunAnswerSchema },
     async (_caller, call) => {

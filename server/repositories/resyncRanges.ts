@@ -2,24 +2,24 @@
 import type { Sql, Tables } from '../database/tables';
 import type { ReadScope } from './scope';
 
-export async function addStaleStamps(sql: Sql, range: Tables['staleStamps']): Promise<void> {
+export async function addResyncRange(sql: Sql, range: Tables['resyncRanges']): Promise<void> {
   const { businessId, after, before } = range;
   await sql
-    .deleteFrom('staleStamps')
+    .deleteFrom('resyncRanges')
     .where('businessId', '=', businessId)
     .where('before', '<=', before)
     .where('after', '>=', after)
     .execute();
   await sql
-    .insertInto('staleStamps')
+    .insertInto('resyncRanges')
     .values(range)
     .onConflict(conflict => conflict.doNothing())
     .execute();
 }
 
 /** A stamp ahead of the business's clock is stale too: it comes from writes that the database has lost. */
-export async function isStaleStamp({ sql, business, clock }: ReadScope, stamp: number): Promise<boolean> {
-  if (stamp >= clock) return stamp > clock;
-  const ranges = sql.selectFrom('staleStamps').select('before').where('businessId', '=', business.id);
+export async function needsResync({ sql, business, latestStamp }: ReadScope, stamp: number): Promise<boolean> {
+  if (stamp >= latestStamp) return stamp > latestStamp;
+  const ranges = sql.selectFrom('resyncRanges').select('before').where('businessId', '=', business.id);
   return Boolean(await ranges.where('before', '>', stamp).where('after', '<', stamp).limit(1).executeTakeFirst());
 }

@@ -1,5 +1,5 @@
-import { advanceClock, allBusinesses, lockClock } from '../repositories/businesses';
-import { addStaleStamps } from '../repositories/staleStamps';
+import { takeNextStamp, allBusinesses, lockLatestStamp } from '../repositories/businesses';
+import { addResyncRange } from '../repositories/resyncRanges';
 import type { Backend } from './backend';
 
 /**
@@ -9,9 +9,9 @@ import type { Backend } from './backend';
 export async function noteUnusedStamps({ store, now }: Backend): Promise<void> {
   for (const { id: businessId } of await allBusinesses(store.sql)) {
     await store.write(async sql => {
-      const after = await lockClock(sql, businessId);
-      const { clock: before } = await advanceClock(sql, businessId, now());
-      await addStaleStamps(sql, { businessId, after, before });
+      const after = await lockLatestStamp(sql, businessId);
+      const { latestStamp: before } = await takeNextStamp(sql, businessId, now());
+      await addResyncRange(sql, { businessId, after, before });
     });
   }
 }

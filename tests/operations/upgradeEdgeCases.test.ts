@@ -7,7 +7,7 @@ import { releasedDatabase } from './releasedDatabase';
 let database, server, owner, priya;
 
 beforeAll(async () => {
-  database = await releasedDatabase('releasedCases/0.1.0.sqlite.gz');
+  database = await releasedDatabase('upgradeEdgeCases/0.1.0.sqlite.gz');
   server = await startTestServer({ now: () => Date.parse('2027-01-06T05:00:00Z'), env: database.env });
   owner = await signInByApi(server.url, { email: 'meera.527d59f2@example.com', password: PASSWORD });
   priya = await signInByApi(server.url, { email: 'priya.3f714779@example.com', password: PASSWORD });
