@@ -19,8 +19,10 @@ interface ListSource<Table extends keyof Tables, Row> {
 
 /** Splices stored JSON into an answer, which spares parsing and serialising every record. `rest` must not be empty. */
 export function answerWithLists(lists: Record<string, string[]>, rest: object): string {
-  const spliced = Object.entries(lists).map(([name, docs]) => `"${name}":[${docs.join(',')}],`);
-  return `{${spliced.join('')}${JSON.stringify(rest).slice(1)}`;
+  // Concatenation copies nothing until the answer is sent, where a join for each list would copy the page twice.
+  let json = '{';
+  for (const [name, docs] of Object.entries(lists)) json += `"${name}":[${docs.reduce((all, doc) => (all ? `${all},${doc}` : doc), '')}],`;
+  return json + JSON.stringify(rest).slice(1);
 }
 
 /** A ListAnswer, as JSON. */
