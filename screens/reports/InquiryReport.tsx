@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/Panel';
 import { Column } from '../../components/Stack';
@@ -7,7 +7,7 @@ import { BarList } from './BarList';
 import { HeadlineFigure } from './HeadlineFigure';
 import type { StoredReport } from './storedReport';
 
-export const InquiryReport = memo(function InquiryReport({ report }: { report: StoredReport }): ReactElement | null {
+export function InquiryReport({ report }: { report: StoredReport }): ReactElement | null {
   const { t } = useTranslation(['dashboard', 'common']);
   const { newInquiries, projectsByStatus } = report;
   if (newInquiries === undefined || !projectsByStatus) return null;
@@ -24,4 +24,4 @@ export const InquiryReport = memo(function InquiryReport({ report }: { report: S
       />
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/Panel';
 import { Column } from '../../components/Stack';
@@ -9,7 +9,7 @@ import { BarList } from './BarList';
 import { HeadlineFigure, showPercent } from './HeadlineFigure';
 import type { StoredReport } from './storedReport';
 
-export const QuotationReport = memo(function QuotationReport({ report }: { report: StoredReport }): ReactElement {
+export function QuotationReport({ report }: { report: StoredReport }): ReactElement {
   const { t } = useTranslation(['dashboard', 'common']);
   const showAmount = useAmountFormat();
   const { conversion, quotationsByStatus, valueByStaff } = report;
@@ -43,4 +43,4 @@ export const QuotationReport = memo(function QuotationReport({ report }: { repor
       />
     </>
   );
-});
+}

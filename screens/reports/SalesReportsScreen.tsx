@@ -1,5 +1,5 @@
 import { parseISO } from 'date-fns';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
 import { DateTimeField } from '../../components/forms/DateTimeField';
@@ -13,10 +13,8 @@ import { useScreenParams } from '../../hooks/app/useAppNavigation';
 import { useToday } from '../../hooks/app/useClock';
 import { phoneTimeZone } from '../../utils/phoneTimeZone';
 import { StaffFilter } from '../shared/StaffFilter';
-import { FollowUpReport } from './FollowUpReport';
-import { InquiryReport } from './InquiryReport';
-import { QuotationReport } from './QuotationReport';
 import { namedRange, RANGE_NAMES, type DayRange, type RangeName } from './reportRanges';
+import { ReportSections } from './ReportSections';
 import type { StoredReport } from './storedReport';
 
 export function SalesReportsScreen(): ReactElement {
@@ -28,8 +26,6 @@ export function SalesReportsScreen(): ReactElement {
   const inOrder = range.from <= range.to;
   const query = { ...range, userId: staffId, timeZone: phoneTimeZone() };
   const { data, error, isFetching, refetch } = useServerQuery<StoredReport>('/reports', query, { enabled: inOrder });
-  // A card for each colleague takes a while to draw, so the tap is answered first.
-  const report = useDeferredValue(inOrder && data, false);
   return (
     <Page
       title={t('title')}
@@ -57,13 +53,7 @@ export function SalesReportsScreen(): ReactElement {
         ))}
       </Row>
       {inOrder ? <RemoteStatus data={data} error={error} refetch={refetch} /> : <Notice tone="danger" message={t('backwards')} />}
-      {report && (
-        <>
-          <FollowUpReport report={report} />
-          <QuotationReport report={report} />
-          <InquiryReport report={report} />
-        </>
-      )}
+      {inOrder && data && <ReportSections report={data} />}
     </Page>
   );
 }
