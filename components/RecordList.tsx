@@ -2,10 +2,10 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ACTION_CLEARANCE, SPACE } from '../utils/designTokens';
-import { SlidingCell, SlidingRows } from './internal/SlidingCell';
+import { ClosingGapContext, SlidingCell } from './internal/SlidingCell';
+import { useClosingGap } from './internal/useClosingGap';
 import { useIncrementalRows } from './internal/useIncrementalRows';
 import { usePullToRefresh } from './internal/usePullToRefresh';
-import { useRowSlide } from './internal/useRowSlide';
 import { useLatestCallback } from './useLatestCallback';
 
 interface RecordListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'onEndReached'> {
@@ -28,8 +28,8 @@ const DRAW_DISTANCE = 250;
 
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
   const { items: all, onEndReached, renderRow, header, footer, empty, onRefresh, listKey, ...rest } = props;
-  const [rows, extend] = useIncrementalRows(all, listKey, !!onEndReached);
-  const [items, sliding] = useRowSlide(rows, listKey);
+  const [items, extend] = useIncrementalRows(all, listKey, !!onEndReached);
+  const gap = useClosingGap(items, listKey);
   const list = useRef<FlashListRef<Item>>(null);
   const shownKey = useRef(listKey);
   useLayoutEffect(() => {
@@ -39,7 +39,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   const renderItem = useCallback(({ item }: { item: Item }) => <View style={styles.row}>{renderRow(item)}</View>, [renderRow]);
   // FlashList measures all its rows again when any of these changes, so each is kept the same while it can be.
   return (
-    <SlidingRows value={sliding}>
+    <ClosingGapContext value={gap}>
       <FlashList
         {...rest}
         ref={list}
@@ -58,7 +58,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
         tabIndex={0}
         contentContainerStyle={styles.content}
       />
-    </SlidingRows>
+    </ClosingGapContext>
   );
 }
 

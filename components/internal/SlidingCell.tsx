@@ -1,17 +1,19 @@
-import { createContext, useContext, useState, type ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
-import { NO_ROWS } from './useRowSlide';
+import { createContext, useContext, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
+import { Animated, type ViewProps } from 'react-native';
+import type { ClosingGap } from './useClosingGap';
 
-const SLIDE = LinearTransition.duration(200);
+export const ClosingGapContext = createContext<ClosingGap | null>(null);
 
-/** The indexes of the rows that are about to slide. Any other cell that moves is being recycled, and must jump. */
-export const SlidingRows = createContext(NO_ROWS);
-
-/** A FlashList cell. */
-export function SlidingCell({ index, ...props }: ViewProps & { index: number }): ReactElement {
-  const rows = useContext(SlidingRows);
-  const [slide, setSlide] = useState({ rows, isAmongThem: false });
-  if (slide.rows !== rows) setSlide({ rows, isAmongThem: rows.has(index) });
-  return <Animated.View {...props} layout={slide.isAmongThem ? SLIDE : undefined} />;
+/** A FlashList cell. It is laid out in its new place at once, and drawn from its old one. A recycled cell jumps. */
+export function SlidingCell({ index, style, ...props }: ViewProps & { index: number; style: { top: number } }): ReactElement {
+  const { top } = style;
+  const gap = useContext(ClosingGapContext);
+  const shown = useRef({ index, top });
+  useLayoutEffect(() => void (shown.current = { index, top }));
+  const oldTop = useMemo(() => (gap?.indexes.has(shown.current.index) ? shown.current.top : null), [gap]);
+  const offset = useMemo(
+    () => gap && oldTop !== null && { transform: [{ translateY: Animated.multiply(gap.remaining, oldTop - top) }] },
+    [gap, oldTop, top]
+  );
+  return <Animated.View {...props} style={[style, offset]} />;
 }

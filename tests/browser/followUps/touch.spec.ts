@@ -82,9 +82,16 @@ test('the rows below a saved one slide into its place', async ({ page, shop }) =
   for (const [n, name] of ['Anita Rao', 'Bela Shah'].entries()) await withFollowUp(shop.priya, name, at(0, `15:0${n}`));
   await startMorning(page, shop.priya);
   await button(page, 'Move, Anita Rao').tap();
-  await page.evaluate(() => addEventListener('animationstart', ({ target }) => (window.slid = target.textContent)));
+  const [gap, below] = [await placeOf(row(page, 'Anita Rao')), row(page, 'Bela Shah')];
+  const travel = (await placeOf(below)).y - gap.y;
+  await below.evaluate(card => {
+    const cell = card.closest('[style*="top:"]');
+    window.offsets = [];
+    new MutationObserver(() => window.offsets.push(Math.round(new DOMMatrix(cell.style.transform).f))).observe(cell, { attributes: true });
+  });
   await button(sheet(page), /^Tomorrow/).tap();
-  await expect.poll(() => page.evaluate(() => window.slid)).toContain('Bela Shah');
+  await expect.poll(() => placeOf(below)).toEqual(gap);
+  expect(await page.evaluate(() => window.offsets)).toContain(travel);
 });
 
 test('the keyboard presses tabs, buttons, chips and switches once each, and stays in the open sheet', async ({ page, shop }) => {
