@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { themedStyles } from '../contexts/appearance';
 import { TYPE, type Tone } from '../utils/designTokens';
-import { SHARED_LAYER } from './internal/paintLayers';
+import { useAnnouncement } from './internal/useAnnouncement';
 
 export type TextColor = Tone | 'text' | 'onPrimary' | 'onInverse' | 'inverseAccent';
 
@@ -15,13 +15,20 @@ interface AppTextProps extends TextProps {
   ref?: Ref<Text>;
 }
 
+function AlertText(props: TextProps): ReactElement {
+  useAnnouncement(typeof props.children === 'string' && props.children);
+  return <Text {...props} />;
+}
+
+/** With `role="alert"`, screen readers read it out as it appears or changes. */
 export function AppText({ variant = 'body', color = 'text', heading, centered, style, ...rest }: AppTextProps): ReactElement {
   const colors = useColors();
   const semantics = heading && ({ role: 'heading', 'aria-level': heading } as const);
-  return <Text {...semantics} {...rest} style={[styles.text, styles[variant], colors[color], centered && styles.centered, style]} />;
+  const Element = rest.role === 'alert' ? AlertText : Text;
+  return <Element {...semantics} {...rest} style={[styles[variant], colors[color], centered && styles.centered, style]} />;
 }
 
-const styles = StyleSheet.create({ ...TYPE, text: SHARED_LAYER, centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: 'center' } });
 
 const useColors = themedStyles(palette => ({
   text: { color: palette.text },

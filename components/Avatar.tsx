@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, type Tone } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { SHARED_LAYER } from './internal/paintLayers';
 import { useTints } from './styles/tints';
 
 const initialsOf = (name: string): string =>
@@ -37,5 +36,5 @@ export const Avatar = memo(function Avatar({
 });
 
 const styles = StyleSheet.create({
-  disc: { ...SHARED_LAYER, width: 40, height: 40, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
+  disc: { width: 40, height: 40, borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,9 +1,7 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { usePalette } from '../contexts/appearance';
 import type { TextColor } from './AppText';
-import { SHARED_LAYER } from './internal/paintLayers';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
@@ -14,7 +12,5 @@ interface IconProps {
 }
 
 export const Icon = memo(function Icon({ name, size = 22, color = 'muted' }: IconProps): ReactElement {
-  return <MaterialIcons name={name} size={size} color={usePalette()[color]} aria-hidden style={styles.glyph} />;
+  return <MaterialIcons name={name} size={size} color={usePalette()[color]} aria-hidden />;
 });
-
-const styles = StyleSheet.create({ glyph: SHARED_LAYER });

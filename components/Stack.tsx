@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../utils/designTokens';
-import { SHARED_LAYER } from './internal/paintLayers';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof SPACE | 'none';
@@ -10,7 +9,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'sm', fill, style, ...rest }: StackProps): ReactElement {
-  return <View {...rest} style={[styles.column, gaps[gap], fill && styles.fill, style]} />;
+  return <View {...rest} style={[gaps[gap], fill && styles.fill, style]} />;
 }
 
 export function Row({ wrap, top, style, ...rest }: StackProps & { wrap?: boolean; top?: boolean }): ReactElement {
@@ -28,7 +27,6 @@ const gaps = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  column: SHARED_LAYER,
   fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },

@@ -2,7 +2,6 @@ import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_SIZE } from '../utils/designTokens';
 import { ignoringSecondTap } from './internal/doubleTap';
-import { SHARED_LAYER } from './internal/paintLayers';
 import { useLongPress } from './internal/useLongPress';
 
 interface TappableProps extends AccessibilityProps {
@@ -47,7 +46,7 @@ export function Tappable({ onPress, onLongPress, role = 'button', style, ...rest
 }
 
 const styles = StyleSheet.create({
-  target: { ...SHARED_LAYER, minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, userSelect: 'none' },
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, userSelect: 'none' },
   wholeTarget: { pointerEvents: 'box-only' },
   disabled: { opacity: 0.45 },
   pressed: { opacity: 0.6 },

@@ -4,7 +4,6 @@ import { themedStyles, usePalette } from '../contexts/appearance';
 import { RADIUS, SPACE, TYPE } from '../utils/designTokens';
 import { AppText } from './AppText';
 import { noteTap } from './internal/doubleTap';
-import { useAnnouncement } from './internal/useAnnouncement';
 import { Column } from './Stack';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -19,7 +18,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({ label, error, hint, fill, onBlur, ...input }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
-  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs" fill={fill}>
       <AppText variant="label">{label}</AppText>

@@ -27,10 +27,10 @@ test('each new error is read out once, and nothing else is', () => {
     </>
   );
   const { rerender } = render(form());
-  rerender(form('Too short'));
-  rerender(form('Too short', 'The phone is full'));
+  rerender(form('Phone has too few digits'));
+  rerender(form('Phone has too few digits', 'The phone is full'));
   rerender(form(undefined, 'The phone is full'));
-  expect(spoken).toEqual(['Phone: Too short', 'The phone is full']);
+  expect(spoken).toEqual(['Phone has too few digits', 'The phone is full']);
 });
 
 test('an error on a screen that is out of view is not', () => {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
-import { OWN_LAYER } from '../components/internal/paintLayers';
 import { Tappable } from '../components/Tappable';
 import { themedStyles } from '../contexts/appearance';
 import { useDueLists } from '../hooks/followUps/useFollowUpCounts';
@@ -88,7 +87,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = themedStyles(palette => ({
   bar: { borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
   tabs: { ...READABLE, flexDirection: 'row', height: TAB_BAR_HEIGHT },
-  tab: { ...OWN_LAYER, flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   icon: { paddingHorizontal: SPACE.md, paddingVertical: 3, borderRadius: RADIUS.round },
   chosenIcon: { backgroundColor: palette.primaryTint },
   label: { fontSize: 11 },

@@ -28,14 +28,11 @@ export function HiddenView({ hidden, covered, depth, dropsLayout, testID, childr
   );
 }
 
-// The browser also skips all style and paint work inside hidden content.
+// In a browser, the Tab key still reaches what is only transparent.
 const UNSEEN: object = Platform.OS === 'web' ? { contentVisibility: 'hidden', zIndex: -1 } : { opacity: 0, pointerEvents: 'none' };
 
-// A change inside then lays out nothing outside.
-const SELF_CONTAINED: object = Platform.OS === 'web' ? { contain: 'strict' } : {};
-
 const styles = StyleSheet.create({
-  fill: { position: 'absolute', inset: 0, ...SELF_CONTAINED },
+  fill: { position: 'absolute', inset: 0 },
   hidden: UNSEEN,
   dropped: Platform.OS === 'web' ? {} : { display: 'none' },
 });

@@ -8,7 +8,6 @@ import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { Backdrop } from '../internal/Backdrop';
 import { LayerTitle } from '../internal/LayerTitle';
-import { OWN_LAYER } from '../internal/paintLayers';
 import { Column, Row } from '../Stack';
 import { Layer } from './Layer';
 
@@ -46,7 +45,6 @@ export const ConfirmDialog = memo(function ConfirmDialog(): ReactElement | null 
 const useStyles = themedStyles(palette => ({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg },
   dialog: {
-    ...OWN_LAYER,
     width: '100%',
     maxWidth: 420,
     maxHeight: '85%',
