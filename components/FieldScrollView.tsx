@@ -7,7 +7,6 @@ import { focusedField } from './internal/focusedField';
 const MARGIN = SPACE.xl;
 
 export interface FieldScrollHandle {
-  scrollToTop: () => void;
   scrollToEnd: () => void;
 }
 
@@ -19,11 +18,7 @@ export function FieldScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
-  useImperativeHandle(ref, () => ({
-    // Asking to scroll costs a layout, so only one that has been scrolled does.
-    scrollToTop: () => viewport.current.top && scroller.current?.scrollTo({ y: 0, animated: false }),
-    scrollToEnd: () => scroller.current?.scrollToEnd(),
-  }));
+  useImperativeHandle(ref, () => ({ scrollToEnd: () => scroller.current?.scrollToEnd() }));
 
   const revealField = (): void => {
     if (!content.current) return;

@@ -16,7 +16,10 @@ interface KeyboardAvoiderProps {
   children: ReactNode;
 }
 
-/** Ends above the keyboard. Only the one being typed in does, or every list behind it would be laid out again at each frame. */
+/**
+ * Pads its foot so that the keyboard covers none of its content. Only the page or sheet that holds the focused field is
+ * padded: otherwise each list behind it would be laid out again at every frame of the keyboard's rise.
+ */
 export function KeyboardAvoider({ bottomInset, ...props }: KeyboardAvoiderProps): ReactElement {
   const id = useId();
   const isTypedIn = useLastTypedIn(last => last === id);

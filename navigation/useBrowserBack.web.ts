@@ -1,6 +1,6 @@
 import { NavigationContainerRefContext, type NavigationState } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { useLayers } from '../components/overlays/Layer';
+import { topLayer, useLayers } from '../components/overlays/Layer';
 
 /** Each open sheet, each stacked screen and any tab but the first is one level above the Dashboard. */
 function appDepth(tabs: NavigationState | undefined): number {
@@ -24,10 +24,10 @@ export function useBrowserBack(): void {
       const wentForward = historyDepth() > depth;
       depth = historyDepth();
       if (wentForward) return;
-      const closeTopLayer = [...useLayers.getState().open.values()].at(-1);
+      const layer = topLayer();
       // What was closed from inside the app left its entry behind, so that one is passed over.
       if (depth >= appDepth(navigation.getRootState())) window.history.back();
-      else if (closeTopLayer) closeTopLayer();
+      else if (layer) layer.onClose();
       else navigation.goBack();
     };
     window.addEventListener('popstate', follow);

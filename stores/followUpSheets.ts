@@ -52,8 +52,6 @@ export type FollowUpSheet =
 export interface SheetEntry {
   key: string;
   sheet: FollowUpSheet;
-  /** No other of its kind was open when it opened. */
-  isFirstOfKind: boolean;
 }
 
 export interface JustSaved {
@@ -77,8 +75,7 @@ export function openSheet(sheet: FollowUpSheet): void {
   const key = [sheet.kind, 'followUp' in sheet && sheet.followUp?.id, 'customer' in sheet && sheet.customer.id].join();
   const { sheets } = useOpenSheets.getState();
   if (sheets.some(open => open.key === key)) return;
-  const isFirstOfKind = sheets.every(open => open.sheet.kind !== sheet.kind);
-  useOpenSheets.setState({ sheets: [...sheets, { key, sheet, isFirstOfKind }] });
+  useOpenSheets.setState({ sheets: [...sheets, { key, sheet }] });
 }
 
 export const closeSheet = (key: string): void =>

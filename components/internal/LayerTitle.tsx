@@ -1,21 +1,18 @@
-import { useContext, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, type Text, type TextProps } from 'react-native';
 import { AppText } from '../AppText';
-import { LayerIsOpen } from '../overlays/Layer';
 import { moveReaderFocus } from './moveReaderFocus';
 
 // A view that is still being mounted or moved does not take a screen reader's focus.
-const SETTLES_MS = 250;
+const FOCUS_AFTER_MS = 250;
 
 /** The title of a sheet or dialog, which takes the screen reader's focus as it opens. */
 export function LayerTitle({ title, ...text }: TextProps & { title: string }): ReactElement {
   const heading = useRef<Text>(null);
-  const isOpen = useContext(LayerIsOpen);
   useEffect(() => {
-    if (!isOpen) return undefined;
-    const timer = setTimeout(() => heading.current && moveReaderFocus(heading.current), SETTLES_MS);
+    const timer = setTimeout(() => heading.current && moveReaderFocus(heading.current), FOCUS_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [isOpen, title]);
+  }, [title]);
   return (
     <AppText {...text} ref={heading} variant="title" heading={1} style={styles.title}>
       {title}

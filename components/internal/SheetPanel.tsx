@@ -1,4 +1,4 @@
-import { useContext, useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -9,7 +9,6 @@ import { afterPaint } from '../../utils/afterPaint';
 import { RADIUS, READABLE, SPACE } from '../../utils/designTokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { LayerIsOpen } from '../overlays/Layer';
 import { Column, Row } from '../Stack';
 import { Backdrop } from './Backdrop';
 import { FieldScrollView, type FieldScrollHandle } from '../FieldScrollView';
@@ -34,18 +33,16 @@ export function SheetPanel({ title, subtitle, onClose, children, footer, fixed, 
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isOpen = useContext(LayerIsOpen);
-  const { position, drag } = useSheetSlide(isOpen, onClose);
+  const { position, drag } = useSheetSlide(onClose);
   const scroller = useRef<FieldScrollHandle>(null);
-  useLayoutEffect(() => {
-    if (isOpen) scroller.current?.scrollToTop();
-  }, [isOpen]);
   useEffect(() => (showsEnd ? afterPaint(() => scroller.current?.scrollToEnd()) : undefined), [showsEnd]);
   return (
     <KeyboardAvoider bottomInset={insets.bottom} style={[styles.frame, { paddingTop: insets.top + SPACE.lg }]}>
       <Backdrop onPress={onClose} />
       <Animated.View
-        {...(isOpen && { role: 'dialog', 'aria-modal': true, 'aria-label': title })}
+        role="dialog"
+        aria-modal
+        aria-label={title}
         onAccessibilityEscape={onClose}
         style={[styles.sheet, fixed && styles.fill, { paddingBottom: insets.bottom }, position]}
       >

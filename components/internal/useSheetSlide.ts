@@ -14,10 +14,10 @@ const FLICK_SECONDS = 0.1;
 const SLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
 const CLOSING_MS = 150;
 
-/** A sheet slides up each time that it opens, and follows a finger that drags it down to close it. */
-export function useSheetSlide(isOpen: boolean, onClose: () => void): { position: AnimatedStyle<ViewStyle>; drag: PanGesture } {
+/** A sheet slides up as it opens, and follows a finger that drags it down to close it. */
+export function useSheetSlide(onClose: () => void): { position: AnimatedStyle<ViewStyle>; drag: PanGesture } {
   const offset = useSharedValue(RISES_FROM);
-  useEffect(() => offset.set(isOpen ? withTiming(0, SLIDE) : RISES_FROM), [offset, isOpen]);
+  useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
   const close = useLatestCallback(onClose);
   const drag = useMemo(
     () =>

@@ -1,31 +1,19 @@
-import { memo, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { captureBack } from '../internal/captureBack';
-import { HiddenView } from '../internal/HiddenView';
 import { ConfirmDialog } from './ConfirmDialog';
-import { LayerIsOpen, useLayers } from './Layer';
+import { topLayer, useLayers } from './Layer';
 import { ToastStack } from './ToastStack';
 
-/** `depth` counts from 1 in the order opened, and is 0 for a layer that has closed. */
-const DrawnLayer = memo(function DrawnLayer(props: { depth: number; isTop: boolean; content: ReactNode }): ReactElement {
-  const { depth, isTop, content } = props;
-  return (
-    <HiddenView hidden={!depth} covered={!isTop} depth={depth} dropsLayout>
-      <LayerIsOpen value={depth > 0}>{content}</LayerIsOpen>
-    </HiddenView>
-  );
-});
-
 function Layers(): ReactElement[] {
-  const { contents, open } = useLayers();
-  const openIds = [...open.keys()];
-  const topId = openIds.at(-1);
-  useEffect(() => {
-    if (!topId) return undefined;
-    return captureBack(() => useLayers.getState().open.get(topId)?.());
-  }, [topId]);
-  return [...contents].map(([id, content]) => (
-    <DrawnLayer key={id} depth={openIds.indexOf(id) + 1} isTop={id === topId} content={content} />
+  const { open } = useLayers();
+  const topId = [...open.keys()].at(-1);
+  useEffect(() => (topId ? captureBack(() => topLayer()?.onClose()) : undefined), [topId]);
+  // Not collapsable, or a phone would move a layer to another native parent as it is covered.
+  return [...open].map(([id, { children }]) => (
+    <View key={id} collapsable={false} aria-hidden={id !== topId} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
   ));
 }
 

@@ -9,7 +9,7 @@ import { pendingOf } from '../../domain/followUps/customerRecords';
 import type { Customer } from '../../domain/records';
 import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
 import { useCanRecordOrder } from '../../hooks/followUps/useSettlement';
-import { useLocalRecordsAfterPaint } from '../../hooks/records/useLocalRecords';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { FollowUpRow } from './list/FollowUpRow';
 
 /** What is planned with one customer, and the ways to plan more. */
@@ -17,7 +17,7 @@ export function CustomerFollowUps({ customer }: { customer: Customer }): ReactEl
   const { t } = useTranslation('followUps');
   const customerId = customer.id;
   const { schedule, logContact, recordOrder } = useFollowUpSheets();
-  const followUps = useLocalRecordsAfterPaint(localRecords => localRecords.followUps);
+  const followUps = useLocalRecords(localRecords => localRecords.followUps);
   const pending = useMemo(() => pendingOf(followUps, customerId), [followUps, customerId]);
   const record = useCanRecordOrder(customer) ? { label: t('settle.record'), onPress: () => recordOrder(customerId) } : undefined;
   return (

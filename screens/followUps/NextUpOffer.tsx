@@ -13,7 +13,7 @@ import { useDayBounds } from '../../hooks/app/useClock';
 import { useCallOrMessage } from '../../hooks/followUps/useCallOrMessage';
 import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
 import { useUndoCompletion } from '../../hooks/followUps/useUndoCompletion';
-import { useLocalRecords, useLocalRecordsAfterPaint } from '../../hooks/records/useLocalRecords';
+import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { setJustSaved, type JustSaved } from '../../stores/followUpSheets';
 import { READABLE, SPACE } from '../../utils/designTokens';
 import { joinWithDots, withWholeTimes } from '../../utils/displayFormats';
@@ -30,7 +30,7 @@ export function NextUpOffer({ followUp: finished, completedAt, message }: JustSa
   const { show } = useFollowUpSheets();
   const contact = useCallOrMessage();
   const day = useDayBounds();
-  const followUps = useLocalRecordsAfterPaint(localRecords => localRecords.followUps);
+  const followUps = useLocalRecords(localRecords => localRecords.followUps);
   const next = useMemo(() => nextDueFollowUp(followUps, finished, day), [followUps, finished, day]);
   const name = useLocalRecords(({ customers }) => customers.get(next?.followUp.customerId ?? '')?.name);
   // Going to another screen ends the pass.

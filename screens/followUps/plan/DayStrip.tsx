@@ -39,7 +39,7 @@ export const DayStrip = memo(function DayStrip({ calendar, chosenDay, lastDay, o
   const drawn = [...days.slice(0, inSight), ...lastDrawn.slice(inSight).filter(({ day }, place) => day === days[inSight + place]?.day)];
   const undrawn = { width: (days.length - drawn.length) * (width + STRIP_GAP) };
   return (
-    <ScrollStrip label={t('when.day')} chosenFrom={from} chosenTo={from + width} resetKey={calendar.bookings}>
+    <ScrollStrip label={t('when.day')} chosenFrom={from} chosenTo={from + width}>
       {drawn.map(day => (
         <DayCell key={day.day} {...day} width={width} chosen={day.day === chosenDay} isLastDay={day.day === lastDay} onChoose={onChoose} />
       ))}

@@ -46,7 +46,7 @@ export function HourStrip({ when, at, calendar, offersOneHour, onChange, onPick 
   const from = choices.slice(0, index).reduce((sum, { width }) => sum + width + STRIP_GAP, 0);
   const choose = useLatestCallback((chosenLabel: string) => choices.find(({ label }) => label === chosenLabel)?.onPress());
   return (
-    <ScrollStrip label={t('when.hours')} chosenFrom={from} chosenTo={from + (choices[index]?.width ?? 0)} resetKey={calendar.bookings}>
+    <ScrollStrip label={t('when.hours')} chosenFrom={from} chosenTo={from + (choices[index]?.width ?? 0)}>
       {choices.map(({ label, width, chosen }) => (
         <StripChoice key={label} label={label} width={width} chosen={chosen} onChoose={choose} />
       ))}

@@ -10,28 +10,19 @@ interface ScrollStripProps {
   /** Where the chosen cell starts and ends, which is kept in view. */
   chosenFrom: number;
   chosenTo: number;
-  /** A new one starts the strip from its beginning again. */
-  resetKey: unknown;
   children: ReactNode;
 }
 
 /** One line of choices that runs to the edges of its sheet or panel, so that the cut-off last one invites a scroll. */
-export function ScrollStrip({ label, chosenFrom, chosenTo, resetKey, children }: ScrollStripProps): ReactElement {
+export function ScrollStrip({ label, chosenFrom, chosenTo, children }: ScrollStripProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
-  const shownFor = useRef(resetKey);
   const room = Math.min(useWindowDimensions().width, READABLE.maxWidth) - 2 * SPACE.md;
   useEffect(() => {
-    const isReset = shownFor.current !== resetKey;
-    shownFor.current = resetKey;
-    const start = isReset ? 0 : offset.current;
-    const isInView = chosenFrom >= start && chosenTo <= start + room;
-    const x = isInView ? start : Math.max(0, (chosenFrom + chosenTo - room) / 2);
-    // Scrolling costs a layout, so it is asked for only when it moves something.
-    if (x === offset.current) return;
-    offset.current = x;
-    scroller.current?.scrollTo({ x, animated: false });
-  }, [chosenFrom, chosenTo, room, resetKey]);
+    if (chosenFrom >= offset.current && chosenTo <= offset.current + room) return;
+    offset.current = Math.max(0, (chosenFrom + chosenTo - room) / 2);
+    scroller.current?.scrollTo({ x: offset.current, animated: false });
+  }, [chosenFrom, chosenTo, room]);
   return (
     <ScrollView
       ref={scroller}

@@ -23,6 +23,6 @@ export async function withSentQuotation({ owner, priya }: Shop, call = {}) {
   const project = await priya.addProject(customer, { siteAddress: '12 Baner Road' });
   const product = await owner.addProduct();
   const quotation = await priya.share(await priya.addQuotation(customer, product, { projectId: project.id }));
-  await priya.addFollowUp(customer, { dueAt: shopTime(5, '10:00'), quotationId: quotation.id, ...call });
+  await priya.addFollowUp(customer, { dueAt: shopTime(5, '10:00'), projectId: project.id, quotationId: quotation.id, ...call });
   return { customer, product };
 }
