@@ -14,7 +14,7 @@ export class RecordTable<Item extends { id: string }> {
     private readonly slots: readonly (Item | undefined)[]
   ) {}
 
-  /** Begins a family. */
+  /** A new table. It and all the tables made from it are one `family`. */
   static of<Item extends { id: string }>(records: readonly Item[]): RecordTable<Item> {
     return new RecordTable<Item>(new Map(), []).with(records.map(record => ({ id: record.id, after: record })));
   }

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { CrashBoundary } from '../components/CrashBoundary';
 import { NextUpBar } from '../screens/followUps/NextUpBar';
 import { FollowUpSheetHost } from '../screens/followUps/sheets/FollowUpSheetHost';
-import { SyncStrip } from '../screens/sync/SyncStrip';
+import { NoticeBar } from '../screens/sync/NoticeBar';
+import { SyncStatusBar } from '../screens/sync/SyncStatusBar';
 import { clearFeedback, liftToasts } from '../stores/feedback';
 import { TAB_ROOTS, type TabRoot } from '../utils/screenParams/screens';
 import { accountRoutes } from './routes/accountRoutes';
@@ -51,7 +52,8 @@ const renderBottomBars = (props: BottomTabBarProps): ReactElement => (
   <>
     <View onLayout={({ nativeEvent }) => liftToasts(nativeEvent.layout.height)}>
       <NextUpBar />
-      <SyncStrip />
+      <NoticeBar />
+      <SyncStatusBar />
     </View>
     <TabBar {...props} />
   </>

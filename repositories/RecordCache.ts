@@ -24,12 +24,13 @@ export interface Cached {
   account: Account | null;
   records: RecordTables;
   /** Queued writes whose effect the records already hold. */
-  settledKeys: ReadonlySet<string>;
+  syncedWriteKeys: ReadonlySet<string>;
 }
 
 /** Stored after the shards that it describes. */
 interface Manifest extends SyncPosition {
   account: Account;
+  /** `syncedWriteKeys`, under the name that release 0.1 stored them by. */
   settledKeys: string[];
   openedCustomerIds: string[];
   shards: Record<string, string>;
@@ -47,7 +48,7 @@ function resumePosition({ epoch, syncedAt, shards: expected }: Manifest, shards:
 
 /** The server's records as of this device's last sync. */
 export class RecordCache {
-  readonly state = createStore<Cached>(() => ({ account: null, records: noRecords(), settledKeys: new Set() }));
+  readonly state = createStore<Cached>(() => ({ account: null, records: noRecords(), syncedWriteKeys: new Set() }));
   /** Null when the next sync must be a full one. */
   position: SyncPosition | null = null;
   /** Those removed since the app started. A form that was open meanwhile can still save a line or a project with one. */
@@ -77,12 +78,12 @@ export class RecordCache {
     this.openedCustomerIds = new Set(manifest.openedCustomerIds);
     this.state.setState({
       account: { ...manifest.account, business: upgradedBusiness(manifest.account.business) },
-      settledKeys: new Set(manifest.settledKeys),
+      syncedWriteKeys: new Set(manifest.settledKeys),
     });
   }
 
-  /** Shows the changes, and drops the settled writes from view, in one step. `store` then makes it last. */
-  apply(changes: Changes, settledKeys: string[]): void {
+  /** Shows the changes, and drops the synced writes from view, in one step. `store` then makes it last. */
+  apply(changes: Changes, syncedWriteKeys: string[]): void {
     const before = this.state.getState();
     const position = { epoch: changes.epoch, syncedAt: changes.syncedAt };
     const editor = new RecordEditor(before.records);
@@ -102,8 +103,12 @@ export class RecordCache {
     this.shards.update(editor.tables, editor.edits, position);
     if (changes.isFull) this.shards.restamp(position);
     const account = replaceEqualDeep(before.account, changes.account ?? before.account);
-    if (account === before.account && !editor.edits.size && !settledKeys.length) return;
-    this.state.setState({ account, records: editor.edits.size ? editor.tables : before.records, settledKeys: new Set(settledKeys) });
+    if (account === before.account && !editor.edits.size && !syncedWriteKeys.length) return;
+    this.state.setState({
+      account,
+      records: editor.edits.size ? editor.tables : before.records,
+      syncedWriteKeys: new Set(syncedWriteKeys),
+    });
   }
 
   /** Adds finished records that were fetched apart from a sync. Those already here are fresher, or soon will be. */
@@ -130,10 +135,10 @@ export class RecordCache {
   }
 
   private manifestText(): string | undefined {
-    const { account, settledKeys } = this.state.getState();
+    const { account, syncedWriteKeys } = this.state.getState();
     if (!account || !this.position) return undefined;
     const shards = Object.fromEntries(this.shards.all.map(shard => [shard.name, shard.syncedAt]));
-    const lists = { settledKeys: [...settledKeys], openedCustomerIds: [...this.openedCustomerIds] };
+    const lists = { settledKeys: [...syncedWriteKeys], openedCustomerIds: [...this.openedCustomerIds] };
     return JSON.stringify({ ...this.position, account, shards, ...lists } satisfies Manifest);
   }
 }

@@ -1,7 +1,7 @@
 import type { Network } from '../repositories/api/callServer';
 import type { KeyValueStorage } from '../repositories/storage/NamespacedStorage';
 
-type Listen<News> = (listener: (news: News) => void) => () => void;
+type Listen<Message> = (listener: (message: Message) => void) => () => void;
 
 export interface Tokens {
   serverUrl: string;
@@ -17,11 +17,11 @@ export interface TokenStorage {
 }
 
 /** What one browser tab tells the others after it has changed the storage that they share. */
-export type TabNews = { about: 'session' | 'queue' | 'notices' } | { about: 'form'; key: string };
+export type BrowserTabMessage = { about: 'session' | 'queue' | 'notices' } | { about: 'form'; key: string };
 
 export interface OtherTabs {
-  tell(news: TabNews): void;
-  listen: Listen<TabNews>;
+  broadcast(message: BrowserTabMessage): void;
+  listen: Listen<BrowserTabMessage>;
 }
 
 /** All that the services need of the device. Tests pass their own. */

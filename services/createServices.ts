@@ -36,7 +36,7 @@ export function createServices(adapters: DeviceAdapters): Services {
       listeners = [
         adapters.onConnectivity(connected => session.current?.sync.connectivityChanged(connected)),
         adapters.onForeground(inFront => inFront && session.current?.sync.request()),
-        adapters.tabs.listen(news => void (news.about === 'session' ? session.restore() : session.current?.rereadAfter(news))),
+        adapters.tabs.listen(message => void (message.about === 'session' ? session.restore() : session.current?.rereadAfter(message))),
       ];
       return session.restore();
     },

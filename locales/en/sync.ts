@@ -1,5 +1,5 @@
 export const sync = {
-  strip: {
+  status: {
     attention_one: '1 change needs attention',
     attention_other: '{{count}} changes need attention',
     offline: 'Offline',

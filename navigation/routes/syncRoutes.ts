@@ -1,5 +1,5 @@
-import { NeedsAttentionScreen } from '../../screens/sync/NeedsAttentionScreen';
+import { UnsentWorkScreen } from '../../screens/sync/UnsentWorkScreen';
 import { NoticesScreen } from '../../screens/sync/NoticesScreen';
 import type { RouteTable } from '../routeTable';
 
-export const syncRoutes: RouteTable = { NeedsAttention: NeedsAttentionScreen, Notices: NoticesScreen };
+export const syncRoutes: RouteTable = { UnsentWork: UnsentWorkScreen, Notices: NoticesScreen };

@@ -11,7 +11,7 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
-/** Leads every key. A release that changes what is stored raises it, and carries queues and drafts over. */
+/** Leads every key. A release that changes what is stored raises it, and carries queues and saved forms over. */
 export const STORAGE_FORMAT = 'v1';
 
 // Android cannot read back a value much over 2 MB. At three bytes a character, a part stays under 1 MB.

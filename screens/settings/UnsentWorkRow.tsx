@@ -16,5 +16,5 @@ export function UnsentWorkRow(): ReactElement {
       {waiting > 0 && <StatusPill tone="warning" label={t('more.waiting', { count: waiting })} />}
     </>
   );
-  return <MenuRow icon="cloud-upload" title={t('more.unsent')} pills={pills} onPress={() => open('NeedsAttention')} />;
+  return <MenuRow icon="cloud-upload" title={t('more.unsent')} pills={pills} onPress={() => open('UnsentWork')} />;
 }

@@ -9,7 +9,7 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
 import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
-import { useRefusedWrites, withLaterEdits, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
+import { useRefusedWriteActions, withLaterEdits, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
 import { joinWithDots } from '../../utils/displayFormats';
 import { refusalReason, TEXT_FIELDS, typedText, writeTitle, type TextFieldName } from './describeWrite';
 
@@ -32,13 +32,13 @@ const INPUTS: Partial<Record<TextFieldName, Pick<TextInputProps, 'inputMode' | '
 /** Edits the text of a refused write of any kind. It is checked again as a new save would be. */
 export function FixSheet({ item, onClose }: { item: RefusedWrite; onClose: () => void }): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const refusedWrites = useRefusedWrites();
+  const refusedWriteActions = useRefusedWriteActions();
   const { write, subject } = item.refused;
   const fields = typedText(withLaterEdits(item));
   const form = useForm<Record<string, string>>({ defaultValues: Object.fromEntries(fields) });
   const { isDirty } = form.formState;
   useUnsavedText(isDirty);
-  const { submit, failure } = useFormSubmit(form, values => refusedWrites.fix(item, values).then(onClose));
+  const { submit, failure } = useFormSubmit(form, values => refusedWriteActions.fix(item, values).then(onClose));
 
   const leave = async (): Promise<void> => {
     if (!isDirty || (await confirmDiscard())) onClose();

@@ -18,16 +18,16 @@ import { useOpenOnce } from './useOpenOnce';
 export function SyncStatusBar(): ReactElement | null {
   const { t } = useTranslation('sync');
   const { online, syncing, error, unsentCount, attentionCount } = useSyncState();
-  const openUnsentWork = useOpenOnce('NeedsAttention');
+  const openUnsentWork = useOpenOnce('UnsentWork');
   const tints = useTints();
   const palette = usePalette();
-  const isListInView = useIsScreenInView('NeedsAttention');
+  const isListInView = useIsScreenInView('UnsentWork');
   if (isListInView) return null;
 
   if (attentionCount) {
-    const label = joinWithDots(!online && t('strip.offline'), t('strip.attention', { count: attentionCount }));
+    const label = joinWithDots(!online && t('status.offline'), t('status.attention', { count: attentionCount }));
     return (
-      <Tappable aria-label={label} onPress={openUnsentWork} style={[styles.strip, tints.warning]}>
+      <Tappable aria-label={label} onPress={openUnsentWork} style={[styles.bar, tints.warning]}>
         <Icon name="warning-amber" size={18} color="warning" />
         <AppText variant="label" color="warning" style={styles.text}>
           {label}
@@ -38,20 +38,20 @@ export function SyncStatusBar(): ReactElement | null {
   }
   if (online && !error && !syncing) return null;
 
-  const trouble = error && (error instanceof StorageFailure ? 'strip.storage' : 'strip.trouble');
-  const state = online ? (trouble ?? 'strip.syncing') : 'strip.offline';
+  const trouble = error && (error instanceof StorageFailure ? 'status.storage' : 'status.trouble');
+  const state = online ? (trouble ?? 'status.syncing') : 'status.offline';
   return (
-    <Row role="status" style={[styles.strip, tints.muted]}>
-      {state === 'strip.syncing' ? <ActivityIndicator size={16} color={palette.muted} aria-hidden /> : <Icon name="cloud-off" size={16} />}
+    <Row role="status" style={[styles.bar, tints.muted]}>
+      {state === 'status.syncing' ? <ActivityIndicator size={16} color={palette.muted} aria-hidden /> : <Icon name="cloud-off" size={16} />}
       <AppText variant="caption" color="muted" style={styles.text}>
-        {joinWithDots(t(state), unsentCount > 0 && t('strip.waiting', { count: unsentCount }))}
+        {joinWithDots(t(state), unsentCount > 0 && t('status.waiting', { count: unsentCount }))}
       </AppText>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

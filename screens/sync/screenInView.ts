@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { create } from 'zustand';
 import type { ScreenName } from '../../utils/screenParams/screens';
 
-export type SyncScreenName = Extract<ScreenName, 'NeedsAttention' | 'Notices'>;
+export type SyncScreenName = Extract<ScreenName, 'UnsentWork' | 'Notices'>;
 
 const useScreenInView = create<{ name: SyncScreenName } | null>(() => null);
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useLocalRecordsReader } from '../../hooks/records/useLocalRecords';
-import { useRefusedWrites, versionToRevise, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
+import { useRefusedWriteActions, versionToRevise, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
 import { confirm, showToast } from '../../stores/feedback';
 import { ownerNoteText } from './describeWrite';
 
@@ -14,36 +14,36 @@ export type RefusalActions = Record<'openExisting' | 'sendToOwner' | 'keepAsRevi
 export const existingCustomerId = ({ refused: { write, refusal } }: RefusedWrite): string | undefined =>
   write.action === 'create' ? refusal?.answer.existingId : undefined;
 
-/** What a user can do about a refused write, with the questions and news that go with each. */
+/** `RefusedWriteActions` with the dialog, toast or navigation that goes with each. */
 export function useRefusalActions(): RefusalActions {
   const { t } = useTranslation(['sync', 'common']);
-  const refusedWrites = useRefusedWrites();
+  const refusedWriteActions = useRefusedWriteActions();
   const readLocalRecords = useLocalRecordsReader();
   const { open } = useAppNavigation();
   return useMemo(
     () => ({
-      retry: item => refusedWrites.retry(item),
+      retry: item => refusedWriteActions.retry(item),
       async openExisting(item) {
         const id = existingCustomerId(item);
         if (!id) return;
-        await refusedWrites.moveToExisting(item, id);
+        await refusedWriteActions.moveToExisting(item, id);
         open('CustomerDetail', { id });
       },
       async sendToOwner(item) {
-        await refusedWrites.sendToOwner(item, ownerNoteText(item, readLocalRecords()));
+        await refusedWriteActions.sendToOwner(item, ownerNoteText(item, readLocalRecords()));
         showToast({ message: t('sentToOwner') });
       },
       async keepAsRevision(item) {
         const latest = versionToRevise(item, readLocalRecords());
-        if (latest) open('QuotationPreview', { id: await refusedWrites.keepAsRevision(item, latest) });
+        if (latest) open('QuotationPreview', { id: await refusedWriteActions.keepAsRevision(item, latest) });
       },
       async discard(item) {
         const [{ subject }, count] = [item.refused, item.held.length];
         const message = count ? t('discard.withHeld', { subject, count }) : t('discard.message', { subject });
         if (await confirm({ title: t('discard.title'), message, confirmLabel: t('common:discard'), destructive: true }))
-          await refusedWrites.discard(item);
+          await refusedWriteActions.discard(item);
       },
     }),
-    [refusedWrites, open, readLocalRecords, t]
+    [refusedWriteActions, open, readLocalRecords, t]
   );
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { appLog } from '../../utils/appLog';
+import { parseStored } from '../../utils/parseStored';
 import type { OtherTabs } from '../DeviceAdapters';
 import type { NoticeDetail, NoticeSubject, SyncNotice } from './SyncNotice';
 
@@ -21,7 +22,7 @@ export class NoticeStore {
 
   /** At launch, and after another tab has changed them. */
   async restore(): Promise<void> {
-    const found = JSON.parse((await this.namespace.get(KEY)) ?? '[]') as StoredNotice[];
+    const found = parseStored<StoredNotice[]>(await this.namespace.get(KEY), []);
     const unstored = this.unread.getState().filter(notice => !this.stored.includes(notice));
     this.stored = found.flatMap((notice, index) => (notice.about === 'refusal' ? [] : { id: String(index), ...notice }));
     this.unread.setState(this.stored, true);
@@ -54,7 +55,7 @@ export class NoticeStore {
     try {
       await this.namespace.set(KEY, JSON.stringify(notices));
       this.stored = notices;
-      this.tabs.tell({ about: 'notices' });
+      this.tabs.broadcast({ about: 'notices' });
     } catch (error) {
       appLog.warn('The notices could not be stored', error);
     }

@@ -26,7 +26,7 @@ export type NoticeDetail =
   | { about: 'assigned'; customers: number; followUps: number };
 
 export interface NoticeSubject {
-  /** The same news always has the same id, so that it is listed once. */
+  /** The same event always has the same id, so that it is listed once. */
   id: string;
   /** Names the customer, or the product. */
   subject: string;

@@ -9,7 +9,7 @@ function aboutFollowUp(notice: SyncNotice, followUp: FollowUp): SyncNotice | nul
     case 'secondCompletion': {
       const completions = completionsOf(followUp);
       if (!namedCompletion(completions, notice.completedAt)) return null;
-      // The next step that was not made stays unmade, whatever becomes of the other completion.
+      // "Your next step was not made" is still true after the other completion is undone.
       return completions.length > 1 || notice.wasCancelled || notice.earlierSuccessor === 'kept' ? notice : null;
     }
     case 'notApplied':
@@ -25,7 +25,7 @@ function aboutFollowUp(notice: SyncNotice, followUp: FollowUp): SyncNotice | nul
   }
 }
 
-/** The notice as the records now bear it out, or null if an undo or a later change has made it false. */
+/** The notice updated to match the records, or null if an undo or a later change has made it false. */
 export function currentNotice(notice: SyncNotice, records: RecordTables, userId: string): SyncNotice | null {
   const { recordId = '', version = '' } = notice;
   const followUp = records.followUps.get(recordId);

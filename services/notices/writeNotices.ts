@@ -5,7 +5,7 @@ import type { AnyWriteAnswer, QueuedWrite } from '../queue/QueuedWrite';
 import type { NoticeDetail, SyncNotice } from './SyncNotice';
 
 function noticeOf({ key, write, subject, customer }: QueuedWrite, detail: NoticeDetail, version?: string): SyncNotice {
-  // Several edits that meet one colleague's change are one piece of news.
+  // Several edits that meet one colleague's change make one notice.
   const source = detail.about === 'conflict' ? write.id : key;
   const id = [source, detail.about, ...('remark' in detail ? [detail.remark] : [])].join(' ');
   return { ...detail, id, subject, customerId: customer?.id, recordId: write.id, version };

@@ -3,7 +3,7 @@ import type { AnyRecord } from '../../domain/RecordEditor';
 import type { Customer, FollowUp, InquirySummary } from '../../domain/records';
 import { definitionOf, requestBodyOf, type AnyBody, type Write } from '../../domain/writes';
 import type { HttpMethod, ServerCall } from '../../repositories/api/callServer';
-import type { VersionChange } from './OwnVersions';
+import type { VersionChange } from './RecordVersionTracker';
 
 export interface QueuedWrite {
   /** The idempotency key. */

@@ -5,7 +5,7 @@ import { newId } from '../../utils/newId';
 import { serialRunner } from '../../utils/serialRunner';
 import type { OtherTabs } from '../DeviceAdapters';
 import type { QueuedWrite } from './QueuedWrite';
-import { sortQueue } from './sortQueue';
+import { partitionQueue } from './partitionQueue';
 
 /** Null removes the entry. */
 export type Replacement = [before: QueuedWrite, after: QueuedWrite | null];
@@ -35,7 +35,7 @@ export class WriteQueue {
       const stored = (await this.namespace.parsedEntries<QueuedWrite[]>()).flatMap(([, batch]) => batch);
       const batches = new Set(stored.map(entry => entry.batch));
       // The other tab delivered these. They stay in view here until this tab's cache has their effect too.
-      const gone = sortQueue(this.entries).sendable.filter(entry => !batches.has(entry.batch));
+      const gone = partitionQueue(this.entries).sendable.filter(entry => !batches.has(entry.batch));
       const entries = [...gone.map(entry => ({ ...entry, delivered: true })), ...stored];
       this.state.setState({ entries: entries.sort((a, b) => Number(a.batch > b.batch) - Number(a.batch < b.batch)) });
     });
@@ -50,7 +50,7 @@ export class WriteQueue {
       const added = prepare(batch);
       await this.namespace.set(batch, JSON.stringify(added));
       this.state.setState({ entries: [...this.entries, ...added] });
-      this.tabs.tell({ about: 'queue' });
+      this.tabs.broadcast({ about: 'queue' });
     });
   }
 
@@ -98,7 +98,7 @@ export class WriteQueue {
       await this.namespace.set(batch, JSON.stringify(kept));
     }
     await this.namespace.remove(emptied);
-    this.tabs.tell({ about: 'queue' });
+    this.tabs.broadcast({ about: 'queue' });
     return entries;
   }
 }

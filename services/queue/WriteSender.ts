@@ -5,12 +5,12 @@ import { isAuthFailure } from '../session/AuthorizedClient';
 import { noticesOfAnswer, notDeletedNotice, substitutionNotices } from '../notices/writeNotices';
 import type { NoticeStore } from '../notices/NoticeStore';
 import { resolvedByLaterSaves } from './obsoleteRefusals';
-import type { OwnVersions } from './OwnVersions';
+import type { RecordVersionTracker } from './RecordVersionTracker';
 import { callFor, type AnyWriteAnswer, type QueuedWrite } from './QueuedWrite';
-import { sortQueue } from './sortQueue';
+import { partitionQueue } from './partitionQueue';
 import { substituteWrite } from './substituteWrite';
 import type { WriteQueue } from './WriteQueue';
-import { runAtStart } from './writeRuns';
+import { nextBulkWrites } from './bulkWrites';
 
 /** After this many 500s running, other customers' writes go ahead of a write. It is still tried at every sync. */
 const FAULTS_BEFORE_OVERTAKING = 5;
@@ -38,7 +38,7 @@ export class WriteSender {
   constructor(
     private readonly queue: WriteQueue,
     private readonly request: RequestFunction,
-    private readonly versions: OwnVersions,
+    private readonly versions: RecordVersionTracker,
     private readonly notices: NoticeStore
   ) {}
 
@@ -48,7 +48,7 @@ export class WriteSender {
     const overtaken = new Map<string, unknown>();
     const waiting = async (): Promise<QueuedWrite[]> => {
       await this.queue.replaceInMemoryFirst(resolvedByLaterSaves);
-      const unsent = sortQueue(this.queue.entries).sendable.filter(entry => !entry.delivered && !delivered.has(entry.key));
+      const unsent = partitionQueue(this.queue.entries).sendable.filter(entry => !entry.delivered && !delivered.has(entry.key));
       return withoutOvertaken(unsent, overtaken);
     };
     let rest = await waiting();
@@ -57,12 +57,12 @@ export class WriteSender {
     const markSent = (count: number): void => rest.splice(0, count).forEach(({ key }) => delivered.add(key));
     try {
       while (rest.length) {
-        const run = runAtStart(rest);
-        const sentCount = run.length && (await this.sendRun(run));
+        const bulk = nextBulkWrites(rest);
+        const sentCount = bulk.length && (await this.sendBulk(bulk));
         markSent(sentCount);
-        // What stopped a run is sent by itself, to learn why.
+        // A bulk request stops at the first write that fails, without its error. Sending that one alone gets the error.
         const [first] = rest;
-        if (!first || (run.length && sentCount === run.length)) continue;
+        if (!first || (bulk.length && sentCount === bulk.length)) continue;
         const isDone = await this.send(first).catch((error: unknown) => {
           if (!this.mayOvertake(first, error)) throw error;
           overtaken.set(first.key, error);
@@ -93,8 +93,8 @@ export class WriteSender {
   }
 
   /** Resolves to how many succeeded. */
-  private async sendRun(run: QueuedWrite[]): Promise<number> {
-    const body = { writes: run.map(entry => callFor(entry, this.versions.versionFor(entry))) };
+  private async sendBulk(bulk: QueuedWrite[]): Promise<number> {
+    const body = { writes: bulk.map(entry => callFor(entry, this.versions.versionFor(entry))) };
     const answer = await this.request<{ answers?: AnyWriteAnswer[] } | null>({ method: 'POST', path: '/sync/writes', body }).catch(
       (error: unknown) => {
         if (error instanceof Refusal && !isAuthFailure(error)) return { answers: [] };
@@ -103,7 +103,7 @@ export class WriteSender {
     );
     const answers = answer?.answers;
     if (!answers) throw new Unreachable();
-    const sent = run.slice(0, answers.length);
+    const sent = bulk.slice(0, answers.length);
     sent.forEach((entry, index) => this.notices.add(noticesOfAnswer(entry, this.accept(entry, answers[index]))));
     return sent.length;
   }

@@ -4,7 +4,7 @@ import { readPhone } from '../../domain/phoneNumbers';
 import { fieldsOf, withBody } from '../../domain/writeFields';
 import type { Write } from '../../domain/writes';
 import type { QueuedWrite } from './QueuedWrite';
-import { laterEdits, sortQueue, withLaterEdits, type RefusedWrite } from './sortQueue';
+import { laterEdits, partitionQueue, withLaterEdits, type RefusedWrite } from './partitionQueue';
 import type { Replacement } from './WriteQueue';
 
 export const unrefused = (entry: QueuedWrite): QueuedWrite => ({ ...entry, refusal: undefined });
@@ -43,7 +43,7 @@ function withoutOverwrittenFields({ refused, held }: RefusedWrite, later: Queued
 }
 
 export function resolvedByLaterSaves(entries: readonly QueuedWrite[]): Replacement[] {
-  return sortQueue(entries).needsAttention.flatMap((item): Replacement[] => {
+  return partitionQueue(entries).needsAttention.flatMap((item): Replacement[] => {
     const { refused } = item;
     const { status = 0, answer } = refused.refusal ?? {};
     // Release 0.1 set these aside. A server fault is now retried, and a delete that came too late becomes a notice.
@@ -53,7 +53,7 @@ export function resolvedByLaterSaves(entries: readonly QueuedWrite[]): Replaceme
   });
 }
 
-/** Sends again what a sync has given a new answer: the customer is back, or the phone's holder has arrived, gone or changed number. */
+/** Retries a refused write when a sync has brought its record back, or has changed who has its duplicate phone. */
 export function resolvedBySync(entries: readonly QueuedWrite[], before: RecordTables, after: RecordTables, country: string): Replacement[] {
   const refused = entries.filter(entry => entry.refusal);
   const changes = refused.length ? after.customers.changesSince(before.customers) : [];

@@ -7,7 +7,7 @@ import { fieldsOf } from '../../domain/writeFields';
 import type { Write } from '../../domain/writes';
 import { newId } from '../../utils/newId';
 import { OptimisticRecords, type Writer } from '../optimistic/OptimisticRecords';
-import type { SummaryMemory } from '../optimistic/SummaryMemory';
+import type { UndoSummaryStore } from '../optimistic/UndoSummaryStore';
 import { checkedWrite } from './checkedWrite';
 import type { QueuedWrite } from './QueuedWrite';
 
@@ -15,7 +15,7 @@ export interface SaveContext extends Pick<QueuedWrite, 'batch' | 'savedAt'>, Pic
   localRecords: LocalRecords;
   /** Those that have left the device, by id. A form that was open meanwhile can still be saved. */
   removedRecords: ReadonlyMap<string, AnyRecord>;
-  summaries: SummaryMemory;
+  summaries: UndoSummaryStore;
 }
 
 type FindRecord = (kind: RecordKind, id: string) => AnyRecord | undefined;

@@ -2,9 +2,9 @@ import type { Write } from '../../domain/writes';
 import type { QueuedWrite } from './QueuedWrite';
 
 /**
- * Another way to store work on a follow-up that the server lacks, such as a next step that a colleague's kept from being made.
- * A completion becomes a logged contact under the same id. A move or cancellation goes to the finished follow-up before it,
- * which it cannot change, but whose timeline keeps what it said.
+ * The write to send instead when the server has no such follow-up, as when a colleague's next step was kept and the user's was not made.
+ * A completion becomes a logged contact with the same id. An edit or cancellation is sent to the previous follow-up:
+ * that one is finished and does not change, but the timeline keeps the text.
  */
 export function substituteWrite({ write, followUp, customer }: QueuedWrite): Write | undefined {
   if (write.kind !== 'followUps' || !followUp || !customer) return undefined;

@@ -7,6 +7,7 @@ import { IdempotencyKeys } from '../../repositories/api/IdempotencyKeys';
 import { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { appLog } from '../../utils/appLog';
 import { Refusal, StorageFailure } from '../../utils/failures';
+import { parseStored } from '../../utils/parseStored';
 import { serialRunner } from '../../utils/serialRunner';
 import type { DeviceAdapters } from '../DeviceAdapters';
 import { userStorage } from '../storage/userStorage';
@@ -34,15 +35,6 @@ const NO_SESSION: StoredSession = { serverUrl: null, user: null };
 
 const logFailure = (error: unknown): void => appLog.warn('The storage failed as a sign-in ended', error);
 
-function parsedSession(text: string | undefined): StoredSession {
-  try {
-    return text ? (JSON.parse(text) as StoredSession) : NO_SESSION;
-  } catch (error) {
-    appLog.warn('The stored session is damaged', error);
-    return NO_SESSION;
-  }
-}
-
 /** Who is signed in, and the opening and closing of their data. */
 export class Session {
   readonly state = createStore<SessionState>(() => ({ phase: 'starting', serverUrl: null, hasStartFailed: false }));
@@ -64,7 +56,7 @@ export class Session {
       const text = await this.namespace.get(KEY);
       // The keychain outlives an iOS reinstall; the rest of the storage does not.
       if (!text && !this.adapters.pageOrigin) await this.clearTokens();
-      await this.enter(parsedSession(text));
+      await this.enter(parseStored(text, NO_SESSION));
     }).catch((error: unknown) => {
       appLog.error('The stored session could not be opened', error);
       if (!this.current) this.state.setState({ phase: 'starting', hasStartFailed: true });
@@ -143,7 +135,7 @@ export class Session {
 
   private async change(session: StoredSession): Promise<void> {
     await this.namespace.set(KEY, JSON.stringify(session));
-    this.adapters.tabs.tell({ about: 'session' });
+    this.adapters.tabs.broadcast({ about: 'session' });
     await this.enter(session);
   }
 

@@ -15,14 +15,14 @@ import { ResponseCache } from '../../repositories/ResponseCache';
 import type { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { appLog } from '../../utils/appLog';
 import { Refusal, StorageFailure, Unreachable } from '../../utils/failures';
-import type { DeviceAdapters, TabNews } from '../DeviceAdapters';
+import type { DeviceAdapters, BrowserTabMessage } from '../DeviceAdapters';
 import { NoticeStore } from '../notices/NoticeStore';
 import { optimisticView, type OptimisticView } from '../optimistic/optimisticView';
-import { SummaryMemory } from '../optimistic/SummaryMemory';
-import { OwnVersions } from '../queue/OwnVersions';
+import { UndoSummaryStore } from '../optimistic/UndoSummaryStore';
+import { RecordVersionTracker } from '../queue/RecordVersionTracker';
 import { prepareEntries } from '../queue/prepareEntries';
 import type { AnyWriteAnswer, QueuedWrite } from '../queue/QueuedWrite';
-import { sortQueue } from '../queue/sortQueue';
+import { partitionQueue } from '../queue/partitionQueue';
 import { WriteQueue } from '../queue/WriteQueue';
 import { WriteSender } from '../queue/WriteSender';
 import { SavedForms } from '../storage/SavedForms';
@@ -50,9 +50,9 @@ export class UserData {
   readonly queue: WriteQueue;
   readonly savedForms: SavedForms;
   readonly sync: SyncSchedule;
-  private readonly summaries: SummaryMemory;
+  private readonly summaries: UndoSummaryStore;
   private readonly namespaces: Record<UserStorageName, NamespacedStorage>;
-  private readonly versions: OwnVersions;
+  private readonly versions: RecordVersionTracker;
   private readonly fetcher: ChangeFetcher;
   private readonly removedRecords = new Map<string, AnyRecord>();
   private readonly keys = new IdempotencyKeys();
@@ -75,9 +75,9 @@ export class UserData {
     };
     const { cache } = this.namespaces;
     const notices = (this.notices = new NoticeStore(cache, adapters.tabs));
-    const summaries = (this.summaries = new SummaryMemory(cache));
+    const summaries = (this.summaries = new UndoSummaryStore(cache));
     this.savedForms = new SavedForms(this.namespaces.drafts, adapters.tabs);
-    this.versions = new OwnVersions(this.namespaces.versions);
+    this.versions = new RecordVersionTracker(this.namespaces.versions);
     const queue = (this.queue = new WriteQueue(this.namespaces.queue, adapters.tabs));
     const records = (this.records = new RecordCache(stores.queries, cache));
     const answers = (this.answers = new ResponseCache(stores.queries, cache, records, request));
@@ -163,19 +163,19 @@ export class UserData {
 
   readonly waitUntilSent = async (recordId: string): Promise<void> => {
     const concerns = ({ write }: QueuedWrite): boolean => write.id === recordId || idsMadeBy(write).includes(recordId);
-    if (!this.unsettled().some(concerns)) return;
+    if (!this.unsyncedWrites().some(concerns)) return;
     const failure = await this.sync.run();
-    const { sendable, needsAttention } = sortQueue(this.unsettled());
+    const { sendable, needsAttention } = partitionQueue(this.unsyncedWrites());
     const refusal = needsAttention.find(({ refused, held }) => [refused, ...held].some(concerns))?.refused.refusal;
     if (refusal) throw new Refusal(refusal.status, refusal.answer);
     if (sendable.some(concerns)) throw failure ?? new Unreachable();
   };
 
-  async rereadAfter(news: TabNews): Promise<void> {
+  async rereadAfter(message: BrowserTabMessage): Promise<void> {
     try {
-      if (news.about === 'form') await this.savedForms.reread(news.key);
-      else await (news.about === 'notices' ? this.notices : this.queue).restore();
-      if (news.about === 'queue' && this.unsettled().some(entry => entry.delivered)) this.sync.request();
+      if (message.about === 'form') await this.savedForms.reread(message.key);
+      else await (message.about === 'notices' ? this.notices : this.queue).restore();
+      if (message.about === 'queue' && this.unsyncedWrites().some(entry => entry.delivered)) this.sync.request();
     } catch (error) {
       appLog.warn('Another tab’s change could not be read', error);
     }
@@ -189,15 +189,15 @@ export class UserData {
     this.onFirstView();
   }
 
-  private unsettled(): QueuedWrite[] {
-    const { settledKeys } = this.records.state.getState();
-    return this.queue.entries.filter(entry => !settledKeys.has(entry.key));
+  private unsyncedWrites(): QueuedWrite[] {
+    const { syncedWriteKeys } = this.records.state.getState();
+    return this.queue.entries.filter(entry => !syncedWriteKeys.has(entry.key));
   }
 
   private publish(): void {
     const { account, records } = this.records.state.getState();
-    const entries = this.unsettled();
-    const { sendable, needsAttention } = sortQueue(entries);
+    const entries = this.unsyncedWrites();
+    const { sendable, needsAttention } = partitionQueue(entries);
     this.report({ unsentCount: entries.length, attentionCount: needsAttention.length });
     if (!account) return;
     const earlier = this.view?.getState() ?? null;

@@ -1,5 +1,6 @@
 import type { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { appLog } from '../../utils/appLog';
+import { parseStored } from '../../utils/parseStored';
 import type { OtherTabs } from '../DeviceAdapters';
 
 /** Release 0.1 stored a completion's chosen next follow-up as `step`. */
@@ -24,7 +25,7 @@ export class SavedForms {
 
   async reread(key: string): Promise<void> {
     const text = await this.namespace.get(key);
-    this.values.set(key, text && JSON.parse(text));
+    this.values.set(key, parseStored<unknown>(text, undefined));
   }
 
   readonly read = <Value>(key: string): Value | undefined => this.values.get(key) as Value | undefined;
@@ -41,7 +42,7 @@ export class SavedForms {
 
   private announce(key: string, storing: Promise<void>): void {
     storing.then(
-      () => this.tabs.tell({ about: 'form', key }),
+      () => this.tabs.broadcast({ about: 'form', key }),
       (error: unknown) => appLog.warn('A half-typed form could not be stored', error)
     );
   }

@@ -28,6 +28,6 @@ export const platformStorage = (): Pick<DeviceAdapters, 'storage' | 'tokenStorag
       await resetGenericPassword(KEYCHAIN_ENTRY);
     },
   },
-  tabs: { tell: () => undefined, listen: () => () => undefined },
+  tabs: { broadcast: () => undefined, listen: () => () => undefined },
   pageOrigin: null,
 });

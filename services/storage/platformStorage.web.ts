@@ -1,5 +1,5 @@
 import { createStore, del, delMany, get, getMany, keys, promisifyRequest, set } from 'idb-keyval';
-import type { DeviceAdapters, TabNews, Tokens } from '../DeviceAdapters';
+import type { DeviceAdapters, BrowserTabMessage, Tokens } from '../DeviceAdapters';
 
 const TOKENS = 'tokens';
 
@@ -25,9 +25,9 @@ export function platformStorage(): Pick<DeviceAdapters, 'storage' | 'tokenStorag
       clear: () => del(TOKENS, database),
     },
     tabs: {
-      tell: news => channel.postMessage(news),
+      broadcast: message => channel.postMessage(message),
       listen(listener) {
-        const onMessage = ({ data }: MessageEvent<TabNews>): void => listener(data);
+        const onMessage = ({ data }: MessageEvent<BrowserTabMessage>): void => listener(data);
         channel.addEventListener('message', onMessage);
         return () => channel.removeEventListener('message', onMessage);
       },

@@ -7,7 +7,7 @@ import { Refusal } from '../../utils/failures';
 import { colleagueNotices } from '../notices/colleagueNotices';
 import { currentNotice } from '../notices/currentNotice';
 import type { NoticeStore } from '../notices/NoticeStore';
-import type { SummaryMemory } from '../optimistic/SummaryMemory';
+import type { UndoSummaryStore } from '../optimistic/UndoSummaryStore';
 import { resolvedBySync } from '../queue/obsoleteRefusals';
 import type { WriteQueue } from '../queue/WriteQueue';
 import type { WriteSender } from '../queue/WriteSender';
@@ -18,7 +18,7 @@ export interface SyncParts {
   fetcher: ChangeFetcher;
   records: RecordCache;
   answers: ResponseCache;
-  summaries: SummaryMemory;
+  summaries: UndoSummaryStore;
   notices: NoticeStore;
   shown(): LocalRecords | undefined;
 }

@@ -106,7 +106,7 @@ export class Simulation {
       () => device.launch(),
       () => (device.clockErrorMs = (dice.below(7) - 3) * DAY),
       () => this.repeats.length && dice.pick(this.repeats)(),
-      () => device.userData && device.needsAttention[0] && device.whileAlive(device.refusedWrites.retry(device.needsAttention[0])),
+      () => device.userData && device.needsAttention[0] && device.whileAlive(device.refusedWriteActions.retry(device.needsAttention[0])),
       () => !dice.below(3) && device.whileAlive(device.services.session.signOut()).then(() => this.recover(participant)),
     ])();
   }
@@ -130,7 +130,7 @@ export class Simulation {
   }
 
   /** The faults stop, everyone is let back in, and all sync until nothing changes. */
-  async settle(): Promise<void> {
+  async recoverAndSyncAll(): Promise<void> {
     this.isNetworkReliable = true;
     for (const participant of this.participants) {
       if (participant.isDeactivated) await this.toggleAccess(participant);
@@ -156,8 +156,8 @@ export class Simulation {
         // A delete that finds its record gone, or quoted, has nothing left to do.
         const isNeedlessDelete = call.method === 'DELETE' && (response.status === 404 || text.includes('has_quotations'));
         if (key && (response.ok || isNeedlessDelete)) this.acceptedKeys.add(key);
-        const inRun = response.ok && call.path === '/sync/writes' ? call.body.writes.slice(0, JSON.parse(text).answers.length) : [];
-        for (const { idempotencyKey } of inRun) this.acceptedKeys.add(idempotencyKey);
+        const inBulk = response.ok && call.path === '/sync/writes' ? call.body.writes.slice(0, JSON.parse(text).answers.length) : [];
+        for (const { idempotencyKey } of inBulk) this.acceptedKeys.add(idempotencyKey);
         return new Response(text, response);
       };
       const roll = this.isNetworkReliable ? 100 : dice.below(100);

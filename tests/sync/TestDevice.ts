@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { LocalRecords } from '../../domain/LocalRecords';
 import type { Write } from '../../domain/writes';
 import { createServices, type Services } from '../../services/createServices';
-import type { DeviceAdapters, TabNews, Tokens } from '../../services/DeviceAdapters';
-import { RefusedWrites } from '../../services/queue/RefusedWrites';
-import { sortQueue, type RefusedWrite } from '../../services/queue/sortQueue';
+import type { DeviceAdapters, BrowserTabMessage, Tokens } from '../../services/DeviceAdapters';
+import { RefusedWriteActions } from '../../services/queue/RefusedWriteActions';
+import { partitionQueue, type RefusedWrite } from '../../services/queue/partitionQueue';
 import type { UserData } from '../../services/session/UserData';
 import type { Colleague } from '../support/Colleague';
 import { seededDice } from '../support/seededRandom';
@@ -31,7 +31,7 @@ export const answeredByGateway = async (status: number, code: string): Promise<R
 export class DeviceStorage {
   readonly storage = new AndroidStorage(200 * MB);
   tokens: Tokens | null = null;
-  readonly tabs = new Map<TestDevice, (news: TabNews) => void>();
+  readonly tabs = new Map<TestDevice, (message: BrowserTabMessage) => void>();
 }
 
 const nextTurn = (): Promise<void> => new Promise(resolve => setImmediate(resolve));
@@ -86,11 +86,11 @@ export class TestDevice {
   }
 
   get needsAttention(): RefusedWrite[] {
-    return sortQueue(this.userData.queue.entries).needsAttention;
+    return partitionQueue(this.userData.queue.entries).needsAttention;
   }
 
-  get refusedWrites(): RefusedWrites {
-    return new RefusedWrites(this.userData);
+  get refusedWriteActions(): RefusedWriteActions {
+    return new RefusedWriteActions(this.userData);
   }
 
   get notices() {
@@ -203,7 +203,7 @@ export class TestDevice {
         },
       },
       tabs: {
-        tell: news => stored.tabs.forEach((listener, tab) => tab !== this && setImmediate(listener, news)),
+        broadcast: message => stored.tabs.forEach((listener, tab) => tab !== this && setImmediate(listener, message)),
         listen: listener => {
           stored.tabs.set(this, listener);
           return () => stored.tabs.delete(this);

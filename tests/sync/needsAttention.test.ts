@@ -1,4 +1,4 @@
-import { versionToRevise } from '../../services/queue/RefusedWrites';
+import { versionToRevise } from '../../services/queue/RefusedWriteActions';
 import { withShopServer } from './shopServer';
 import { TestDevice } from './TestDevice';
 import { complete, edit, nextStep, remove, undo, walkIn } from './writes';
@@ -41,7 +41,7 @@ test('a refused write leaves the lists, keeps its text over a restart, and holds
 
 test('Open existing gives the follow-up, the project and the notes to the existing customer', async () => {
   const { device, existing, owner } = await duplicateFoundAtReplay('priya');
-  await device.refusedWrites.moveToExisting(device.needsAttention[0], existing.id);
+  await device.refusedWriteActions.moveToExisting(device.needsAttention[0], existing.id);
   await device.sync();
 
   expect(device.syncState.unsentCount).toBe(0);
@@ -56,9 +56,9 @@ test('Open existing gives the follow-up, the project and the notes to the existi
 test('Fix checks the new text as a save would, then releases what was held', async () => {
   const { device, duplicate, existing, owner } = await duplicateFoundAtReplay('priya');
   const [item] = device.needsAttention;
-  await expect(device.refusedWrites.fix(item, { phone: 'none' })).rejects.toMatchObject({ field: 'phone' });
-  await expect(device.refusedWrites.fix(item, { name: 'Farah' })).rejects.toMatchObject({ answer: { existingId: existing.id } });
-  await device.refusedWrites.fix(item, { phone: '98450 54321' });
+  await expect(device.refusedWriteActions.fix(item, { phone: 'none' })).rejects.toMatchObject({ field: 'phone' });
+  await expect(device.refusedWriteActions.fix(item, { name: 'Farah' })).rejects.toMatchObject({ answer: { existingId: existing.id } });
+  await device.refusedWriteActions.fix(item, { phone: '98450 54321' });
   await device.sync();
 
   expect(device.syncState.unsentCount).toBe(0);
@@ -70,11 +70,11 @@ test('Send to owner needs a connection, and logs the text once even if its answe
   const [item] = device.needsAttention;
   expect(item.refused.refusal.answer.existingId).toBeUndefined();
   device.interfere = (_call, send) => send().then(() => Promise.reject(new TypeError('Network request failed')));
-  await expect(device.refusedWrites.sendToOwner(item, 'Wants Italian marble')).rejects.toMatchObject({ name: 'Unreachable' });
+  await expect(device.refusedWriteActions.sendToOwner(item, 'Wants Italian marble')).rejects.toMatchObject({ name: 'Unreachable' });
   expect(device.needsAttention).toHaveLength(1);
 
   device.interfere = (_call, send) => send();
-  await device.refusedWrites.sendToOwner(item, 'Wants Italian marble');
+  await device.refusedWriteActions.sendToOwner(item, 'Wants Italian marble');
   expect(device.syncState.unsentCount).toBe(0);
   const notes = (await owner.list('/activities')).filter(({ detail }) => detail.event === 'sent_to_owner');
   expect(notes).toMatchObject([{ userName: 'Priya Nair', detail: { note: 'Wants Italian marble' } }]);
@@ -82,7 +82,7 @@ test('Send to owner needs a connection, and logs the text once even if its answe
 
 test('Discard takes the held writes along, for good', async () => {
   const { device } = await duplicateFoundAtReplay('priya');
-  await device.refusedWrites.discard(device.needsAttention[0]);
+  await device.refusedWriteActions.discard(device.needsAttention[0]);
   expect(device.stored.storage.text).not.toContain('Coming on Friday');
 });
 
@@ -112,7 +112,7 @@ test('Open existing fills the empty fields, and adds the rest of what was typed 
   await device.save(duplicate, edit('customers', duplicate, { source: 'Referral', notes: 'Wants marble' }));
   const existing = await priya.addCustomer({ name: 'Farah Khan', phone: '9845012345', address: '12 MG Road' });
   await device.sync();
-  await device.refusedWrites.moveToExisting(device.needsAttention[0], existing.id);
+  await device.refusedWriteActions.moveToExisting(device.needsAttention[0], existing.id);
   await device.sync();
 
   expect(await priya.item('GET', `/customers/${existing.id}`)).toMatchObject({
@@ -129,7 +129,7 @@ test('Open existing says so, and keeps everything, when the notes would not fit'
   const { device, existing, owner } = await duplicateFoundAtReplay('priya');
   await owner.call('PATCH', `/customers/${existing.id}`, { notes: 'n'.repeat(9_990) });
   await device.sync();
-  await expect(device.refusedWrites.moveToExisting(device.needsAttention[0], existing.id)).rejects.toThrow('Shorten Farah K’s notes');
+  await expect(device.refusedWriteActions.moveToExisting(device.needsAttention[0], existing.id)).rejects.toThrow('Shorten Farah K’s notes');
   expect(device.syncState.unsentCount).toBe(4);
 });
 
@@ -145,7 +145,7 @@ test('N8: Send to owner carries all that was typed, as it was typed, and the pro
   const text = ownerNoteText(device.needsAttention[0], device.localRecords);
   expect(text).toContain('Type: Architect');
   expect(text).toContain(`Hall · Floor · 10'6" × 8' · 84 sq ft`);
-  await device.refusedWrites.sendToOwner(device.needsAttention[0], text);
+  await device.refusedWriteActions.sendToOwner(device.needsAttention[0], text);
 
   await owners.sync();
   expect(owners.notices).toMatchObject([{ about: 'ownerNote', subject: 'Farah K', userName: 'Priya Nair', text }]);
@@ -166,7 +166,7 @@ test('N8: a completion saved just after its customer has left the device still h
   const [item] = device.needsAttention;
   const text = ownerNoteText(item, device.localRecords);
   expect(text).toMatch(new RegExp(`^Completed follow-up · Anita Rao · ${customer.phone}\nNote: Chose the grey`));
-  await device.refusedWrites.sendToOwner(item, text);
+  await device.refusedWriteActions.sendToOwner(item, text);
   expect(await owner.list('/follow-ups', { assignedUserId: owner.id })).toMatchObject([{ customerId: customer.id, dueAt: next.dueAt }]);
 });
 
@@ -203,7 +203,7 @@ test('a corrected phone that is a duplicate too can be fixed for good', async ()
   await device.save(customer, edit('customers', customer, { phone: '98450 54321' }));
   for (const phone of ['98450 12345', '98450 54321']) await rahul.addCustomer({ phone });
   await device.sync();
-  await device.refusedWrites.fix(device.needsAttention[0], { phone: '98450 99999' });
+  await device.refusedWriteActions.fix(device.needsAttention[0], { phone: '98450 99999' });
   await device.sync();
   expect([device.syncState.unsentCount, await priya.list('/customers')]).toMatchObject([0, [{ phone: '98450 99999' }]]);
 });
@@ -214,7 +214,7 @@ test('fixing a refused phone does not bring back notes that were edited again si
   await device.save(edit('customers', customer, { phone, notes: 'Older' }));
   await device.save(edit('customers', customer, { notes: 'Newer' }));
   await device.sync();
-  await device.refusedWrites.fix(device.needsAttention[0], { phone: '98450 54321' });
+  await device.refusedWriteActions.fix(device.needsAttention[0], { phone: '98450 54321' });
   await device.sync();
   expect(device.localRecords.customers.get(customer.id)).toMatchObject({ phone: '98450 54321', notes: 'Newer' });
   expect(device.notices).toEqual([]);
@@ -236,7 +236,7 @@ test.each([
   expect(device.needsAttention).toHaveLength(1);
 
   const [item] = device.needsAttention;
-  const id = await device.refusedWrites.keepAsRevision(item, versionToRevise(item, device.localRecords));
+  const id = await device.refusedWriteActions.keepAsRevision(item, versionToRevise(item, device.localRecords));
   await device.sync();
   expect(await owner.item('GET', `/quotations/${id}`)).toMatchObject({ version: 2, status: 'draft', total: '21240.00' });
   expect(await owner.item('GET', `/quotations/${draft.id}`)).toMatchObject({ status: 'superseded', total: '18880.00' });

@@ -142,7 +142,7 @@ test('waiting for a delivery gives the server’s record, or says why not', asyn
   await expect(device.userData.waitUntilSent(id)).rejects.toMatchObject({ status: 404 });
 });
 
-test('a long queue travels in runs; a refusal in the middle holds back only itself, and a lost answer repeats nothing', async () => {
+test('a long queue is sent in bulk; a refusal in the middle holds back only itself, and a lost answer repeats nothing', async () => {
   const { device, customer, owner, rahul } = await priyaWithCustomer();
   const taken = await rahul.addCustomer();
   device.online = false;

@@ -9,7 +9,7 @@ const refreshes = (device: TestDevice) => device.calls.filter(({ path }) => path
 const reaches = (device: TestDevice, phase: string) =>
   device.until(() => device.phase === phase && !device.userData && !device.stored.tokens);
 
-/** Priya has a synced customer, and an unsent walk-in and a draft. */
+/** Priya has a synced customer, and an unsent walk-in and a half-typed form. */
 async function priyaWithUnsentWork() {
   const shop = await backend.openShop();
   await shop.priya.addCustomer({ name: 'Cached Customer' });
@@ -117,7 +117,7 @@ test('a gateway’s 404 does not drop a queued delete', async () => {
   expect((await priya.call('GET', '/customers')).items).toEqual([]);
 });
 
-test('a damaged draft or queued save does not lock its user out of the rest', async () => {
+test('a damaged saved form or queued save does not lock its user out of the rest', async () => {
   const { device, priya } = await priyaWithUnsentWork();
   await device.stored.storage.set(`v1/${priya.id}/drafts/broken`, '{"outcome":"cut of');
   await device.stored.storage.set(`v1/${priya.id}/queue/0000000000-broken`, '[{"key');

@@ -1,4 +1,4 @@
-// What must hold once a simulation has settled, judged by the server's plain list routes, which the app does not use.
+// What must hold at the end of a simulation, judged by the server's plain list routes, which the app does not use.
 import type { Activity } from '../../domain/activity';
 import { RECORD_KINDS, RECORD_PATHS } from '../../domain/records';
 import type { Write } from '../../domain/writes';
@@ -36,7 +36,7 @@ function isReplacedByAuthor(saved: SavedWrite[], { by, write, customerId }: Save
   );
 }
 
-export async function expectEverySaveOnceOrInAttention({ shop, saved, participants, acceptedKeys }: Simulation): Promise<void> {
+export async function expectNoSaveLostOrRepeated({ shop, saved, participants, acceptedKeys }: Simulation): Promise<void> {
   const log = await shop.owner.list<Activity>('/activities');
   const repeated = saved.filter(({ write }) => log.filter(logEntryOf(write) ?? (() => false)).length > 1);
   expect(repeated.map(({ write }) => write)).toEqual([]);
@@ -72,7 +72,7 @@ export async function expectEveryTextKept({ shop, saved, participants }: Simulat
 }
 
 /** Only a duplicate phone, a record lost to the user, or a quotation that has moved on. */
-export async function expectOnlyDueAttention({ participants }: Simulation): Promise<void> {
+export async function expectOnlyUnavoidableRefusals({ participants }: Simulation): Promise<void> {
   for (const { person, device } of participants) {
     const records = await recordsOf(person);
     const undue = device.needsAttention.filter(({ refused: { write, refusal, subject, customer } }) => {

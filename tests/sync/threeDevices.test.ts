@@ -6,9 +6,9 @@ import { withShopServer } from './shopServer';
 import { seeds, Simulation } from './Simulation';
 import {
   expectDevicesEqualServer,
-  expectEverySaveOnceOrInAttention,
+  expectNoSaveLostOrRepeated,
   expectEveryTextKept,
-  expectOnlyDueAttention,
+  expectOnlyUnavoidableRefusals,
   expectTrueNotices,
 } from './simulationChecks';
 
@@ -63,10 +63,10 @@ test.each(seeds(6))(
       if (dice.below(2)) await participant.device.sync();
     }
 
-    await simulation.settle();
-    await expectEverySaveOnceOrInAttention(simulation);
+    await simulation.recoverAndSyncAll();
+    await expectNoSaveLostOrRepeated(simulation);
     expect(await expectEveryTextKept(simulation)).toBeGreaterThan(5);
-    await expectOnlyDueAttention(simulation);
+    await expectOnlyUnavoidableRefusals(simulation);
     await expectTrueNotices(simulation);
     await expectDevicesEqualServer(simulation);
   }
@@ -96,7 +96,7 @@ test.each(seeds(3))(
       if (alone.device.userData) conflicts.push(...alone.device.notices.filter(({ about }) => about === 'conflict'));
     }
 
-    await simulation.settle();
+    await simulation.recoverAndSyncAll();
     expect([...conflicts, ...alone.device.notices.filter(({ about }) => about === 'conflict')]).toEqual([]);
     expect(simulation.saved.filter(({ write }) => write.action === 'patch').length).toBeGreaterThan(5);
   }

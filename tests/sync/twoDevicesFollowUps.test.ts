@@ -4,7 +4,7 @@ import { RecordTable } from '../../domain/RecordTable';
 import { FOLLOW_UP_SAVES } from './randomSaves';
 import { withShopServer } from './shopServer';
 import { seeds, Simulation } from './Simulation';
-import { expectDevicesEqualServer, expectEverySaveOnceOrInAttention, expectEveryTextKept, expectTrueNotices } from './simulationChecks';
+import { expectDevicesEqualServer, expectNoSaveLostOrRepeated, expectEveryTextKept, expectTrueNotices } from './simulationChecks';
 
 const ROUNDS = 60;
 const backend = withShopServer();
@@ -41,10 +41,10 @@ test.each(seeds(8))(
       }
     }
 
-    await simulation.settle();
+    await simulation.recoverAndSyncAll();
     const onServer = await owner.list<FollowUp>('/follow-ups');
     expectSoundLists(RecordTable.of(onServer), Date.now());
-    await expectEverySaveOnceOrInAttention(simulation);
+    await expectNoSaveLostOrRepeated(simulation);
     await expectEveryTextKept(simulation);
     await expectTrueNotices(simulation);
     await expectDevicesEqualServer(simulation);

@@ -14,7 +14,7 @@ async function twoTabs() {
   return { ...shop, customer, first, second };
 }
 
-test('saves and drafts made at the same moment in two tabs are all kept, and each is applied once', async () => {
+test('saves and half-typed forms made at the same moment in two tabs are all kept, and each is applied once', async () => {
   const { first, second, owner } = await twoTabs();
   first.online = second.online = false;
   first.userData.savedForms.write('a', 'first');

@@ -3,7 +3,7 @@ import type { FollowUpParams } from './followUpParams';
 import type { RecordParams } from './recordParams';
 
 /** Every tab's stack holds all of these, so a record opens inside the tab that the user is in. */
-export type ScreenParams = AccountParams & RecordParams & FollowUpParams & { NeedsAttention: undefined; Notices: undefined };
+export type ScreenParams = AccountParams & RecordParams & FollowUpParams & { UnsentWork: undefined; Notices: undefined };
 
 export type ScreenName = keyof ScreenParams;
 

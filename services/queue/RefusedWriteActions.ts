@@ -9,7 +9,7 @@ import type { UserData } from '../session/UserData';
 import { mergedIntoCustomer } from './mergedIntoCustomer';
 import { unrefused, withValues } from './obsoleteRefusals';
 import type { QueuedWrite } from './QueuedWrite';
-import { laterEdits, withLaterEdits, type RefusedWrite } from './sortQueue';
+import { laterEdits, withLaterEdits, type RefusedWrite } from './partitionQueue';
 import type { Replacement } from './WriteQueue';
 
 /** For an edit of a draft that was shared meanwhile: the quotation's latest version, if that is a draft or can be revised. */
@@ -32,8 +32,8 @@ function promisedTime({ refused, held }: RefusedWrite): string | undefined {
   return [...plans.values()].filter(Boolean).sort()[0];
 }
 
-/** The ways out for a write that the server refused. */
-export class RefusedWrites {
+/** What the user can do with a write that the server refused. */
+export class RefusedWriteActions {
   constructor(private readonly userData: UserData) {}
 
   /** Keeps its key, so a write that did get through is not applied again. */
@@ -97,7 +97,7 @@ export class RefusedWrites {
     const { refused, held } = item;
     const revise = { method: 'POST', path: `/quotations/${latest.id}/revise`, body: { id: refused.key } } as const;
     const draft = isEditable(latest.status) ? latest : (await this.userData.writeNow<{ item: Quotation }>(revise)).item;
-    // A colleague's own revision is overwritten unseen, which the older version makes a conflict.
+    // If a colleague made the revision, the user has not seen it. Sending the older version reports that as a conflict.
     const seenVersion = draft.id === refused.key ? draft.updatedAt : refused.seenVersion;
     const onDraft = (entry: QueuedWrite): QueuedWrite => unrefused({ ...entry, write: { ...entry.write, id: draft.id }, seenVersion });
     await this.replace([refused, ...held].map(entry => [entry, onDraft(entry)]));

@@ -23,12 +23,12 @@ type Item = { id: string } & (
 const typeOf = (item: Item): string => item.type;
 const underHeading = (heading: string, items: Item[]): Item[] => (items.length ? [{ id: heading, type: 'heading' }, ...items] : []);
 
-export function NeedsAttentionScreen(): ReactElement {
+export function UnsentWorkScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const { needsAttention, sendable } = useUnsentWrites();
   const { online, error, syncing, syncNow } = useSyncState();
   const [fixing, setFixing] = useState<RefusedWrite | null>(null);
-  useReportInView('NeedsAttention');
+  useReportInView('UnsentWork');
 
   const items = useMemo(() => {
     const refused = needsAttention.map((each): Item => ({ id: each.refused.key, type: 'refused', refusedWrite: each }));

@@ -8,7 +8,7 @@ export interface RefusedWrite {
   held: QueuedWrite[];
 }
 
-export interface SortedQueue {
+export interface PartitionedQueue {
   /** On their way, in order. */
   sendable: QueuedWrite[];
   needsAttention: RefusedWrite[];
@@ -31,17 +31,17 @@ const neededBy = (write: Write): string[] => [
   ...(isDraftEdit(write) ? [`draft ${write.id}`] : []),
 ];
 
-export function sortQueue(entries: readonly QueuedWrite[]): SortedQueue {
-  const sorted: SortedQueue = { sendable: [], needsAttention: [] };
+export function partitionQueue(entries: readonly QueuedWrite[]): PartitionedQueue {
+  const parts: PartitionedQueue = { sendable: [], needsAttention: [] };
   const missing = new Map<string, RefusedWrite>();
   for (const entry of entries) {
     const mayWait = missing.size > 0 && !entry.refusal && !entry.delivered;
     let cause = mayWait ? neededBy(entry.write).flatMap(id => missing.get(id) ?? [])[0] : undefined;
-    if (entry.refusal) sorted.needsAttention.push((cause = { refused: entry, held: [] }));
-    else (cause?.held ?? sorted.sendable).push(entry);
+    if (entry.refusal) parts.needsAttention.push((cause = { refused: entry, held: [] }));
+    else (cause?.held ?? parts.sendable).push(entry);
     if (cause) for (const id of missingAfter(entry)) missing.set(id, cause);
   }
-  return sorted;
+  return parts;
 }
 
 /** The held edits of the refused write's own record. */

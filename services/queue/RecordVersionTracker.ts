@@ -20,7 +20,7 @@ const LATEST_KEPT = 200;
 const logFailure = (error: unknown): void => appLog.warn('The versions of own writes could not be stored', error);
 
 /** Moves the version that a form opened with past the user's own writes, so that only a colleague's change is a conflict. */
-export class OwnVersions {
+export class RecordVersionTracker {
   /** Oldest first. */
   private changes: VersionChange[] = [];
 

@@ -2,6 +2,7 @@ import type { RecordEditor } from '../../domain/RecordEditor';
 import { inquirySummarySchema, type InquirySummary } from '../../domain/records';
 import type { Write } from '../../domain/writes';
 import type { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
+import { parseStored } from '../../utils/parseStored';
 
 const KEY = 'digests-before';
 const COMPLETIONS_KEPT = 100;
@@ -14,14 +15,14 @@ interface Remembered {
 }
 
 /** Each customer's summary as it was before this device's latest completions, so that an undo made offline can put it back. */
-export class SummaryMemory {
+export class UndoSummaryStore {
   private newestFirst: Remembered[] = [];
   private stored = this.newestFirst;
 
   constructor(private readonly namespace: NamespacedStorage) {}
 
   async restore(): Promise<void> {
-    this.newestFirst = this.stored = JSON.parse((await this.namespace.get(KEY)) ?? '[]') as Remembered[];
+    this.newestFirst = this.stored = parseStored<Remembered[]>(await this.namespace.get(KEY), []);
   }
 
   /** Notes the summary when the write is a completion, and gives it back when the write is an undo. */
