@@ -81,8 +81,8 @@ export class UserData {
     const queue = (this.queue = new WriteQueue(this.namespaces.queue, adapters.tabs));
     const records = (this.records = new RecordCache(stores.queries, cache));
     const answers = (this.answers = new ResponseCache(stores.queries, cache, records, request));
-    const fetcher = (this.fetcher = new ChangeFetcher(request, adapters.clock, this.report));
-    const sender = new WriteSender(queue, request, this.versions, notices);
+    const fetcher = (this.fetcher = new ChangeFetcher(this.requestInSync, adapters.clock, this.report));
+    const sender = new WriteSender(queue, this.requestInSync, this.versions, notices);
     const shown = (): LocalRecords | undefined => this.view?.getState().localRecords;
     const parts = { queue, records, answers, fetcher, notices, summaries, sender, shown };
     this.sync = new SyncSchedule(() => syncOnce(parts), adapters.clock, this.report);
@@ -213,6 +213,13 @@ export class UserData {
       for (const change of changes) if (change.before && !change.after) this.removedRecords.set(change.id, change.before);
     }
   }
+
+  /** The first answer ends "Offline", which a long sync would otherwise show until it is over. */
+  private readonly requestInSync: RequestFunction = async <Answer>(call: ServerCall): Promise<Answer> => {
+    const answer = await this.request<Answer>(call);
+    if (!this.stores.syncState.getState().online) this.report({ online: true, error: null });
+    return answer;
+  };
 
   private readonly report: ReportSyncState = changes => {
     const known = this.stores.syncState.getState();

@@ -102,6 +102,20 @@ test('a slow connection shows as syncing, and a request that never answers is gi
   expect(new Set(writesOf(device).map(call => call.headers['idempotency-key'])).size).toBe(1);
 });
 
+test('Offline ends with the server’s first answer, while the rest is still being sent', async () => {
+  const { device } = await priyaWithCustomer();
+  device.online = false;
+  await device.save(...walkIn());
+  await device.sync();
+  const states = [];
+  device.interfere = (_call, send) => {
+    states.push(device.syncState);
+    return send();
+  };
+  await device.reconnect();
+  expect(states.slice(0, 2)).toMatchObject([{ online: false }, { online: true, error: null, unsentCount: 2 }]);
+});
+
 test('a server fault is retried for as long as it lasts, and after five tries other customers’ work goes ahead', async () => {
   const { device, customer, followUp, owner } = await priyaWithCustomer();
   device.interfere = (call, send) => (call.method === 'PATCH' || call.path === '/sync/writes' ? answered(500, 'internal') : send());
