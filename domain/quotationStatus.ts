@@ -42,3 +42,6 @@ export function addDaysTo(day: string, days: number): string {
 }
 
 export const defaultValidUntil = (today: string): string => addDaysTo(today, DEFAULT_VALID_DAYS);
+
+export const latestVersionOf = ({ number }: Quotation, quotations: readonly Quotation[]): Quotation | undefined =>
+  quotations.find(other => other.number === number && other.status !== 'superseded');

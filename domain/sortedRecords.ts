@@ -17,7 +17,7 @@ export function partitionPoint<Item>(sorted: readonly Item[], isBefore: (item: I
 const FEW_CHANGES = 64;
 
 /**
- * Makes a function that lists a table's chosen records in order. Each answer is mended from the last one for that
+ * Makes a function that lists a table's chosen records in order. Each list is updated from the last one for that
  * family of tables, because sorting thousands again after every save would take longer than a tap may. Ties go by id.
  */
 export function sortedIndex<Item extends { id: string }>(
@@ -33,7 +33,7 @@ export function sortedIndex<Item extends { id: string }>(
     return keyed.sort((a, b) => compareText(a.key, b.key) || compareText(a.item.id, b.item.id)).map(({ item }) => item);
   }
 
-  function mended(records: RecordTable<Item>, last: RecordTable<Item>): Item[] {
+  function updated(records: RecordTable<Item>, last: RecordTable<Item>): Item[] {
     const changes = records.changesSince(last);
     if (changes.length > FEW_CHANGES) return sortedAfresh(records);
     const sorted = answers.get(last)?.slice() ?? [];
@@ -49,7 +49,7 @@ export function sortedIndex<Item extends { id: string }>(
     const known = answers.get(records);
     if (known) return known;
     const last = lastOfFamily.get(records.family);
-    const sorted = last ? mended(records, last) : sortedAfresh(records);
+    const sorted = last ? updated(records, last) : sortedAfresh(records);
     answers.set(records, sorted);
     lastOfFamily.set(records.family, records);
     return sorted;

@@ -25,3 +25,11 @@ export function useLeaveGuard(hasUnsavedText: boolean): () => void {
     saved.current = true;
   }, []);
 }
+
+/** The same for a sheet: give it the result as its `onClose`. */
+export function useCloseGuard(hasUnsavedText: boolean, close: () => void): () => Promise<void> {
+  useUnsavedText(hasUnsavedText);
+  return async () => {
+    if (!hasUnsavedText || (await confirmDiscard())) close();
+  };
+}

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-let holders = 0;
+let unsavedForms = 0;
 
-export const isAnyTextUnsaved = (): boolean => holders > 0;
+export const isAnyTextUnsaved = (): boolean => unsavedForms > 0;
 
 /** While a form holds typed text, the browser asks before it reloads or closes the page, and the app does not restart itself. */
 export function useUnsavedText(hasUnsavedText: boolean): void {
@@ -11,10 +11,10 @@ export function useUnsavedText(hasUnsavedText: boolean): void {
     if (!hasUnsavedText) return undefined;
     const page = Platform.OS === 'web' ? window : undefined;
     const warn = (event: Event): void => event.preventDefault();
-    holders++;
+    unsavedForms++;
     page?.addEventListener('beforeunload', warn);
     return () => {
-      holders--;
+      unsavedForms--;
       page?.removeEventListener('beforeunload', warn);
     };
   }, [hasUnsavedText]);

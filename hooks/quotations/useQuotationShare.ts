@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import type { ItemAnswer } from '../../domain/answers';
+import type { LocalRecords } from '../../domain/LocalRecords';
 import { isEditable } from '../../domain/quotationStatus';
 import type { Quotation } from '../../domain/records';
 import { conflictError, Refusal } from '../../domain/Refusal';
@@ -9,15 +10,20 @@ import { prepareQuotationPdf } from '../../services/pdf/quotationPdf';
 import { quotationDocument, type DocumentSources, type Visibility } from '../../utils/quotationDocument';
 import { useApi } from '../api/useApi';
 import { useImageData } from '../photos/useImageData';
+import { useLocalRecordsReader } from '../records/useLocalRecords';
 import { useWaitUntilSent } from '../records/useUserData';
 import { useSyncNow } from '../sync/useSyncState';
 
 type Share = (previewed: Quotation, visibility: Visibility, sources: DocumentSources) => Promise<Quotation>;
 
-/** All that the customer would read of the quotation itself. Its number may only just have been given. */
+/** All that the customer would read, but for the number and the date, which the server may only just have given. */
 function contentOf(quotation: Quotation, visibility: Visibility, sources: DocumentSources): string {
-  const { lines, sums, total } = quotationDocument(quotation, visibility, sources);
-  return JSON.stringify([lines, sums, total, quotation.validUntil, quotation.projectId]);
+  return JSON.stringify(quotationDocument({ ...quotation, number: null, sentAt: null }, visibility, sources));
+}
+
+function latestSources(shown: DocumentSources, { business, customers, projects }: LocalRecords): DocumentSources {
+  const customer = customers.get(shown.customer.id) ?? shown.customer;
+  return { ...shown, business, customer, project: projects.get(shown.project?.id ?? '') ?? null };
 }
 
 /**
@@ -26,15 +32,17 @@ function contentOf(quotation: Quotation, visibility: Visibility, sources: Docume
  */
 export function useQuotationShare(): Share {
   const [api, waitUntilSent, syncNow, imageData] = [useApi(), useWaitUntilSent(), useSyncNow(), useImageData()];
+  const readLocalRecords = useLocalRecordsReader();
   // Repeating the request whose answer was lost gets that answer, and logs no second share.
   const unanswered = useRef<ShareRequest>(null);
 
-  const share: Share = async (previewed, switches, sources) => {
+  const share: Share = async (previewed, switches, previewedSources) => {
     const { id } = previewed;
-    for (const recordId of [sources.customer.id, sources.project?.id, id]) if (recordId) await waitUntilSent(recordId);
-    const { item: current } = await api<ItemAnswer<Quotation>>('GET', `/quotations/${id}`);
+    for (const recordId of [previewed.customerId, previewed.projectId, id]) if (recordId) await waitUntilSent(recordId);
+    const [{ item: current }] = await Promise.all([api<ItemAnswer<Quotation>>('GET', `/quotations/${id}`), syncNow()]);
+    const sources = latestSources(previewedSources, readLocalRecords());
     const visibility = isEditable(previewed.status) ? current : switches;
-    if (contentOf(current, visibility, sources) !== contentOf(previewed, switches, sources)) {
+    if (contentOf(current, visibility, sources) !== contentOf(previewed, switches, previewedSources)) {
       throw conflictError('changed', refusals.changedSincePreview);
     }
     const rendered = quotationDocument(current, visibility, sources);

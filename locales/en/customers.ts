@@ -19,6 +19,7 @@ export const customers = {
   goneReason: 'The record was deleted, or now belongs to a colleague.',
   type: { walk_in: 'Walk-in', architect: 'Architect', contractor: 'Contractor', builder: 'Builder', other: 'Other' },
   assignedTo: 'Assigned to',
+  lookingForNote: 'Looking for: {{lookingFor}}',
   otherPhoneExample: 'Husband, Manoj',
   sourceHint: 'How they heard of you.',
   reassignHint: 'Their projects, quotations and pending follow-ups go along.',

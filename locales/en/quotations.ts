@@ -39,6 +39,11 @@ export const quotations = {
     tax: 'Tax %',
     hideImagesHint: 'The PDF has no photo column',
     hideNamesHint: 'Shows “Item 1” with size and finish, and no code',
+    sharedMeanwhile: {
+      title: '{{reference}} was shared while you were editing',
+      message: 'A shared quotation cannot change. Your edits can go into version {{version}}.',
+      confirm: 'Keep as a revision',
+    },
     locked: 'Only a draft can be edited. Revise this quotation to change it.',
   },
   line: {

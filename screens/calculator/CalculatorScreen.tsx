@@ -30,7 +30,7 @@ export function CalculatorScreen(): ReactElement {
   const [picking, setPicking] = useState(false);
   const [picked, setPicked] = useState<Product>();
 
-  // Typing another size lets go of the product, whose boxes would no longer be the ones counted.
+  // Typing another size deselects the product, whose boxes would no longer be the ones counted.
   const [widthMm, heightMm, tilesPerBox] = useWatch({ control, name: PACKING });
   const packing = typedPacking.safeParse({ widthMm, heightMm, tilesPerBox }).data;
   const product = picked && packing && samePacking(picked, packing) ? picked : undefined;

@@ -18,13 +18,12 @@ import { Refusal } from '../../utils/failures';
 import { formPatch } from '../../utils/formPatch';
 import { newId } from '../../utils/newId';
 import { FirstFollowUpField } from '../followUps/FirstFollowUpField';
-import { LookingForField } from '../followUps/LookingForField';
 import { CustomerDetailsFields } from './CustomerDetailsFields';
 import { asTypedCustomer, customerForm, findSharedNumber, searchedCustomer, type CustomerFields, type SharedNumber } from './customerForm';
 import { SharedNumberSheet } from './SharedNumberSheet';
 
 export function CustomerFormScreen(): ReactElement {
-  const { t } = useTranslation(['customers', 'common']);
+  const { t } = useTranslation(['customers', 'common', 'followUps']);
   const { id, searched, forQuotation } = useScreenParams('CustomerForm') ?? {};
   const { dispatch } = useNavigation();
   const { back, replace } = useAppNavigation();
@@ -38,19 +37,21 @@ export function CustomerFormScreen(): ReactElement {
   const form = useForm({ resolver, defaultValues: asTypedCustomer(customer ?? searchedCustomer(searched), myId) });
   const { control } = form;
   const firstFollowUp = useFirstFollowUp(useWatch({ control, name: 'assignedUserId' }) ?? myId);
-  const allowLeaving = useLeaveGuard(form.formState.isDirty || firstFollowUp.hasText);
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   const showCustomer = (customerId: string): void => {
     allowLeaving();
     if (forQuotation) dispatch(StackActions.popTo('QuotationEditor', { addedCustomer: { id: customerId } }, { merge: true }));
     else replace('CustomerDetail', { id: customerId });
   };
-  const create = async (body: CustomerFields): Promise<void> => {
+  const create = async ({ lookingFor, ...body }: CustomerFields): Promise<void> => {
     const madeId = newId();
-    await save([{ kind: 'customers', action: 'create', id: madeId, body }, ...firstFollowUp.writesFor(madeId)]);
+    // With no first follow-up to hold it, it goes into the notes.
+    if (lookingFor && !firstFollowUp.field.wanted) body.notes = `${t('lookingForNote', { lookingFor })}\n${body.notes ?? ''}`.trim();
+    await save([{ kind: 'customers', action: 'create', id: madeId, body }, ...firstFollowUp.writesFor(madeId, lookingFor)]);
     showCustomer(madeId);
   };
-  const update = async (before: Customer, values: CustomerFields): Promise<void> => {
+  const update = async (before: Customer, { lookingFor: _, ...values }: CustomerFields): Promise<void> => {
     const body = formPatch(before, values);
     if (body) await save([{ kind: 'customers', action: 'patch', id: before.id, body }]);
     allowLeaving();
@@ -86,7 +87,9 @@ export function CustomerFormScreen(): ReactElement {
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormText control={control} name="phone" label={fieldNames.phone} inputMode="tel" />
-      {!customer && <LookingForField {...firstFollowUp.field} />}
+      {!customer && (
+        <FormText control={control} name="lookingFor" label={t('followUps:first.lookingFor')} placeholder={t('followUps:first.example')} />
+      )}
       {!customer && <FirstFollowUpField {...firstFollowUp.field} />}
       <CustomerDetailsFields control={control} customer={customer} />
       {sharedNumber && (

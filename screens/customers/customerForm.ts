@@ -3,9 +3,10 @@ import type { z } from 'zod';
 import { readPhone, splitPhones, withoutPhoneLabel } from '../../domain/phoneNumbers';
 import type { Customer } from '../../domain/records';
 import { customerCreate } from '../../domain/requests/customerRequests';
+import { followUpCreate } from '../../domain/requests/followUpRequests';
 import { problems } from '../../locales/en/validation';
 
-const fields = customerCreate.omit({ id: true });
+const fields = customerCreate.omit({ id: true }).extend({ lookingFor: followUpCreate.shape.purpose });
 
 export type TypedCustomer = z.input<typeof fields>;
 export type CustomerFields = z.output<typeof fields>;
@@ -56,6 +57,7 @@ export function findSharedNumber(
 export const asTypedCustomer = (customer: Partial<Customer>, myId: string): TypedCustomer => ({
   name: customer.name ?? '',
   phone: customer.phone ?? '',
+  lookingFor: '',
   otherPhone: customer.otherPhone ?? '',
   otherPhoneName: customer.otherPhoneName ?? '',
   email: customer.email ?? '',

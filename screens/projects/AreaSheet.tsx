@@ -11,8 +11,7 @@ import type { ProjectArea } from '../../domain/records';
 import { areaRequest } from '../../domain/requests/projectRequests';
 import { SURFACES } from '../../domain/vocabulary';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
-import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
-import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
+import { useCloseGuard } from '../../hooks/forms/useLeaveGuard';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
 import { asTypedMeasurement, blankMeasurement, typedMeasurement } from '../../utils/measurement';
@@ -40,15 +39,14 @@ export function AreaSheet({ area, onDone, onRemove, onClose }: AreaSheetProps): 
     },
   });
   const { control } = form;
-  const { isDirty } = form.formState;
-  useUnsavedText(isDirty);
+  const close = useCloseGuard(form.formState.isDirty, onClose);
   const { submit } = useFormSubmit(form, async ({ label, surface, measurement: { lengthM, widthM, areaSqm } }) =>
     onDone({ label, surface, lengthM, widthM, areaSqm })
   );
   return (
     <BottomSheet
       title={t(area ? 'areas.edit' : 'areas.add')}
-      onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
+      onClose={close}
       footer={
         <Row wrap>
           {area && <ActionButton variant="danger" label={t('areas.remove')} onPress={onRemove} />}

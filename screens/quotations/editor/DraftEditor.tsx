@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
@@ -16,30 +16,28 @@ import { useToday } from '../../../hooks/app/useClock';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
 import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
-import { useSave } from '../../../hooks/records/useUserData';
 import { fieldNames, problems } from '../../../locales/en/validation';
 import { showToast } from '../../../stores/feedback';
-import { newId } from '../../../utils/newId';
 import type { ScreenParams } from '../../../utils/screenParams/screens';
 import { ProductPickerSheet } from '../../products/ProductPickerSheet';
-import { draftForm, draftWrites, typedDraft } from './draftForm';
+import { draftForm, typedDraft } from './draftForm';
 import { DraftLineRow } from './DraftLineRow';
 import { DraftRecipient } from './DraftRecipient';
 import { DraftTerms } from './DraftTerms';
 import { DraftTotals } from './DraftTotals';
 import { LineSheet } from './LineSheet';
 import { useDraftLines } from './useDraftLines';
+import { useDraftSave } from './useDraftSave';
 
-/** Under more lines than this, the terms start out of view on any phone. */
-const SCREENFUL = 10;
+/** With more lines than this, the terms start out of view on any phone. */
+const MOST_LINES_IN_VIEW = 10;
 
 type DraftEditorProps = Omit<NonNullable<ScreenParams['QuotationEditor']>, 'id'> & { saved: Quotation | undefined };
 
 export function DraftEditor({ saved, customerId = '', projectId, calculated, addedCustomer }: DraftEditorProps): ReactElement {
   const { t } = useTranslation(['quotations', 'common']);
-  const [navigation, save, today] = [useAppNavigation(), useSave(), useToday()];
+  const [navigation, saveDraft, today] = [useAppNavigation(), useDraftSave(saved), useToday()];
   const business = useLocalRecords(localRecords => localRecords.business);
-  const [id] = useState(() => saved?.id ?? newId());
   const form = useForm({
     resolver: zodResolver(draftForm),
     defaultValues: typedDraft(saved ?? { ...draftDefaults(business, today), customerId, projectId: projectId ?? null }),
@@ -47,14 +45,18 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
   const { control } = form;
   const chosenProjectId = useWatch({ control, name: 'projectId' });
   const project = useLocalRecords(localRecords => localRecords.projects.get(chosenProjectId ?? ''));
-  const { lines, isChanged, unplaced, picking, setPicking, pick, editing, edit, put, remove } = useDraftLines(saved?.lines, calculated);
+  const { lines, isChanged, awaitingProduct, picking, setPicking, pick, editing, edit, saveLine, remove } = useDraftLines(
+    saved?.lines,
+    calculated
+  );
   const allowLeaving = useLeaveGuard(form.formState.isDirty || isChanged);
 
   const { submit, failure } = useFormSubmit(form, async fields => {
-    await save(draftWrites(id, fields, lines, saved));
+    const id = await saveDraft(fields, lines);
+    if (!id) return;
     allowLeaving();
-    // Under an edit lies the preview, unless it came from the calculator.
-    if (saved && !calculated) navigation.back();
+    // An edit was opened from its own preview, unless it came from the calculator.
+    if (id === saved?.id && !calculated) navigation.back();
     else navigation.replace('QuotationPreview', { id });
   });
 
@@ -69,7 +71,7 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
     [form, saved, addedCustomer, lines.length]
   );
   const terms = useMemo(() => <DraftTerms form={form} lines={lines} isRevision={!!saved?.parentId} />, [form, lines, saved]);
-  const showsTerms = useAfterPaint<boolean>(true, lines.length <= SCREENFUL);
+  const showsTerms = useAfterPaint<boolean>(true, lines.length <= MOST_LINES_IN_VIEW);
 
   const footer = (
     <>
@@ -88,7 +90,7 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
       <ProductPickerSheet
         visible={picking}
         selectedIds={project?.productIds}
-        packing={unplaced}
+        packing={awaitingProduct}
         onPick={pick}
         onClose={() => setPicking(false)}
       />
@@ -96,7 +98,7 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
         <LineSheet
           line={editing}
           project={project}
-          onSave={put}
+          onSave={saveLine}
           onRemove={lines.includes(editing) ? remove : undefined}
           onClose={() => edit(null)}
         />

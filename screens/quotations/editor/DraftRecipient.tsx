@@ -22,7 +22,7 @@ interface DraftRecipientProps {
   lineCount: number;
 }
 
-/** All that stands above the lines: the customer, the project and the lines' heading. */
+/** The list's header: the customer, the project and the lines' heading. */
 export function DraftRecipient({ form, isFixed, addedCustomer, lineCount }: DraftRecipientProps): ReactElement {
   const { t } = useTranslation('quotations');
   const [picking, setPicking] = useState(false);

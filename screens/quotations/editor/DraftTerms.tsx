@@ -18,7 +18,7 @@ import { TaxRateNotice } from '../TaxRateNotice';
 import { draftForm, type DraftForm } from './draftForm';
 import { DraftTotals } from './DraftTotals';
 
-/** All that stands below the lines. */
+/** The list's footer: discount, tax, totals, validity and the hide switches. */
 export function DraftTerms({ form, lines, isRevision }: { form: DraftForm; lines: QuotationLine[]; isRevision: boolean }): ReactElement {
   const { t } = useTranslation('quotations');
   const today = useToday();

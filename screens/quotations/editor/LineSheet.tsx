@@ -7,8 +7,7 @@ import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
 import type { Product, Project, QuotationLine } from '../../../domain/records';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
-import { confirmDiscard } from '../../../hooks/forms/useLeaveGuard';
-import { useUnsavedText } from '../../../hooks/forms/useUnsavedText';
+import { useCloseGuard } from '../../../hooks/forms/useLeaveGuard';
 import { joinWithDots, showTileSize } from '../../../utils/displayFormats';
 import { ProductPickerSheet } from '../../products/ProductPickerSheet';
 import { LineAmount } from './LineAmount';
@@ -30,8 +29,7 @@ export function LineSheet({ line, project, onSave, onRemove, onClose }: LineShee
   const { t } = useTranslation('quotations');
   const [picking, setPicking] = useState(false);
   const form = useForm({ resolver: zodResolver(lineForm), defaultValues: typedLine(line) });
-  const { isDirty } = form.formState;
-  useUnsavedText(isDirty);
+  const close = useCloseGuard(form.formState.isDirty, onClose);
   const tile = useWatch({ control: form.control, name: 'tile' });
   const { submit } = useFormSubmit(form, async fields => onSave(editedLine(fields)));
 
@@ -55,7 +53,7 @@ export function LineSheet({ line, project, onSave, onRemove, onClose }: LineShee
       <BottomSheet
         title={tile.name}
         subtitle={joinWithDots(tile.code, showTileSize(tile), tile.finish, t('document.perBox', { count: tile.tilesPerBox }))}
-        onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
+        onClose={close}
         footer={footer}
       >
         <ActionButton small variant="outlined" icon="swap-horiz" label={t('line.changeTile')} onPress={() => setPicking(true)} />

@@ -1,12 +1,8 @@
 // What the editor's fields hold, and the write that they become.
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { lineRequestOf } from '../../../domain/quotationChanges';
-import type { Quotation, QuotationLine } from '../../../domain/records';
 import { quotationCreate } from '../../../domain/requests/quotationRequests';
-import type { Write } from '../../../domain/writes';
 import { fieldNames } from '../../../locales/en/validation';
-import { formPatch } from '../../../utils/formPatch';
 import { asTyped, typedPercent } from '../../../utils/typedFields';
 
 const { shape } = quotationCreate;
@@ -37,12 +33,4 @@ export function typedDraft(fields: DraftFields): TypedDraft {
   const { customerId, projectId, discountPercent, taxPercent, validUntil, hideImages, hideNames } = fields;
   const percents = { discountPercent: discountPercent === '0' ? '' : asTyped(discountPercent), taxPercent: asTyped(taxPercent) };
   return { customerId, projectId, ...percents, validUntil, hideImages, hideNames };
-}
-
-/** A create, or a patch of what differs from `saved`; nothing when nothing differs. */
-export function draftWrites(id: string, fields: DraftFields, lines: QuotationLine[], saved: Quotation | undefined): Write[] {
-  const values = { ...fields, lines: lines.map(lineRequestOf) };
-  if (!saved) return [{ kind: 'quotations', action: 'create', id, body: values }];
-  const body = formPatch({ ...saved, lines: saved.lines.map(lineRequestOf) }, values);
-  return body ? [{ kind: 'quotations', action: 'patch', id, body }] : [];
 }

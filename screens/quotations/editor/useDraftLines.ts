@@ -8,7 +8,7 @@ interface DraftLines {
   lines: QuotationLine[];
   isChanged: boolean;
   /** The calculator's result, while it still waits for a product. */
-  unplaced: CalculatedLine | undefined;
+  awaitingProduct: CalculatedLine | undefined;
   picking: boolean;
   setPicking: (picking: boolean) => void;
   pick: (product: Product) => void;
@@ -16,7 +16,7 @@ interface DraftLines {
   editing: QuotationLine | null;
   edit: (line: QuotationLine | null) => void;
   /** Takes the place of the line in the sheet. */
-  put: (line: QuotationLine) => void;
+  saveLine: (line: QuotationLine) => void;
   remove: () => void;
 }
 
@@ -25,14 +25,14 @@ export function useDraftLines(saved: QuotationLine[] | undefined, calculated: Ca
   const readLocalRecords = useLocalRecordsReader();
   const [start] = useState(() => {
     const [before, product] = [saved ?? [], readLocalRecords().products.get(calculated?.productId ?? '')];
-    return product ? { before, lines: [...before, lineFor(product, calculated)] } : { before, lines: before, unplaced: calculated };
+    return product ? { before, lines: [...before, lineFor(product, calculated)] } : { before, lines: before, awaitingProduct: calculated };
   });
   const [lines, setLines] = useState(start.lines);
-  const [unplaced, setUnplaced] = useState(start.unplaced);
-  const [picking, setPicking] = useState(!!unplaced);
+  const [awaitingProduct, setAwaitingProduct] = useState(start.awaitingProduct);
+  const [picking, setPicking] = useState(!!awaitingProduct);
   const [editing, edit] = useState<QuotationLine | null>(null);
 
-  const put = (line: QuotationLine): void => {
+  const saveLine = (line: QuotationLine): void => {
     setLines(editing && lines.includes(editing) ? lines.map(other => (other === editing ? line : other)) : [...lines, line]);
     edit(null);
   };
@@ -41,9 +41,9 @@ export function useDraftLines(saved: QuotationLine[] | undefined, calculated: Ca
     edit(null);
   };
   const pick = (product: Product): void => {
-    (unplaced ? put : edit)(lineFor(product, unplaced));
-    setUnplaced(undefined);
+    (awaitingProduct ? saveLine : edit)(lineFor(product, awaitingProduct));
+    setAwaitingProduct(undefined);
     setPicking(false);
   };
-  return { lines, isChanged: lines !== start.before, unplaced, picking, setPicking, pick, editing, edit, put, remove };
+  return { lines, isChanged: lines !== start.before, awaitingProduct, picking, setPicking, pick, editing, edit, saveLine, remove };
 }

@@ -14,7 +14,7 @@ interface DocumentLineRowProps extends Visibility {
   money: MoneyFormat;
 }
 
-/** Words its own line, so that a long quotation words only those in view. */
+/** Formats its own line, so that a long quotation formats only those in view. */
 export const DocumentLineRow = memo(function DocumentLineRow({ quotationLine, money, ...visibility }: DocumentLineRowProps): ReactElement {
   const line = documentLine(quotationLine, visibility, money);
   return (

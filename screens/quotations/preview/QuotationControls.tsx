@@ -13,7 +13,7 @@ import { fieldNames } from '../../../locales/en/validation';
 import { showDate } from '../../../utils/displayFormats';
 import { QuotationPills } from '../QuotationPills';
 import { TaxRateNotice } from '../TaxRateNotice';
-import type { QuotationActions } from './useQuotationActions';
+import type { QuotationActions } from '../../../hooks/quotations/useQuotationActions';
 
 interface QuotationControlsProps {
   quotation: Quotation;

@@ -21,7 +21,7 @@ import { DocumentHead } from './DocumentHead';
 import { DocumentLineRow } from './DocumentLineRow';
 import { QuotationControls } from './QuotationControls';
 import { QuotationLinks } from './QuotationLinks';
-import { useQuotationActions } from './useQuotationActions';
+import { useQuotationActions } from '../../../hooks/quotations/useQuotationActions';
 
 const NO_LINES: QuotationLine[] = [];
 

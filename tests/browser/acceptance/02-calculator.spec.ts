@@ -2,7 +2,7 @@ import { choose, expectResult, field, fill, openFromMore } from '../catalogue/ca
 import { signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
-test('acceptance check 2: 20 sq m of 600×600, 4 per box, 10% wastage is 62 tiles, 16 boxes, 215.28 sq ft', async ({ page, shop }) => {
+test('Acceptance check 2: 20 sq m of 600×600, 4 per box, 10% wastage is 62 tiles, 16 boxes, 215.28 sq ft', async ({ page, shop }) => {
   await signIn(page, shop.priya);
   await openFromMore(page, 'Calculator');
   await choose(page, 'sq m');

@@ -2,7 +2,7 @@ import { openTab, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { button, shown } from '../support/quotations';
 
-test('check 3: 16 boxes at 1,000 with 10% discount and 18% tax total 16,992.00', async ({ page, shop }) => {
+test('Acceptance check 3: 16 boxes at 1,000 with 10% discount and 18% tax total 16,992.00', async ({ page, shop }) => {
   await Promise.all([shop.priya.addCustomer(), shop.owner.addProduct()]);
   await signIn(page, shop.priya);
   await openTab(page, 'Quotations');

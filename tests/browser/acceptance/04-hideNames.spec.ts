@@ -2,7 +2,10 @@ import { signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { addPicturedProduct, button, openQuotation, sharePdf, shown } from '../support/quotations';
 
-test('check 4: with names hidden, the preview and the PDF show “Item 1 – 600×600 Glossy” and no name or code', async ({ page, shop }) => {
+test('Acceptance check 4: with names hidden, the preview and the PDF show “Item 1 – 600×600 Glossy” and no name or code', async ({
+  page,
+  shop,
+}) => {
   await shop.priya.addQuotation(await shop.priya.addCustomer(), await addPicturedProduct(shop.owner));
   await signIn(page, shop.priya);
   await openQuotation(page);

@@ -2,7 +2,10 @@ import { signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { addPicturedProduct, declineFollowUp, openQuotation, sharePdf, shown } from '../support/quotations';
 
-test('check 5: with images hidden the PDF has no photo column, and with both switches off all details are back', async ({ page, shop }) => {
+test('Acceptance check 5: with images hidden the PDF has no photo column, and with both switches off all details are back', async ({
+  page,
+  shop,
+}) => {
   await shop.priya.addQuotation(await shop.priya.addCustomer(), await addPicturedProduct(shop.owner));
   await signIn(page, shop.priya);
   await openQuotation(page);

@@ -2,7 +2,7 @@ import { signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { declineFollowUp, openQuotation, shareHtml, shown } from '../support/quotations';
 
-test('check 6: sharing a draft makes it Sent, sets sentAt and logs a share', async ({ page, shop: { owner, priya } }) => {
+test('Acceptance check 6: sharing a draft makes it Sent, sets sentAt and logs a share', async ({ page, shop: { owner, priya } }) => {
   const { id } = await priya.addQuotation(await priya.addCustomer(), await owner.addProduct());
   const sharers = async () =>
     (await owner.list('/activities', { entityId: id })).filter(entry => entry.action === 'share').map(entry => entry.userId);

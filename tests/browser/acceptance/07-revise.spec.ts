@@ -2,7 +2,10 @@ import { signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { button, openQuotation, shown } from '../support/quotations';
 
-test('check 7: revising makes a version 2 draft with the same number, and version 1 shows Superseded', async ({ page, shop }) => {
+test('Acceptance check 7: revising makes a version 2 draft with the same number, and version 1 shows Superseded', async ({
+  page,
+  shop,
+}) => {
   const { owner, priya } = shop;
   const first = await priya.share(await priya.addQuotation(await priya.addCustomer(), await owner.addProduct()));
   await signIn(page, priya);

@@ -2,7 +2,7 @@ import { field, row, shown } from '../catalogue/catalogueSteps';
 import { openTab, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 
-test('acceptance check 8: a salesperson’s search does not find a colleague’s customer', async ({ page, shop }) => {
+test('Acceptance check 8: a salesperson’s search does not find a colleague’s customer', async ({ page, shop }) => {
   await shop.priya.addCustomer({ name: 'Anita Rao' });
   await shop.rahul.addCustomer({ name: 'Vikram Joshi', phone: '98220 11111' });
   await signIn(page, shop.priya);

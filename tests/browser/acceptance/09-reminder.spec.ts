@@ -11,7 +11,7 @@ test.beforeEach(async ({ page, shop }) => {
   await startClockAt(page, '12:00');
 });
 
-test('acceptance check 9: a follow-up due in 10 minutes brings a notification, and marking it done moves it out of Today', async ({
+test('Acceptance check 9: a follow-up due in 10 minutes brings a notification, and marking it done moves it out of Today', async ({
   page,
   shop,
 }) => {
@@ -29,7 +29,7 @@ test('acceptance check 9: a follow-up due in 10 minutes brings a notification, a
   await expect.poll(() => shop.priya.list('/follow-ups', { status: 'done' })).toHaveLength(1);
 });
 
-test('acceptance check 9 with permission denied: the banner and the in-app reminder show instead', async ({ page, shop }) => {
+test('Acceptance check 9: with permission denied, the banner and the in-app reminder show instead', async ({ page, shop }) => {
   await fakeBrowserNotifications(page, 'denied');
   await signIn(page, shop.priya);
   await expect(reminderCard(page)).toContainText(TITLE);

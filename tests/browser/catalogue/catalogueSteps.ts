@@ -1,7 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator, Page, Response } from '@playwright/test';
 import type { Colleague } from '../../support/Colleague';
-import { openTab, signIn } from '../support/device';
+import { goOffline, goOnline, openTab, signIn } from '../support/device';
 import { expect } from '../support/fixtures';
+import { comeToFront } from '../sync/syncSteps';
 
 // By role, since that leaves out the screens underneath.
 export const button = (within: Page | Locator, name: string | RegExp): Locator => within.getByRole('button', { name, exact: true });
@@ -30,6 +31,16 @@ export async function startAddingCustomer(page: Page, person: Colleague): Promis
   await signIn(page, person);
   await openTab(page, 'Customers');
   await button(page, 'Add customer').click();
+}
+
+/** A colleague makes a change, which reaches this device without the screen in view being left. */
+export async function syncAfter(page: Page, change: () => Promise<{ updatedAt: string }>): Promise<void> {
+  await goOffline(page);
+  const { updatedAt } = await change();
+  const isSync = (answer: Response): boolean => answer.url().includes('/sync');
+  await Promise.all([page.waitForResponse(async answer => isSync(answer) && (await answer.text()).includes(updatedAt)), goOnline(page)]);
+  // Syncs run one at a time, so the next one's answer shows that this one has been applied.
+  await Promise.all([page.waitForResponse(isSync), comeToFront(page)]);
 }
 
 export async function expectResult(page: Page, figures: Record<string, string | number>): Promise<void> {

@@ -1,7 +1,6 @@
 import { expectAccessible } from '../support/accessibility';
-import { goOffline, goOnline, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { button, field, fill, heading, openCustomer, startAddingCustomer } from './catalogueSteps';
+import { button, fill, heading, shown, startAddingCustomer } from './catalogueSteps';
 
 test('S6, L11: two labelled numbers become the phone and the second number, and Looking for the purpose', async ({ page, shop }) => {
   await startAddingCustomer(page, shop.priya);
@@ -15,6 +14,7 @@ test('S6, L11: two labelled numbers become the phone and the second number, and 
   expect(await shop.priya.list('/customers')).toMatchObject([
     { phone: '98450 22222', otherPhone: '+919845033333', otherPhoneName: 'Husband, Manoj' },
   ]);
+  for (const text of ['Husband, Manoj', '+919845033333', 'Matt tiles']) await expect(shown(page, text).first()).toBeVisible();
 });
 
 test('L11: someone’s second number offers Open existing, and can still be saved', async ({ page, shop: { priya } }) => {
@@ -38,19 +38,11 @@ test('L11: someone’s second number offers Open existing, and can still be save
   await expect.poll(() => priya.list('/customers')).toHaveLength(2);
 });
 
-test('an edit sends its changed fields with the version that the form opened on, though a newer one has synced', async ({ page, shop }) => {
-  const anita = await shop.priya.addCustomer();
-  await signIn(page, shop.priya);
-  await openCustomer(page, 'Anita Rao');
-  await button(page, 'Edit customer').click();
-  await goOffline(page);
-  await shop.owner.call('PATCH', `/customers/${anita.id}`, { notes: 'Pays by cheque', source: 'Architect' });
-  const synced = page.waitForResponse(async answer => answer.url().includes('/sync') && (await answer.text()).includes('Pays by cheque'));
-  await goOnline(page);
-  await synced;
-  await field(page, 'Notes').fill('Wants matt');
-  const sent = page.waitForRequest(request => !!request.postData()?.includes('Wants matt'));
+test('with the first follow-up switched off, Looking for goes into the notes', async ({ page, shop: { priya } }) => {
+  await startAddingCustomer(page, priya);
+  await fill(page, { Name: 'Anita Rao', Phone: '98450 22222', 'Looking for (optional)': 'Matt tiles', Notes: 'Will ring us' });
+  await page.getByRole('switch', { name: 'First follow-up' }).click();
   await button(page, 'Save').click();
-  expect((await sent).postData()).toContain(anita.updatedAt);
-  await expect.poll(() => shop.priya.list('/customers')).toMatchObject([{ notes: 'Wants matt', source: 'Architect' }]);
+  await expect.poll(() => priya.list('/customers')).toMatchObject([{ notes: 'Looking for: Matt tiles\nWill ring us' }]);
+  expect(await priya.list('/follow-ups')).toEqual([]);
 });

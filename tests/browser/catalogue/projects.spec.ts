@@ -109,7 +109,7 @@ test('N3: a project schedules a follow-up, and losing it offers to cancel that',
   await expect(shown(page, 'No active projects')).toBeVisible();
 });
 
-test('the calculator says what is wrong as it is typed, and lets go of a product whose size is changed', async ({ page, shop }) => {
+test('the calculator says what is wrong as it is typed, and deselects a product whose size is changed', async ({ page, shop }) => {
   await shop.owner.addProduct();
   await signIn(page, shop.priya);
   await goOffline(page);

@@ -1,4 +1,4 @@
-import { row } from '../catalogue/catalogueSteps';
+import { fill, row, syncAfter } from '../catalogue/catalogueSteps';
 import { openTab, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { addPicturedProduct, button, openQuotation, shareHtml, shown } from '../support/quotations';
@@ -25,6 +25,43 @@ test('a draft that a colleague has changed is shown first, and their hide switch
   expect(html).toContain('₹16,992.00');
   expect(html).not.toMatch(/Statuario|<img/);
   expect(await owner.list('/quotations')).toMatchObject([{ status: 'sent', hideImages: true, hideNames: true }]);
+});
+
+test('terms and an address that changed after the preview opened are shown first', async ({ page, shop: { owner, priya } }) => {
+  const anita = await priya.addCustomer();
+  await priya.addQuotation(anita, await owner.addProduct());
+  await signIn(page, priya);
+  await openQuotation(page);
+  await owner.call('PATCH', '/business', { terms: 'Full payment in advance' });
+  await owner.call('PATCH', `/customers/${anita.id}`, { address: '12 Lake Road' });
+  await button(page, 'Share PDF').click();
+  await expect(page.getByRole('alert')).toContainText('This quotation has changed since you opened it');
+  await expect(shown(page, 'Full payment in advance')).toBeVisible();
+  expect(await owner.list('/quotations')).toMatchObject([{ status: 'draft' }]);
+  expect(await shareHtml(page)).toMatch(/12 Lake Road.*Full payment in advance/s);
+});
+
+test('edits to a draft that is shared while its editor is open are kept as a revision', async ({ page, shop: { owner, priya } }) => {
+  const draft = await priya.addQuotation(await priya.addCustomer(), await owner.addProduct());
+  await signIn(page, priya);
+  await openQuotation(page);
+  await button(page, 'Edit').click();
+  await row(page, 'Statuario White').click();
+  await fill(page, { Boxes: '20' });
+  await button(page, 'Update line').click();
+  await syncAfter(page, () => owner.share(draft));
+  await button(page, 'Save draft').click();
+  await expect(page.getByRole('alertdialog')).toContainText('Q-0001 was shared while you were editing');
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save draft').click();
+  await button(page.getByRole('alertdialog'), 'Keep as a revision').click();
+  await expect(page.getByRole('heading', { name: 'Q-0001 v2' })).toBeVisible();
+  await expect
+    .poll(() => owner.list('/quotations', { order: 'newest' }))
+    .toMatchObject([
+      { status: 'draft', lines: [{ boxes: 20 }] },
+      { status: 'superseded', lines: [{ boxes: 16 }] },
+    ]);
 });
 
 test('Share works on the next tap after its answer was lost, and is logged once', async ({ page, shop: { owner } }) => {

@@ -1,18 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ItemAnswer } from '../../../domain/answers';
-import { isDecidable, isEditable } from '../../../domain/quotationStatus';
-import type { Quotation } from '../../../domain/records';
-import { useApi } from '../../../hooks/api/useApi';
-import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
-import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
-import { useAsyncAction } from '../../../hooks/forms/useAsyncAction';
-import { useQuotationDecision, type Decision } from '../../../hooks/quotations/useQuotationDecision';
-import { useQuotationShare } from '../../../hooks/quotations/useQuotationShare';
-import { useSave, useWaitUntilSent } from '../../../hooks/records/useUserData';
-import { confirm, showToast, toastFailure } from '../../../stores/feedback';
-import { newId } from '../../../utils/newId';
-import type { DocumentSources, Visibility } from '../../../utils/quotationDocument';
+import type { ItemAnswer } from '../../domain/answers';
+import { isDecidable, isEditable } from '../../domain/quotationStatus';
+import type { Quotation } from '../../domain/records';
+import { useApi } from '../api/useApi';
+import { useAppNavigation } from '../app/useAppNavigation';
+import { useFollowUpSheets } from '../followUps/useFollowUpSheets';
+import { useAsyncAction } from '../forms/useAsyncAction';
+import { useQuotationDecision, type Decision } from './useQuotationDecision';
+import { useQuotationShare } from './useQuotationShare';
+import { useSave, useWaitUntilSent } from '../records/useUserData';
+import { confirm, showToast, toastFailure } from '../../stores/feedback';
+import { newId } from '../../utils/newId';
+import type { DocumentSources, Visibility } from '../../utils/quotationDocument';
 
 export interface QuotationActions {
   visibility: Visibility;
