@@ -8,7 +8,7 @@ export const quotations = {
   list: {
     add: 'New quotation',
     status: 'Status',
-    anyStatus: 'All statuses',
+    anyStatus: 'All',
     search: 'Search by number, name or phone',
     mine: 'Made by me',
     by: 'by {{name}}',

@@ -35,9 +35,10 @@ export function AddToQuotation({ form, project, productId, areaLabel }: AddToQuo
   if (!draft) return <ActionButton label={t('addToQuotation')} onPress={toNew.submit} />;
   return (
     <Row wrap>
-      <ActionButton grow variant="tonal" label={t('newQuotation')} onPress={toNew.submit} />
+      <ActionButton grow small variant="tonal" label={t('newQuotation')} onPress={toNew.submit} />
       <ActionButton
         grow
+        small
         label={draft.number ? t('addTo', { reference: quotationReference(draft) }) : t('addToDraft')}
         onPress={toDraft.submit}
       />

@@ -13,8 +13,7 @@ import { userPatch } from '../../domain/requests/accountRequests';
 import { useApi } from '../../hooks/api/useApi';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
-import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
-import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
+import { useCloseGuard } from '../../hooks/forms/useLeaveGuard';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { fieldNames } from '../../locales/en/validation';
 import { confirm, showToast } from '../../stores/feedback';
@@ -37,7 +36,6 @@ export function EditMemberSheet({ member, withRole, onClose }: EditMemberSheetPr
   const [seen] = useState(member);
   const form = useForm({ resolver: zodResolver(memberForm), defaultValues: { name: seen.name, role: seen.role } });
   const { isDirty } = form.formState;
-  useUnsavedText(isDirty);
   const { submit, busy, failure } = useFormSubmit(form, async values => {
     const changes = changedFields(seen, values);
     const stepsDown = isMe && isOwner(seen) && !isOwner(values);
@@ -51,9 +49,7 @@ export function EditMemberSheet({ member, withRole, onClose }: EditMemberSheetPr
     // The team's screens are for owners.
     if (stepsDown) openTab('More');
   });
-  const close = async (): Promise<void> => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
+  const close = useCloseGuard(isDirty, onClose);
   return (
     <BottomSheet
       title={t(withRole ? 'edit.action' : 'edit.ownName')}

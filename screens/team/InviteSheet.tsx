@@ -9,8 +9,7 @@ import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { inviteRequest } from '../../domain/requests/accountRequests';
 import { useApi } from '../../hooks/api/useApi';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
-import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
-import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
+import { useCloseGuard } from '../../hooks/forms/useLeaveGuard';
 import { newId } from '../../utils/newId';
 import { EMAIL_INPUT } from '../account/CredentialFields';
 import { LinkSheet } from './LinkSheet';
@@ -32,11 +31,8 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
     const { link } = await api<{ link: string }>('POST', '/invites', { id, ...invite });
     setMade({ link, recipient: invite.email });
   });
-  useUnsavedText(form.formState.isDirty && !made);
+  const close = useCloseGuard(!!form.formState.dirtyFields.email && !made, onClose);
   if (made) return <LinkSheet purpose="invite" {...made} onClose={onClose} />;
-  const close = async (): Promise<void> => {
-    if (!form.getValues('email') || (await confirmDiscard())) onClose();
-  };
   return (
     <BottomSheet
       title={t('invite.action')}

@@ -53,7 +53,7 @@ header .summary { max-width: 50%; }
 .lines .muted { font-size: 8.5pt; }
 .photo { display: block; width: 40pt; height: 40pt; object-fit: cover; border: 0.5pt solid ${LIGHT.line}; border-radius: 2pt; }
 
-.sums { margin: 10pt 0 0 auto; min-width: 44%; break-inside: avoid; break-before: avoid; }
+.sums { margin: 10pt 0 0 auto; min-width: 44%; break-inside: avoid; }
 .sums th, .sums td { padding: 3pt 6pt; }
 .total th, .total td { padding: 6pt; font-size: 12pt; font-weight: bold; color: ${LIGHT.primary}; background: ${LIGHT.primaryTint}; }
 

@@ -10,7 +10,7 @@ import { RuleError } from '../../../domain/RuleError';
 import { useSaveWithHaptic } from '../../../hooks/followUps/useFollowUpSaves';
 import { useSheetForm } from '../../../hooks/followUps/useSheetForm';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
-import { confirmDiscard } from '../../../hooks/forms/useLeaveGuard';
+import { useCloseGuard } from '../../../hooks/forms/useLeaveGuard';
 import { useLocalRecordsReader } from '../../../hooks/records/useLocalRecords';
 import type { NoteToCorrect } from '../../../stores/followUpSheets';
 
@@ -27,9 +27,7 @@ export function CorrectNoteSheet({ followUpId: id, completedAt, note, onClose }:
     if (isChanged) await save([{ kind: 'followUps', action: 'patch', id, body: { outcome, completedAt } }]);
     onClose();
   });
-  const leave = async (): Promise<void> => {
-    if (!isChanged || (await confirmDiscard())) onClose();
-  };
+  const leave = useCloseGuard(isChanged, onClose);
   return (
     <BottomSheet
       title={t('timeline.correctTitle')}

@@ -1,7 +1,7 @@
 import { expectAccessible } from '../support/accessibility';
 import { goOffline, goOnline, openTab, scrollToEnd, shopTime, signIn } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { addPicturedProduct, button, openQuotation, shareHtml, sharePdf, shown } from '../support/quotations';
+import { addPicturedProduct, button, openQuotation, printPdf, shareHtml, sharePdf, shown } from '../support/quotations';
 
 const question = page => page.getByRole('alertdialog');
 const dayFromToday = days => shopTime(days, '12:00').toISOString().slice(0, 10);
@@ -104,6 +104,24 @@ test('a long PDF repeats its headings and number, and holds typed text as it was
   expect(text.split(name)).toHaveLength(61);
   for (const expected of ['Kaveri Tiles', '<img src=x> Rao', 'Total ₹70,800.00', 'Breakage < 2% is normal'])
     expect(text).toContain(expected);
+});
+
+test('the subtotal and the total stay on one page, wherever the last line ends', async ({ page, shop: { owner } }) => {
+  const product = await owner.addProduct();
+  const lines = Array.from({ length: 30 }, () => ({ productId: product.id, boxes: 1 }));
+  await owner.addQuotation(await owner.addCustomer(), product, { lines });
+  await signIn(page, owner);
+  await openQuotation(page);
+  const html = await shareHtml(page);
+
+  const pagesWithTotal = new Set();
+  for (let points = 0; points <= 200; points += 25) {
+    const { pages } = await printPdf(page, html.replace('<header>', `<header style="padding-top: ${points}pt">`));
+    const pageWith = text => pages.findIndex(onPage => onPage.includes(text)) + 1;
+    expect(pageWith('Total ₹35,400.00'), `pushed down ${points} points`).toBe(pageWith('Subtotal'));
+    pagesWithTotal.add(pageWith('Subtotal'));
+  }
+  expect([...pagesWithTotal]).toEqual([2, 3]);
 });
 
 test('the list pages through closed quotations, and filters by status, month and staff', async ({ page, shop: { owner, priya } }) => {

@@ -48,8 +48,9 @@ export async function shareHtml(page: Page): Promise<string> {
   return (await page.waitForFunction(() => window.printedHtml)).jsonValue();
 }
 
-export async function sharePdf(page: Page): Promise<PrintedPdf> {
-  const html = await shareHtml(page);
+export const sharePdf = async (page: Page): Promise<PrintedPdf> => printPdf(page, await shareHtml(page));
+
+export async function printPdf(page: Page, html: string): Promise<PrintedPdf> {
   const sheet = await page.context().browser().newPage();
   await sheet.setContent(html);
   const bytes = await sheet.pdf({ preferCSSPageSize: true });
