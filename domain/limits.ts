@@ -6,7 +6,7 @@ export const LIMITS = {
   quotationLines: 500,
   projectAreas: 200,
   projectProducts: 500,
-  settledRecords: 200,
+  closedRecords: 200,
   closedDates: 500,
   messageText: 1_000,
   tileMm: 3_000,

@@ -10,10 +10,10 @@ import { createProduct, deleteProduct, editProduct } from './effects/productEffe
 import { createProject, deleteProject, editProject } from './effects/projectEffects';
 import { editQuotation, renewAndAccept } from './effects/quotationEffects';
 import { cancelFollowUp, editFollowUp, scheduleFollowUp } from './effects/schedulingEffects';
-import { settleInquiry } from './effects/settleInquiry';
+import { closeInquiry } from './effects/closeInquiry';
 import type { AnyRecord } from './RecordEditor';
 import { customerSchema, followUpSchema, productSchema, projectSchema, quotationSchema, type RecordKind } from './records';
-import { customerCreate, customerPatch, settleRequest } from './requests/customerRequests';
+import { customerCreate, customerPatch, closeInquiryRequest } from './requests/customerRequests';
 import {
   cancellationRequest,
   completionRequest,
@@ -97,16 +97,16 @@ export const WRITES = {
       effect: editCustomer,
     }),
     delete: define({ ...customer, ...deletion, route: 'DELETE /customers/:id', title: titles.customers.delete, effect: deleteCustomer }),
-    settle: define({
+    closeInquiry: define({
       ...customer,
-      route: 'POST /customers/:id/settle',
-      title: titles.customers.settle,
-      schema: settleRequest,
+      route: 'POST /customers/:id/close-inquiry',
+      title: titles.customers.closeInquiry,
+      schema: closeInquiryRequest,
       ownTime: 'decidedAt',
       needs: body => [...(body.wonProjectIds ?? []), ...(body.lostProjectIds ?? [])],
       makes: body => [body.accept?.renewedId],
       affectsOthers: always,
-      effect: settleInquiry,
+      effect: closeInquiry,
     }),
   },
   projects: {

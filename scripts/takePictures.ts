@@ -10,7 +10,7 @@ import { ROOT, startServerProcess } from '../tests/support/serverProcess';
 import { DEMO_STAFF, seedDemo } from './demo/seedDemo';
 
 const FOLDER = join(ROOT, 'docs/pictures');
-const SETTLE_MS = 600;
+const ANIMATION_MS = 600;
 const TOAST_MS = 15_000;
 
 /** A zone where it is between 11 and 12 now. The sign in these names is the reverse of the offset's. */
@@ -22,7 +22,7 @@ function lateMorningZone(): string {
 async function workTheMorning(page: Page): Promise<void> {
   const button = (name: string | RegExp): Locator => page.getByRole('button', { name, exact: true }).first();
   async function picture(name: string): Promise<void> {
-    await page.waitForTimeout(SETTLE_MS);
+    await page.waitForTimeout(ANIMATION_MS);
     await sharp(await page.screenshot())
       .png({ palette: true })
       .toFile(join(FOLDER, `${name}.png`));

@@ -2,7 +2,7 @@
 import { create } from 'zustand';
 import type { ContactOrigin } from '../domain/followUps/contacts';
 import type { Links } from '../domain/followUps/inquiryWork';
-import type { FinalResult } from '../domain/followUps/settlement';
+import type { FinalResult } from '../domain/followUps/closingActions';
 import type { Customer, FollowUp, Quotation } from '../domain/records';
 import type { LostReason } from '../domain/vocabulary';
 
@@ -11,7 +11,7 @@ export interface FollowUpWithCustomer {
   customer: Customer;
 }
 
-export interface SettleQuestion {
+export interface CloseInquiryQuestion {
   customer: Customer;
   result: FinalResult;
   links: Links;
@@ -44,7 +44,7 @@ export type FollowUpSheet =
   | { kind: 'pickNumber'; customer: Customer; isCall: boolean; onPick: (number: PhoneChoice) => void }
   | { kind: 'reject'; quotation: Quotation; onAnswer: (isRejected: boolean) => void }
   | ({ kind: 'complete' } & ContactOrigin)
-  | ({ kind: 'settle' } & SettleQuestion)
+  | ({ kind: 'closeInquiry' } & CloseInquiryQuestion)
   | ({ kind: 'moveMany' } & MoveManyRequest)
   | ({ kind: 'correctNote' } & NoteToCorrect)
   | ({ kind: 'detail' | 'edit' | 'move' | 'cancel' } & FollowUpWithCustomer);
@@ -81,9 +81,9 @@ export function openSheet(sheet: FollowUpSheet): void {
 export const closeSheet = (key: string): void =>
   useOpenSheets.setState(({ sheets }) => ({ sheets: sheets.filter(open => open.key !== key) }));
 
-export const withdrawSettleQuestion = (contactId: string): void =>
+export const withdrawCloseInquiryQuestion = (contactId: string): void =>
   useOpenSheets.setState(({ sheets }) => ({
-    sheets: sheets.filter(({ sheet }) => sheet.kind !== 'settle' || sheet.contactId !== contactId),
+    sheets: sheets.filter(({ sheet }) => sheet.kind !== 'closeInquiry' || sheet.contactId !== contactId),
   }));
 
 export const setJustSaved = (justSaved: OpenSheets['justSaved']): void => useOpenSheets.setState({ justSaved });

@@ -139,7 +139,7 @@ function undoNextStep(context: EffectContext, undone: Completion, standing: Comp
     logFollowUpEvent(context, makePending(context, { ...replaced, withdrawn: false }), { event: 'scheduled' });
 }
 
-/** Takes back one completion. An undo that names it was made in good faith, so it is never refused for coming too late. */
+/** Takes back one completion. If its successor is done, a request with `completedAt` is answered as a conflict, and one without is refused. */
 export function undoCompletion(context: EffectContext, id: string, { completedAt }: ReopenRequest): WriteAnswer<FollowUp> {
   const before = context.records.require('followUps', id);
   const completions = completionsOf(before);

@@ -54,7 +54,7 @@ interface Decision {
   status: 'accepted' | 'rejected';
   decidedAt?: string;
   lostReason?: LostReason | null;
-  /** Lets an expired quotation be rejected, so that a settled inquiry leaves none undecided. */
+  /** Lets an expired quotation be rejected, so that a closed inquiry leaves none undecided. */
   evenIfExpired?: boolean;
 }
 

@@ -19,7 +19,7 @@ export function scheduleFollowUp(context: EffectContext, request: FollowUpCreate
   const customer = context.records.require('customers', request.customerId);
   const links = checkedLinks(context, customer.id, request);
   const assignedUserId = request.assignedUserId && chooseFollowUpAssignee(context, request.assignedUserId, customer).id;
-  // One that arrives after its time was scheduled before that time.
+  // Without `scheduledAt`, a follow-up that syncs after it was due counts as scheduled at its due time.
   const scheduledAt = ownTime(context, request.scheduledAt ?? request.dueAt, null);
   const followUp = context.records.add('followUps', newFollowUp({ ...request, ...links, assignedUserId, scheduledAt }, customer, context));
   logFollowUpEvent(context, followUp, { event: 'scheduled' });

@@ -5,7 +5,7 @@ import type { Customer, FollowUp } from '../records';
 import type { Channel, ContactResult, LostReason } from '../vocabulary';
 import type { Write } from '../writes';
 import { hasLinks, linksOf, linksOrDefault, plannedFollowUp, type InquiryWork, type Links } from './inquiryWork';
-import { DEFAULT_PLAN, planAfter, type FollowUpPlan, type When } from './proposals';
+import { DEFAULT_PLAN, planAfter, type FollowUpPlan, type DueTimeChoice } from './proposals';
 
 /** Null is "not set by the user", which follows the outcome and the records. Devices store this, so its names stay. */
 export interface ContactForm {
@@ -29,7 +29,7 @@ export const BLANK_CONTACT_FORM: ContactForm = {
   ...{ wantsNext: null, plan: null, purpose: null, assignedUserId: null, otherPhone: '', otherPhoneName: '' },
 };
 
-function hasPassed(when: When, now: Date): boolean {
+function hasPassed(when: DueTimeChoice, now: Date): boolean {
   if (when.kind === 'picked') return new Date(when.at) <= now;
   return when.kind === 'day' && (when.day < asDay(now) || (when.day === asDay(now) && (when.hour ?? 24) < now.getHours()));
 }

@@ -62,7 +62,7 @@ test('L7: done today goes by when it was done, newest first', () => {
   expect(doneOn(all, dayBounds(new Date('2027-01-06T12:00')))).toEqual([late, early]);
 });
 
-describe('C6: the next one in the pass', () => {
+describe('C6: the next one due', () => {
   const day = dayBounds(new Date('2027-01-06T12:00'));
   const [overdue, today] = [sampleFollowUp('2027-01-04T10:00'), sampleFollowUp('2027-01-06T15:00')];
   const others = [sampleFollowUp('2027-01-06T10:00', { assignedUserId: 'rahul' }), sampleFollowUp('2027-01-07T10:00')];

@@ -4,7 +4,7 @@ import type { Channel, ContactResult } from '../vocabulary';
 import { dayAfter } from './lists';
 import { atClockTime, firstOpenDay, inOneHour, isOpenOn, spreadOver, type Calendar, type OpeningHours } from './slots';
 
-export type When =
+export type DueTimeChoice =
   /** An hour from now. */
   | { kind: 'hour' }
   /** A proposed day gives way to a quotation's end; one that the user chose does not. */
@@ -18,7 +18,7 @@ export type When =
 export const DAYS_AHEAD = { tomorrow: 1, threeDays: 3, week: 7 } as const;
 
 export interface FollowUpPlan {
-  when: When;
+  when: DueTimeChoice;
   channel: Channel;
 }
 

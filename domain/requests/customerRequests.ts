@@ -23,11 +23,10 @@ const customerFields = z.object({
 export const customerCreate = customerFields.extend({ id: idField(fieldNames.id) });
 export const customerPatch = customerFields.partial().extend({ archived: flagField(fieldNames.archived).optional(), ...seenVersion });
 
-const idsField = (field: string): z.ZodOptional<z.ZodArray<z.ZodGUID>> =>
-  listField(field, idField(field), LIMITS.settledRecords).optional();
+const idsField = (field: string): z.ZodOptional<z.ZodArray<z.ZodGUID>> => listField(field, idField(field), LIMITS.closedRecords).optional();
 
 /** What follows from Ordered or Not interested. `renewedId` names the next version, made only if the accepted one had ended. */
-export const settleRequest = z.object({
+export const closeInquiryRequest = z.object({
   accept: z.object({ quotationId: idField(fieldNames.quotation), renewedId: idField(fieldNames.id) }).optional(),
   rejectQuotationIds: idsField(fieldNames.quotation),
   wonProjectIds: idsField(fieldNames.project),
@@ -37,6 +36,6 @@ export const settleRequest = z.object({
   decidedAt: ownTimeField,
 });
 
-export type SettleRequest = z.output<typeof settleRequest>;
+export type CloseInquiryRequest = z.output<typeof closeInquiryRequest>;
 export type CustomerCreate = z.output<typeof customerCreate>;
 export type CustomerPatch = z.output<typeof customerPatch>;

@@ -1,7 +1,7 @@
 import { followUpsOf } from '../../domain/followUps/customerRecords';
 import { linksOf, type Links } from '../../domain/followUps/inquiryWork';
 import { dayBounds, nextDueFollowUp } from '../../domain/followUps/lists';
-import { hasAnythingToSettle, workToSettle } from '../../domain/followUps/settlement';
+import { hasAnythingToClose, workToClose } from '../../domain/followUps/closingActions';
 import { i18next } from '../../locales/i18n';
 import { dismissToast, showToast, useFeedback } from '../../stores/feedback';
 import { openSheet, setJustSaved } from '../../stores/followUpSheets';
@@ -35,7 +35,7 @@ export function useAfterCompletion(): (saved: SavedContact) => void {
     const message = next ? i18next.t('followUps:completion.savedWithNext', { what: planText(next) }) : withoutNext;
     const { result, lostReason } = followUp;
     const isFinal = result === 'ordered' || result === 'not_interested';
-    const asks = isFinal && hasAnythingToSettle(workToSettle(records, customer.id, id));
+    const asks = isFinal && hasAnythingToClose(workToClose(records, customer.id, id));
     const goesOn = wasPlanned && !!nextDueFollowUp(records.followUps, followUp, dayBounds(new Date()));
     const offerNext = (): void => setJustSaved(goesOn ? { followUp, completedAt, message } : null);
     const action = { label: i18next.t('undo'), onPress: () => undo(id, completedAt) };
@@ -50,6 +50,6 @@ export function useAfterCompletion(): (saved: SavedContact) => void {
     };
     setJustSaved(null);
     const links = linksOf(viewed?.quotationId ? viewed : followUp);
-    openSheet({ kind: 'settle', customer, result, lostReason, links, contactId: id, onClosed });
+    openSheet({ kind: 'closeInquiry', customer, result, lostReason, links, contactId: id, onClosed });
   };
 }

@@ -48,7 +48,7 @@ function quotationRemark({ at, broughtForward }: Appointment, quotation: Quotati
   return i18next.t(quotation.validUntil < asDay(now) ? 'followUps:when.ended' : 'followUps:when.afterEnd', words);
 }
 
-/** What the line that spells out a time adds to it: why it is not the one asked for, or what it runs into. */
+/** The warnings under a chosen time: a closed day, the quotation's end, opening hours. */
 export function timeRemarks(appointment: Appointment, calendar: Calendar, quotation?: Quotation): string[] {
   const remarks = [
     closedDayRemark(appointment),

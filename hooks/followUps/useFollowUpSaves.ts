@@ -11,7 +11,7 @@ import { playSaveHaptic } from '../../utils/haptics';
 import { useLocalRecords, useLocalRecordsReader } from '../records/useLocalRecords';
 import { useSave } from '../records/useUserData';
 
-/** `useSave`, with the light tap that tells a hand it worked. */
+/** `useSave`, with a light haptic on success. */
 export function useSaveWithHaptic(): (writes: Write[]) => Promise<void> {
   const save = useSave();
   return useCallback(writes => save(writes).then(playSaveHaptic), [save]);

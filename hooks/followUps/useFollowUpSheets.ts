@@ -37,10 +37,14 @@ export function useFollowUpSheets(): FollowUpSheets {
       else showToast({ message: i18next.t('followUps:completion.notPending') });
     };
 
-    const linkedTo = (about: About): FollowUp[] =>
-      pendingFollowUps(read().followUps).filter(followUp =>
-        (['customerId', 'projectId', 'quotationId'] as const).some(link => about[link] && followUp[link] === about[link])
-      );
+    const linkedTo = (about: About): FollowUp[] => {
+      const { followUps, quotations } = read();
+      return pendingFollowUps(followUps).filter(({ customerId, projectId, quotationId }) => {
+        // Sharing links a follow-up to the quotation alone.
+        const links = { customerId, quotationId, projectId: projectId ?? quotations.get(quotationId ?? '')?.projectId };
+        return (['customerId', 'projectId', 'quotationId'] as const).some(link => about[link] && links[link] === about[link]);
+      });
+    };
 
     const schedule = ({ customerId, projectId, quotationId }: About = {}, afterSharing = false): void => {
       const { customers, projects, quotations } = read();
@@ -63,7 +67,7 @@ export function useFollowUpSheets(): FollowUpSheets {
       },
       recordOrder(customerId) {
         const customer = read().customers.get(customerId);
-        if (customer) openSheet({ kind: 'settle', customer, result: 'ordered', links: NO_LINKS });
+        if (customer) openSheet({ kind: 'closeInquiry', customer, result: 'ordered', links: NO_LINKS });
       },
       async offerToCancel(about) {
         const quotation = read().quotations.get(about.quotationId ?? '');

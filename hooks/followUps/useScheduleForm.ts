@@ -61,8 +61,8 @@ export function useScheduleForm(origin: ScheduleOrigin, onSaved: () => void): Sc
   const work = useWorkAtOpening(customer.id);
   const start = startingValues(origin, work);
   // An edit that is closed unsaved is gone. A new one keeps only what was typed.
-  const kept = editing ? undefined : { key: `purpose:${customer.id}`, only: ['purpose'] };
-  const { form, forget, hasErrors, values, ...fields } = useSheetForm(TEXTS, start, kept);
+  const persist = editing ? undefined : { key: `purpose:${customer.id}`, only: ['purpose'] };
+  const { form, forget, hasErrors, values, ...fields } = useSheetForm(TEXTS, start, persist);
   const isFinished = useIsFinished(editing?.id);
   const planned = useAppointment(values, useCalendar(values.assignedUserId, editing?.id), values.links.quotationId);
   const appointment = isFinished ? { ...planned, isPast: planned.at <= planned.calendar.now } : planned;

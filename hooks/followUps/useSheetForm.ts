@@ -42,7 +42,7 @@ function useErrorMessages<Values extends FieldValues>({ subscribe }: UseFormRetu
 }
 
 /** Where what the user sets is kept, so that it survives closing the sheet and restarting the app. The key must not change. */
-interface Persistence<Values> {
+interface PersistOptions<Values> {
   key: string;
   /** Every field, unless given. */
   only?: readonly string[];
@@ -51,11 +51,15 @@ interface Persistence<Values> {
 }
 
 /** A sheet's form. `texts` checks the typed fields. */
-export function useSheetForm<Values extends FieldValues>(texts: z.ZodType, initial: Values, kept?: Persistence<Values>): SheetForm<Values> {
+export function useSheetForm<Values extends FieldValues>(
+  texts: z.ZodType,
+  initial: Values,
+  persist?: PersistOptions<Values>
+): SheetForm<Values> {
   const savedForms = useSavedForms();
   const [defaultValues] = useState(() => {
-    const stored = { ...initial, ...(kept && savedForms.read<Partial<Values>>(kept.key)) };
-    return kept?.restore?.(stored) ?? stored;
+    const stored = { ...initial, ...(persist && savedForms.read<Partial<Values>>(persist.key)) };
+    return persist?.restore?.(stored) ?? stored;
   });
   const resolver = zodResolver(texts as z.ZodType<Values, Values>, undefined, { raw: true });
   const form = useForm<Values>({ resolver, defaultValues: defaultValues as DefaultValues<Values> });
@@ -69,9 +73,9 @@ export function useSheetForm<Values extends FieldValues>(texts: z.ZodType, initi
     if (isForgotten.current) return;
     for (const [name, value] of Object.entries(changed)) setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>);
     // Only what the user set is kept, so the rest follows the record.
-    const keeping = Object.entries(changed).filter(([name]) => kept?.only?.includes(name) ?? true);
-    if (kept && keeping.length)
-      savedForms.write(kept.key, { ...savedForms.read<Partial<Values>>(kept.key), ...Object.fromEntries(keeping) });
+    const persisted = Object.entries(changed).filter(([name]) => persist?.only?.includes(name) ?? true);
+    if (persist && persisted.length)
+      savedForms.write(persist.key, { ...savedForms.read<Partial<Values>>(persist.key), ...Object.fromEntries(persisted) });
   }
 
   return {
@@ -89,7 +93,7 @@ export function useSheetForm<Values extends FieldValues>(texts: z.ZodType, initi
     hasErrors: Object.keys(errors).length > 0,
     forget() {
       isForgotten.current = true;
-      if (kept) savedForms.clear(kept.key);
+      if (persist) savedForms.clear(persist.key);
     },
   };
 }

@@ -6,7 +6,7 @@ import type { LocalRecords } from '../../domain/LocalRecords';
 import type { Completion, FollowUp } from '../../domain/records';
 import { i18next } from '../../locales/i18n';
 import { showToast, toastFailure } from '../../stores/feedback';
-import { setJustSaved, withdrawSettleQuestion } from '../../stores/followUpSheets';
+import { setJustSaved, withdrawCloseInquiryQuestion } from '../../stores/followUpSheets';
 import { quotationReference } from '../../utils/quotationLabels';
 import { useLocalRecordsReader } from '../records/useLocalRecords';
 import { useSaveWithHaptic } from './useFollowUpSaves';
@@ -40,7 +40,7 @@ export function useUndoCompletion(): (followUpId: string, completedAt: string) =
       const completion = followUp && namedCompletion(completionsOf(followUp), completedAt);
       if (!completion || !canUndo(read().followUps, followUp))
         return showToast({ message: i18next.t('followUps:completion.tooLateToUndo') });
-      withdrawSettleQuestion(id);
+      withdrawCloseInquiryQuestion(id);
       const message = [i18next.t('followUps:completion.undone'), ...staysDecided(read(), followUp.customerId, completion)].join(' ');
       const body = { completedAt: completion.undoInfo.requestedAt };
       save([{ kind: 'followUps', action: 'reopen', id, body }]).then(() => showToast({ message }), toastFailure);

@@ -36,14 +36,14 @@ export function useQuotationDecision(): (quotation: Quotation, decision: Decisio
     async function renew(quotation: Quotation): Promise<string | null> {
       const words = { quotation: quotationReference(quotation), version: quotation.version + 1 };
       const confirmed = await confirm({
-        title: i18next.t('followUps:settle.renewTitle', words),
-        message: `${i18next.t('followUps:settle.renews', words)} ${finalWords(quotation)}`,
-        confirmLabel: i18next.t('followUps:settle.renew'),
+        title: i18next.t('followUps:closeInquiry.renewTitle', words),
+        message: `${i18next.t('followUps:closeInquiry.renews', words)} ${finalWords(quotation)}`,
+        confirmLabel: i18next.t('followUps:closeInquiry.renew'),
       });
       if (!confirmed) return null;
       const id = newId();
       await save([{ kind: 'quotations', action: 'renew', id: quotation.id, body: { id } }]);
-      showToast({ message: i18next.t('followUps:settle.renewed', words) });
+      showToast({ message: i18next.t('followUps:closeInquiry.renewed', words) });
       return id;
     }
 

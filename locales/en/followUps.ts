@@ -157,7 +157,7 @@ export const followUps = {
     tooLateToUndo: 'This can no longer be undone.',
     notPending: 'That follow-up is no longer pending.',
   },
-  pass: { label: 'Next one due', progress: '{{position}} of {{total}}', close: 'Dismiss' },
+  nextUp: { label: 'Next one due', progress: '{{position}} of {{total}}', close: 'Dismiss' },
   lostReason: {
     label: 'Why? (optional)',
     price: 'Price',
@@ -166,7 +166,7 @@ export const followUps = {
     plans_changed: 'Plans changed',
     wrong_number: 'Wrong number',
   },
-  settle: {
+  closeInquiry: {
     title: { ordered: '{{name}} ordered', not_interested: '{{name}} is not interested' },
     which: 'Which quotation?',
     none: 'None of these',

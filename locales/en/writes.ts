@@ -1,6 +1,6 @@
 /** What each kind of write is called under Unsent work, and in /openapi.json. */
 export const writeTitles = {
-  customers: { create: 'New customer', patch: 'Edited customer', delete: 'Deleted customer', settle: 'Settled inquiry' },
+  customers: { create: 'New customer', patch: 'Edited customer', delete: 'Deleted customer', closeInquiry: 'Closed inquiry' },
   projects: { create: 'New project', patch: 'Edited project', delete: 'Deleted project' },
   products: { create: 'New product', patch: 'Edited product', delete: 'Deleted product' },
   quotations: { create: 'New quotation', patch: 'Edited quotation', delete: 'Deleted quotation', renew: 'Renewed and accepted quotation' },

@@ -8,7 +8,7 @@ import { Row } from '../../components/Stack';
 import { pendingOf } from '../../domain/followUps/customerRecords';
 import type { Customer } from '../../domain/records';
 import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
-import { useCanRecordOrder } from '../../hooks/followUps/useSettlement';
+import { useCanRecordOrder } from '../../hooks/followUps/useCloseInquiryForm';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { FollowUpRow } from './list/FollowUpRow';
 
@@ -19,10 +19,10 @@ export function CustomerFollowUps({ customer }: { customer: Customer }): ReactEl
   const { schedule, logContact, recordOrder } = useFollowUpSheets();
   const followUps = useLocalRecords(localRecords => localRecords.followUps);
   const pending = useMemo(() => pendingOf(followUps, customerId), [followUps, customerId]);
-  const record = useCanRecordOrder(customer) ? { label: t('settle.record'), onPress: () => recordOrder(customerId) } : undefined;
+  const record = useCanRecordOrder(customer) ? { label: t('closeInquiry.record'), onPress: () => recordOrder(customerId) } : undefined;
   return (
     <Section title={t('title')}>
-      {customer.hasUnrecordedOrder && <Notice tone="warning" message={t('settle.unrecorded')} action={record} />}
+      {customer.hasUnrecordedOrder && <Notice tone="warning" message={t('closeInquiry.unrecorded')} action={record} />}
       {pending.map(followUp => (
         <FollowUpRow dated key={followUp.id} followUp={followUp} />
       ))}

@@ -14,7 +14,7 @@ import type { UnattendedInquiry } from '../../domain/followUps/noNextStep';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useToday } from '../../hooks/app/useClock';
 import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
-import { useCanRecordOrder } from '../../hooks/followUps/useSettlement';
+import { useCanRecordOrder } from '../../hooks/followUps/useCloseInquiryForm';
 import { useAmountFormat } from '../../hooks/quotations/useAmountFormat';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { SPACE } from '../../utils/designTokens';
@@ -43,7 +43,7 @@ export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotati
         </AppText>
         {customer.hasUnrecordedOrder && (
           <AppText variant="label" color="warning">
-            {t('settle.unrecorded')}
+            {t('closeInquiry.unrecorded')}
           </AppText>
         )}
         {shown && <AppText variant="detail">{quotationText(shown, today, showMoney)}</AppText>}
@@ -61,8 +61,8 @@ export const NoNextStepRow = memo(function NoNextStepRow({ id, customer, quotati
           <ActionButton
             small
             variant="tonal"
-            label={t('settle.record')}
-            spokenLabel={t('settle.recordFor', { name })}
+            label={t('closeInquiry.record')}
+            spokenLabel={t('closeInquiry.recordFor', { name })}
             onPress={() => recordOrder(id)}
           />
         )}

@@ -72,7 +72,7 @@ export const ROUTES = {
   'GET /customers/{id}': { who: 'holders', of: 'customer' },
   'PATCH /customers/{id}': { who: 'holders', of: 'customer', body: () => ({ name: 'Dev', phone: newPhone(), archived: true }) },
   'DELETE /customers/{id}': { who: 'holders', of: 'customer' },
-  'POST /customers/{id}/settle': {
+  'POST /customers/{id}/close-inquiry': {
     who: 'holders',
     of: 'customer',
     body: () => ({ cancelFollowUpIds: [randomUUID()], lostReason: 'price' }),

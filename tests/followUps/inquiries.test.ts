@@ -6,7 +6,7 @@ import { inquiryWorkOf, isUndecided, linksOf, linksOrDefault, linksTo, NO_LINKS 
 import { pendingFollowUps } from '../../domain/followUps/lists';
 import { withNoNextStep } from '../../domain/followUps/noNextStep';
 import { appointmentFor } from '../../domain/followUps/proposals';
-import { settlementItems, proposedOrder, settleRequestFor, workToSettle } from '../../domain/followUps/settlement';
+import { closingActions, proposedOrder, closeInquiryRequestFor, workToClose } from '../../domain/followUps/closingActions';
 import { bookingsOf } from '../../domain/followUps/slots';
 import { addDaysTo, statusOn } from '../../domain/quotationStatus';
 import { CONTACT_RESULTS, LOST_REASONS } from '../../domain/vocabulary';
@@ -37,13 +37,13 @@ async function workTheInquiries(seed) {
   const workOf = customerId => inquiryWorkOf(records(), customerId);
   const oneIn = chances => dice.below(chances) === 0;
 
-  async function settle(customerId, result, links, contactId, lostReason) {
-    const work = workToSettle(records(), customerId, contactId);
+  async function closeInquiry(customerId, result, links, contactId, lostReason) {
+    const work = workToClose(records(), customerId, contactId);
     const proposed = result === 'ordered' ? proposedOrder(work, links) : undefined;
     const accepted = proposed && oneIn(4) ? dice.pick(work.quotations) : proposed;
-    const items = settlementItems(work, result, links, accepted).map(item => (oneIn(6) ? { ...item, ticked: !item.ticked } : item));
-    const body = { ...settleRequestFor(items, accepted, dice.id()), lostReason };
-    await device.save({ kind: 'customers', action: 'settle', id: customerId, body });
+    const items = closingActions(work, result, links, accepted).map(item => (oneIn(6) ? { ...item, ticked: !item.ticked } : item));
+    const body = { ...closeInquiryRequestFor(items, accepted, dice.id()), lostReason };
+    await device.save({ kind: 'customers', action: 'closeInquiry', id: customerId, body });
 
     const renews = accepted && statusOn(accepted, asDay(now())) === 'expired';
     count(renews ? 'renewal' : accepted ? 'order' : result);
@@ -77,7 +77,7 @@ async function workTheInquiries(seed) {
     if (oneIn(8))
       return device.save({ kind: 'followUps', action: 'reopen', id: done.id, body: { completedAt: done.undoInfo.requestedAt } });
     if (result !== 'ordered' && result !== 'not_interested') return undefined;
-    return oneIn(3) ? count('not now') : settle(customerId, result, linksOf(origin.links ?? done), done.id, done.lostReason);
+    return oneIn(3) ? count('not now') : closeInquiry(customerId, result, linksOf(origin.links ?? done), done.id, done.lostReason);
   }
 
   const actions = {
@@ -102,7 +102,7 @@ async function workTheInquiries(seed) {
     fromQuotation: customer =>
       workOf(customer.id).quotations.length &&
       contact('from quotation', { customer, links: linksTo(dice.pick(workOf(customer.id).quotations)) }),
-    recordOrder: ({ id, hasUnrecordedOrder }) => hasUnrecordedOrder && settle(id, 'ordered', NO_LINKS),
+    recordOrder: ({ id, hasUnrecordedOrder }) => hasUnrecordedOrder && closeInquiry(id, 'ordered', NO_LINKS),
     async onQuotationPage({ id }) {
       const quotation = dice.pick(workOf(id).quotations);
       if (!quotation) return;

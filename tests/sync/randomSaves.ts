@@ -149,7 +149,7 @@ export const OTHER_SAVES: Save[] = [
   on('quotations', is('sent'), ({ id, customerId }, { dice }) => ({
     kind: 'customers',
     id: customerId,
-    action: 'settle',
+    action: 'closeInquiry',
     body: dice.below(2) ? { accept: { quotationId: id, renewedId: dice.id() } } : { rejectQuotationIds: [id], lostReason: 'price' },
   })),
   on('products', byOwner, (_product, { dice }) => (dice.below(3) ? remove() : patch({ rate: String(500 + dice.below(900)) }))),

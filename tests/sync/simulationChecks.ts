@@ -82,7 +82,7 @@ export async function expectOnlyUnavoidableRefusals({ participants }: Simulation
         const holder = Object.values(records.customers).find(({ id, phone }) => phone === write.body.phone && id !== write.id);
         return existingId !== holder?.id;
       }
-      if (code === 'wrong_status') return write.kind !== 'quotations' && write.action !== 'settle';
+      if (code === 'wrong_status') return write.kind !== 'quotations' && write.action !== 'closeInquiry';
       const isNew = write.action === 'create' || write.action === 'log';
       return code !== 'not_found' || !!(isNew ? records.customers[customer?.id] : records[write.kind][write.id]);
     });

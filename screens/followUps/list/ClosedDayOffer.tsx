@@ -4,14 +4,14 @@ import { ActionButton } from '../../../components/ActionButton';
 import { Notice } from '../../../components/Notice';
 import { Column, Row } from '../../../components/Stack';
 import { asDay } from '../../../domain/days';
-import { useNewlyClosed } from '../../../hooks/followUps/useNewlyClosed';
+import { useFollowUpsOnClosedDays } from '../../../hooks/followUps/useFollowUpsOnClosedDays';
 import { openSheet } from '../../../stores/followUpSheets';
 import { showDay } from '../../../utils/displayFormats';
 
 /** One day at a time, since each has its own next open day. */
 export function ClosedDayOffer(): ReactElement | null {
   const { t } = useTranslation('followUps');
-  const { followUps: all, leave } = useNewlyClosed();
+  const { followUps: all, leave } = useFollowUpsOnClosedDays();
   const [first] = all;
   if (!first) return null;
   const day = asDay(first.dueAt);

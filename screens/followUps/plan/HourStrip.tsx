@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useLatestCallback } from '../../../components/useLatestCallback';
 import { asDay } from '../../../domain/days';
-import type { When } from '../../../domain/followUps/proposals';
+import type { DueTimeChoice } from '../../../domain/followUps/proposals';
 import { hoursLeftOn, type Calendar } from '../../../domain/followUps/slots';
 import { showHour } from '../../../utils/displayFormats';
 import { ScrollStrip, STRIP_GAP } from './ScrollStrip';
@@ -14,12 +14,12 @@ const HOUR_WIDTH = 50;
 const WORDS_WIDTH = 80;
 
 interface HourStripProps {
-  when: When;
+  when: DueTimeChoice;
   at: Date;
   calendar: Calendar;
   /** The Move sheet has its own "In 1 hour". */
   offersOneHour: boolean;
-  onChange: (when: When) => void;
+  onChange: (when: DueTimeChoice) => void;
   onPick: () => void;
 }
 

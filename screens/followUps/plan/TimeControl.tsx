@@ -5,16 +5,16 @@ import { Column, Row } from '../../../components/Stack';
 import { useLatestCallback } from '../../../components/useLatestCallback';
 import { asDay } from '../../../domain/days';
 import { notInThePast } from '../../../domain/followUps/dayStrip';
-import type { When } from '../../../domain/followUps/proposals';
+import type { DueTimeChoice } from '../../../domain/followUps/proposals';
 import type { ExplainedAppointment } from '../../../hooks/followUps/useAppointment';
 import { DayStrip } from './DayStrip';
 import { HourStrip } from './HourStrip';
 
 interface TimeControlProps {
-  when: When;
+  when: DueTimeChoice;
   appointment: ExplainedAppointment;
   offersOneHour?: boolean;
-  onChange: (when: When) => void;
+  onChange: (when: DueTimeChoice) => void;
 }
 
 /** The one way to choose a follow-up's time: a day, then an hour if it matters. */

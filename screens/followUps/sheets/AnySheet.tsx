@@ -11,7 +11,7 @@ import { MoveSheet } from './MoveSheet';
 import { PickNumberSheet } from './PickNumberSheet';
 import { RejectSheet } from './RejectSheet';
 import { ScheduleSheet } from './ScheduleSheet';
-import { SettleSheet } from './SettleSheet';
+import { CloseInquirySheet } from './CloseInquirySheet';
 
 export function AnySheet({ sheet, onClose }: { sheet: FollowUpSheet; onClose: () => void }): ReactElement {
   const { schedule } = useFollowUpSheets();
@@ -33,8 +33,8 @@ export function AnySheet({ sheet, onClose }: { sheet: FollowUpSheet; onClose: ()
       return <ScheduleSheet customer={sheet.customer} links={sheet.followUp} editing={sheet.followUp} onClose={onClose} />;
     case 'complete':
       return <CompletionSheet {...sheet} onClose={onClose} />;
-    case 'settle':
-      return <SettleSheet {...sheet} onClose={onClose} />;
+    case 'closeInquiry':
+      return <CloseInquirySheet {...sheet} onClose={onClose} />;
     case 'reject':
       return <RejectSheet {...sheet} onClose={onClose} />;
     case 'move':

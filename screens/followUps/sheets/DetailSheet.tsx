@@ -20,7 +20,7 @@ import { directionsLink } from '../../../utils/contactLinks';
 import { joinWithDots } from '../../../utils/displayFormats';
 import { planText, quotationText } from '../../../utils/followUpText';
 import { ContactButtons } from '../ContactButtons';
-import { DetailLine } from './DetailLine';
+import { IconTextRow } from './IconTextRow';
 import { RecentContacts } from './RecentContacts';
 
 /** Briefs whoever is about to call or visit, with all that can be done. A tapped reminder opens this. */
@@ -61,12 +61,12 @@ export function DetailSheet({ followUp, customer, onClose }: FollowUpWithCustome
       {(!!customer.notes || !!customer.lastContactAt) && (
         <Panel>
           <RecentContacts customer={customer} />
-          {!!customer.notes && <DetailLine icon="sticky-note-2" text={customer.notes} />}
+          {!!customer.notes && <IconTextRow icon="sticky-note-2" text={customer.notes} />}
         </Panel>
       )}
       <Column gap="none">
         {!!address && (
-          <DetailLine
+          <IconTextRow
             icon="place"
             text={address}
             trailing={
@@ -81,20 +81,20 @@ export function DetailSheet({ followUp, customer, onClose }: FollowUpWithCustome
           />
         )}
         {quotation && (
-          <DetailLine
+          <IconTextRow
             icon="request-quote"
             text={quotationText(quotation, today, showMoney)}
             onPress={leaveFor(() => open('QuotationPreview', { id: quotation.id }))}
           />
         )}
         {project && (
-          <DetailLine
+          <IconTextRow
             icon="home-work"
             text={joinWithDots(project.name, t(`common:projectStatus.${project.status}`))}
             onPress={leaveFor(() => open('ProjectDetail', { id: project.id }))}
           />
         )}
-        <DetailLine
+        <IconTextRow
           icon="person-outline"
           text={customer.phone}
           trailing={
@@ -106,7 +106,7 @@ export function DetailSheet({ followUp, customer, onClose }: FollowUpWithCustome
             />
           }
         />
-        {!!otherNumber && <DetailLine icon="people-outline" text={otherNumber} />}
+        {!!otherNumber && <IconTextRow icon="people-outline" text={otherNumber} />}
       </Column>
       <Row wrap>
         <ActionButton small grow variant="quiet" icon="edit" label={t('common:edit')} onPress={leaveFor(() => sheets.edit(id))} />

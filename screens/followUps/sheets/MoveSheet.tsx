@@ -4,7 +4,7 @@ import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
-import { appointmentFor, DAYS_AHEAD, type Appointment, type When } from '../../../domain/followUps/proposals';
+import { appointmentFor, DAYS_AHEAD, type Appointment, type DueTimeChoice } from '../../../domain/followUps/proposals';
 import { futureDueAt, timeRemarks, useAppointment, useCalendar } from '../../../hooks/followUps/useAppointment';
 import { useFollowUpSaves, useIsFinished } from '../../../hooks/followUps/useFollowUpSaves';
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
@@ -18,7 +18,8 @@ import { MoveChoices, type MoveChoice } from './MoveChoices';
 
 const ONE_TAP = ['hour', 'tomorrow', 'threeDays', 'week'] as const;
 
-const whenOf = (name: (typeof ONE_TAP)[number]): When => (name === 'hour' ? { kind: 'hour' } : { kind: 'days', days: DAYS_AHEAD[name] });
+const whenOf = (name: (typeof ONE_TAP)[number]): DueTimeChoice =>
+  name === 'hour' ? { kind: 'hour' } : { kind: 'days', days: DAYS_AHEAD[name] };
 
 export function MoveSheet({ followUp, customer, onClose }: FollowUpWithCustomer & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');

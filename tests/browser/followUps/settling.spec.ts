@@ -140,6 +140,19 @@ test('N3: accepting on the quotation’s page offers to cancel a follow-up that 
   await expectOnServer(shop.priya, {}, [{ status: 'cancelled' }]);
 });
 
+test('N3: losing a project offers to cancel a follow-up that is linked only to its quotation', async ({ page, shop }) => {
+  const { customer, project, quotation } = await withSentQuotation(shop);
+  await shop.priya.addFollowUp(customer, { dueAt: at(5), quotationId: quotation.id });
+  await startMorning(page, shop.priya);
+  await openCustomer(page, customer.name);
+  await button(page, new RegExp(`^${project.name}`)).click();
+  await button(page, 'Edit project').click();
+  await page.getByRole('radio', { name: 'Lost' }).click();
+  await button(page, 'Save').click();
+  await button(question(page), 'Cancel follow-up').click();
+  await expectOnServer(shop.priya, {}, [{ status: 'cancelled' }]);
+});
+
 test('C8: rejecting on the quotation’s page records why', async ({ page, shop }) => {
   const { links } = await withSentQuotation(shop);
   await startMorning(page, shop.priya);

@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 const read = (path, { id }) => priya.item('GET', `${path}/${id}`);
-const settle = body => priya.item('POST', `/customers/${customer.id}/settle`, body);
+const closeInquiry = body => priya.item('POST', `/customers/${customer.id}/close-inquiry`, body);
 const statuses = async () =>
   [
     await read('/quotations', first),
@@ -33,12 +33,12 @@ const order = (renewedId = randomUUID()) => ({
 const withNoNextStep = async () => idsOf(await priya.list('/customers', { noNextStep: 'true' }));
 
 test('C8: an order accepts one quotation, rejects the other, wins the project and cancels the follow-up', async () => {
-  expect(await settle(order())).toMatchObject({ openInquiry: false });
+  expect(await closeInquiry(order())).toMatchObject({ openInquiry: false });
   expect(await statuses()).toEqual(['accepted', 'rejected', 'won', 'cancelled']);
 });
 
 test('C8: a loss carries its reason', async () => {
-  await settle({
+  await closeInquiry({
     rejectQuotationIds: [first.id, second.id],
     lostProjectIds: [project.id],
     cancelFollowUpIds: [followUp.id],
@@ -50,15 +50,15 @@ test('C8: a loss carries its reason', async () => {
 
 test('C8: it is all or none', async () => {
   await decide(owner, second, 'accepted');
-  await expectRefused(settle(order()), 409, 'wrong_status');
+  await expectRefused(closeInquiry(order()), 409, 'wrong_status');
   expect(await statuses()).toEqual(['sent', 'accepted', 'won', 'pending']);
 });
 
 test('C8: it touches only that customer’s records', async () => {
   const other = await priya.addCustomer();
-  await expectInvalid(priya.call('POST', `/customers/${other.id}/settle`, order()), 'quotationId');
-  await expectInvalid(priya.call('POST', `/customers/${other.id}/settle`, { lostProjectIds: [project.id] }), 'projectId');
-  await priya.call('POST', `/customers/${other.id}/settle`, { cancelFollowUpIds: [followUp.id] });
+  await expectInvalid(priya.call('POST', `/customers/${other.id}/close-inquiry`, order()), 'quotationId');
+  await expectInvalid(priya.call('POST', `/customers/${other.id}/close-inquiry`, { lostProjectIds: [project.id] }), 'projectId');
+  await priya.call('POST', `/customers/${other.id}/close-inquiry`, { cancelFollowUpIds: [followUp.id] });
   expect(await statuses()).toEqual(['sent', 'sent', 'quoted', 'pending']);
 });
 
@@ -76,7 +76,7 @@ test('C9: an order five days after the quotation ended is version 2, accepted to
   await complete(priya, await priya.addFollowUp(customer), { result: 'ordered' });
   const request = order();
   for (let repeat = 0; repeat < 2; repeat++)
-    expect(await settle(request)).toMatchObject({ closedByOutcome: true, hasUnrecordedOrder: false });
+    expect(await closeInquiry(request)).toMatchObject({ closedByOutcome: true, hasUnrecordedOrder: false });
   expect(await statuses()).toEqual(['superseded', 'rejected', 'won', 'cancelled']);
   const { number, total, lines } = first;
   const renewed = { number, total, lines, version: 2, status: 'accepted', acceptedAt: api.fromNow(0), firstSentAt: first.sentAt };
@@ -86,7 +86,7 @@ test('C9: an order five days after the quotation ended is version 2, accepted to
 test('C9: an order taken on the last valid day is not renewed for arriving later', async () => {
   const decidedAt = api.fromNow(15 * DAY);
   api.pass(20 * DAY);
-  await settle({ ...order(), decidedAt });
+  await closeInquiry({ ...order(), decidedAt });
   expect(await read('/quotations', first)).toMatchObject({ status: 'accepted', acceptedAt: decidedAt });
 });
 

@@ -10,7 +10,7 @@ const SEEN_KEY = 'closures-seen';
 const NEVER_CLOSED: Closures = { closedDays: [], closedDates: [] };
 
 /** The user's own follow-ups on days that were closed since they last looked, until they move them or `leave` a day's. */
-export function useNewlyClosed(): { followUps: FollowUp[]; leave: (day: string) => void } {
+export function useFollowUpsOnClosedDays(): { followUps: FollowUp[]; leave: (day: string) => void } {
   const savedForms = useSavedForms();
   const closures = useLocalRecords(({ business: { closedDays, closedDates } }) => JSON.stringify({ closedDays, closedDates }));
   const [seen, setSeen] = useState(() => savedForms.read<string>(SEEN_KEY) ?? JSON.stringify(NEVER_CLOSED));

@@ -3,7 +3,7 @@ import { fieldNames } from '../../locales/en/validation';
 import type { WriteAnswer } from '../answers';
 import { isActiveProject } from '../inquiry';
 import type { Customer, Quotation } from '../records';
-import type { SettleRequest } from '../requests/customerRequests';
+import type { CloseInquiryRequest } from '../requests/customerRequests';
 import { RuleError } from '../RuleError';
 import { statusAt } from './draftEffects';
 import type { EffectContext } from './EffectContext';
@@ -14,7 +14,7 @@ import { decide, renewAndAccept } from './quotationEffects';
 import { cancelFollowUp } from './schedulingEffects';
 
 /** All that follows from Ordered or Not interested, or none of it. A project or follow-up that is finished already is left as it is. */
-export function settleInquiry(context: EffectContext, customerId: string, request: SettleRequest): WriteAnswer<Customer> {
+export function closeInquiry(context: EffectContext, customerId: string, request: CloseInquiryRequest): WriteAnswer<Customer> {
   const { records } = context;
   const { accept, rejectQuotationIds = [], cancelFollowUpIds = [], decidedAt, lostReason } = request;
   records.require('customers', customerId);

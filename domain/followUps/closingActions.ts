@@ -1,17 +1,17 @@
 // The one question that follows Ordered or Not interested: what it offers, and what starts ticked.
 import type { RecordTables } from '../LocalRecords';
 import type { FollowUp, Project, Quotation } from '../records';
-import type { SettleRequest } from '../requests/customerRequests';
+import type { CloseInquiryRequest } from '../requests/customerRequests';
 import { hasLinks, inquiryWorkOf, type InquiryWork, type Links } from './inquiryWork';
 
 export type FinalResult = 'ordered' | 'not_interested';
 
-export type SettlementItem = { ticked: boolean } & (
+export type ClosingAction = { ticked: boolean } & (
   { action: 'reject'; record: Quotation } | { action: 'win' | 'lose'; record: Project } | { action: 'cancel'; record: FollowUp }
 );
 
-/** A next step that the contact itself scheduled was meant, and is left out. */
-export function workToSettle(records: RecordTables, customerId: string, contactId?: string): InquiryWork {
+/** Leaves out the next step that the user scheduled with this same contact. */
+export function workToClose(records: RecordTables, customerId: string, contactId?: string): InquiryWork {
   const work = inquiryWorkOf(records, customerId);
   return { ...work, pending: work.pending.filter(({ previousId }) => previousId !== contactId) };
 }
@@ -34,7 +34,7 @@ export function proposedOrder(work: InquiryWork, links: Links): Quotation | unde
 }
 
 /** The project that the outcome is about. Null stands for the work that has no project, and undefined for all of it. */
-function settledProjectId(work: InquiryWork, result: FinalResult, links: Links, accepted?: Quotation): string | null | undefined {
+function closingProjectId(work: InquiryWork, result: FinalResult, links: Links, accepted?: Quotation): string | null | undefined {
   if (accepted) return accepted.projectId;
   if (result === 'not_interested') {
     return hasLinks(links) ? (work.quotations.find(({ id }) => id === links.quotationId)?.projectId ?? links.projectId) : undefined;
@@ -44,35 +44,39 @@ function settledProjectId(work: InquiryWork, result: FinalResult, links: Links, 
 }
 
 /** All else that is open with the customer. Work on their other projects is listed unticked. */
-export function settlementItems(work: InquiryWork, result: FinalResult, links: Links, accepted?: Quotation): SettlementItem[] {
-  const settledId = settledProjectId(work, result, links, accepted);
-  const isSettled = (projectId: string | null): boolean => settledId === undefined || projectId === settledId;
-  const hasOtherWork = work.projects.some(({ id }) => !isSettled(id)) || work.quotations.some(({ projectId }) => !isSettled(projectId));
+export function closingActions(work: InquiryWork, result: FinalResult, links: Links, accepted?: Quotation): ClosingAction[] {
+  const closingId = closingProjectId(work, result, links, accepted);
+  const isClosing = (projectId: string | null): boolean => closingId === undefined || projectId === closingId;
+  const hasOtherWork = work.projects.some(({ id }) => !isClosing(id)) || work.quotations.some(({ projectId }) => !isClosing(projectId));
   const isConcerned = (followUp: FollowUp): boolean => {
     if (followUp.ownerNote) return false;
     if (!hasLinks(followUp)) return !hasOtherWork;
-    return isSettled(work.quotations.find(({ id }) => id === followUp.quotationId)?.projectId ?? followUp.projectId);
+    return isClosing(work.quotations.find(({ id }) => id === followUp.quotationId)?.projectId ?? followUp.projectId);
   };
   const isLost = result === 'not_interested';
   const others = work.quotations.filter(({ id }) => id !== accepted?.id);
   const projects = isLost ? work.projects : accepted ? [] : unquotedProjects(work);
   return [
-    ...others.map((record): SettlementItem => ({
+    ...others.map((record): ClosingAction => ({
       action: 'reject',
       record,
-      ticked: (isLost || !!accepted) && isSettled(record.projectId),
+      ticked: (isLost || !!accepted) && isClosing(record.projectId),
     })),
-    ...projects.map((record): SettlementItem => ({ action: isLost ? 'lose' : 'win', record, ticked: isSettled(record.id) })),
-    ...work.pending.map((record): SettlementItem => ({ action: 'cancel', record, ticked: isConcerned(record) })),
+    ...projects.map((record): ClosingAction => ({ action: isLost ? 'lose' : 'win', record, ticked: isClosing(record.id) })),
+    ...work.pending.map((record): ClosingAction => ({ action: 'cancel', record, ticked: isConcerned(record) })),
   ];
 }
 
-export const hasAnythingToSettle = ({ quotations, projects, pending }: InquiryWork): boolean =>
+export const hasAnythingToClose = ({ quotations, projects, pending }: InquiryWork): boolean =>
   quotations.length + projects.length + pending.length > 0;
 
 /** `renewedId` is used only if the accepted quotation has ended. */
-export function settleRequestFor(items: readonly SettlementItem[], accepted: Quotation | undefined, renewedId: string): SettleRequest {
-  const idsTo = (wanted: SettlementItem['action']): string[] =>
+export function closeInquiryRequestFor(
+  items: readonly ClosingAction[],
+  accepted: Quotation | undefined,
+  renewedId: string
+): CloseInquiryRequest {
+  const idsTo = (wanted: ClosingAction['action']): string[] =>
     items.filter(({ action, ticked }) => ticked && action === wanted).map(({ record }) => record.id);
   return {
     accept: accepted && { quotationId: accepted.id, renewedId },

@@ -1,5 +1,5 @@
 import { linkChoices, linksOrDefault, NO_LINKS } from './inquiryWork';
-import { settlementItems, orderableQuotations, proposedOrder, settleRequestFor } from './settlement';
+import { closingActions, orderableQuotations, proposedOrder, closeInquiryRequestFor } from './closingActions';
 
 const quotation = (id, projectId) => ({ id, projectId, status: 'sent' });
 const about = (id, projectId = null, quotationId = null, fields = {}) => ({ id, projectId, quotationId, ...fields });
@@ -12,19 +12,19 @@ const listed = items => items.map(({ action, record, ticked }) => `${ticked ? '[
 
 test('C8: Ordered offers the linked quotation first, and closes the rest of its project only', () => {
   expect(orderableQuotations(TWO_PROJECTS, ABOUT_K1)).toEqual([k1, k2, b1]);
-  const items = settlementItems(TWO_PROJECTS, 'ordered', ABOUT_K1, proposedOrder(TWO_PROJECTS, ABOUT_K1));
+  const items = closingActions(TWO_PROJECTS, 'ordered', ABOUT_K1, proposedOrder(TWO_PROJECTS, ABOUT_K1));
   expect(listed(items)).toEqual([
     ...['[ ] reject b1', '[x] reject k2'],
     ...['[x] cancel onK2', '[x] cancel onKitchen', '[ ] cancel onBath', '[ ] cancel unlinked'],
   ]);
-  expect(settleRequestFor(items, k1, 'v2')).toEqual({
+  expect(closeInquiryRequestFor(items, k1, 'v2')).toEqual({
     accept: { quotationId: 'k1', renewedId: 'v2' },
     ...{ rejectQuotationIds: ['k2'], wonProjectIds: [], lostProjectIds: [], cancelFollowUpIds: ['onK2', 'onKitchen'] },
   });
 });
 
 test('C8: choosing another project’s quotation moves the ticks along', () => {
-  expect(listed(settlementItems(TWO_PROJECTS, 'ordered', ABOUT_K1, b1)).filter(line => line.startsWith('[x]'))).toEqual([
+  expect(listed(closingActions(TWO_PROJECTS, 'ordered', ABOUT_K1, b1)).filter(line => line.startsWith('[x]'))).toEqual([
     '[x] cancel onBath',
   ]);
 });
@@ -35,7 +35,7 @@ test('C8: with one project, an unlinked follow-up is concerned, but a note sent 
     projects: [kitchen],
     pending: [about('unlinked'), about('note', null, null, { ownerNote: 'Call her' })],
   };
-  expect(listed(settlementItems(work, 'ordered', NO_LINKS, proposedOrder(work, NO_LINKS)))).toEqual([
+  expect(listed(closingActions(work, 'ordered', NO_LINKS, proposedOrder(work, NO_LINKS)))).toEqual([
     '[x] cancel unlinked',
     '[ ] cancel note',
   ]);
@@ -46,22 +46,22 @@ test.each([
   ['the linked project', [kitchen, bath], about('', 'bath'), ['[ ] win kitchen', '[x] win bath']],
   ['no guess among several', [kitchen, bath], NO_LINKS, ['[ ] win kitchen', '[ ] win bath']],
 ])('C8: Ordered with no quotation offers to win %s', (_, projects, links, expected) => {
-  expect(listed(settlementItems({ quotations: [], projects, pending: [] }, 'ordered', links))).toEqual(expected);
+  expect(listed(closingActions({ quotations: [], projects, pending: [] }, 'ordered', links))).toEqual(expected);
 });
 
 test('C8: an order for a project without a quotation does not propose another project’s', () => {
   const work = { quotations: [k1], projects: [kitchen, terrace], pending: [] };
   const links = about('', 'terrace');
   expect(proposedOrder(work, links)).toBeUndefined();
-  expect(listed(settlementItems(work, 'ordered', links))).toEqual(['[ ] reject k1', '[x] win terrace']);
+  expect(listed(closingActions(work, 'ordered', links))).toEqual(['[ ] reject k1', '[x] win terrace']);
 });
 
 test('C8: Not interested closes the linked project’s work, or all of it when nothing was linked', () => {
-  expect(listed(settlementItems(TWO_PROJECTS, 'not_interested', ABOUT_K1))).toEqual([
+  expect(listed(closingActions(TWO_PROJECTS, 'not_interested', ABOUT_K1))).toEqual([
     ...['[ ] reject b1', '[x] reject k2', '[x] reject k1', '[x] lose kitchen', '[ ] lose bath'],
     ...['[x] cancel onK2', '[x] cancel onKitchen', '[ ] cancel onBath', '[ ] cancel unlinked'],
   ]);
-  expect(settlementItems(TWO_PROJECTS, 'not_interested', NO_LINKS).map(({ ticked }) => ticked)).toEqual(Array(9).fill(true));
+  expect(closingActions(TWO_PROJECTS, 'not_interested', NO_LINKS).map(({ ticked }) => ticked)).toEqual(Array(9).fill(true));
 });
 
 test.each([

@@ -5,49 +5,49 @@ import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Column, Row } from '../../../components/Stack';
-import { orderableQuotations, unquotedProjects } from '../../../domain/followUps/settlement';
+import { orderableQuotations, unquotedProjects } from '../../../domain/followUps/closingActions';
 import { useToday } from '../../../hooks/app/useClock';
-import { useSettlement } from '../../../hooks/followUps/useSettlement';
+import { useCloseInquiryForm } from '../../../hooks/followUps/useCloseInquiryForm';
 import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
 import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
-import type { SettleQuestion } from '../../../stores/followUpSheets';
+import type { CloseInquiryQuestion } from '../../../stores/followUpSheets';
 import { joinWithDots } from '../../../utils/displayFormats';
 import { validityText } from '../../../utils/followUpText';
 import { quotationReference } from '../../../utils/quotationLabels';
 import { ChoiceRow } from './ChoiceRow';
-import { SettlementItemRow } from './SettlementItemRow';
+import { ClosingActionRow } from './ClosingActionRow';
 
 /** Lists all that follows from Ordered or Not interested, and saves it as one. */
-export function SettleSheet({ onClose: close, ...question }: SettleQuestion & { onClose: () => void }): ReactElement {
+export function CloseInquirySheet({ onClose: close, ...question }: CloseInquiryQuestion & { onClose: () => void }): ReactElement {
   const { t } = useTranslation('followUps');
   const { customer, result, links, lostReason } = question;
   const onClose = (): void => {
     close();
     question.onClosed?.();
   };
-  const { work, accepted, renews, items, accept, toggle, submit, failure } = useSettlement(question, onClose);
+  const { work, accepted, renews, items, accept, toggle, submit, failure } = useCloseInquiryForm(question, onClose);
   const [today, showMoney, projects] = [useToday(), useAmountFormat(), useLocalRecords(localRecords => localRecords.projects)];
   const quotations = result === 'ordered' ? orderableQuotations(work, links) : [];
   const won = projects.get(accepted?.projectId ?? '');
   const consequences = [
-    accepted && renews && t('settle.renews', { quotation: quotationReference(accepted), version: accepted.version + 1 }),
-    won && won.status !== 'won' && t('settle.becomesWon', { project: won.name }),
-    work.quotations.length > 0 && t('settle.final'),
+    accepted && renews && t('closeInquiry.renews', { quotation: quotationReference(accepted), version: accepted.version + 1 }),
+    won && won.status !== 'won' && t('closeInquiry.becomesWon', { project: won.name }),
+    work.quotations.length > 0 && t('closeInquiry.final'),
   ].filter(Boolean);
-  const acceptLabel = t(renews ? 'settle.renew' : 'settle.accept');
+  const acceptLabel = t(renews ? 'closeInquiry.renew' : 'closeInquiry.accept');
   return (
     <BottomSheet
-      title={t(`settle.title.${result}`, { name: customer.name })}
+      title={t(`closeInquiry.title.${result}`, { name: customer.name })}
       subtitle={lostReason ? t(`lostReason.${lostReason}`) : undefined}
       onClose={onClose}
       footer={
         <>
           <Notice tone="danger" message={failure} />
           <Row wrap>
-            <ActionButton grow variant="outlined" label={t('settle.notNow')} onPress={onClose} />
+            <ActionButton grow variant="outlined" label={t('closeInquiry.notNow')} onPress={onClose} />
             <ActionButton
               grow
-              label={accepted ? acceptLabel : t('settle.confirm')}
+              label={accepted ? acceptLabel : t('closeInquiry.confirm')}
               disabled={!accepted && !items.some(({ ticked }) => ticked)}
               onPress={submit}
             />
@@ -56,8 +56,8 @@ export function SettleSheet({ onClose: close, ...question }: SettleQuestion & { 
       }
     >
       {quotations.length > 0 && (
-        <Column gap="none" role="radiogroup" aria-label={t('settle.which')}>
-          <AppText variant="label">{t('settle.which')}</AppText>
+        <Column gap="none" role="radiogroup" aria-label={t('closeInquiry.which')}>
+          <AppText variant="label">{t('closeInquiry.which')}</AppText>
           {quotations.map(quotation => (
             <ChoiceRow
               key={quotation.id}
@@ -69,15 +69,15 @@ export function SettleSheet({ onClose: close, ...question }: SettleQuestion & { 
             />
           ))}
           {unquotedProjects(work).length > 0 && (
-            <ChoiceRow role="radio" label={t('settle.none')} chosen={!accepted} onPress={() => accept(undefined)} />
+            <ChoiceRow role="radio" label={t('closeInquiry.none')} chosen={!accepted} onPress={() => accept(undefined)} />
           )}
         </Column>
       )}
       {items.length > 0 && (
         <Column gap="none">
-          {quotations.length > 0 && <AppText variant="label">{t('settle.rest')}</AppText>}
+          {quotations.length > 0 && <AppText variant="label">{t('closeInquiry.rest')}</AppText>}
           {items.map(item => (
-            <SettlementItemRow key={item.record.id} item={item} onPress={() => toggle(item)} />
+            <ClosingActionRow key={item.record.id} item={item} onPress={() => toggle(item)} />
           ))}
         </Column>
       )}

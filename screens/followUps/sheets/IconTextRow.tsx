@@ -6,7 +6,7 @@ import { Row } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import { SPACE } from '../../../utils/designTokens';
 
-interface DetailLineProps {
+interface IconTextRowProps {
   icon: IconName;
   text: string;
   /** A chevron, unless given. */
@@ -14,7 +14,7 @@ interface DetailLineProps {
   onPress?: () => void;
 }
 
-export function DetailLine({ icon, text, trailing, onPress }: DetailLineProps): ReactElement {
+export function IconTextRow({ icon, text, trailing, onPress }: IconTextRowProps): ReactElement {
   const content = (
     <>
       <Icon name={icon} size={20} />
