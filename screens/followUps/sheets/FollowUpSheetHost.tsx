@@ -1,10 +1,10 @@
 import { memo, useEffect, type ReactElement } from 'react';
 import { useReturnFromContact } from '../../../hooks/followUps/useReturnFromContact';
 import { closeAllSheets, closeSheet, useOpenSheets, type SheetEntry } from '../../../stores/followUpSheets';
-import { AnySheet } from './AnySheet';
+import { SheetByKind } from './SheetByKind';
 
 const OpenSheet = memo(function OpenSheet({ entry: { key, sheet } }: { entry: SheetEntry }): ReactElement {
-  return <AnySheet sheet={sheet} onClose={() => closeSheet(key)} />;
+  return <SheetByKind sheet={sheet} onClose={() => closeSheet(key)} />;
 });
 
 /** Mounted once while someone is signed in. */

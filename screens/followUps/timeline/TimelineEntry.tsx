@@ -44,7 +44,7 @@ export function TimelineEntry({ entry, note, isNoteEdited, isUndone, onUndo, onC
       <Avatar icon={icon} tone={tone} />
       <Column fill gap="none">
         <AppText variant="label" color={isUndone ? 'muted' : 'text'} style={isUndone && styles.struck}>
-          {withWholeTimes(entryTitle(entry))}
+          {entryTitle(entry)}
         </AppText>
         {!!note && (
           <AppText variant="detail" color={isUndone ? 'muted' : 'text'} selectable>

@@ -13,7 +13,7 @@ import { RejectSheet } from './RejectSheet';
 import { ScheduleSheet } from './ScheduleSheet';
 import { CloseInquirySheet } from './CloseInquirySheet';
 
-export function AnySheet({ sheet, onClose }: { sheet: FollowUpSheet; onClose: () => void }): ReactElement {
+export function SheetByKind({ sheet, onClose }: { sheet: FollowUpSheet; onClose: () => void }): ReactElement {
   const { schedule } = useFollowUpSheets();
   switch (sheet.kind) {
     case 'pickCustomer':
