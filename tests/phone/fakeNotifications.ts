@@ -1,7 +1,7 @@
 // Notifications, background tasks and Android's settings pages for the whole-app tests. Each test starts with a fresh phone.
 import { Platform } from 'react-native';
 import { FakeNotificationSystem } from '../reminders/FakeNotificationSystem';
-import { answeringLate } from './answerLate';
+import { answeringLate, answerLate } from './answerLate';
 import { nativePause, phone } from './fakePhone';
 import { alarmClock } from './phoneClock';
 
@@ -42,10 +42,11 @@ const mockBackgroundTask = answeringLate(
   nativePause
 );
 jest.mock('expo-background-task', () => mockBackgroundTask);
+const mockStartActivity = answerLate((action, params) => void phoneSystem.openedActivities.push([action, params]), nativePause);
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: {
     APP_NOTIFICATION_SETTINGS: 'android.settings.APP_NOTIFICATION_SETTINGS',
     REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
   },
-  startActivityAsync: async (action, params) => void mockPhone.openedActivities.push([action, params]),
+  startActivityAsync: mockStartActivity,
 }));

@@ -83,9 +83,11 @@ test('acceptance check 9 with permission denied: the banner and the in-app remin
   await press('button', 'Open settings');
   if (Platform.OS === 'ios') expect(Linking.openSettings).toHaveBeenCalled();
   else
-    expect(phoneSystem.openedActivities).toEqual([
-      [expect.stringContaining('APP_NOTIFICATION'), { extra: { 'android.provider.extra.APP_PACKAGE': 'app.tilesales' } }],
-    ]);
+    await waitFor(() =>
+      expect(phoneSystem.openedActivities).toEqual([
+        [expect.stringContaining('APP_NOTIFICATION'), { extra: { 'android.provider.extra.APP_PACKAGE': 'app.tilesales' } }],
+      ])
+    );
   await setAppState('background');
   system.permission = 'granted';
   await setAppState('active');
@@ -211,7 +213,7 @@ if (Platform.OS === 'android') {
     await openSettings();
     await screen.findByText(/on time only while “Alarms & reminders” is allowed/);
     await press('button', 'Open settings');
-    expect(phoneSystem.openedActivities).toEqual([EXACT_ALARMS_PAGE]);
+    await waitFor(() => expect(phoneSystem.openedActivities).toEqual([EXACT_ALARMS_PAGE]));
   });
 
   test('R10 in a build for Google Play on Android 14, the first question leads on to exact alarms', async () => {
