@@ -1,6 +1,6 @@
 // R1: one contract, for the in-memory channel and for the phone's on each platform.
 import { FakeNotificationSystem } from '../../tests/reminders/FakeNotificationSystem';
-import { settle, TestClock } from '../../tests/reminders/TestClock';
+import { flushPromises, TestClock } from '../../tests/reminders/TestClock';
 import { MemoryReminderChannel } from './MemoryReminderChannel';
 import { PhoneReminderChannel } from './PhoneReminderChannel';
 
@@ -78,7 +78,7 @@ describe.each([
       channel.schedule('shown', START, body),
       channel.schedule('kept', SOON, body),
     ]);
-    await settle();
+    await flushPromises();
     await Promise.all(['waiting', 'shown', 'unknown'].map(id => channel.cancel(id)));
     await clock.advanceBy(DAY);
     expect((await channel.inTray()).map(({ id }) => id)).toEqual(['kept']);
@@ -103,7 +103,7 @@ describe.each([
     const responses = [];
     const stop = channel.onResponse(response => responses.push(response));
     await Promise.all([channel.schedule('a', START, body), channel.schedule('b', START, body)]);
-    await settle();
+    await flushPromises();
     tap('a');
     stop();
     tap('b');
@@ -157,7 +157,7 @@ describe('what only a phone does', () => {
     const actions = [];
     channel.onResponse(({ action }) => actions.push(action));
     await channel.schedule('a', START, { ...body, contact: 'message' });
-    await settle();
+    await flushPromises();
     expect(() => device.press('a', 'Call')).toThrow('no button');
     device.press('a', 'Message');
     expect(actions).toEqual(['message']);
@@ -178,10 +178,10 @@ describe('what only a phone does', () => {
     device.press('a', 'In 1 hour');
     const actions = [];
     const stop = channel.onResponse(({ action }) => actions.push(action));
-    await settle();
+    await flushPromises();
     stop();
     channel.onResponse(({ action }) => actions.push(action));
-    await settle();
+    await flushPromises();
     expect(actions).toEqual(['inOneHour']);
   });
 });

@@ -6,7 +6,7 @@ import type { Clock } from '../../utils/Clock';
 import type { FiredReminderLog } from './FiredReminderLog';
 import { TOO_CLOSE_MS, type Reminder, type ReminderChannel, type ReminderPermission } from './ReminderChannel';
 import { withText } from './reminderWording';
-import { syncChannel } from './syncChannel';
+import { applyReminderPlan } from './applyReminderPlan';
 
 export interface Channels {
   system: ReminderChannel;
@@ -14,7 +14,7 @@ export interface Channels {
   inApp: ReminderChannel;
 }
 
-export interface Situation {
+export interface ReconcileInput {
   /** Null when nobody is signed in. */
   localRecords: ReminderRecords | null;
   isSwitchedOn: boolean;
@@ -40,17 +40,17 @@ export class ReminderReconciler {
     private readonly clock: Clock
   ) {}
 
-  /** The situation is read after the slow look-ups, so that it is as fresh as it can be. Without one, the system keeps what it has. */
-  async reconcile(readSituation: () => Situation | undefined): Promise<Reconciled | undefined> {
+  /** The input is read after the slow look-ups, so that it is as fresh as it can be. Without one, the system keeps what it has. */
+  async reconcile(readInput: () => ReconcileInput | undefined): Promise<Reconciled | undefined> {
     const { system, inApp } = this.channels;
     const [permission] = await Promise.all([system.permission(), this.firedLog.read()]);
     const [heldBySystem, heldInApp, tray] = await Promise.all([system.waiting(), inApp.waiting(), system.inTray()]);
-    const situation = readSituation();
-    if (!situation) {
+    const input = readInput();
+    if (!input) {
       await Promise.all(heldInApp.map(({ id }) => inApp.cancel(id)));
       return undefined;
     }
-    const { localRecords, isSwitchedOn, isClosingOn, isAppOpen, rearm, testAt, dismissed } = situation;
+    const { localRecords, isSwitchedOn, isClosingOn, isAppOpen, rearm, testAt, dismissed } = input;
     const now = this.clock.now();
 
     const held = new Set([...heldBySystem, ...heldInApp].map(({ occasion }) => occasion));
@@ -66,9 +66,9 @@ export class ReminderReconciler {
       reminder => !localRecords || dismissed.has(reminder.occasion) || !currentSubject(reminder, localRecords, now)
     );
     const wanted = usesSystem ? planned : [];
-    const refused = await syncChannel(system, { wanted, held: heldBySystem, stale, now, rearm: rearm && system.outlivesApp });
+    const refused = await applyReminderPlan(system, { wanted, held: heldBySystem, stale, now, rearm: rearm && system.outlivesApp });
     // A card shown while nobody is looking would use up the reminder.
-    await syncChannel(inApp, { wanted: !usesSystem && isAppOpen ? planned : [], held: heldInApp, stale: [], now, rearm: false });
+    await applyReminderPlan(inApp, { wanted: !usesSystem && isAppOpen ? planned : [], held: heldInApp, stale: [], now, rearm: false });
 
     const handedOver = system.outlivesApp ? wanted.filter(reminder => !refused.includes(reminder)) : [];
     for (const reminder of handedOver) if (reminder.at <= now && !held.has(reminder.occasion)) this.firedLog.noteFired(reminder);

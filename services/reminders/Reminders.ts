@@ -9,7 +9,7 @@ import { parseStored } from '../../utils/parseStored';
 import { FiredReminderLog, type ReminderStorage } from './FiredReminderLog';
 import { MemoryReminderChannel } from './MemoryReminderChannel';
 import type { Reminder, ReminderChannel, ReminderPermission, ReminderResponse } from './ReminderChannel';
-import { ReminderReconciler, type Channels, type Situation } from './ReminderReconciler';
+import { ReminderReconciler, type Channels, type ReconcileInput } from './ReminderReconciler';
 import { wordingOf } from './reminderWording';
 
 const PREFERENCES_KEY = 'preferences';
@@ -169,7 +169,7 @@ export class Reminders {
     this.state.setState({ cards: shallow(refreshed, cards) ? cards : refreshed });
   }
 
-  private readonly readSituation = (): Situation | undefined => {
+  private readonly readInput = (): ReconcileInput | undefined => {
     const localRecords = this.dependencies.readLocalRecords();
     if (localRecords === undefined) return undefined;
     const { isSwitchedOn, isClosingOn, isAppOpen } = this.state.getState();
@@ -186,7 +186,7 @@ export class Reminders {
     try {
       if (!this.hasPreferences) this.state.setState(parseStored<Partial<Preferences>>(await storage.get(PREFERENCES_KEY), {}));
       this.hasPreferences = true;
-      const outcome = await this.reconciler.reconcile(this.readSituation);
+      const outcome = await this.reconciler.reconcile(this.readInput);
       if (outcome) {
         const { permission, planned, refused } = outcome;
         const next = planned.find(({ at, kind }) => at > clock.now() && kind !== 'test');

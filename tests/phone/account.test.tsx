@@ -8,7 +8,7 @@ import { uniqueEmail } from '../support/openShop';
 import { runBackgroundTasks } from './fakeNotifications';
 import { phone } from './fakePhone';
 import { passTime } from './phoneClock';
-import { addWalkIn, closeApp, press, putAway, restartApp, setConnected, startApp, syncNow, type, withServer } from './startApp';
+import { addWalkIn, closeApp, press, sendToBackground, restartApp, setConnected, startApp, syncNow, type, withServer } from './startApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -85,7 +85,7 @@ test('a gateway’s 401 and a damaged saved form sign nobody out, and the queued
   await startApp(priya);
   phone.gatewayStatus = 401;
   await addWalkIn('Vikram Shah', '098450 12345');
-  await putAway();
+  await sendToBackground();
   await passTime(20 * 60_000);
   expect(await runBackgroundTasks()).toHaveLength(1);
   await closeApp();

@@ -13,7 +13,7 @@ import {
   addWalkIn,
   closeApp,
   press,
-  putAway,
+  sendToBackground,
   runningServices,
   setAppState,
   setConnected,
@@ -59,9 +59,9 @@ async function saveOutcome(outcome: string, { scheduleNext = true } = {}) {
 const goBack = (iosButton: string) =>
   Platform.OS === 'android' ? act(async () => DeviceEventEmitter.emit('hardwareBackPress')) : press('button', iosButton);
 
-async function sendAndPutAway() {
+async function syncAndLeave() {
   await syncNow();
-  await putAway();
+  await sendToBackground();
 }
 
 test('in a week of cold starts, top-ups and a day offline, nobody signs in again and every reminder comes once', async () => {
@@ -84,7 +84,7 @@ test('in a week of cold starts, top-ups and a day offline, nobody signs in again
   await addWalkIn('Anita Rao', '098450 12345');
   await press('button', 'Allow notifications');
   await waitFor(() => expect(system.scheduled.size).toBeGreaterThan(0));
-  await sendAndPutAway();
+  await syncAndLeave();
 
   const kiran = (await owner.list('/users')).find(({ name }) => name === 'Kiran Das');
   const assign = async (name: string, due: string) =>
@@ -108,7 +108,7 @@ test('in a week of cold starts, top-ups and a day offline, nobody signs in again
   await setAppState('background');
   await coldStart('Tue 10:10');
   await saveOutcome('Interested');
-  await sendAndPutAway();
+  await syncAndLeave();
   await waitUntil('Tue 19:30');
   await assign('Omar Khan', 'Wed 12:00');
   expect(await runBackgroundTasks()).toEqual([1]);
@@ -119,21 +119,21 @@ test('in a week of cold starts, top-ups and a day offline, nobody signs in again
   await addWalkIn('Lata Iyer', '098450 54321');
   await goBack('Back');
   await screen.findByRole('button', { name: 'Add customer' });
-  await putAway();
+  await sendToBackground();
   expect(await runBackgroundTasks()).toEqual([]);
   await coldStart('Wed 11:50', 'In 1 hour');
   const [, movedTo] = /(\d\d:\d\d)$/.exec((await screen.findByText(/^Moved to .*12:5\d$/)).props.children);
-  await putAway();
+  await sendToBackground();
   await coldStart('Wed 13:00', 'Done');
   await saveOutcome('No answer');
-  await putAway();
+  await sendToBackground();
   expect(await owner.list('/customers')).toHaveLength(3);
 
   // Thursday. The queue goes first thing; then the showroom is busy, and the day's calls are put off together.
   await setConnected(true);
   await coldStart('Thu 08:30');
   expect(await owner.list('/customers')).toHaveLength(4);
-  await putAway();
+  await sendToBackground();
   await coldStart('Thu 11:00');
   await press('tab', /^Follow-ups/);
   await fireEventAsync(await screen.findByText('Anita Rao'), 'longPress');
@@ -142,7 +142,7 @@ test('in a week of cold starts, top-ups and a day offline, nobody signs in again
   await press('button', 'Move 3');
   await press('button', /^Tomorrow/);
   await screen.findByText(/^3 follow-ups moved/);
-  await sendAndPutAway();
+  await syncAndLeave();
 
   // Friday. The owner calls off Omar's overnight; the other two come as cards in the open app.
   await waitUntil('Fri 07:00');
@@ -157,11 +157,11 @@ test('in a week of cold starts, top-ups and a day offline, nobody signs in again
     await press('button', 'Done', within(await screen.findByLabelText('Reminder')));
     await saveOutcome('Needs time', { scheduleNext: false });
   }
-  await sendAndPutAway();
+  await syncAndLeave();
 
   // A quiet Saturday. On Sunday the showroom is closed, and Zoya's call is left.
   await coldStart('Sat 09:30');
-  await putAway();
+  await sendToBackground();
   await coldStart('NextMon 09:10', 'reminder');
   await screen.findByRole('button', { name: 'Done, Zoya Mirza' });
 

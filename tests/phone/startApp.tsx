@@ -19,7 +19,7 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-let started: DeviceServices | undefined;
+let startedServices: DeviceServices | undefined;
 // Or the app's last calls would reach the next test's phone.
 afterEach(closeApp);
 
@@ -51,7 +51,7 @@ export async function startApp(person?: Colleague): Promise<void> {
   phoneSystem.notifications.app = 'foreground';
   await renderAsync(<App />);
   const acquired = acquireServices();
-  started = acquired.services;
+  startedServices = acquired.services;
   await act(() => acquired.started);
   acquired.release();
   if (!person) return;
@@ -62,17 +62,17 @@ export async function startApp(person?: Colleague): Promise<void> {
 
 /** Ends the app's process, if it is running. */
 export async function closeApp(): Promise<void> {
-  if (!started) return;
-  const { session, reminders } = started;
-  started = undefined;
+  if (!startedServices) return;
+  const { session, reminders } = startedServices;
+  startedServices = undefined;
   await cleanupAsync();
   await Promise.all([session.suspend(), reminders.reconcile()]);
   clearAppMemory();
   phoneSystem.notifications.kill();
 }
 
-/** Pockets the phone, in the least state that still gets background top-ups: iOS keeps the app frozen, and Android ends it. */
-export async function putAway(): Promise<void> {
+/** On Android this also ends the app, since a background task can start it again there. On iOS it cannot. */
+export async function sendToBackground(): Promise<void> {
   await setAppState('background');
   await runningServices().reminders.reconcile();
   if (Platform.OS === 'android') await closeApp();

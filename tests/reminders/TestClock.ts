@@ -1,7 +1,6 @@
 import type { Clock } from '../../utils/Clock';
 
-/** Lets every promise that can settle do so. */
-export const settle = (): Promise<void> => new Promise(resolve => setImmediate(resolve));
+export const flushPromises = (): Promise<void> => new Promise(resolve => setImmediate(resolve));
 
 export class TestClock implements Clock {
   private time: number;
@@ -21,7 +20,7 @@ export class TestClock implements Clock {
 
   async advanceTo(moment: Date | number): Promise<void> {
     for (;;) {
-      await settle();
+      await flushPromises();
       let next;
       for (const timer of this.timers) if (timer.time <= +moment && (!next || timer.time < next.time)) next = timer;
       if (!next) break;

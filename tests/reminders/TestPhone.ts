@@ -4,7 +4,7 @@ import { PhoneReminderChannel } from '../../services/reminders/PhoneReminderChan
 import { Reminders } from '../../services/reminders/Reminders';
 import { answeringLate, unevenPause } from '../phone/answerLate';
 import { FakeNotificationSystem } from './FakeNotificationSystem';
-import { settle, type TestClock } from './TestClock';
+import { flushPromises, type TestClock } from './TestClock';
 
 export interface Alert {
   id: string;
@@ -45,13 +45,13 @@ export class TestPhone {
   async open(): Promise<void> {
     this.system.app = 'foreground';
     await this.process().setAppOpen(true);
-    await settle();
+    await flushPromises();
   }
 
   async leave(): Promise<void> {
     this.system.app = 'background';
     await this.process().setAppOpen(false);
-    await settle();
+    await flushPromises();
   }
 
   kill(): void {
@@ -76,7 +76,7 @@ export class TestPhone {
     this.localRecords = localRecords;
     if (this.system.app === 'closed') this.system.app = 'background';
     await this.process().reconcile();
-    await settle();
+    await flushPromises();
   }
 
   /** What has caught the user's eye since the last call: banners, and cards in the app. */

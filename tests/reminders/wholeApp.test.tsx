@@ -5,7 +5,7 @@ import { showDayAndTime, showTime } from '../../utils/displayFormats';
 import { phoneSystem, runBackgroundTasks } from '../phone/fakeNotifications';
 import { phone } from '../phone/fakePhone';
 import { passTime } from '../phone/phoneClock';
-import { closeApp, press, putAway, restartApp, setAppState, startApp, syncNow, withServer } from '../phone/startApp';
+import { closeApp, press, sendToBackground, restartApp, setAppState, startApp, syncNow, withServer } from '../phone/startApp';
 
 const EXACT_FROM_INSTALLATION = ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'];
 jest.mock('expo-constants', () => ({
@@ -31,7 +31,7 @@ const BANNER = /reminders show only in the app/;
 /** Leaves this follow-up's reminder in the tray. */
 async function remindedWhileAway({ endsApp = true } = {}) {
   await startApp(shop.priya);
-  await putAway();
+  await sendToBackground();
   const followUp = await addCall(10, shop.owner);
   await runBackgroundTasks();
   expect(system.deliveries).toMatchObject([{ id: followUp.id, isBanner: true, vibrates: true }]);
@@ -244,7 +244,7 @@ test('R7 a showing card follows a colleague’s edit without vibrating again, an
 test('R11 work assigned while the app is closed is scheduled by the background task, and announced at the next start', async () => {
   await startApp(shop.priya);
   await waitFor(() => expect([...phoneSystem.registeredTasks.values()]).toEqual([{ minimumInterval: 15 }]));
-  await putAway();
+  await sendToBackground();
   const followUp = await addCall(120, shop.owner);
   expect(await runBackgroundTasks()).toEqual([1]);
   expect(system.scheduled.get(followUp.id).trigger.date).toBeLessThan(+inMinutes(106));

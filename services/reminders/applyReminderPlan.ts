@@ -1,7 +1,7 @@
 import { RINGING_MS } from '../../domain/reminders/timings';
 import type { Reminder, ReminderChannel } from './ReminderChannel';
 
-interface Match {
+interface ChannelPlan {
   wanted: readonly Reminder[];
   /** What the channel says is waiting. */
   held: readonly Reminder[];
@@ -16,11 +16,11 @@ const isSame = (a: Reminder, b: Reminder | undefined): boolean =>
   a.occasion === b?.occasion && a.at === b.at && a.title === b.title && a.text === b.text;
 
 /** Makes the channel hold what is wanted, with as few calls as it can. Answers the reminders that the channel refused. */
-export async function syncChannel(channel: ReminderChannel, { wanted, held, stale, now, rearm }: Match): Promise<Reminder[]> {
+export async function applyReminderPlan(channel: ReminderChannel, { wanted, held, stale, now, rearm }: ChannelPlan): Promise<Reminder[]> {
   const wantedIds = new Set(wanted.map(({ id }) => id));
   const withdrawnIds = new Set([...stale, ...held.filter(({ id }) => !wantedIds.has(id))].map(({ id }) => id));
   const heldById = new Map(held.filter(({ id }) => !withdrawnIds.has(id)).map(reminder => [reminder.id, reminder]));
-  const isInHand = (reminder: Reminder): boolean =>
+  const isAlreadySet = (reminder: Reminder): boolean =>
     isSame(reminder, heldById.get(reminder.id)) && (Math.abs(reminder.at - now) < RINGING_MS || (reminder.at > now && !rearm));
 
   const refused: Reminder[] = [];
@@ -30,7 +30,7 @@ export async function syncChannel(channel: ReminderChannel, { wanted, held, stal
   };
   // Room is made before it is taken, so the system never holds more than the plan allows.
   await Promise.all([...withdrawnIds].map(id => channel.cancel(id)));
-  const missing = wanted.filter(reminder => !isInHand(reminder));
+  const missing = wanted.filter(reminder => !isAlreadySet(reminder));
   await Promise.all(missing.filter(({ at }) => at <= now).map(schedule));
   await Promise.all(missing.filter(({ at }) => at > now).map(schedule));
   return refused;
