@@ -20,7 +20,8 @@ export interface Ordering {
   partRows?: number;
 }
 
-export const BY_STAMP: Ordering = { column: 'stamp' };
+/** Its index holds nothing to filter on, so every row of a part is fetched. */
+export const BY_STAMP: Ordering = { column: 'stamp', partRows: 2_000 };
 
 /** The last row of a page. */
 export interface Position {
