@@ -197,6 +197,8 @@ export function judge(periods: Period[], lateness: number) {
       if (firedAt.get(occasion) <= deadline) continue;
       if (mayNotFit && overflows.some(overflow => overflow >= period.ranAt && overflow <= deadline)) continue;
       const beforeDeadline = periods.slice(index + 1).filter(later => later.start <= deadline);
+      // A late alarm lapses too, if the permission went before it rang.
+      if (isDaily && beforeDeadline.some(later => later.start > time && !later.canSystemFire)) lapsed.add(occasion);
       const excuses = (later: Period) => mayNotFit || !later.canSystemFire || later.userId !== period.userId || !isStillExpectedIn(later);
       if (beforeDeadline.some(excuses) || deadline >= periods.at(-1).start) continue;
       faults.push(`${occasion} was missed at ${new Date(time).toISOString()}`);
