@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type PointerEvent } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { DOUBLE_TAP_MS, DOUBLE_TAP_SLOP, useShieldedTap } from './doubleTap';
 
 // In a browser, the second tap would take the focus from a field that the first had opened.
-const keepFocus = (event: PointerEvent): void => event.preventDefault();
+const KEEP_FOCUS: object | null = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : null;
 
 /** Drawn over the whole app. Briefly covers the spot last tapped, so that a second tap reaches no field or native picker either. */
 export function TapShield(): ReactElement | null {
@@ -16,7 +16,7 @@ export function TapShield(): ReactElement | null {
   if (!tap) return null;
   const place = { left: tap.x - DOUBLE_TAP_SLOP, top: tap.y - DOUBLE_TAP_SLOP };
   // A phone would leave out a view that draws nothing.
-  return <View aria-hidden collapsable={false} testID="tap-shield" onPointerDown={keepFocus} style={[styles.shield, place]} />;
+  return <View aria-hidden collapsable={false} testID="tap-shield" {...KEEP_FOCUS} style={[styles.shield, place]} />;
 }
 
 const styles = StyleSheet.create({
