@@ -26,11 +26,16 @@ async function centreOf(target: Locator): Promise<Point> {
 async function tapPoints(page: Page, points: Point[], gapMs: number): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   const began = Date.now();
+  const sent: Promise<unknown>[] = [];
   const touch = async (afterMs: number, type, touchPoints: Point[]) => {
-    await sleep(afterMs);
-    await devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (began + afterMs) / 1000 });
+    await sleep(Math.max(0, began + afterMs - Date.now()));
+    sent.push(devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (began + afterMs) / 1000 }));
   };
-  await Promise.all(points.flatMap((point, n) => [touch(n * gapMs, 'touchStart', [point]), touch(n * gapMs + HELD_MS, 'touchEnd', [])]));
+  for (const [n, point] of points.entries()) {
+    await touch(n * gapMs, 'touchStart', [point]);
+    await touch(n * gapMs + HELD_MS, 'touchEnd', []);
+  }
+  await Promise.all(sent);
   await devTools.detach();
   await shieldGone(page);
 }

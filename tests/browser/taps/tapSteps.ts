@@ -20,7 +20,10 @@ export async function withCalls(person: Colleague, names: string[], fields = {})
 /** Anita Rao's kitchen, with Q-0001 sent and a call about it in five days. */
 export async function withSentQuotation({ owner, priya }: Shop, call = {}) {
   const customer = await priya.addCustomer({ phone: '98450 12345' });
-  const project = await priya.addProject(customer, { siteAddress: '12 Baner Road' });
+  const project = await priya.addProject(customer, {
+    siteAddress: '12 Baner Road',
+    areas: [{ label: 'Hall', surface: 'floor', areaSqm: '20' }],
+  });
   const product = await owner.addProduct();
   const quotation = await priya.share(await priya.addQuotation(customer, product, { projectId: project.id }));
   await priya.addFollowUp(customer, { dueAt: shopTime(5, '10:00'), projectId: project.id, quotationId: quotation.id, ...call });
