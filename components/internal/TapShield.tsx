@@ -1,9 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_MS, DOUBLE_TAP_SLOP, useShieldedTap } from './doubleTap';
-
-// In a browser, the second tap would take the focus from a field that the first had opened.
-const KEEP_FOCUS: object | null = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : null;
+import { StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_SLOP, KEEP_FOCUS, useShieldedTap } from './doubleTap';
 
 /** Drawn over the whole app. Briefly covers the spot last tapped, so that a second tap reaches no field or native picker either. */
 export function TapShield(): ReactElement | null {

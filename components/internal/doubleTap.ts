@@ -1,6 +1,6 @@
 // The first tap of a pair often puts something new under the finger: a sheet, a screen, the next row. So for a moment
 // after each tap, that spot takes no other. Taps anywhere else count at once.
-import type { GestureResponderEvent } from 'react-native';
+import { Platform, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
 export const DOUBLE_TAP_MS = 400;
@@ -24,8 +24,15 @@ function tapOf(event: GestureResponderEvent | undefined): Tap | null {
   return event && x && y ? { x, y, at: timestamp ?? event.timeStamp } : null;
 }
 
-const isPair = (first: Tap, second: Tap): boolean =>
-  Math.abs(second.at - first.at) < DOUBLE_TAP_MS && Math.hypot(second.x - first.x, second.y - first.y) < DOUBLE_TAP_SLOP;
+function isSecondTap(event: GestureResponderEvent | undefined): boolean {
+  const tap = tapOf(event);
+  if (!tap || !lastTap) return false;
+  return Math.abs(tap.at - lastTap.at) < DOUBLE_TAP_MS && Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < DOUBLE_TAP_SLOP;
+}
+
+/** A browser moves the focus at any tap, and a busy one can hear of the second after the shield has gone. */
+export const KEEP_FOCUS: object | null =
+  Platform.OS === 'web' ? { onMouseDown: (event: GestureResponderEvent) => isSecondTap(event) && event.preventDefault() } : null;
 
 /** For a text field, which needs its own double taps, but whose keyboard can lift a button under the finger. */
 export function noteTap(event: GestureResponderEvent): void {
@@ -41,8 +48,7 @@ export function shieldTap(event: GestureResponderEvent | undefined): void {
 export const ignoringSecondTap =
   (onPress: () => void) =>
   (event?: GestureResponderEvent): void => {
-    const tap = tapOf(event);
-    if (tap && lastTap && isPair(lastTap, tap)) return;
+    if (isSecondTap(event)) return;
     shieldTap(event);
     onPress();
   };

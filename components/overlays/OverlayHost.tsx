@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { captureBack } from '../internal/captureBack';
+import { KEEP_FOCUS } from '../internal/doubleTap';
 import { ConfirmDialog } from './ConfirmDialog';
 import { topLayer, useLayers } from './Layer';
 import { ToastStack } from './ToastStack';
@@ -23,7 +24,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   // The field that had the keyboard is now covered or closed.
   useEffect(() => useLayers.subscribe((now, before) => now.open.size !== before.open.size && Keyboard.dismiss()), []);
   return (
-    <View style={styles.fill}>
+    <View {...KEEP_FOCUS} style={styles.fill}>
       <View role="main" style={styles.fill} aria-hidden={covered}>
         {children}
       </View>
