@@ -22,8 +22,8 @@ async function centreOf(target: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-/** Taps each point in turn, on time whether or not the page has caught up. */
-async function tapPoints(page: Page, points: Point[], gapMs: number): Promise<void> {
+/** Taps each point in turn, on time whether or not the page has caught up. The page hears of each after the first `lateMs` late. */
+async function tapPoints(page: Page, points: Point[], gapMs: number, lateMs = 0): Promise<void> {
   const devTools = await page.context().newCDPSession(page);
   const began = Date.now();
   const sent: Promise<unknown>[] = [];
@@ -34,6 +34,7 @@ async function tapPoints(page: Page, points: Point[], gapMs: number): Promise<vo
   for (const [n, point] of points.entries()) {
     await touch(n * gapMs, 'touchStart', [point]);
     await touch(n * gapMs + HELD_MS, 'touchEnd', []);
+    await sleep(lateMs);
   }
   await Promise.all(sent);
   await devTools.detach();
@@ -42,7 +43,7 @@ async function tapPoints(page: Page, points: Point[], gapMs: number): Promise<vo
 
 export const singleTap = async (target: Locator): Promise<void> => tapPoints(target.page(), [await centreOf(target)], 0);
 
-export async function doubleTap(target: Locator, gapMs: number): Promise<void> {
+export async function doubleTap(target: Locator, gapMs: number, lateMs = 0): Promise<void> {
   const { x, y } = await centreOf(target);
   await tapPoints(
     target.page(),
@@ -50,7 +51,8 @@ export async function doubleTap(target: Locator, gapMs: number): Promise<void> {
       { x, y },
       { x: x + WOBBLE.x, y: y + WOBBLE.y },
     ],
-    gapMs
+    gapMs,
+    lateMs
   );
 }
 

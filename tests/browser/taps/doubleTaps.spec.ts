@@ -88,6 +88,14 @@ for (const gap of GAPS_MS) {
       expect(next.dueAt).toBe(shopTime(1, '10:00').toISOString());
     });
 
+    test('a second tap that a busy page hears of late moves no focus', async ({ page, shop }) => {
+      await withCalls(shop.priya, ['Anita']);
+      await openUpcoming(page, shop.priya);
+      await button(page, 'Done, Anita').tap();
+      await doubleTap(button(sheet(page), 'Add a second number'), gap, 1_000);
+      await expect(sheet(page).getByRole('textbox', { name: 'Second number' })).toBeFocused();
+    });
+
     test('a new customer, a form’s question and Back', async ({ page, shop }) => {
       await signIn(page, shop.priya);
       await page.evaluate(() => navigation.addEventListener('navigate', ({ destination }) => (window.wentTo = destination.url)));
