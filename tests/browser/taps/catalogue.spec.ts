@@ -48,5 +48,7 @@ compareTaps('products, the calculator, and losing a project', async function* ({
   yield* [button(page, 'Delete product'), button(question(page), 'Delete'), button(page, 'Back'), row(page, 'Calculator')];
   yield* [button(page, 'Choose a product'), row(sheet(page), 'Statuario White'), radio(page, 'sq m')];
   await fill(page, { 'Area (sq m)': '20' });
-  yield* [button(page, 'Add to quotation'), button(page, 'Choose a customer'), button(sheet(page), 'Add customer')];
+  yield* [button(page, 'Add to quotation'), button(page, 'Choose a customer')];
+  await fill(page, { 'Search by name or phone': 'Zoya' });
+  yield button(sheet(page), 'Add customer');
 });
