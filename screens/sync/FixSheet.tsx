@@ -7,8 +7,7 @@ import { FormText } from '../../components/forms/FormFields';
 import { Notice } from '../../components/Notice';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
-import { confirmDiscard } from '../../hooks/forms/useLeaveGuard';
-import { useUnsavedText } from '../../hooks/forms/useUnsavedText';
+import { useCloseGuard } from '../../hooks/forms/useLeaveGuard';
 import { useRefusedWriteActions, withLaterEdits, type RefusedWrite } from '../../hooks/sync/useUnsentWrites';
 import { joinWithDots } from '../../utils/displayFormats';
 import { refusalReason, TEXT_FIELDS, typedText, writeTitle, type TextFieldName } from './describeWrite';
@@ -36,19 +35,14 @@ export function FixSheet({ item, onClose }: { item: RefusedWrite; onClose: () =>
   const { write, subject } = item.refused;
   const fields = typedText(withLaterEdits(item));
   const form = useForm<Record<string, string>>({ defaultValues: Object.fromEntries(fields) });
-  const { isDirty } = form.formState;
-  useUnsavedText(isDirty);
+  const close = useCloseGuard(form.formState.isDirty, onClose);
   const { submit, failure } = useFormSubmit(form, values => refusedWriteActions.fix(item, values).then(onClose));
-
-  const leave = async (): Promise<void> => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
 
   return (
     <BottomSheet
       title={t('fixTitle')}
       subtitle={joinWithDots(writeTitle(write), subject)}
-      onClose={() => void leave()}
+      onClose={close}
       footer={
         <>
           <Notice tone="danger" message={failure} />

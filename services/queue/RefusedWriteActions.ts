@@ -1,5 +1,5 @@
 import type { LocalRecords } from '../../domain/LocalRecords';
-import { isEditable, isRevisable } from '../../domain/quotationStatus';
+import { isEditable, isRevisable, latestVersionOf } from '../../domain/quotationStatus';
 import type { Quotation } from '../../domain/records';
 import type { CustomerPatch } from '../../domain/requests/customerRequests';
 import { notFound } from '../../domain/Refusal';
@@ -16,7 +16,7 @@ import type { Replacement } from './WriteQueue';
 export function versionToRevise({ refused: { write, refusal } }: RefusedWrite, { quotations }: LocalRecords): Quotation | undefined {
   if (refusal?.answer.code !== 'wrong_status' || !isDraftEdit(write)) return undefined;
   const shared = quotations.get(write.id);
-  const latest = shared && quotations.all.find(({ number, status }) => number === shared.number && status !== 'superseded');
+  const latest = shared && latestVersionOf(shared, quotations.all);
   return latest && (isEditable(latest.status) || isRevisable(latest.status)) ? latest : undefined;
 }
 
