@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { quoting, sampleDraft, sampleProduct } from '../tests/support/sampleQuotation';
-import { lineRequestOf, patchedDraft } from './quotationChanges';
+import { lineRequestOf, patchedDraft, pricedLine } from './quotationChanges';
 import { RATE_BASES } from './vocabulary';
 
 const draftWith = (line, context?) => sampleDraft({ lines: [{ productId: 'tile', ...line }] }, context);
@@ -67,6 +67,14 @@ test('a patch changes only its own fields, and the totals follow', () => {
   expect(patched).toEqual({ ...draft, taxPercent: '0', projectId: null, tax: '0.00', total: '16000.00' });
 });
 
+test('only a line that changed or moved is made again', () => {
+  const draft = sampleDraft({ lines: [1, 2, 3, 4].map(boxes => ({ productId: 'tile', boxes })) });
+  const [first, second, , fourth] = draft.lines.map(lineRequestOf);
+  const { lines } = patchedDraft(draft, { lines: [first, { ...second, boxes: 5 }, fourth] }, quoting());
+  expect(lines[0]).toBe(draft.lines[0]);
+  expect(lines.slice(1)).toMatchObject([{ amount: '5000.00' }, { amount: '4000.00', sortOrder: 2 }]);
+});
+
 test('sending a line’s own request back changes nothing', () => {
   const decimal = max => fc.integer({ min: 1, max }).map(hundredths => (hundredths / 100).toFixed(2));
   const request = fc.record(
@@ -82,6 +90,7 @@ test('sending a line’s own request back changes nothing', () => {
   const isStable = line => {
     const draft = draftWith(line);
     expect(patchedDraft(draft, { lines: draft.lines.map(lineRequestOf) }, quoting())).toEqual(draft);
+    expect(pricedLine(lineRequestOf(draft.lines[0]), draft.lines[0], 0)).toEqual(draft.lines[0]);
   };
   fc.assert(fc.property(request, isStable), { seed: 6 });
 });

@@ -34,11 +34,16 @@ export function lineRequestOf(line: QuotationLine): LineRequest & { id: string }
   return { id, productId, areaLabel, boxes, areaSqm, wastagePercent, rate, rateBasis };
 }
 
+const isRequestOf = (line: QuotationLine, request: LineRequest): boolean =>
+  Object.entries(lineRequestOf(line)).every(([name, value]) => request[name as keyof LineRequest] === value);
+
+/** An untouched line stays the same object, so that it is neither priced nor drawn again. */
 function pricedLines(requests: LineRequest[], earlier: QuotationLine[], context: QuotingContext): QuotationLine[] {
   const earlierById = new Map(earlier.map(line => [line.id, line]));
   return requests.map((request, index) => {
     const id = request.id ?? context.newId();
     const copy = earlierById.get(id);
+    if (copy?.sortOrder === index && isRequestOf(copy, request)) return copy;
     const source = copy?.productId === request.productId ? copy : context.products.get(request.productId);
     if (!source) throw new RuleError(`lines.${index}.productId`, problems.unknownProduct);
     const line = pricedLine({ ...request, id }, source, index);
