@@ -1,13 +1,13 @@
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { fieldProblems } from '../../utils/failures';
-import { useAsyncAction, type AsyncAction } from './useAsyncAction';
+import { useLocalAction, type AsyncAction } from './useAsyncAction';
 
 /** Validates, then saves. A failure goes beside the fields that it names, or else into `failure`; nothing typed is cleared. */
 export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   save: (values: Output) => Promise<unknown>
 ): Omit<AsyncAction, 'run'> & { submit: () => Promise<void> } {
-  const { run, busy, failure } = useAsyncAction();
+  const { run, failure } = useLocalAction();
   const saveOrShowErrors = async (values: Output): Promise<void> => {
     try {
       await save(values);
@@ -18,5 +18,12 @@ export function useFormSubmit<Values extends FieldValues, Output>(
       if (!shown.length || shown.length < problems.length) throw error;
     }
   };
-  return { submit: () => run(form.handleSubmit(saveOrShowErrors)), busy, failure };
+  return {
+    submit: () => run(form.handleSubmit(saveOrShowErrors)),
+    failure,
+    // A getter, because react-hook-form redraws a form only for the state that it has read.
+    get busy() {
+      return form.formState.isSubmitting;
+    },
+  };
 }

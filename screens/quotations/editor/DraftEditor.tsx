@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
@@ -15,6 +15,7 @@ import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
 import { useToday } from '../../../hooks/app/useClock';
 import { useFormSubmit } from '../../../hooks/forms/useFormSubmit';
 import { useLeaveGuard } from '../../../hooks/forms/useLeaveGuard';
+import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
 import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
 import { fieldNames, problems } from '../../../locales/en/validation';
 import { showToast } from '../../../stores/feedback';
@@ -65,13 +66,14 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
       ? setPicking(true)
       : showToast({ message: problems.tooMany(fieldNames.lines, LIMITS.quotationLines) });
 
-  const renderRow = useCallback((line: QuotationLine) => <DraftLineRow line={line} onPress={edit} />, [edit]);
+  const show = useAmountFormat();
+  const renderRow = useCallback((line: QuotationLine) => <DraftLineRow line={line} show={show} onPress={edit} />, [show, edit]);
   const header = useMemo(
     () => <DraftRecipient form={form} isFixed={!!saved} addedCustomer={addedCustomer} lineCount={lines.length} />,
     [form, saved, addedCustomer, lines.length]
   );
   const terms = useMemo(() => <DraftTerms form={form} lines={lines} isRevision={!!saved?.parentId} />, [form, lines, saved]);
-  const showsTerms = useAfterPaint<boolean>(true, lines.length <= MOST_LINES_IN_VIEW);
+  const showsTerms = useDeferredValue(useAfterPaint<boolean>(true, lines.length <= MOST_LINES_IN_VIEW));
 
   const footer = (
     <>

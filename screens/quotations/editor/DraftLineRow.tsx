@@ -1,21 +1,19 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import type { QuotationLine } from '../../../domain/records';
-import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
+import { i18next } from '../../../locales/i18n';
 import { joinWithDots } from '../../../utils/displayFormats';
 import { showBoxes } from '../../../utils/quotationLabels';
 
 interface DraftLineRowProps {
   line: QuotationLine;
+  show: (amount: string) => string;
   onPress: (line: QuotationLine) => void;
 }
 
-export const DraftLineRow = memo(function DraftLineRow({ line, onPress }: DraftLineRowProps): ReactElement {
-  const { t } = useTranslation(['quotations', 'common']);
-  const show = useAmountFormat();
-  const rate = t('ratePer', { rate: show(line.rate), unit: t(`common:unit.${line.rateBasis}`) });
+export const DraftLineRow = memo(function DraftLineRow({ line, show, onPress }: DraftLineRowProps): ReactElement {
+  const rate = i18next.t('quotations:ratePer', { rate: show(line.rate), unit: i18next.t(`unit.${line.rateBasis}`) });
   return (
     <ListRow
       title={line.name}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
@@ -36,8 +36,8 @@ export function QuotationPreview({ quotation, sources }: { quotation: Quotation;
     (line: QuotationLine) => <DocumentLineRow quotationLine={line} money={money} hideImages={hideImages} hideNames={hideNames} />,
     [money, hideImages, hideNames]
   );
-  // The lines start below the fold, so they wait for the first frame.
-  const isPainted = useAfterPaint<boolean>(true, false);
+  // The lines start below the fold, so they wait for the first frame, and then give way to taps.
+  const isPainted = useDeferredValue(useAfterPaint<boolean>(true, false));
   const status = statusOn(quotation, sources.today);
   const isDraft = isEditable(status);
   const obstacle = shareObstacle(quotation, sources.today);
