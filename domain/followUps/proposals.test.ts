@@ -4,7 +4,7 @@ import { setPhoneZone } from '../../tests/support/phoneZone';
 import { sampleFollowUp, ZONES } from '../../tests/support/sampleFollowUp';
 import { dayNextMonth, notInThePast, stripDays } from './dayStrip';
 import { movesTo, onNewlyClosedDays } from './moves';
-import { appointmentFor, DEFAULT_PLAN, PLAN_AFTER_SHARING, planAfter } from './proposals';
+import { resolveDueTime, DEFAULT_PLAN, PLAN_AFTER_SHARING, planAfter } from './proposals';
 import { bookingsOf, clashesAt, hoursLeftOn, isWithinHours } from './slots';
 
 const HOURS = { opensAt: '10:00', closesAt: '19:00', closedDays: [], closedDates: [] };
@@ -27,24 +27,24 @@ describe.each(ZONES)('in %s', zone => {
       sampleFollowUp('2027-01-07T10:22'),
       sampleFollowUp('2027-01-07T10:30', { assignedUserId: 'rahul' }),
     ];
-    expect(shown(appointmentFor(inDays(1), calendarAt(WEDNESDAY, {}, pending)).at)).toBe('Thu 7 10:30');
-    expect(shown(appointmentFor(inDays(3), calendarAt(WEDNESDAY, { opensAt: '09:50' })).at)).toBe('Sat 9 10:00');
+    expect(shown(resolveDueTime(inDays(1), calendarAt(WEDNESDAY, {}, pending)).at)).toBe('Thu 7 10:30');
+    expect(shown(resolveDueTime(inDays(3), calendarAt(WEDNESDAY, { opensAt: '09:50' })).at)).toBe('Sat 9 10:00');
   });
 
   test('S3: with none free, it takes the least crowded', () => {
     const pending = ['10:00', '10:00', '10:15', '10:15', '10:30'].map(time => sampleFollowUp(`2027-01-07T${time}`));
-    expect(shown(appointmentFor(inDays(1), calendarAt(WEDNESDAY, { closesAt: '10:45' }, pending)).at)).toBe('Thu 7 10:30');
+    expect(shown(resolveDueTime(inDays(1), calendarAt(WEDNESDAY, { closesAt: '10:45' }, pending)).at)).toBe('Thu 7 10:30');
   });
 
   test('S3: Tomorrow on a Saturday, with Sunday closed, is Monday and says so', () => {
-    const { at, closedDay } = appointmentFor(DEFAULT_PLAN, calendarAt('2027-01-09T15:00', { closedDays: [0] }));
+    const { at, closedDay } = resolveDueTime(DEFAULT_PLAN, calendarAt('2027-01-09T15:00', { closedDays: [0] }));
     expect([shown(at), closedDay.getDay()]).toEqual(['Mon 11 10:00', 0]);
   });
 
   test('S3: a time picked by hand is kept, on a closed day or in a taken slot', () => {
     const taken = sampleFollowUp('2027-01-10T21:00');
     const calendar = calendarAt(WEDNESDAY, { closedDays: [0] }, [taken]);
-    const { at } = appointmentFor(call({ kind: 'picked', at: new Date('2027-01-10T21:05').toISOString() }), calendar, '2027-01-08');
+    const { at } = resolveDueTime(call({ kind: 'picked', at: new Date('2027-01-10T21:05').toISOString() }), calendar, '2027-01-08');
     expect([shown(at), clashesAt(at, calendar.bookings)]).toEqual(['Sun 10 21:05', [taken]]);
   });
 
@@ -66,7 +66,7 @@ describe.each(ZONES)('in %s', zone => {
   test('S2: an hour gives its first free quarter-hour, and only hours that have one left are offered', () => {
     const calendar = calendarAt('2027-01-06T15:30', { closesAt: '18:30' }, [sampleFollowUp('2027-01-06T18:00')]);
     expect(hoursLeftOn(calendar.now, calendar)).toEqual([16, 17, 18]);
-    const atHour = hour => shown(appointmentFor(call({ kind: 'day', day: '2027-01-06', hour }), calendar).at);
+    const atHour = hour => shown(resolveDueTime(call({ kind: 'day', day: '2027-01-06', hour }), calendar).at);
     expect([18, 17, 11, undefined].map(atHour)).toEqual(['Wed 6 18:15', 'Wed 6 17:00', 'Wed 6 16:00', 'Wed 6 16:00']);
   });
 
@@ -90,7 +90,7 @@ describe.each(ZONES)('in %s', zone => {
 
   test('S10: closed dates count as closed days, also more than a week of them', () => {
     const closedDates = Array.from({ length: 10 }, (_, index) => format(new Date(2027, 0, 7 + index), 'yyyy-MM-dd'));
-    const { at, closedDay } = appointmentFor(
+    const { at, closedDay } = resolveDueTime(
       call({ kind: 'day', day: '2027-01-07' }),
       calendarAt(WEDNESDAY, { closedDays: [0], closedDates })
     );
@@ -104,8 +104,8 @@ describe.each(ZONES)('in %s', zone => {
   });
 
   test('S2: In 1 hour is to the minute, and leaves a closed day', () => {
-    expect(shown(appointmentFor(call({ kind: 'hour' }), calendarAt(WEDNESDAY)).at)).toBe('Wed 6 12:07');
-    expect(shown(appointmentFor(call({ kind: 'hour' }), calendarAt(WEDNESDAY, { closedDays: [3] })).at)).toBe('Thu 7 10:00');
+    expect(shown(resolveDueTime(call({ kind: 'hour' }), calendarAt(WEDNESDAY)).at)).toBe('Wed 6 12:07');
+    expect(shown(resolveDueTime(call({ kind: 'hour' }), calendarAt(WEDNESDAY, { closedDays: [3] })).at)).toBe('Thu 7 10:00');
   });
 
   test.each([
@@ -118,7 +118,7 @@ describe.each(ZONES)('in %s', zone => {
     [null, 5, 'call', 'Thu 7 10:00'],
   ])('C2: %s after %i unanswered proposes a %s on %s', (result, run, channel, time) => {
     const plan = planAfter(result, run);
-    expect([plan.channel, shown(appointmentFor(plan, calendarAt(WEDNESDAY)).at)]).toEqual([channel, time]);
+    expect([plan.channel, shown(resolveDueTime(plan, calendarAt(WEDNESDAY)).at)]).toEqual([channel, time]);
   });
 
   test.each([
@@ -131,8 +131,8 @@ describe.each(ZONES)('in %s', zone => {
     ['a visit stays', planAfter('will_visit', 0), '2027-01-07', [], 'Fri 8 10:00', undefined],
     ['a day that the user chose stays', inDays(7), '2027-01-08', [], 'Wed 13 10:00', undefined],
   ])('C2, N2: %s', (_, plan, validUntil, closedDays, time, broughtForward) => {
-    const appointment = appointmentFor(plan, calendarAt(WEDNESDAY, { closedDays }), validUntil);
-    expect([shown(appointment.at), appointment.broughtForward]).toEqual([time, broughtForward]);
+    const dueTime = resolveDueTime(plan, calendarAt(WEDNESDAY, { closedDays }), validUntil);
+    expect([shown(dueTime.at), dueTime.broughtForward]).toEqual([time, broughtForward]);
   });
 
   test('L6: a bulk move starts 20 minutes ahead, keeps the order, and uses each assignee’s own calendar', () => {
@@ -156,7 +156,7 @@ describe.each(ZONES)('in %s', zone => {
     const property = fc.property(moments, fc.constantFrom(1, 2, 3, 7), fc.subarray([0, 1, 2, 3, 4, 5]), (now, days, closedDays) => {
       const wanted = new Date(now.getFullYear(), now.getMonth(), now.getDate() + days, 10);
       while (closedDays.includes(wanted.getDay())) wanted.setDate(wanted.getDate() + 1);
-      expect(appointmentFor(inDays(days), calendarAt(now, { closedDays })).at).toEqual(wanted);
+      expect(resolveDueTime(inDays(days), calendarAt(now, { closedDays })).at).toEqual(wanted);
     });
     fc.assert(property, { seed: 2, numRuns: 1500 });
   });
@@ -170,7 +170,7 @@ test.each([
   ['America/Nuuk', '2027-03-26T23:30', 'Sat 27 10:00'],
 ])('S3: in %s, Tomorrow from %s is %s across the clock change', (zone, now, time) => {
   setPhoneZone(zone);
-  expect(shown(appointmentFor(inDays(1), calendarAt(now)).at)).toBe(time);
+  expect(shown(resolveDueTime(inDays(1), calendarAt(now)).at)).toBe(time);
 });
 
 test('L6: more follow-ups than slots are spread evenly', () => {
@@ -182,5 +182,5 @@ test('L6: more follow-ups than slots are spread evenly', () => {
 
 test('S2: In 1 hour is 60 minutes on, in the hour that repeats when the clocks go back', () => {
   setPhoneZone('America/New_York');
-  expect(appointmentFor(call({ kind: 'hour' }), calendarAt('2027-11-07T05:30:20Z')).at.toISOString()).toBe('2027-11-07T06:30:00.000Z');
+  expect(resolveDueTime(call({ kind: 'hour' }), calendarAt('2027-11-07T05:30:20Z')).at.toISOString()).toBe('2027-11-07T06:30:00.000Z');
 });

@@ -38,7 +38,7 @@ export function planAfter(result: ContactResult | null, noAnswerRun: number): Fo
   return result === 'no_answer' && noAnswerRun + 1 >= UNANSWERED_BEFORE_MESSAGE ? proposal('message', 1) : DEFAULT_PLAN;
 }
 
-export interface Appointment {
+export interface ResolvedDueTime {
   at: Date;
   /** The closed day that was asked for, when it had to move. */
   closedDay?: Date;
@@ -47,7 +47,7 @@ export interface Appointment {
 }
 
 /** The day that was asked for, or the next open one. */
-export function openDayFor(wanted: Date, hours: OpeningHours): Appointment {
+export function openDayFor(wanted: Date, hours: OpeningHours): ResolvedDueTime {
   const at = firstOpenDay(wanted, hours);
   return { at, closedDay: isSameDay(at, wanted) ? undefined : wanted };
 }
@@ -63,7 +63,7 @@ function lastValidDay(validUntil: string, { now, hours }: Calendar): Date | unde
 }
 
 /** The time that a plan would be saved with. `validUntil` is the last day of a linked sent quotation. */
-export function appointmentFor({ when, channel }: FollowUpPlan, calendar: Calendar, validUntil?: string): Appointment {
+export function resolveDueTime({ when, channel }: FollowUpPlan, calendar: Calendar, validUntil?: string): ResolvedDueTime {
   if (when.kind === 'picked' || when.kind === 'unchanged') return { at: new Date(when.at) };
   if (when.kind === 'day') {
     const { at, closedDay } = openDayFor(parseISO(when.day), calendar.hours);

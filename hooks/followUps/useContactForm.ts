@@ -20,7 +20,7 @@ import { useToday } from '../app/useClock';
 import { useFormSubmit } from '../forms/useFormSubmit';
 import { useLocalRecords } from '../records/useLocalRecords';
 import { useAfterCompletion } from './useAfterCompletion';
-import { futureDueAt, useAppointment, useCalendar, useWorkAtOpening, type ExplainedAppointment } from './useAppointment';
+import { futureDueAt, useDueTime, useCalendar, useWorkAtOpening, type ExplainedDueTime } from './useDueTime';
 import { useSaveWithHaptic } from './useFollowUpSaves';
 import { useSheetForm, type SheetForm } from './useSheetForm';
 
@@ -42,7 +42,7 @@ const textsFor = (country: string, mainPhoneE164: string): z.ZodType =>
 interface ContactFormState extends Pick<SheetForm<ContactForm>, 'values' | 'change' | 'text' | 'hasErrors'> {
   work: InquiryWork;
   contact: Contact;
-  appointment: ExplainedAppointment;
+  dueTime: ExplainedDueTime;
   submit: () => void;
   failure: string | null;
 }
@@ -61,11 +61,11 @@ export function useContactForm(origin: ContactOrigin, onSaved: () => void): Cont
     restore: stored => restoredContactForm(stored, origin, work, new Date()),
   });
   const contact = contactOf(fields.values, origin, work, userId, useToday());
-  const appointment = useAppointment(contact.plan, useCalendar(contact.assignedUserId, contact.completes?.id), contact.links.quotationId);
+  const dueTime = useDueTime(contact.plan, useCalendar(contact.assignedUserId, contact.completes?.id), contact.links.quotationId);
 
   const { submit, failure } = useFormSubmit(form, async values => {
     const completedAt = new Date().toISOString();
-    const dueAt = contact.wantsNext ? futureDueAt(appointment) : null;
+    const dueAt = contact.wantsNext ? futureDueAt(dueTime) : null;
     const typed = { ...values, otherPhone: withoutPhoneLabel(values.otherPhone) };
     const writes = contactWrites(typed, contact, customer.id, { completedAt, dueAt, newId });
     await save(writes);
@@ -74,5 +74,5 @@ export function useContactForm(origin: ContactOrigin, onSaved: () => void): Cont
     const saved = { id: writes[0].id, customerName: customer.name, completedAt, wantedNext: !!dueAt };
     afterPaint(() => afterCompletion({ ...saved, wasPlanned: !!followUp, viewed: values.links ?? origin.links }));
   });
-  return { ...fields, work, contact, appointment, submit, failure };
+  return { ...fields, work, contact, dueTime, submit, failure };
 }

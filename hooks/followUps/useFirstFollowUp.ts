@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { DEFAULT_PLAN, type FollowUpPlan } from '../../domain/followUps/proposals';
 import type { Write } from '../../domain/writes';
 import { newId } from '../../utils/newId';
-import { futureDueAt, useAppointment, useCalendar, type ExplainedAppointment } from './useAppointment';
+import { futureDueAt, useDueTime, useCalendar, type ExplainedDueTime } from './useDueTime';
 
 export interface FirstFollowUp {
   wanted: boolean;
   onWanted: (wanted: boolean) => void;
   plan: FollowUpPlan;
   onPlan: (changed: Partial<FollowUpPlan>) => void;
-  appointment: ExplainedAppointment;
+  dueTime: ExplainedDueTime;
 }
 
 interface FirstFollowUpState {
@@ -24,15 +24,15 @@ export function useFirstFollowUp(assigneeId: string): FirstFollowUpState {
   const [wanted, onWanted] = useState(true);
   const [plan, setPlan] = useState(DEFAULT_PLAN);
   const onPlan = (changed: Partial<FollowUpPlan>): void => setPlan({ ...plan, ...changed });
-  const appointment = useAppointment(plan, useCalendar(assigneeId));
+  const dueTime = useDueTime(plan, useCalendar(assigneeId));
   const writesFor: FirstFollowUpState['writesFor'] = (customerId, purpose) => {
     if (!wanted) return [];
-    const body = { customerId, dueAt: futureDueAt(appointment), channel: plan.channel, purpose };
+    const body = { customerId, dueAt: futureDueAt(dueTime), channel: plan.channel, purpose };
     return [{ kind: 'followUps', action: 'create', id: newId(), body }];
   };
   return {
-    field: { wanted, onWanted, plan, onPlan, appointment },
-    isRefused: wanted && appointment.isPast,
+    field: { wanted, onWanted, plan, onPlan, dueTime },
+    isRefused: wanted && dueTime.isPast,
     writesFor,
   };
 }

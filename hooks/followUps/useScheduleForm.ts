@@ -11,7 +11,7 @@ import { planText } from '../../utils/followUpText';
 import { newId } from '../../utils/newId';
 import { useFormSubmit } from '../forms/useFormSubmit';
 import { useLocalRecords, useLocalRecordsReader } from '../records/useLocalRecords';
-import { futureDueAt, useAppointment, useCalendar, useWorkAtOpening, type ExplainedAppointment } from './useAppointment';
+import { futureDueAt, useDueTime, useCalendar, useWorkAtOpening, type ExplainedDueTime } from './useDueTime';
 import { stillPending, useFollowUpSaves, useIsFinished, useSaveWithHaptic } from './useFollowUpSaves';
 import { useSheetForm, type SheetForm } from './useSheetForm';
 
@@ -33,7 +33,7 @@ interface ScheduleValues extends FollowUpPlan {
 
 interface ScheduleFormState extends Pick<SheetForm<ScheduleValues>, 'values' | 'change' | 'text'> {
   work: InquiryWork;
-  appointment: ExplainedAppointment;
+  dueTime: ExplainedDueTime;
   /** One that the customer has already, which can be moved in place of adding another. */
   existing: FollowUp | undefined;
   /** The one being edited has been completed or cancelled meanwhile, so Save schedules what the sheet shows anew. */
@@ -64,12 +64,12 @@ export function useScheduleForm(origin: ScheduleOrigin, onSaved: () => void): Sc
   const persist = editing ? undefined : { key: `purpose:${customer.id}`, only: ['purpose'] };
   const { form, forget, hasErrors, values, ...fields } = useSheetForm(TEXTS, start, persist);
   const isFinished = useIsFinished(editing?.id);
-  const planned = useAppointment(values, useCalendar(values.assignedUserId, editing?.id), values.links.quotationId);
-  const appointment = isFinished ? { ...planned, isPast: planned.at <= planned.calendar.now } : planned;
+  const planned = useDueTime(values, useCalendar(values.assignedUserId, editing?.id), values.links.quotationId);
+  const dueTime = isFinished ? { ...planned, isPast: planned.at <= planned.calendar.now } : planned;
   const existing = editing ? undefined : plannedFollowUp(work.pending, userId, values.links.quotationId);
 
   const shownFields = (): PlanFields => ({
-    dueAt: values.when.kind === 'unchanged' ? values.when.at : futureDueAt(appointment),
+    dueAt: values.when.kind === 'unchanged' ? values.when.at : futureDueAt(dueTime),
     channel: values.channel,
     purpose: TEXTS.parse(values).purpose ?? null,
     assignedUserId: values.assignedUserId,
@@ -100,8 +100,8 @@ export function useScheduleForm(origin: ScheduleOrigin, onSaved: () => void): Sc
   );
   const moving = useFormSubmit(form, async () => existing && moveTo(existing, shownFields()).then(forget).then(onSaved));
   return {
-    ...{ ...fields, values, work, appointment, existing, isFinished },
-    isRefused: hasErrors || appointment.isPast,
+    ...{ ...fields, values, work, dueTime, existing, isFinished },
+    isRefused: hasErrors || dueTime.isPast,
     submit: saving.submit,
     moveExisting: moving.submit,
     failure: saving.failure ?? moving.failure,

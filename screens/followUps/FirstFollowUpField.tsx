@@ -7,7 +7,7 @@ import { ChannelChips } from './plan/ChannelChips';
 import { PlanSummary } from './plan/PlanSummary';
 import { TimeControl } from './plan/TimeControl';
 
-export function FirstFollowUpField({ wanted, onWanted, plan, onPlan, appointment }: FirstFollowUp): ReactElement {
+export function FirstFollowUpField({ wanted, onWanted, plan, onPlan, dueTime }: FirstFollowUp): ReactElement {
   const { t } = useTranslation('followUps');
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -15,8 +15,8 @@ export function FirstFollowUpField({ wanted, onWanted, plan, onPlan, appointment
       <SwitchRow label={t('first.label')} value={wanted} onChange={onWanted} />
       {wanted && (
         <>
-          <TimeControl when={plan.when} appointment={appointment} onChange={when => onPlan({ when })} />
-          <PlanSummary channel={plan.channel} appointment={appointment} fold={{ isOpen, onToggle: () => setIsOpen(!isOpen) }} />
+          <TimeControl when={plan.when} dueTime={dueTime} onChange={when => onPlan({ when })} />
+          <PlanSummary channel={plan.channel} dueTime={dueTime} fold={{ isOpen, onToggle: () => setIsOpen(!isOpen) }} />
           {isOpen && <ChannelChips label={t('plan.channel')} value={plan.channel} onChange={channel => onPlan({ channel })} />}
         </>
       )}

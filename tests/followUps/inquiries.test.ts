@@ -5,7 +5,7 @@ import { pendingOf } from '../../domain/followUps/customerRecords';
 import { inquiryWorkOf, isUndecided, linksOf, linksOrDefault, linksTo, NO_LINKS } from '../../domain/followUps/inquiryWork';
 import { pendingFollowUps } from '../../domain/followUps/lists';
 import { withNoNextStep } from '../../domain/followUps/noNextStep';
-import { appointmentFor } from '../../domain/followUps/proposals';
+import { resolveDueTime } from '../../domain/followUps/proposals';
 import { closingActions, proposedOrder, closeInquiryRequestFor, workToClose } from '../../domain/followUps/closingActions';
 import { bookingsOf } from '../../domain/followUps/slots';
 import { addDaysTo, statusOn } from '../../domain/quotationStatus';
@@ -63,7 +63,7 @@ async function workTheInquiries(seed) {
     const before = workOf(customerId);
     const made = contactOf(form, origin, before, user.id, asDay(now()));
     const bookings = bookingsOf(pendingFollowUps(records().followUps), made.assignedUserId, new Set());
-    const dueAt = made.wantsNext ? appointmentFor(made.plan, { now: now(), hours: records().business, bookings }).at.toISOString() : null;
+    const dueAt = made.wantsNext ? resolveDueTime(made.plan, { now: now(), hours: records().business, bookings }).at.toISOString() : null;
     const writes = contactWrites(form, made, customerId, { completedAt: now().toISOString(), dueAt, newId: dice.id });
     await device.save(...writes);
     count(route);

@@ -6,14 +6,14 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Stack';
 import { Tappable } from '../../../components/Tappable';
 import type { Channel } from '../../../domain/vocabulary';
-import type { ExplainedAppointment } from '../../../hooks/followUps/useAppointment';
+import type { ExplainedDueTime } from '../../../hooks/followUps/useDueTime';
 import { withWholeTimes } from '../../../utils/displayFormats';
 import { planText } from '../../../utils/followUpText';
 import { CHANNEL_ICONS } from '../channelIcons';
 
 interface PlanSummaryProps {
   channel: Channel;
-  appointment: Pick<ExplainedAppointment, 'at' | 'remarks' | 'isPast'>;
+  dueTime: Pick<ExplainedDueTime, 'at' | 'remarks' | 'isPast'>;
   /** Whatever else will be saved, such as the purpose. */
   details?: string;
   /** Makes the line the handle of the fields that are folded away. */
@@ -21,7 +21,7 @@ interface PlanSummaryProps {
 }
 
 /** Spells out what will be saved. */
-export function PlanSummary({ channel, appointment: { at, remarks, isPast }, details, fold }: PlanSummaryProps): ReactElement {
+export function PlanSummary({ channel, dueTime: { at, remarks, isPast }, details, fold }: PlanSummaryProps): ReactElement {
   const { t } = useTranslation('followUps');
   const content = (
     <Column gap="none" aria-live="polite">

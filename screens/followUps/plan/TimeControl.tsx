@@ -6,13 +6,13 @@ import { useLatestCallback } from '../../../components/useLatestCallback';
 import { asDay } from '../../../domain/days';
 import { notInThePast } from '../../../domain/followUps/dayStrip';
 import type { DueTimeChoice } from '../../../domain/followUps/proposals';
-import type { ExplainedAppointment } from '../../../hooks/followUps/useAppointment';
+import type { ExplainedDueTime } from '../../../hooks/followUps/useDueTime';
 import { DayStrip } from './DayStrip';
 import { HourStrip } from './HourStrip';
 
 interface TimeControlProps {
   when: DueTimeChoice;
-  appointment: ExplainedAppointment;
+  dueTime: ExplainedDueTime;
   offersOneHour?: boolean;
   onChange: (when: DueTimeChoice) => void;
 }
@@ -20,7 +20,7 @@ interface TimeControlProps {
 /** The one way to choose a follow-up's time: a day, then an hour if it matters. */
 export function TimeControl({
   when,
-  appointment: { at, calendar, quotation },
+  dueTime: { at, calendar, quotation },
   offersOneHour = true,
   onChange,
 }: TimeControlProps): ReactElement {

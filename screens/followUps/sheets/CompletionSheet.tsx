@@ -25,7 +25,7 @@ import { OutcomeTiles } from './OutcomeTiles';
 export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['followUps', 'common']);
   const { customer, followUp } = origin;
-  const { values, change, text, hasErrors, work, contact, appointment, submit, failure } = useContactForm(origin, onClose);
+  const { values, change, text, hasErrors, work, contact, dueTime, submit, failure } = useContactForm(origin, onClose);
   const { planned, completes, plan, wantsNext, links, assignedUserId } = contact;
   const [isUnfolded, setIsUnfolded] = useState(false);
   const [isAddingNumber, setIsAddingNumber] = useState(false);
@@ -39,7 +39,7 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
   const switchesToMessage = !values.plan && plan.channel === 'message';
   const remarks = [
     ...(switchesToMessage ? [t('completion.thirdUnanswered', { count: customer.noAnswerRun + 1 })] : []),
-    ...appointment.remarks,
+    ...dueTime.remarks,
   ];
   const { lastNote, lastNoteAt } = customer;
   return (
@@ -54,7 +54,7 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
           {wantsNext ? (
             <PlanSummary
               channel={plan.channel}
-              appointment={{ ...appointment, remarks }}
+              dueTime={{ ...dueTime, remarks }}
               details={joinWithDots(assignee, contact.purpose)}
               fold={{ isOpen: showsDetails, onToggle: () => setIsUnfolded(!showsDetails) }}
             />
@@ -63,7 +63,7 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
               {plannedText && !completes ? t('completion.stillPlanned', { what: plannedText }) : t('completion.noNext')}
             </AppText>
           )}
-          <ActionButton label={t('common:save')} disabled={hasErrors || (wantsNext && appointment.isPast)} onPress={submit} />
+          <ActionButton label={t('common:save')} disabled={hasErrors || (wantsNext && dueTime.isPast)} onPress={submit} />
         </>
       }
     >
@@ -71,7 +71,7 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
         <AppText variant="detail" numberOfLines={2}>
           {t('completion.lastNote', {
             note: quoted(lastNote),
-            when: agoText(lastNoteAt, appointment.calendar.now).replaceAll(' ', NO_BREAK),
+            when: agoText(lastNoteAt, dueTime.calendar.now).replaceAll(' ', NO_BREAK),
           })}
         </AppText>
       )}
@@ -97,7 +97,7 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
           />
         )}
         <SwitchRow label={t('completion.next')} value={wantsNext} onChange={value => change({ wantsNext: value })} />
-        {wantsNext && <TimeControl when={plan.when} appointment={appointment} onChange={when => changePlan({ when })} />}
+        {wantsNext && <TimeControl when={plan.when} dueTime={dueTime} onChange={when => changePlan({ when })} />}
       </Column>
       {showsDetails && (
         <PlanDetails

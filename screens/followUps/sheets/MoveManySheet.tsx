@@ -11,9 +11,9 @@ import { asDay } from '../../../domain/days';
 import { isStillOpenToday } from '../../../domain/followUps/dayStrip';
 import { dayAfter } from '../../../domain/followUps/lists';
 import { movesTo, type Move } from '../../../domain/followUps/moves';
-import { DAYS_AHEAD, openDayFor, type Appointment } from '../../../domain/followUps/proposals';
+import { DAYS_AHEAD, openDayFor, type ResolvedDueTime } from '../../../domain/followUps/proposals';
 import { isOpenOn } from '../../../domain/followUps/slots';
-import { closedDayRemark, useCalendar, usePendingAtOpening } from '../../../hooks/followUps/useAppointment';
+import { closedDayRemark, useCalendar, usePendingAtOpening } from '../../../hooks/followUps/useDueTime';
 import { useFollowUpSaves } from '../../../hooks/followUps/useFollowUpSaves';
 import { useWhoseText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
@@ -48,7 +48,7 @@ export function MoveManySheet({ followUps, proposedDay, onMoved, onClose }: Move
       name,
       ...openDayFor(dayAfter(now, DAYS_AHEAD[name]), hours),
     }));
-    const days: (Appointment & Pick<MoveChoice, 'name'>)[] = isStillOpenToday(calendar)
+    const days: (ResolvedDueTime & Pick<MoveChoice, 'name'>)[] = isStillOpenToday(calendar)
       ? [{ name: 'restOfToday', at: now }, ...later]
       : later;
     return days.map(day => ({ ...day, moves: movesTo(day.at, followUps, pending, calendar) })).filter(({ moves }) => moves.length);

@@ -4,8 +4,8 @@ import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
-import { appointmentFor, DAYS_AHEAD, type Appointment, type DueTimeChoice } from '../../../domain/followUps/proposals';
-import { futureDueAt, timeRemarks, useAppointment, useCalendar } from '../../../hooks/followUps/useAppointment';
+import { resolveDueTime, DAYS_AHEAD, type ResolvedDueTime, type DueTimeChoice } from '../../../domain/followUps/proposals';
+import { futureDueAt, timeRemarks, useDueTime, useCalendar } from '../../../hooks/followUps/useDueTime';
 import { useFollowUpSaves, useIsFinished } from '../../../hooks/followUps/useFollowUpSaves';
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
 import { useLocalAction } from '../../../hooks/forms/useAsyncAction';
@@ -29,17 +29,18 @@ export function MoveSheet({ followUp, customer, onClose }: FollowUpWithCustomer 
   const { id, channel, customerId, projectId, quotationId } = followUp;
   const calendar = useCalendar(followUp.assignedUserId, id);
   const [when, setWhen] = useState(whenOf('tomorrow'));
-  const appointment = useAppointment({ channel, when }, calendar, quotationId);
+  const dueTime = useDueTime({ channel, when }, calendar, quotationId);
   const isFinished = useIsFinished(id);
-  const moveTo = (target: Appointment): Promise<void> => run(async () => move([{ followUp, dueAt: futureDueAt(target) }]).then(onClose));
+  const moveTo = (target: ResolvedDueTime): Promise<void> =>
+    run(async () => move([{ followUp, dueAt: futureDueAt(target) }]).then(onClose));
   const scheduleAnew = (): void => {
     onClose();
     schedule({ customerId, projectId, quotationId });
   };
 
   const choices = ONE_TAP.map((name): MoveChoice => {
-    const target = appointmentFor({ channel, when: whenOf(name) }, calendar);
-    const remark = timeRemarks(target, calendar, appointment.quotation).join(' ');
+    const target = resolveDueTime({ channel, when: whenOf(name) }, calendar);
+    const remark = timeRemarks(target, calendar, dueTime.quotation).join(' ');
     return { name, spelledOut: showDayAndTime(target.at), remark, onPress: () => moveTo(target) };
   });
 
@@ -55,8 +56,8 @@ export function MoveSheet({ followUp, customer, onClose }: FollowUpWithCustomer 
             message={failure}
             action={isFinished ? { label: t('scheduling.anew'), onPress: scheduleAnew } : undefined}
           />
-          <PlanSummary channel={channel} appointment={appointment} />
-          <ActionButton label={t('moving.confirm')} disabled={appointment.isPast} onPress={() => moveTo(appointment)} />
+          <PlanSummary channel={channel} dueTime={dueTime} />
+          <ActionButton label={t('moving.confirm')} disabled={dueTime.isPast} onPress={() => moveTo(dueTime)} />
         </>
       }
     >
@@ -64,7 +65,7 @@ export function MoveSheet({ followUp, customer, onClose }: FollowUpWithCustomer 
       <AppText variant="label" color="muted">
         {t('moving.orChoose')}
       </AppText>
-      <TimeControl offersOneHour={false} when={when} appointment={appointment} onChange={setWhen} />
+      <TimeControl offersOneHour={false} when={when} dueTime={dueTime} onChange={setWhen} />
     </BottomSheet>
   );
 }

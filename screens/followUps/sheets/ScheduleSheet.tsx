@@ -14,7 +14,7 @@ import { TimeControl } from '../plan/TimeControl';
 export function ScheduleSheet({ onClose, ...origin }: ScheduleOrigin & { onClose: () => void }): ReactElement {
   const { t } = useTranslation(['followUps', 'common']);
   const { customer, editing, afterSharing } = origin;
-  const { values, change, text, work, appointment, existing, isFinished, isRefused, submit, moveExisting, failure } = useScheduleForm(
+  const { values, change, text, work, dueTime, existing, isFinished, isRefused, submit, moveExisting, failure } = useScheduleForm(
     origin,
     onClose
   );
@@ -38,7 +38,7 @@ export function ScheduleSheet({ onClose, ...origin }: ScheduleOrigin & { onClose
           {isFinished && <Notice tone="warning" message={t('scheduling.finished')} />}
           <PlanSummary
             channel={channel}
-            appointment={appointment}
+            dueTime={dueTime}
             details={joinWithDots(assignee, values.purpose.trim())}
             fold={{ isOpen: showsDetails, onToggle: () => setIsUnfolded(!showsDetails) }}
           />
@@ -53,7 +53,7 @@ export function ScheduleSheet({ onClose, ...origin }: ScheduleOrigin & { onClose
           action={isRefused ? undefined : { label: t('scheduling.moveExisting'), onPress: moveExisting }}
         />
       )}
-      <TimeControl when={when} appointment={appointment} onChange={chosen => change({ when: chosen })} />
+      <TimeControl when={when} dueTime={dueTime} onChange={chosen => change({ when: chosen })} />
       {showsDetails && (
         <PlanDetails
           {...{ customer, work, channel, purpose, links, assignedUserId }}

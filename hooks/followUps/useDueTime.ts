@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { asDay } from '../../domain/days';
 import { inquiryWorkOf, isUndecided, type InquiryWork } from '../../domain/followUps/inquiryWork';
 import { pendingFollowUps } from '../../domain/followUps/lists';
-import { appointmentFor, type Appointment, type FollowUpPlan } from '../../domain/followUps/proposals';
+import { resolveDueTime, type ResolvedDueTime, type FollowUpPlan } from '../../domain/followUps/proposals';
 import { bookingsOf, clashesAt, isOpenOn, isWithinHours, type Calendar } from '../../domain/followUps/slots';
 import type { FollowUp, Quotation } from '../../domain/records';
 import { RuleError } from '../../domain/RuleError';
@@ -33,7 +33,7 @@ export function useCalendar(assignees: string | ReadonlySet<string>, exceptId?: 
   return useMemo(() => ({ now, hours, bookings }), [now, hours, bookings]);
 }
 
-export const closedDayRemark = ({ at, closedDay }: Appointment): string | undefined =>
+export const closedDayRemark = ({ at, closedDay }: ResolvedDueTime): string | undefined =>
   closedDay && i18next.t('followUps:when.closed', { closed: showWeekday(closedDay), open: showWeekday(at) });
 
 function hoursRemark(at: Date, { hours }: Calendar): string | undefined {
@@ -41,7 +41,7 @@ function hoursRemark(at: Date, { hours }: Calendar): string | undefined {
   return isWithinHours(at, hours) ? undefined : i18next.t('followUps:when.outsideHours');
 }
 
-function quotationRemark({ at, broughtForward }: Appointment, quotation: Quotation, now: Date): string | undefined {
+function quotationRemark({ at, broughtForward }: ResolvedDueTime, quotation: Quotation, now: Date): string | undefined {
   const words = { quotation: quotationReference(quotation), day: showDay(quotation.validUntil) };
   if (broughtForward) return i18next.t('followUps:when.broughtForward', words);
   if (asDay(at) <= quotation.validUntil) return undefined;
@@ -49,16 +49,16 @@ function quotationRemark({ at, broughtForward }: Appointment, quotation: Quotati
 }
 
 /** The warnings under a chosen time: a closed day, the quotation's end, opening hours. */
-export function timeRemarks(appointment: Appointment, calendar: Calendar, quotation?: Quotation): string[] {
+export function timeRemarks(dueTime: ResolvedDueTime, calendar: Calendar, quotation?: Quotation): string[] {
   const remarks = [
-    closedDayRemark(appointment),
-    quotation && quotationRemark(appointment, quotation, calendar.now),
-    hoursRemark(appointment.at, calendar),
+    closedDayRemark(dueTime),
+    quotation && quotationRemark(dueTime, quotation, calendar.now),
+    hoursRemark(dueTime.at, calendar),
   ];
   return remarks.filter(remark => remark !== undefined);
 }
 
-export interface ExplainedAppointment extends Appointment {
+export interface ExplainedDueTime extends ResolvedDueTime {
   calendar: Calendar;
   /** The linked quotation, while it is undecided. */
   quotation: Quotation | undefined;
@@ -66,23 +66,23 @@ export interface ExplainedAppointment extends Appointment {
   isPast: boolean;
 }
 
-export function useAppointment(plan: FollowUpPlan, calendar: Calendar, quotationId?: string | null): ExplainedAppointment {
+export function useDueTime(plan: FollowUpPlan, calendar: Calendar, quotationId?: string | null): ExplainedDueTime {
   const linked = useLocalRecords(({ quotations }) => quotations.get(quotationId ?? ''));
   const quotation = linked && isUndecided(linked) ? linked : undefined;
-  const appointment = appointmentFor(plan, calendar, quotation?.validUntil);
+  const dueTime = resolveDueTime(plan, calendar, quotation?.validUntil);
   // A day's own slot is the best that it has, so only a time that the user named can be said to clash.
   const { when } = plan;
   const isNamed = when.kind === 'hour' || when.kind === 'picked' || (when.kind === 'day' && when.hour !== undefined);
-  const clashes = isNamed ? clashesAt(appointment.at, calendar.bookings) : [];
+  const clashes = isNamed ? clashesAt(dueTime.at, calendar.bookings) : [];
   const [clash] = clashes;
   const name = useLocalRecords(({ customers }) => customers.get(clash?.customerId ?? '')?.name ?? '');
-  const remarks = timeRemarks(appointment, calendar, quotation);
+  const remarks = timeRemarks(dueTime, calendar, quotation);
   if (clash) remarks.push(i18next.t('followUps:when.clash', { count: clashes.length, name, time: showTime(clash.dueAt) }));
-  return { ...appointment, calendar, quotation, remarks, isPast: when.kind !== 'unchanged' && appointment.at <= calendar.now };
+  return { ...dueTime, calendar, quotation, remarks, isPast: when.kind !== 'unchanged' && dueTime.at <= calendar.now };
 }
 
 /** Checked again on saving, since the minute may have turned. */
-export function futureDueAt({ at }: Appointment): string {
+export function futureDueAt({ at }: ResolvedDueTime): string {
   if (at.getTime() <= Date.now()) throw new RuleError('dueAt', i18next.t('followUps:when.past'));
   return at.toISOString();
 }
