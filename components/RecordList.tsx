@@ -37,6 +37,10 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
     shownKey.current = listKey;
   }, [listKey]);
   const renderItem = useCallback(({ item }: { item: Item }) => <View style={styles.row}>{renderRow(item)}</View>, [renderRow]);
+  const reachEnd = useLatestCallback(() => {
+    // A list that is not laid out has rows of no height, so it is always at its end.
+    if (list.current?.getWindowSize().height) (extend ?? onEndReached)?.();
+  });
   // FlashList measures all its rows again when any of these changes, so each is kept the same while it can be.
   return (
     <ClosingGapContext value={gap}>
@@ -50,7 +54,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListFooterComponent={extend ? undefined : footer}
-        onEndReached={useLatestCallback(extend ?? onEndReached)}
+        onEndReached={reachEnd}
         ListEmptyComponent={items.length ? undefined : empty}
         refreshControl={usePullToRefresh(onRefresh)}
         maintainVisibleContentPosition={STAY_AT_OFFSET}

@@ -7,7 +7,7 @@ export function HiddenView({ hidden, ...props }: { hidden: boolean; testID?: str
   return <View {...props} collapsable={false} aria-hidden={hidden} style={[StyleSheet.absoluteFill, hidden && styles.hidden]} />;
 }
 
-// In a browser, the Tab key still reaches what is only transparent.
-const HIDDEN: object = Platform.OS === 'web' ? { contentVisibility: 'hidden', zIndex: -1 } : { opacity: 0, pointerEvents: 'none' };
+// In a browser, the Tab key still reaches what is only transparent. Under `content-visibility`, Chromium can measure rows as empty.
+const HIDDEN: object = Platform.OS === 'web' ? { visibility: 'hidden' } : { opacity: 0, pointerEvents: 'none' };
 
 const styles = StyleSheet.create({ hidden: HIDDEN });
