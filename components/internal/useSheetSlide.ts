@@ -3,7 +3,6 @@ import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { Easing, useAnimatedStyle, useSharedValue, withDelay, withTiming, type AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useLatestCallback } from '../useLatestCallback';
 
 /** Points of travel. */
 const RISES_FROM = 96;
@@ -14,11 +13,10 @@ const FLICK_SECONDS = 0.1;
 const SLIDE = { duration: 180, easing: Easing.out(Easing.cubic) };
 const CLOSING_MS = 150;
 
-/** A sheet slides up as it opens, and follows a finger that drags it down to close it. */
-export function useSheetSlide(onClose: () => void): { position: AnimatedStyle<ViewStyle>; drag: PanGesture } {
+/** A sheet slides up as it opens, and follows a finger that drags it down to close it. Pass a stable function. */
+export function useSheetSlide(close: () => void): { position: AnimatedStyle<ViewStyle>; drag: PanGesture } {
   const offset = useSharedValue(RISES_FROM);
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
-  const close = useLatestCallback(onClose);
   const drag = useMemo(
     () =>
       Gesture.Pan()

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { Column, Row } from '../../../components/Stack';
+import { useAfterPaint } from '../../../components/useAfterPaint';
 import { useLatestCallback } from '../../../components/useLatestCallback';
 import { asDay } from '../../../domain/days';
 import { notInThePast } from '../../../domain/followUps/dayStrip';
@@ -9,6 +11,8 @@ import type { DueTimeChoice } from '../../../domain/followUps/proposals';
 import type { ExplainedDueTime } from '../../../hooks/followUps/useDueTime';
 import { DayStrip } from './DayStrip';
 import { HourStrip } from './HourStrip';
+
+const STRIPS_HEIGHT = 110;
 
 interface TimeControlProps {
   when: DueTimeChoice;
@@ -30,6 +34,9 @@ export function TimeControl({
   const pick = (picked: Date): void => onChange({ kind: 'picked', at: picked.toISOString() });
   const startPicking = useLatestCallback(() => pick(notInThePast(at, calendar.now)));
   const pickDate = (picked: Date): void => pick(asDay(picked) === asDay(calendar.now) ? notInThePast(picked, calendar.now) : picked);
+  const { fontScale } = useWindowDimensions();
+  // Its cells are half of a sheet's views, so they follow a frame after the sheet starts to rise.
+  if (!useAfterPaint(true, false)) return <View style={{ height: STRIPS_HEIGHT * Math.max(1, fontScale) }} />;
   return (
     <Column gap="xs">
       <DayStrip calendar={calendar} chosenDay={asDay(at)} lastDay={quotation?.validUntil} onChoose={chooseDay} onPick={startPicking} />
