@@ -60,7 +60,7 @@ const useStyles = themedStyles(palette => ({
   label: { flexShrink: 1 },
   primary: { backgroundColor: palette.primary },
   tonal: { backgroundColor: palette.primaryTint },
-  outlined: { borderWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  outlined: { borderWidth: 1, borderColor: palette.divider, backgroundColor: palette.surface },
   quiet: {},
   danger: { backgroundColor: palette.dangerTint },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from './ActionButton';
-import { Notice } from './Notice';
+import { Banner } from './Banner';
 import { Page } from './Page';
 
 interface FormPageProps {
@@ -18,7 +18,7 @@ export function FormPage({ title, submit, busy, disabled, failure, children }: F
   const { t } = useTranslation();
   const footer = (
     <>
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       <ActionButton label={t('save')} busy={busy} disabled={disabled} onPress={submit} />
     </>
   );

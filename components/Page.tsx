@@ -74,6 +74,6 @@ const useStyles = themedStyles(palette => ({
   top: { ...READABLE, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   fixed: { ...READABLE, flex: 1 },
   content: { ...READABLE, gap: SPACE.md, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
-  footer: { borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  footer: { borderTopWidth: 1, borderColor: palette.divider, backgroundColor: palette.surface },
   footerContent: { ...READABLE, paddingHorizontal: SPACE.md, paddingVertical: SPACE.ms },
 }));

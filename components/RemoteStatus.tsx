@@ -6,7 +6,7 @@ import { SPACE } from '../utils/designTokens';
 import { failureMessage, Unreachable } from '../utils/failures';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './internal/useAnnouncement';
-import { Notice } from './Notice';
+import { Banner } from './Banner';
 
 export function Spinner({ alone }: { alone?: boolean }): ReactElement {
   return <ActivityIndicator aria-label={useTranslation().t('loading')} color={usePalette().primary} style={alone && styles.alone} />;
@@ -28,7 +28,7 @@ export function RemoteStatus({ data, error, refetch }: RemoteStatusProps): React
   const action = refetch && { label: t('retry'), onPress: refetch };
   if (data)
     return (
-      <Notice tone={offline ? 'muted' : 'danger'} icon={icon} message={offline ? t('stale') : failureMessage(error)} action={action} />
+      <Banner tone={offline ? 'muted' : 'danger'} icon={icon} message={offline ? t('stale') : failureMessage(error)} action={action} />
     );
   return <EmptyState icon={icon} title={t(offline ? 'needsConnection' : 'couldNotLoad')} message={failureMessage(error)} action={action} />;
 }

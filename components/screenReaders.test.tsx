@@ -3,7 +3,7 @@ import { act, render } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import '../locales/i18n';
 import { clearFeedback, confirm } from '../stores/feedback';
-import { Notice } from './Notice';
+import { Banner } from './Banner';
 import { BottomSheet } from './overlays/BottomSheet';
 import { OverlayHost } from './overlays/OverlayHost';
 import { TextField } from './TextField';
@@ -21,9 +21,9 @@ afterEach(() => jest.useRealTimers());
 test('each new error is read out once, and nothing else is', () => {
   const form = (error, failure) => (
     <>
-      <Notice message="Pending sync" />
+      <Banner message="Pending sync" />
       <TextField label="Phone" hint="With its area code" error={error} />
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
     </>
   );
   const { rerender } = render(form());
@@ -36,7 +36,7 @@ test('each new error is read out once, and nothing else is', () => {
 test('an error on a screen that is out of view is not', () => {
   render(
     <NavigationContext value={{ isFocused: () => false }}>
-      <Notice tone="danger" message="Could not load this" />
+      <Banner tone="danger" message="Could not load this" />
     </NavigationContext>
   );
   expect(spoken).toEqual([]);

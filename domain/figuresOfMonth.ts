@@ -15,7 +15,7 @@ export const isMonthStatus = (status: string | undefined): status is MonthStatus
 const monthOf = (day: string): string => day.slice(0, 7);
 
 /** An answer that was kept from an earlier month says nothing of this one. */
-export const withColleaguesIn = (answer: DashboardAnswer | undefined, today: string): MonthFigures | undefined =>
+export const reassignedFiguresIn = (answer: DashboardAnswer | undefined, today: string): MonthFigures | undefined =>
   answer?.acceptedByMonth.at(-1)?.month === monthOf(today) ? answer.withColleagues : undefined;
 
 /** `withColleagues` is what the server counts for this person and the device may not hold. */

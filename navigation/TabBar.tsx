@@ -85,7 +85,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = themedStyles(palette => ({
-  bar: { borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.surface },
+  bar: { borderTopWidth: 1, borderColor: palette.divider, backgroundColor: palette.surface },
   tabs: { ...READABLE, flexDirection: 'row', height: TAB_BAR_HEIGHT },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   icon: { paddingHorizontal: SPACE.md, paddingVertical: 3, borderRadius: RADIUS.round },

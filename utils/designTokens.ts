@@ -1,7 +1,7 @@
 export const LIGHT = {
   ground: '#F3F4F6',
   surface: '#FFFFFF',
-  line: '#DFE2E7',
+  divider: '#DFE2E7',
   outline: '#7C838E',
   text: '#1B1F24',
   muted: '#565D68',
@@ -27,7 +27,7 @@ export type Palette = typeof LIGHT;
 export const DARK: Palette = {
   ground: '#111316',
   surface: '#1D2025',
-  line: '#32373F',
+  divider: '#32373F',
   outline: '#868E9A',
   text: '#F1F3F5',
   muted: '#AEB5BF',

@@ -68,5 +68,5 @@ const useStyles = themedStyles(palette => ({
   },
   fill: { flex: 1 },
   content: { gap: SPACE.ms, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
-  footer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.ms, borderTopWidth: 1, borderColor: palette.line },
+  footer: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.ms, borderTopWidth: 1, borderColor: palette.divider },
 }));

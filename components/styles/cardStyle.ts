@@ -5,6 +5,6 @@ import { RADIUS, type Palette } from '../../utils/designTokens';
 export const cardStyle = (palette: Palette, shape: keyof typeof RADIUS = 'row'): ViewStyle => ({
   borderRadius: RADIUS[shape],
   borderWidth: 1,
-  borderColor: palette.line,
+  borderColor: palette.divider,
   backgroundColor: palette.surface,
 });

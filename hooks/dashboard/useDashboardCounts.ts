@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { DashboardAnswer } from '../../domain/answers';
-import { monthFigures, withColleaguesIn, type MonthFigures } from '../../domain/figuresOfMonth';
+import { monthFigures, reassignedFiguresIn, type MonthFigures } from '../../domain/figuresOfMonth';
 import { activeProjectsOf, isInCustomerView } from '../../domain/listFilters';
 import { useToday } from '../app/useClock';
 import { useLocalRecords } from '../records/useLocalRecords';
@@ -22,6 +22,6 @@ export function usePipelineCounts(staffId: string | undefined): { openInquiries:
 export function useMonthFigures(userId: string | undefined, answer: DashboardAnswer | undefined): MonthFigures {
   const today = useToday();
   const quotations = useLocalRecords(localRecords => localRecords.quotations);
-  const withColleagues = withColleaguesIn(answer, today);
+  const withColleagues = reassignedFiguresIn(answer, today);
   return useMemo(() => monthFigures(quotations.all, userId, today, withColleagues), [quotations, userId, today, withColleagues]);
 }

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { DetailRow } from '../../components/DetailRow';
 import { FormText } from '../../components/forms/FormFields';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Panel } from '../../components/Panel';
 import type { AccountLink } from '../../domain/accountLinks';
 import { acceptInviteRequest, type LinkDetails } from '../../domain/requests/accountRequests';
@@ -33,7 +33,7 @@ export function AcceptLinkForm({ link, details, onDone }: { link: AccountLink; d
       {isInvite && <FormText control={form.control} name="name" label={t('link.name')} autoComplete="name" autoCapitalize="words" />}
       {!details.email && <FormText control={form.control} name="email" {...EMAIL_INPUT} autoComplete="username" />}
       <PasswordField isNew control={form.control} name="password" label={fieldNames.password} onSubmit={submit} />
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       <ActionButton label={t(isInvite ? 'link.createAccount' : 'link.savePassword')} busy={busy} onPress={submit} />
     </Panel>
   );

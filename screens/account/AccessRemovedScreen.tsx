@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { useSession } from '../../hooks/account/useSession';
 import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
 import { SignedOutPage } from './SignedOutPage';
@@ -12,7 +12,7 @@ export function AccessRemovedScreen(): ReactElement {
   const { run, failure } = useAsyncAction();
   return (
     <SignedOutPage title={t('removed.title')} message={t('removed.message')}>
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       <ActionButton label={t('link.backToSignIn')} onPress={() => run(signOut)} />
     </SignedOutPage>
   );

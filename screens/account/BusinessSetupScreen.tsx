@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Page } from '../../components/Page';
 import { Panel } from '../../components/Panel';
 import { Thumbnail } from '../../components/Thumbnail';
@@ -34,7 +34,7 @@ export function BusinessSetupScreen(): ReactElement {
       actions={<ActionButton small variant="quiet" label={t('signOut.action')} onPress={confirmAndSignOut} />}
       footer={
         <>
-          <Notice tone="danger" message={failure} />
+          <Banner tone="danger" message={failure} />
           <ActionButton label={t('setup.action')} busy={busy} onPress={submit} />
         </>
       }

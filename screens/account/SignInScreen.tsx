@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { FormText } from '../../components/forms/FormFields';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Panel } from '../../components/Panel';
 import { readServerAddress, type AccountLink } from '../../domain/accountLinks';
 import { signInRequest } from '../../domain/requests/accountRequests';
@@ -62,7 +62,7 @@ export function SignInScreen({ onLink }: { onLink: (link: AccountLink) => void }
           onSubmitEditing={() => form.setFocus('password')}
         />
         <PasswordField control={control} name="password" label={fieldNames.password} onSubmit={submit} />
-        <Notice tone="danger" message={failure} />
+        <Banner tone="danger" message={failure} />
         <ActionButton label={t('signIn.action')} busy={busy} onPress={submit} />
       </Panel>
       {onPhone && <ActionButton variant="quiet" icon="link" label={t('link.paste')} onPress={() => setPasting(true)} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Column, Row } from '../../components/Stack';
 import type { Customer } from '../../domain/records';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
@@ -55,7 +55,7 @@ export function CustomerRemoval({ customer }: { customer: Customer }): ReactElem
 
   return (
     <Column>
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       <Row wrap>
         <ActionButton
           grow

@@ -69,7 +69,7 @@ export const StaffProgressTable = memo(function StaffProgressTable({ staffId }: 
 
 const useStyles = themedStyles(palette => ({
   head: { alignItems: 'flex-end', paddingVertical: SPACE.sm, paddingRight: SPACE.xs },
-  line: { paddingRight: SPACE.xs, borderTopWidth: 1, borderTopColor: palette.line },
+  line: { paddingRight: SPACE.xs, borderTopWidth: 1, borderTopColor: palette.divider },
   name: { flex: 1, minWidth: 0, paddingLeft: SPACE.ms },
   cell: { width: '18%', justifyContent: 'center' },
 }));

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Panel';
 import { Row } from '../../components/Stack';
 import { pendingOf } from '../../domain/followUps/customerRecords';
@@ -22,7 +22,7 @@ export function CustomerFollowUps({ customer }: { customer: Customer }): ReactEl
   const record = useCanRecordOrder(customer) ? { label: t('closeInquiry.record'), onPress: () => recordOrder(customerId) } : undefined;
   return (
     <Section title={t('title')}>
-      {customer.hasUnrecordedOrder && <Notice tone="warning" message={t('closeInquiry.unrecorded')} action={record} />}
+      {customer.hasUnrecordedOrder && <Banner tone="warning" message={t('closeInquiry.unrecorded')} action={record} />}
       {pending.map(followUp => (
         <FollowUpRow dated key={followUp.id} followUp={followUp} />
       ))}

@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useEffect, useState, type ReactElement }
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Page } from '../../components/Page';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Row } from '../../components/Stack';
@@ -99,9 +99,9 @@ export function FollowUpsScreen(): ReactElement {
           />
           {!isRoomy && staffFilter}
           {filtering && <ListFilters channel={channel} onChannel={setChannel} onSearch={setSearch} />}
-          {onlyDone && <Notice icon="filter-list" message={t('filter.onlyDone')} action={showAll(() => setOnlyDone(false))} />}
+          {onlyDone && <Banner icon="filter-list" message={t('filter.onlyDone')} action={showAll(() => setOnlyDone(false))} />}
           {isSalesperson && !!staffId && !onlyDone && (
-            <Notice icon="filter-list" message={t('filter.onlyOwn')} action={showAll(() => setStaffId(undefined))} />
+            <Banner icon="filter-list" message={t('filter.onlyOwn')} action={showAll(() => setStaffId(undefined))} />
           )}
           <ClosedDayOffer />
         </>

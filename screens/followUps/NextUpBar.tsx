@@ -72,7 +72,7 @@ function NextUpContent({ followUp: finished, completedAt, message }: JustSaved):
 }
 
 const useStyles = themedStyles(palette => ({
-  bar: { borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.primaryTint },
+  bar: { borderTopWidth: 1, borderColor: palette.divider, backgroundColor: palette.primaryTint },
   line: { ...READABLE, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
   next: { paddingRight: SPACE.md, paddingBottom: SPACE.ms },
   fill: { flex: 1, justifyContent: 'center' },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Column, Row } from '../../components/Stack';
 import { usePhotoChoice, type PhotoForm, type PickedPhoto } from '../../hooks/photos/usePhotoChoice';
 
@@ -54,13 +54,13 @@ export function PhotoChooser<Values extends FieldValues>(props: PhotoChooserProp
         </Row>
       </Row>
       {denied && (
-        <Notice
+        <Banner
           tone="warning"
           message={t('photo.denied')}
           action={{ label: t('photo.openSettings'), onPress: () => Linking.openSettings() }}
         />
       )}
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
     </Column>
   );
 }

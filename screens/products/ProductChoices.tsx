@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { RecordList } from '../../components/RecordList';
 import { SearchField } from '../../components/SearchField';
 import { Column } from '../../components/Stack';
@@ -38,7 +38,7 @@ export function ProductChoices({ onPick, selectedIds, packing }: ProductChoicesP
     <>
       <Column style={styles.top}>
         <SearchField label={t('search')} onSearch={setSearch} />
-        <Notice message={packing && t('fitting', { size: showTileSize(packing), perBox: packing.tilesPerBox })} />
+        <Banner message={packing && t('fitting', { size: showTileSize(packing), perBox: packing.tilesPerBox })} />
       </Column>
       <RecordList listKey={search} items={choices} renderRow={renderRow} empty={<NoProducts searching={!!search.trim()} />} />
     </>

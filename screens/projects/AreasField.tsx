@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Panel';
 import { LIMITS } from '../../domain/limits';
 import type { ProjectArea } from '../../domain/records';
@@ -29,7 +29,7 @@ export function AreasField({ value, onChange }: { value: ProjectArea[]; onChange
       {value.length < LIMITS.projectAreas ? (
         <ActionButton variant="tonal" icon="add" label={t('areas.add')} onPress={() => setEditing('new')} />
       ) : (
-        <Notice message={problems.tooMany(fieldNames.areas, LIMITS.projectAreas)} />
+        <Banner message={problems.tooMany(fieldNames.areas, LIMITS.projectAreas)} />
       )}
       {editing && (
         <AreaSheet

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Column } from '../../components/Stack';
 import { isActiveProject } from '../../domain/inquiry';
 import type { Project } from '../../domain/records';
@@ -41,7 +41,7 @@ export function ProjectRemoval({ project }: { project: Project }): ReactElement 
 
   return (
     <Column>
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       <ActionButton variant="danger" icon="delete-outline" label={t('remove.action')} onPress={() => run(remove)} />
     </Column>
   );

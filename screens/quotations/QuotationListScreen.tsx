@@ -6,7 +6,7 @@ import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingAction } from '../../components/FloatingAction';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
 import { Spinner } from '../../components/RemoteStatus';
@@ -16,7 +16,7 @@ import { isOwner } from '../../domain/access';
 import type { Quotation } from '../../domain/records';
 import { QUOTATION_STATUSES } from '../../domain/vocabulary';
 import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
-import { useCountWithColleagues } from '../../hooks/dashboard/useCountWithColleagues';
+import { useReassignedQuotationCount } from '../../hooks/dashboard/useReassignedQuotationCount';
 import { useQuotationList } from '../../hooks/quotations/useQuotationList';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 import { useSyncNow } from '../../hooks/sync/useSyncState';
@@ -38,7 +38,7 @@ export function QuotationListScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const owner = useLocalRecords(({ me }) => isOwner(me));
   const { items, isComplete, isFetching, error, loadMore, reload } = useQuotationList({ status, thisMonth, staffId }, search.trim());
-  const withColleagues = useCountWithColleagues({ status, thisMonth, staffId });
+  const withColleagues = useReassignedQuotationCount({ status, thisMonth, staffId });
   const syncNow = useSyncNow();
   const statuses = QUOTATION_STATUSES.map(value => ({ value, label: t(`common:quotationStatus.${value}`) }));
   const retry = { label: t('common:retry'), onPress: reload };
@@ -63,11 +63,11 @@ export function QuotationListScreen(): ReactElement {
           </AppText>
         )}
       </Row>
-      {withColleagues > 0 && !search && <Notice tone="muted" message={t('list.withColleagues', { count: withColleagues })} />}
+      {withColleagues > 0 && !search && <Banner tone="muted" message={t('list.withColleagues', { count: withColleagues })} />}
       {error instanceof Unreachable ? (
-        <Notice tone="muted" icon="cloud-off" message={t('list.partial')} action={retry} />
+        <Banner tone="muted" icon="cloud-off" message={t('list.partial')} action={retry} />
       ) : (
-        !!error && <Notice tone="danger" message={failureMessage(error)} action={retry} />
+        !!error && <Banner tone="danger" message={failureMessage(error)} action={retry} />
       )}
     </>
   );

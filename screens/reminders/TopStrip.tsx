@@ -15,6 +15,6 @@ export function TopStrip({ label, children }: { label: string; children: ReactNo
 }
 
 const useStyles = themedStyles(palette => ({
-  strip: { backgroundColor: palette.primaryTint, borderBottomWidth: 1, borderColor: palette.line },
+  strip: { backgroundColor: palette.primaryTint, borderBottomWidth: 1, borderColor: palette.divider },
   content: { ...READABLE, gap: SPACE.sm, paddingVertical: SPACE.sm, paddingLeft: SPACE.md, paddingRight: SPACE.xs },
 }));

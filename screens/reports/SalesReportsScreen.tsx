@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
 import { DateTimeField } from '../../components/forms/DateTimeField';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Page } from '../../components/Page';
 import { RemoteStatus } from '../../components/RemoteStatus';
 import { Row } from '../../components/Stack';
@@ -52,7 +52,7 @@ export function SalesReportsScreen(): ReactElement {
           />
         ))}
       </Row>
-      {inOrder ? <RemoteStatus data={data} error={error} refetch={refetch} /> : <Notice tone="danger" message={t('backwards')} />}
+      {inOrder ? <RemoteStatus data={data} error={error} refetch={refetch} /> : <Banner tone="danger" message={t('backwards')} />}
       {inOrder && data && <ReportSections report={data} />}
     </Page>
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Page } from '../../components/Page';
 import { themedStyles } from '../../contexts/appearance';
 import { useSession } from '../../hooks/account/useSession';
@@ -49,12 +49,12 @@ export function FirstSyncScreen(): ReactElement {
           {t('firstSync.progress', { ...progress })}
         </AppText>
       )}
-      <Notice tone="danger" message={isStalled ? t('firstSync.stalled') : error && failureMessage(error)} />
+      <Banner tone="danger" message={isStalled ? t('firstSync.stalled') : error && failureMessage(error)} />
     </Page>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  track: { height: SPACE.sm, marginHorizontal: SPACE.lg, borderRadius: RADIUS.round, backgroundColor: palette.line, overflow: 'hidden' },
+  track: { height: SPACE.sm, marginHorizontal: SPACE.lg, borderRadius: RADIUS.round, backgroundColor: palette.divider, overflow: 'hidden' },
   bar: { height: '100%', backgroundColor: palette.primary },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { FormText } from '../../components/forms/FormFields';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
 import { useCloseGuard } from '../../hooks/forms/useLeaveGuard';
@@ -45,12 +45,12 @@ export function FixSheet({ item, onClose }: { item: RefusedWrite; onClose: () =>
       onClose={close}
       footer={
         <>
-          <Notice tone="danger" message={failure} />
+          <Banner tone="danger" message={failure} />
           <ActionButton label={t('common:save')} onPress={() => void submit()} />
         </>
       }
     >
-      <Notice tone="warning" message={refusalReason(item.refused)} />
+      <Banner tone="warning" message={refusalReason(item.refused)} />
       {fields.map(([name]) => (
         <FormText key={name} control={form.control} name={name} label={TEXT_FIELDS[name]} {...INPUTS[name]} />
       ))}

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, type ActionButtonProps } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Panel } from '../../components/Panel';
 import { Column, Row } from '../../components/Stack';
 import { isOwner } from '../../domain/access';
@@ -54,7 +54,7 @@ export const RefusedWriteCard = memo(function RefusedWriteCard({ item, onFix }: 
           {joinWithDots(writeTitle(write), showDayAndTime(refused.savedAt))}
         </AppText>
       </Column>
-      <Notice tone="warning" message={refusalReason(refused, isCustomerHere)} />
+      <Banner tone="warning" message={refusalReason(refused, isCustomerHere)} />
       <TypedValues write={write} />
       {held.map(entry => (
         <Column key={entry.key} gap="xs">
@@ -62,7 +62,7 @@ export const RefusedWriteCard = memo(function RefusedWriteCard({ item, onFix }: 
           <TypedValues write={entry.write} />
         </Column>
       ))}
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       {!!existingCustomerId(item) && button(t('actions.openExisting'), 'primary', actions.openExisting)}
       {maySendToOwner && button(t('actions.sendToOwner'), 'primary', actions.sendToOwner)}
       {mayRevise && button(t('actions.keepAsRevision'), 'primary', actions.keepAsRevision)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
 import { useSyncState } from '../../hooks/sync/useSyncState';
@@ -50,7 +50,7 @@ export function UnsentWorkScreen(): ReactElement {
   const trouble = online ? error && failureMessage(error) : t('offline');
   const header = trouble ? (
     <View style={styles.header}>
-      <Notice tone={online ? 'warning' : 'muted'} icon={online ? undefined : 'cloud-off'} message={trouble} />
+      <Banner tone={online ? 'warning' : 'muted'} icon={online ? undefined : 'cloud-off'} message={trouble} />
     </View>
   ) : undefined;
   return (

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Page } from '../../components/Page';
 import { RecordList } from '../../components/RecordList';
 import { RemoteStatus } from '../../components/RemoteStatus';
@@ -34,7 +34,7 @@ export function ActivityLogScreen(): ReactElement {
           empty={<EmptyState icon="history" title={t('empty')} message={t('emptyMessage')} />}
           footer={
             <Column>
-              <Notice tone="danger" message={older.failure} />
+              <Banner tone="danger" message={older.failure} />
               {!!log.nextCursor && <ActionButton variant="tonal" label={t('older')} busy={older.busy} onPress={older.load} />}
             </Column>
           }

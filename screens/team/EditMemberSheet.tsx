@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { FormText } from '../../components/forms/FormFields';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { isOwner } from '../../domain/access';
 import { changedFields } from '../../domain/recordChanges';
@@ -59,7 +59,7 @@ export function EditMemberSheet({ member, withRole, onClose }: EditMemberSheetPr
     >
       <FormText control={form.control} name="name" label={fieldNames.name} autoCapitalize="words" onSubmitEditing={submit} />
       {withRole && <RoleField control={form.control} name="role" />}
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
     </BottomSheet>
   );
 }

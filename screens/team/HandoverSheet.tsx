@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/ChipGroup';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import type { StaffMember } from '../../domain/records';
 import { useApi } from '../../hooks/api/useApi';
@@ -48,7 +48,7 @@ export function HandoverSheet({ reason, member, workload, candidates, onClose }:
         value={handoverTo}
         onChange={setHandoverTo}
       />
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
     </BottomSheet>
   );
 }

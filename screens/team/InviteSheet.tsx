@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { FormText } from '../../components/forms/FormFields';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/overlays/BottomSheet';
 import { inviteRequest } from '../../domain/requests/accountRequests';
 import { useApi } from '../../hooks/api/useApi';
@@ -41,7 +41,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
     >
       <FormText control={form.control} name="email" {...EMAIL_INPUT} autoComplete="off" onSubmitEditing={submit} />
       <RoleField control={form.control} name="role" />
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
     </BottomSheet>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { MenuRow } from '../../components/MenuRow';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { Panel } from '../../components/Panel';
 import { isOwner } from '../../domain/access';
 import type { User } from '../../domain/records';
@@ -35,7 +35,7 @@ export function MemberActions({ member, users }: { member: User; users: User[] }
   if (!member.active) {
     return (
       <>
-        <Notice tone="danger" message={failure} />
+        <Banner tone="danger" message={failure} />
         <ActionButton label={t('reactivate.action')} busy={busy} onPress={() => run(reactivate)} />
       </>
     );
@@ -54,11 +54,11 @@ export function MemberActions({ member, users }: { member: User; users: User[] }
           <MenuRow icon="lock-reset" title={t('link.reset.title')} subtitle={t('link.reset.about')} onPress={() => run(makeResetLink)} />
         )}
       </Panel>
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       {candidates.some(isOwner) ? (
         <ActionButton variant="danger" label={t('deactivate.confirm')} onPress={() => setReason('deactivate')} />
       ) : (
-        <Notice tone="muted" message={t('deactivate.lastOwner')} />
+        <Banner tone="muted" message={t('deactivate.lastOwner')} />
       )}
       {editing && <EditMemberSheet withRole member={member} onClose={() => setEditing(false)} />}
       {reason && <HandoverSheet {...{ reason, member, workload, candidates }} onClose={() => setReason(undefined)} />}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../components/ActionButton';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import type { Invite } from '../../domain/records';
 import { useApi } from '../../hooks/api/useApi';
 import { useAsyncAction } from '../../hooks/forms/useAsyncAction';
@@ -38,7 +38,7 @@ export function PendingInviteRow({ invite }: { invite: Invite }): ReactElement {
           />
         }
       />
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
     </>
   );
 }

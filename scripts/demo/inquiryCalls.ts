@@ -4,12 +4,12 @@ import Big from 'big.js';
 import type { CompletionAnswer } from '../../domain/answers';
 import type { Customer, FollowUp, Project, Quotation } from '../../domain/records';
 import { CONTACT_RESULTS, type ContactResult } from '../../domain/vocabulary';
-import type { Colleague } from '../../tests/support/Colleague';
+import type { ApiUser } from '../../tests/support/ApiUser';
 import type { Inquiry, QuotationAction } from './Inquiry';
 import type { TileCode } from './sampleTiles';
 
 export interface DemoShop {
-  seller: Colleague;
+  seller: ApiUser;
   productIds: Map<TileCode, string>;
   /** A clock time on a day counted from today. */
   timeOn(day: number, clock: string): Date;

@@ -1,5 +1,5 @@
 // Invented orders and lost sales of the last six months, which fill the dashboard's chart and the reports.
-import { seededDice } from '../../tests/support/seededRandom';
+import { seededRandom } from '../../tests/support/seededRandom';
 import type { Inquiry, Room } from './Inquiry';
 
 // prettier-ignore
@@ -21,7 +21,7 @@ const PROJECTS: [string, ...Room[]][] = [
 
 /** One decision a week, the latest today, so that every month has an order whatever the date. */
 export function pastInquiries(): Inquiry[] {
-  const dice = seededDice(3);
+  const random = seededRandom(3);
   return NAMES.map((name, week) => {
     const decided = -7 * week;
     const isLost = week % 5 === 3;
@@ -29,13 +29,13 @@ export function pastInquiries(): Inquiry[] {
       name,
       with: week % 6 === 5 ? 'meera' : week % 2 ? 'rahul' : 'priya',
       cameIn: decided - 9,
-      locality: dice.pick(LOCALITIES),
-      source: dice.pick(SOURCES),
-      project: dice.pick(PROJECTS),
+      locality: random.pick(LOCALITIES),
+      source: random.pick(SOURCES),
+      project: random.pick(PROJECTS),
       history: [
         [decided - 8, 'will_visit'],
         [decided - 6, 'quote'],
-        [decided - 3, dice.pick(['interested', 'no_answer', 'needs_time'] as const)],
+        [decided - 3, random.pick(['interested', 'no_answer', 'needs_time'] as const)],
         isLost ? [decided, 'not_interested', 'Found a lower rate elsewhere.'] : [decided, 'ordered', 'Advance received.'],
         [decided, isLost ? 'reject' : 'accept'],
       ],

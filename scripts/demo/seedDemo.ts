@@ -4,7 +4,7 @@ import { addDays, format } from 'date-fns';
 import { inviteOwner } from '../../server/services/issuingLinks';
 import { readSettings } from '../../server/settings';
 import { startServer, type RunningServer } from '../../server/startServer';
-import type { Colleague } from '../../tests/support/Colleague';
+import type { ApiUser } from '../../tests/support/ApiUser';
 import { acceptLink, BUSINESS, hire, signInByApi } from '../../tests/support/openShop';
 import type { StaffKey } from './Inquiry';
 import { OPEN_INQUIRIES } from './openInquiries';
@@ -66,7 +66,7 @@ export async function seedDemo(dataDir: string, timeZone: string): Promise<void>
   const server = await startServer(readSettings({ PORT: '0', DATA_DIR: dataDir, WEB_DIR: dataDir }), () => Date.now() - lag);
   try {
     const productIds = await openShowroom(server, timeZone);
-    const signIn = (key: StaffKey): Promise<Colleague> => signInByApi(server.url, DEMO_STAFF[key]);
+    const signIn = (key: StaffKey): Promise<ApiUser> => signInByApi(server.url, DEMO_STAFF[key]);
     const staff = { meera: await signIn('meera'), priya: await signIn('priya'), rahul: await signIn('rahul') };
     const calls = [...pastInquiries(), ...OPEN_INQUIRIES]
       .flatMap((inquiry, serial) => callsFor(inquiry, serial, { seller: staff[inquiry.with], productIds, timeOn }))

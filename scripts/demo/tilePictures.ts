@@ -1,6 +1,6 @@
 // Pictures of tiles, drawn as SVG.
 import sharp from 'sharp';
-import { seededDice } from '../../tests/support/seededRandom';
+import { seededRandom } from '../../tests/support/seededRandom';
 
 const SIZE = 480;
 
@@ -31,12 +31,12 @@ export const wood = (ground: string, grain: string, seed: number): string =>
    <path d="M0 120H480M0 240H480M0 360H480M150 0V120M370 120V240M90 240V360M300 360V480" stroke="${grain}" stroke-width="3"/>`;
 
 export function terrazzo(ground: string, chips: string[]): string {
-  const dice = seededDice(7);
+  const random = seededRandom(7);
   const chip = (): string => {
-    const reach = 4 + dice.below(5) ** 2;
-    const corner = (x: number, y: number): string => `${x * (3 + dice.below(reach))},${y * (3 + dice.below(reach))}`;
-    const place = `translate(${dice.below(SIZE)} ${dice.below(SIZE)}) rotate(${dice.below(90)})`;
-    return `<polygon transform="${place}" points="${corner(-1, -1)} ${corner(1, -1)} ${corner(1, 1)} ${corner(-1, 1)}" fill="${dice.pick(chips)}"/>`;
+    const reach = 4 + random.below(5) ** 2;
+    const corner = (x: number, y: number): string => `${x * (3 + random.below(reach))},${y * (3 + random.below(reach))}`;
+    const place = `translate(${random.below(SIZE)} ${random.below(SIZE)}) rotate(${random.below(90)})`;
+    return `<polygon transform="${place}" points="${corner(-1, -1)} ${corner(1, -1)} ${corner(1, 1)} ${corner(-1, 1)}" fill="${random.pick(chips)}"/>`;
   };
   return fill(ground) + Array.from({ length: 220 }, chip).join('');
 }

@@ -47,11 +47,11 @@ header .summary { max-width: 50%; }
 .lines thead { display: table-header-group; }
 .lines thead th { padding: 6pt; font-weight: bold; color: ${LIGHT.primary}; background: ${LIGHT.primaryTint}; }
 .lines tr { break-inside: avoid; }
-.lines td { padding: 6pt; vertical-align: top; border-bottom: 0.5pt solid ${LIGHT.line}; }
+.lines td { padding: 6pt; vertical-align: top; border-bottom: 0.5pt solid ${LIGHT.divider}; }
 .lines .item { width: 100%; }
 .lines .figure { padding-left: 12pt; }
 .lines .muted { font-size: 8.5pt; }
-.photo { display: block; width: 40pt; height: 40pt; object-fit: cover; border: 0.5pt solid ${LIGHT.line}; border-radius: 2pt; }
+.photo { display: block; width: 40pt; height: 40pt; object-fit: cover; border: 0.5pt solid ${LIGHT.divider}; border-radius: 2pt; }
 
 .sums { margin: 10pt 0 0 auto; min-width: 44%; break-inside: avoid; }
 .sums th, .sums td { padding: 3pt 6pt; }

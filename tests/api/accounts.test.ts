@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { firstOwnerToken, resetTokenFor } from '../../server/services/issuingLinks';
-import { callApi, Colleague, PASSWORD } from '../support/Colleague';
+import { callApi, ApiUser, PASSWORD } from '../support/ApiUser';
 import { acceptLink, BUSINESS, signInByApi, uniqueEmail } from '../support/openShop';
 import { DAY, expectInvalid, expectRefused, fetchAs, MINUTE, picture, refusal, tokenOf, withApi } from './harness';
 
@@ -74,7 +74,7 @@ test.each(['invite', 'reset'])('accepting a link to %s can be repeated with its 
   const attempt = (key, password = 'a-new-password') =>
     api.post('/auth/accept-invite', { token: tokenOf(link), name: 'Dev', password }, key ? { 'idempotency-key': key } : {});
   const answers = [...(await Promise.all([attempt('one'), attempt('one')])), await attempt('one')];
-  for (const answer of answers) expect(await new Colleague(api.server.url, answer).item('GET', '/me')).toEqual(answers[0].user);
+  for (const answer of answers) expect(await new ApiUser(api.server.url, answer).item('GET', '/me')).toEqual(answers[0].user);
   await expectRefused(attempt('one', 'another-password'), 401, 'unauthenticated');
   await expectInvalid(attempt('two'), 'token');
   await expectInvalid(attempt(null), 'token');
@@ -123,7 +123,7 @@ test('tokens survive a restart and a repeated refresh, and end at sign-out', asy
   const { refreshToken } = await login(priya.email);
   await api.server.restart();
   await api.post('/auth/refresh', { refreshToken });
-  const phone = new Colleague(api.server.url, await api.post('/auth/refresh', { refreshToken }));
+  const phone = new ApiUser(api.server.url, await api.post('/auth/refresh', { refreshToken }));
   expect((await phone.item('GET', '/me')).id).toBe(priya.id);
   await api.post('/auth/logout', { refreshToken });
   await expectRefused(phone.call('GET', '/me'), 401, 'unauthenticated');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { ApiRefusal, callApi } from '../support/Colleague';
+import { ApiRefusal, callApi } from '../support/ApiUser';
 import { openShop } from '../support/openShop';
 import { startTestServer } from '../support/testServer';
 

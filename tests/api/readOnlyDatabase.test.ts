@@ -1,12 +1,12 @@
 // The database answers reads and refuses writes, as on a full disk. tests/operations/fullDisk.test.ts has a real one.
 import { sql } from 'kysely';
-import { callApi, Colleague, PASSWORD } from '../support/Colleague';
+import { callApi, ApiUser, PASSWORD } from '../support/ApiUser';
 import { DAY, expectRefused, refusal, withApi } from './harness';
 
 const api = withApi({ LOG_LEVEL: 'silent' });
 const login = ({ email }, password = PASSWORD) => api.post('/auth/login', { email, password });
 const refresh = ({ refreshToken }) => api.post('/auth/refresh', { refreshToken });
-const readWith = ({ user, accessToken }) => new Colleague(api.server.url, { user, accessToken }).call('GET', '/sync');
+const readWith = ({ user, accessToken }) => new ApiUser(api.server.url, { user, accessToken }).call('GET', '/sync');
 
 function fillDisk() {
   const { store } = api.server.backend;
@@ -59,7 +59,7 @@ test('it ends as any other does: by a new password, by deactivation, and after 1
     await signInOnFullDisk(rahul),
     await signInOnFullDisk(owner),
   ];
-  await new Colleague(api.server.url, own).call('POST', '/auth/password', { currentPassword: PASSWORD, password: 'a-new-password' });
+  await new ApiUser(api.server.url, own).call('POST', '/auth/password', { currentPassword: PASSWORD, password: 'a-new-password' });
   await readWith(await refresh(own));
   await expectRefused(refresh(other), 401, 'unauthenticated');
 

@@ -1,6 +1,6 @@
 // Every route, with a request that is valid for the records that `shopWithFactories` makes. The access and malformed-input tests both walk it.
 import { randomUUID } from 'node:crypto';
-import { PASSWORD } from '../support/Colleague';
+import { PASSWORD } from '../support/ApiUser';
 import { BUSINESS, uniqueEmail } from '../support/openShop';
 import { complete, DAY, nextStep, picture, START, upload } from './harness';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { RECORD_KINDS, RECORD_PATHS } from '../../domain/records';
 import { renewEpoch } from '../../server/repositories/serverState';
-import { ApiRefusal } from '../support/Colleague';
+import { ApiRefusal } from '../support/ApiUser';
 import { complete, DAY, decide, HOUR, idsOf, nextStep, withApi } from './harness';
 
 const api = withApi();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PASSWORD } from '../support/Colleague';
+import { PASSWORD } from '../support/ApiUser';
 import { hire, uniqueEmail } from '../support/openShop';
 import { complete, expectInvalid, expectRefused, idsOf, nextStep, tokenOf, withApi } from './harness';
 

@@ -1,5 +1,5 @@
 // A showroom's first day, on a server that has never run, with everything entered through the screens.
-import { PASSWORD } from '../support/Colleague';
+import { PASSWORD } from '../support/ApiUser';
 import { signInByApi } from '../support/openShop';
 import { startServerProcess } from '../support/serverProcess';
 import { openTab, signIn } from './support/device';

@@ -13,8 +13,8 @@ export class SalesSimulation {
   /** Work done offline. Nobody else touches its customer until it has arrived. */
   unsent = [];
 
-  constructor(api, dice, { owner, salespeople, tile }) {
-    Object.assign(this, { api, dice, owner, salespeople, tile });
+  constructor(api, random, { owner, salespeople, tile }) {
+    Object.assign(this, { api, random, owner, salespeople, tile });
   }
 
   get now() {
@@ -22,23 +22,23 @@ export class SalesSimulation {
   }
 
   async play(name) {
-    this.api.pass((1 + this.dice.below(40)) * MINUTE);
+    this.api.pass((1 + this.random.below(40)) * MINUTE);
     if ((await this[name]()) !== false) this.played[name] = (this.played[name] ?? 0) + 1;
   }
 
   pick(kind, isWanted = () => true) {
     const isFree = item => !this.unsent.some(({ customer }) => customer === (item.customer ?? item));
-    const recent = this.recordedWork[kind].filter(item => isFree(item) && isWanted(item)).slice(this.dice.below(4) ? -8 : 0);
-    return recent.length ? this.dice.pick(recent) : undefined;
+    const recent = this.recordedWork[kind].filter(item => isFree(item) && isWanted(item)).slice(this.random.below(4) ? -8 : 0);
+    return recent.length ? this.random.pick(recent) : undefined;
   }
 
   pickPending = () => this.pick('followUps', ({ status }) => status === 'pending');
-  holderOrOwner = customer => (this.dice.below(4) ? customer.holder : this.owner);
-  laterTime = () => this.now + (1 + this.dice.below(72)) * HOUR;
+  holderOrOwner = customer => (this.random.below(4) ? customer.holder : this.owner);
+  laterTime = () => this.now + (1 + this.random.below(72)) * HOUR;
 
   async sendNowOrLater(customer, send) {
-    if (this.dice.below(3)) await send();
-    else this.unsent.push({ customer, send, day: daysAfter(dayOf(this.now), 1 + this.dice.below(2)) });
+    if (this.random.below(3)) await send();
+    else this.unsent.push({ customer, send, day: daysAfter(dayOf(this.now), 1 + this.random.below(2)) });
   }
 
   async sync(isReady = ({ day }) => day <= dayOf(this.now)) {
@@ -70,7 +70,7 @@ export class SalesSimulation {
   }
 
   async addCustomer() {
-    const holder = this.dice.pick(this.salespeople);
+    const holder = this.random.pick(this.salespeople);
     const author = this.holderOrOwner({ holder });
     const { id } = await author.addCustomer({ assignedUserId: holder.id });
     this.recordedWork.customers.push({ id, holder, author, madeAt: this.now });
@@ -78,7 +78,7 @@ export class SalesSimulation {
 
   async addProject(customer = this.pick('customers')) {
     if (!customer) return false;
-    const [author, status] = [this.holderOrOwner(customer), this.dice.pick(PROJECT_STATUSES)];
+    const [author, status] = [this.holderOrOwner(customer), this.random.pick(PROJECT_STATUSES)];
     await author.addProject(customer, { status });
     this.recordedWork.projects.push({ customer, author, status, madeAt: this.now });
   }
@@ -91,8 +91,8 @@ export class SalesSimulation {
   }
 
   outcome(customer, person) {
-    const result = this.dice.pick(RESULTS);
-    const lostReason = result === 'not_interested' ? this.dice.pick(REASONS) : undefined;
+    const result = this.random.pick(RESULTS);
+    const lostReason = result === 'not_interested' ? this.random.pick(REASONS) : undefined;
     if (lostReason) this.recordedWork.losses.push({ customer, person, reason: lostReason, at: this.now });
     return { result, lostReason, completedAt: iso(this.now) };
   }
@@ -103,8 +103,8 @@ export class SalesSimulation {
     const { person } = followUp.plans.at(-1);
     const body = this.outcome(customer, person);
     Object.assign(followUp, { status: 'done', doneAt: this.now, result: body.result });
-    if (this.dice.below(2)) {
-      const { id, plans } = this.notePlanned(this.dice.id(), customer, this.laterTime(), person);
+    if (this.random.below(2)) {
+      const { id, plans } = this.notePlanned(this.random.id(), customer, this.laterTime(), person);
       body.next = { id, dueAt: iso(plans[0].due), channel: 'call' };
     }
     await this.sendNowOrLater(customer, () => person.call('POST', `/follow-ups/${followUp.id}/complete`, body));
@@ -113,7 +113,7 @@ export class SalesSimulation {
   async completeAndUndo(followUp = this.pickPending()) {
     if (!followUp) return false;
     const { person } = followUp.plans.at(-1);
-    const successor = Object.assign(this.notePlanned(this.dice.id(), followUp.customer, this.laterTime(), person), {
+    const successor = Object.assign(this.notePlanned(this.random.id(), followUp.customer, this.laterTime(), person), {
       status: 'cancelled',
       takenBack: true,
     });
@@ -124,7 +124,7 @@ export class SalesSimulation {
 
   async logContact(customer = this.pick('customers')) {
     if (!customer) return false;
-    const body = { id: this.dice.id(), customerId: customer.id, channel: 'call', ...this.outcome(customer, customer.holder) };
+    const body = { id: this.random.id(), customerId: customer.id, channel: 'call', ...this.outcome(customer, customer.holder) };
     await customer.holder.call('POST', '/follow-ups/log', body);
   }
 
@@ -136,7 +136,7 @@ export class SalesSimulation {
 
   async move(followUp = this.pickPending()) {
     if (!followUp) return false;
-    this.noteReplanned(followUp, { due: this.laterTime() + this.dice.below(3) * DAY });
+    this.noteReplanned(followUp, { due: this.laterTime() + this.random.below(3) * DAY });
     const { due, person } = followUp.plans.at(-1);
     const body = { dueAt: iso(due), movedAt: iso(this.now) };
     await this.sendNowOrLater(followUp.customer, () => person.call('PATCH', `/follow-ups/${followUp.id}`, body));
@@ -149,7 +149,7 @@ export class SalesSimulation {
     await this.owner.call('PATCH', `/follow-ups/${followUp.id}`, { assignedUserId: person.id });
   }
 
-  someoneOtherThan = person => this.dice.pick(this.salespeople.filter(other => other !== person));
+  someoneOtherThan = person => this.random.pick(this.salespeople.filter(other => other !== person));
 
   async reassign(customer = this.pick('customers')) {
     if (!customer) return false;
@@ -158,7 +158,7 @@ export class SalesSimulation {
   }
 
   async handOver() {
-    const giver = this.dice.pick(this.salespeople);
+    const giver = this.random.pick(this.salespeople);
     const receiver = this.someoneOtherThan(giver);
     if (this.unsent.some(({ customer }) => customer.holder === giver)) return false;
     for (const customer of this.recordedWork.customers) if (customer.holder === giver) this.noteReassigned(customer, receiver);
@@ -166,11 +166,11 @@ export class SalesSimulation {
   }
 
   newTerms(quotation) {
-    const boxes = 1 + this.dice.below(40);
+    const boxes = 1 + this.random.below(40);
     Object.assign(quotation, {
       status: 'draft',
       rupees: boxes * RUPEES_A_BOX,
-      validUntil: daysAfter(dayOf(this.now), this.dice.below(12)),
+      validUntil: daysAfter(dayOf(this.now), this.random.below(12)),
     });
     return { validUntil: quotation.validUntil, lines: [{ productId: this.tile.id, boxes }] };
   }
@@ -193,11 +193,11 @@ export class SalesSimulation {
   async decide(quotation = this.pick('quotations', each => each.status === 'sent' && this.isValid(each))) {
     if (!quotation) return false;
     const { id, customer, author } = quotation;
-    const body = { status: this.dice.pick(['accepted', 'rejected']), decidedAt: iso(this.now) };
+    const body = { status: this.random.pick(['accepted', 'rejected']), decidedAt: iso(this.now) };
     quotation.status = body.status;
     if (body.status === 'accepted') quotation.acceptedAt = this.now;
     else {
-      body.lostReason = this.dice.pick(REASONS);
+      body.lostReason = this.random.pick(REASONS);
       this.recordedWork.losses.push({ customer, person: author, reason: body.lostReason, at: this.now });
     }
     await this.sendNowOrLater(customer, () => customer.holder.call('PATCH', `/quotations/${id}`, body));
@@ -205,13 +205,13 @@ export class SalesSimulation {
 
   async renewAndAccept(quotation = this.pick('quotations', each => each.status === 'sent' && !this.isValid(each))) {
     if (!quotation) return false;
-    const { id } = await quotation.customer.holder.item('POST', `/quotations/${quotation.id}/renew-and-accept`, { id: this.dice.id() });
+    const { id } = await quotation.customer.holder.item('POST', `/quotations/${quotation.id}/renew-and-accept`, { id: this.random.id() });
     Object.assign(quotation, { id, status: 'accepted', acceptedAt: this.now });
   }
 
   async revise(quotation = this.pick('quotations', ({ status }) => status === 'sent' || status === 'rejected')) {
     if (!quotation) return false;
-    const reviser = this.dice.pick([this.owner, quotation.customer.holder]);
+    const reviser = this.random.pick([this.owner, quotation.customer.holder]);
     quotation.id = (await reviser.item('POST', `/quotations/${quotation.id}/revise`)).id;
     await reviser.call('PATCH', `/quotations/${quotation.id}`, this.newTerms(quotation));
   }

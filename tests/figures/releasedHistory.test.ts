@@ -1,6 +1,6 @@
 // Release 0.1.0 wrote the fixture, from 1 to 8 January 2027. Each follow-up's purpose says what was done to it.
 import { releasedDatabase } from '../operations/releasedDatabase';
-import { PASSWORD } from '../support/Colleague';
+import { PASSWORD } from '../support/ApiUser';
 import { signInByApi } from '../support/openShop';
 import { startTestServer } from '../support/testServer';
 

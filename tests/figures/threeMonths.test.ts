@@ -1,6 +1,6 @@
 import { HOUR, withApi } from '../api/harness';
 import { hire, uniqueEmail } from '../support/openShop';
-import { seededDice } from '../support/seededRandom';
+import { seededRandom } from '../support/seededRandom';
 import { daysAfter, expectedDashboard, expectedReport, midnightOf } from './independentCount';
 import { SalesSimulation } from './SalesSimulation';
 
@@ -64,21 +64,21 @@ test.each(SEEDS)('three months of work agree with an independent count, and clos
   api.setTime(new Date(midnightOf(FIRST_DAY)).toISOString());
   const { owner, priya, rahul } = await api.openShop();
   const salespeople = [priya, rahul, await hire(owner, 'Kiran Das', uniqueEmail('kiran'))];
-  const dice = seededDice(seed);
-  const shop = new SalesSimulation(api, dice, { owner, salespeople, tile: await owner.addProduct() });
+  const random = seededRandom(seed);
+  const shop = new SalesSimulation(api, random, { owner, salespeople, tile: await owner.addProduct() });
   const atClosing = new Map();
 
   for (let today = FIRST_DAY; today <= LAST_DAY; today = daysAfter(today, 1)) {
     // Some days start before 05:30, when UTC is still on the day before.
-    api.setTime(new Date(midnightOf(today) + dice.below(15) * HOUR).toISOString());
+    api.setTime(new Date(midnightOf(today) + random.below(15) * HOUR).toISOString());
     await shop.sync();
-    for (let turn = 0; turn < 8; turn++) await shop.play(dice.pick(WORK));
+    for (let turn = 0; turn < 8; turn++) await shop.play(random.pick(WORK));
 
     // Offline work arrives within two days.
     const closed = MONTHS.filter(({ to }) => daysAfter(to, 2) <= today);
     const readClosed = () => Promise.all(closed.map(month => closedMonthFigures(owner, month)));
     const before = await readClosed();
-    for (let turn = 0; turn < 3; turn++) await shop.play(dice.pick(REARRANGING));
+    for (let turn = 0; turn < 3; turn++) await shop.play(random.pick(REARRANGING));
     expect(await readClosed()).toEqual(before);
     closed.forEach((month, index) => {
       if (!atClosing.has(month)) atClosing.set(month, before[index].fixed);

@@ -12,7 +12,7 @@ import { addDaysTo, statusOn } from '../../domain/quotationStatus';
 import { CONTACT_RESULTS, LOST_REASONS } from '../../domain/vocabulary';
 import { BUSINESS } from '../support/openShop';
 import { setPhoneZone } from '../support/phoneZone';
-import { seededDice } from '../support/seededRandom';
+import { seededRandom } from '../support/seededRandom';
 import { withShopServer } from '../sync/shopServer';
 import { TestDevice } from '../sync/TestDevice';
 
@@ -26,7 +26,7 @@ const seen = {};
 const count = name => void (seen[name] = (seen[name] ?? 0) + 1);
 
 async function workTheInquiries(seed) {
-  const dice = seededDice(seed);
+  const random = seededRandom(seed);
   const { owner, priya } = await backend.openShop();
   const product = await owner.addProduct();
   const customerIds = [(await priya.addCustomer()).id, (await priya.addCustomer({ name: 'Vikram Shah' })).id];
@@ -35,14 +35,14 @@ async function workTheInquiries(seed) {
   const records = () => device.localRecords;
   const now = () => new Date(device.now());
   const workOf = customerId => inquiryWorkOf(records(), customerId);
-  const oneIn = chances => dice.below(chances) === 0;
+  const oneIn = chances => random.below(chances) === 0;
 
   async function closeInquiry(customerId, result, links, contactId, lostReason) {
     const work = workToClose(records(), customerId, contactId);
     const proposed = result === 'ordered' ? proposedOrder(work, links) : undefined;
-    const accepted = proposed && oneIn(4) ? dice.pick(work.quotations) : proposed;
+    const accepted = proposed && oneIn(4) ? random.pick(work.quotations) : proposed;
     const items = closingActions(work, result, links, accepted).map(item => (oneIn(6) ? { ...item, ticked: !item.ticked } : item));
-    const body = { ...closeInquiryRequestFor(items, accepted, dice.id()), lostReason };
+    const body = { ...closeInquiryRequestFor(items, accepted, random.id()), lostReason };
     await device.save({ kind: 'customers', action: 'closeInquiry', id: customerId, body });
 
     const renews = accepted && statusOn(accepted, asDay(now())) === 'expired';
@@ -57,14 +57,14 @@ async function workTheInquiries(seed) {
 
   async function contact(route, origin) {
     const { id: customerId } = origin.customer;
-    const result = dice.pick([null, ...CONTACT_RESULTS, 'ordered']);
-    const choices = oneIn(4) ? { completesPlanned: dice.pick([null, true, false]), wantsNext: dice.pick([null, true, false]) } : {};
-    const form = { ...BLANK_CONTACT_FORM, result, lostReason: dice.pick(LOST_REASONS), ...choices };
+    const result = random.pick([null, ...CONTACT_RESULTS, 'ordered']);
+    const choices = oneIn(4) ? { completesPlanned: random.pick([null, true, false]), wantsNext: random.pick([null, true, false]) } : {};
+    const form = { ...BLANK_CONTACT_FORM, result, lostReason: random.pick(LOST_REASONS), ...choices };
     const before = workOf(customerId);
     const made = contactOf(form, origin, before, user.id, asDay(now()));
     const bookings = bookingsOf(pendingFollowUps(records().followUps), made.assignedUserId, new Set());
     const dueAt = made.wantsNext ? resolveDueTime(made.plan, { now: now(), hours: records().business, bookings }).at.toISOString() : null;
-    const writes = contactWrites(form, made, customerId, { completedAt: now().toISOString(), dueAt, newId: dice.id });
+    const writes = contactWrites(form, made, customerId, { completedAt: now().toISOString(), dueAt, newId: random.id });
     await device.save(...writes);
     count(route);
     if (made.planned) count('contact with one planned');
@@ -83,8 +83,8 @@ async function workTheInquiries(seed) {
   const actions = {
     async quote({ id }) {
       await device.reconnect();
-      const project = oneIn(3) ? await priya.addProject({ id }) : dice.pick([...workOf(id).projects, undefined]);
-      const validUntil = addDaysTo(asDay(now()), dice.below(4));
+      const project = oneIn(3) ? await priya.addProject({ id }) : random.pick([...workOf(id).projects, undefined]);
+      const validUntil = addDaysTo(asDay(now()), random.below(4));
       await priya.share(await priya.addQuotation({ id }, product, { projectId: project?.id, validUntil }));
       await device.sync();
     },
@@ -93,22 +93,27 @@ async function workTheInquiries(seed) {
       const plan = {
         dueAt: new Date(device.now() + 24 * HOUR_MS).toISOString(),
         channel: 'call',
-        assignedUserId: dice.pick([priya, user]).id,
+        assignedUserId: random.pick([priya, user]).id,
       };
       return device.create('followUps', { customerId, ...plan, ...links });
     },
-    done: customer => workOf(customer.id).pending.length && contact('done', { customer, followUp: dice.pick(workOf(customer.id).pending) }),
+    done: customer =>
+      workOf(customer.id).pending.length && contact('done', { customer, followUp: random.pick(workOf(customer.id).pending) }),
     log: customer => contact('log', { customer }),
     fromQuotation: customer =>
       workOf(customer.id).quotations.length &&
-      contact('from quotation', { customer, links: linksTo(dice.pick(workOf(customer.id).quotations)) }),
+      contact('from quotation', { customer, links: linksTo(random.pick(workOf(customer.id).quotations)) }),
     recordOrder: ({ id, hasUnrecordedOrder }) => hasUnrecordedOrder && closeInquiry(id, 'ordered', NO_LINKS),
     async onQuotationPage({ id }) {
-      const quotation = dice.pick(workOf(id).quotations);
+      const quotation = random.pick(workOf(id).quotations);
       if (!quotation) return;
       const hasEnded = statusOn(quotation, asDay(now())) === 'expired';
-      const decision = { action: 'patch', body: { status: dice.pick(['accepted', 'rejected']) } };
-      await device.save({ kind: 'quotations', id: quotation.id, ...(hasEnded ? { action: 'renew', body: { id: dice.id() } } : decision) });
+      const decision = { action: 'patch', body: { status: random.pick(['accepted', 'rejected']) } };
+      await device.save({
+        kind: 'quotations',
+        id: quotation.id,
+        ...(hasEnded ? { action: 'renew', body: { id: random.id() } } : decision),
+      });
       count(hasEnded ? 'renewal on its page' : 'decision on its page');
     },
     toggleConnection: () => (device.online ? (device.online = false) : device.reconnect()),
@@ -126,8 +131,8 @@ async function workTheInquiries(seed) {
   }
 
   for (let made = 0; made < ACTIONS_A_SEED; made++) {
-    device.clockErrorMs = backend.aheadMs += (1 + dice.below(12)) * HOUR_MS;
-    await actions[dice.pick([...Object.keys(actions), 'quote', 'log', 'done'])](records().customers.get(dice.pick(customerIds)));
+    device.clockErrorMs = backend.aheadMs += (1 + random.below(12)) * HOUR_MS;
+    await actions[random.pick([...Object.keys(actions), 'quote', 'log', 'done'])](records().customers.get(random.pick(customerIds)));
     expectOrdersInSight();
   }
 

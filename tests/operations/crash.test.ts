@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ApiRefusal } from '../support/Colleague';
-import { seededDice } from '../support/seededRandom';
+import { ApiRefusal } from '../support/ApiUser';
+import { seededRandom } from '../support/seededRandom';
 import { withServerProcess } from './withServerProcess';
 
 const ROUNDS = Number(process.env.CRASH_ROUNDS ?? 8);
@@ -37,7 +37,7 @@ test(
   `${ROUNDS} rounds of kill -9 under load lose no acknowledged write, and split no completion from its successor`,
   async () => {
     const { server, priya } = run;
-    const dice = seededDice(9);
+    const random = seededRandom(9);
     const chains = [];
     for (let made = 0; made < WRITERS; made++) chains.push(completionChain(priya, await priya.addFollowUp(await priya.addCustomer())));
 
@@ -46,7 +46,7 @@ test(
       await Promise.all(chains.map(({ send }) => send()));
       await Promise.all([
         ...chains.map(({ sendUntilKilled }) => sendUntilKilled()),
-        sleep(dice.below(80)).then(() => server.stop('SIGKILL')),
+        sleep(random.below(80)).then(() => server.stop('SIGKILL')),
       ]);
       await server.start();
 

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { findProgram } from '../../scripts/lib/findProgram';
-import { callApi } from '../support/Colleague';
+import { callApi } from '../support/ApiUser';
 import { signInByApi } from '../support/openShop';
 import { withServerProcess } from './withServerProcess';
 

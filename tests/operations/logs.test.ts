@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { callApi, PASSWORD } from '../support/Colleague';
+import { callApi, PASSWORD } from '../support/ApiUser';
 import { acceptLink } from '../support/openShop';
 import { withServerProcess } from './withServerProcess';
 

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { callApi } from '../support/Colleague';
+import { callApi } from '../support/ApiUser';
 import { signInByApi } from '../support/openShop';
 import { startServerProcess } from '../support/serverProcess';
 import { withServerProcess } from './withServerProcess';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { callApi } from '../support/Colleague';
+import { callApi } from '../support/ApiUser';
 import { withServerProcess } from './withServerProcess';
 
 const run = withServerProcess();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { Colleague } from '../support/Colleague';
+import { ApiUser } from '../support/ApiUser';
 import { signInByApi } from '../support/openShop';
 import { startServerProcess } from '../support/serverProcess';
 import { withServerProcess } from './withServerProcess';
@@ -12,7 +12,7 @@ beforeAll(async () => (second = await startServerProcess({ env: run.env })));
 afterAll(() => second.dispose());
 
 /** The same person, with the token that the first process issued. */
-const throughSecond = person => new Colleague(second.url, { user: person, accessToken: person.accessToken });
+const throughSecond = person => new ApiUser(second.url, { user: person, accessToken: person.accessToken });
 
 test('100 quotations saved at once get 100 consecutive numbers, and a device that syncs meanwhile misses none', async () => {
   const clients = [run.priya, throughSecond(run.priya)];

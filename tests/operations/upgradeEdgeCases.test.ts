@@ -1,5 +1,5 @@
 // The fixture was written by release 0.1.0. It holds what that release kept beside the records, which the sample showroom lacks.
-import { PASSWORD } from '../support/Colleague';
+import { PASSWORD } from '../support/ApiUser';
 import { signInByApi } from '../support/openShop';
 import { startTestServer } from '../support/testServer';
 import { releasedDatabase } from './releasedDatabase';

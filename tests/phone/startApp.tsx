@@ -3,7 +3,7 @@ import { act, cleanupAsync, configure, fireEvent, fireEventAsync, renderAsync, s
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import App from '../../App';
 import { acquireServices, type DeviceServices } from '../../services/deviceServices';
-import type { Colleague } from '../support/Colleague';
+import type { ApiUser } from '../support/ApiUser';
 import { openShop, type Shop } from '../support/openShop';
 import { setPhoneZoneToNoon } from '../support/phoneZone';
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';
@@ -46,7 +46,7 @@ export function runningServices(): DeviceServices {
 export const syncNow = (): Promise<void> => act(() => runningServices().syncNow());
 
 /** Launches the app on the phone as it stands. With a person, signs them in and waits for the tabs. */
-export async function startApp(person?: Colleague): Promise<void> {
+export async function startApp(person?: ApiUser): Promise<void> {
   AppState.currentState = 'active';
   phoneSystem.notifications.app = 'foreground';
   await renderAsync(<App />);

@@ -1,6 +1,6 @@
 // One seeded month in the life of a phone that two salespeople share.
 import { setPhoneZone } from '../support/phoneZone';
-import { seededDice } from '../support/seededRandom';
+import { seededRandom } from '../support/seededRandom';
 import { judge, type Hours, type Period, type Task } from './oracle';
 import { TestClock } from './TestClock';
 import { localRecordsOf, TestPhone } from './TestPhone';
@@ -15,7 +15,7 @@ const ZONES = ['Asia/Kolkata', 'America/New_York', 'America/Vancouver', 'Europe/
 const STARTS = ['2027-03-08T00:00:00Z', '2027-10-12T00:00:00Z', '2027-09-20T00:00:00Z'];
 
 export async function simulateMonth(seed: number) {
-  const { below, pick } = seededDice(seed);
+  const { below, pick } = seededRandom(seed);
   const clock = new TestClock(Date.parse(pick(STARTS)) + below(DAY));
   const end = clock.now() + 30 * DAY;
   const phone = new TestPhone(pick(['ios', 'android']), clock);

@@ -2,14 +2,14 @@
 import { randomUUID } from 'node:crypto';
 import type { SignInAnswer } from '../../domain/answers';
 import type { Business } from '../../domain/records';
-import { callApi, Colleague, PASSWORD } from './Colleague';
+import { callApi, ApiUser, PASSWORD } from './ApiUser';
 import type { ServerProcess } from './serverProcess';
 
 export interface Shop {
   business: Business;
-  owner: Colleague;
-  priya: Colleague;
-  rahul: Colleague;
+  owner: ApiUser;
+  priya: ApiUser;
+  rahul: ApiUser;
 }
 
 export const BUSINESS = {
@@ -25,19 +25,19 @@ export const BUSINESS = {
 export const uniqueEmail = (name: string): string => `${name}.${randomUUID().slice(0, 8)}@example.com`;
 
 /** Takes a link, or any output that ends in one. */
-export async function acceptLink(serverUrl: string, link: string, name: string, password = PASSWORD): Promise<Colleague> {
+export async function acceptLink(serverUrl: string, link: string, name: string, password = PASSWORD): Promise<ApiUser> {
   const token = link.split('token=').pop();
   const answer = await callApi<SignInAnswer>(`${serverUrl}/auth/accept-invite`, 'POST', { token, name, password });
-  return new Colleague(serverUrl, answer, password);
+  return new ApiUser(serverUrl, answer, password);
 }
 
-export async function hire(owner: Colleague, name: string, email: string, role = 'sales'): Promise<Colleague> {
+export async function hire(owner: ApiUser, name: string, email: string, role = 'sales'): Promise<ApiUser> {
   const { link } = await owner.call<{ link: string }>('POST', '/invites', { id: randomUUID(), email, role });
   return acceptLink(owner.serverUrl, link, name, owner.password);
 }
 
-export async function signInByApi(serverUrl: string, { email, password }: Pick<Colleague, 'email' | 'password'>): Promise<Colleague> {
-  return new Colleague(serverUrl, await callApi<SignInAnswer>(`${serverUrl}/auth/login`, 'POST', { email, password }), password);
+export async function signInByApi(serverUrl: string, { email, password }: Pick<ApiUser, 'email' | 'password'>): Promise<ApiUser> {
+  return new ApiUser(serverUrl, await callApi<SignInAnswer>(`${serverUrl}/auth/login`, 'POST', { email, password }), password);
 }
 
 export async function openShop(server: ServerProcess): Promise<Shop> {

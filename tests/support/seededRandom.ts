@@ -1,12 +1,12 @@
-export interface Dice {
+export interface Random {
   /** From 0 up to, but not including, `count`. */
   below(count: number): number;
   pick<Item>(items: readonly Item[]): Item;
   id(): string;
 }
 
-/** The same seed gives the same throws, on any machine (mulberry32). */
-export function seededDice(seed: number): Dice {
+/** The same seed gives the same numbers, on any machine (mulberry32). */
+export function seededRandom(seed: number): Random {
   let state = seed;
   const next = (): number => {
     state = (state + 0x6d2b79f5) | 0;

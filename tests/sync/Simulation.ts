@@ -2,14 +2,14 @@
 import type { LocalRecords } from '../../domain/LocalRecords';
 import type { Write } from '../../domain/writes';
 import { Refusal } from '../../utils/failures';
-import type { Colleague } from '../support/Colleague';
+import type { ApiUser } from '../support/ApiUser';
 import type { Shop } from '../support/openShop';
-import { seededDice, type Dice } from '../support/seededRandom';
+import { seededRandom, type Random } from '../support/seededRandom';
 import { uniqueValues, type Save } from './randomSaves';
 import { answered, lost, TestDevice, type Interference } from './TestDevice';
 
 export interface Participant {
-  person: Colleague;
+  person: ApiUser;
   device: TestDevice;
   isDeactivated?: boolean;
   /** A form that was opened on these records, in this run of the app, and is not saved yet. */
@@ -35,7 +35,7 @@ export function seeds(usualCount: number): number[] {
 }
 
 export class Simulation {
-  readonly dice: Dice;
+  readonly random: Random;
   readonly participants: Participant[] = [];
   readonly saved: SavedWrite[] = [];
   /** The idempotency keys of the writes that the server said yes to. */
@@ -50,18 +50,18 @@ export class Simulation {
     readonly seed: number,
     private readonly time = (): number => Date.now()
   ) {
-    const dice = seededDice(seed);
+    const random = seededRandom(seed);
     // Ids belong to one record on a whole server, and a server sees the same seed more than once.
     const salt = shop.business.id.slice(0, 8);
-    this.dice = { ...dice, id: () => dice.id().replace(/(?<=^.{24}).{8}/, salt) };
-    this.values = uniqueValues(this.dice);
+    this.random = { ...random, id: () => random.id().replace(/(?<=^.{24}).{8}/, salt) };
+    this.values = uniqueValues(this.random);
   }
 
-  async join(...people: Colleague[]): Promise<void> {
+  async join(...people: ApiUser[]): Promise<void> {
     for (const person of people) {
       const device = await TestDevice.of(person);
       device.time = this.time;
-      device.interfere = this.faultyNetwork(seededDice(this.seed * 10 + this.participants.length));
+      device.interfere = this.faultyNetwork(seededRandom(this.seed * 10 + this.participants.length));
       this.participants.push({ person, device });
     }
     this.isNetworkReliable = false;
@@ -78,7 +78,7 @@ export class Simulation {
     by.openForm = undefined;
     if (device.phase !== 'ready') return;
     const shown = openForm?.userData === device.userData ? openForm.shown : device.localRecords;
-    const writes = this.dice.pick(saves)({ ...this.values, dice: this.dice, localRecords: shown, now: device.now() });
+    const writes = this.random.pick(saves)({ ...this.values, random: this.random, localRecords: shown, now: device.now() });
     if (!writes) return;
     const { queue } = device.userData;
     try {
@@ -96,18 +96,18 @@ export class Simulation {
   }
 
   async disrupt(participant: Participant): Promise<void> {
-    const { dice } = this;
+    const { random } = this;
     const { device } = participant;
-    await dice.pick([
+    await random.pick([
       () => (device.online = !device.online),
       () => (device.online = !device.online),
-      () => (device.operationsUntilKill = dice.below(14)),
-      () => (device.operationsUntilKill = dice.below(40)),
+      () => (device.operationsUntilKill = random.below(14)),
+      () => (device.operationsUntilKill = random.below(40)),
       () => device.launch(),
-      () => (device.clockErrorMs = (dice.below(7) - 3) * DAY),
-      () => this.repeats.length && dice.pick(this.repeats)(),
+      () => (device.clockErrorMs = (random.below(7) - 3) * DAY),
+      () => this.repeats.length && random.pick(this.repeats)(),
       () => device.userData && device.needsAttention[0] && device.whileAlive(device.refusedWriteActions.retry(device.needsAttention[0])),
-      () => !dice.below(3) && device.whileAlive(device.services.session.signOut()).then(() => this.recover(participant)),
+      () => !random.below(3) && device.whileAlive(device.services.session.signOut()).then(() => this.recover(participant)),
     ])();
   }
 
@@ -147,7 +147,7 @@ export class Simulation {
     }
   }
 
-  private faultyNetwork(dice: Dice): Interference {
+  private faultyNetwork(random: Random): Interference {
     return async (call, plainSend) => {
       const key = call.headers['idempotency-key'];
       const send = async (headers?: Record<string, string>): Promise<Response> => {
@@ -160,7 +160,7 @@ export class Simulation {
         for (const { idempotencyKey } of inBulk) this.acceptedKeys.add(idempotencyKey);
         return new Response(text, response);
       };
-      const roll = this.isNetworkReliable ? 100 : dice.below(100);
+      const roll = this.isNetworkReliable ? 100 : random.below(100);
       if (roll < 6) return lost();
       if (roll < 14) return send().then(lost);
       if (roll < 18) return (await Promise.all([send(), send()]))[1];

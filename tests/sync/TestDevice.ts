@@ -7,8 +7,8 @@ import type { DeviceAdapters, BrowserTabMessage, Tokens } from '../../services/D
 import { RefusedWriteActions } from '../../services/queue/RefusedWriteActions';
 import { partitionQueue, type RefusedWrite } from '../../services/queue/partitionQueue';
 import type { UserData } from '../../services/session/UserData';
-import type { Colleague } from '../support/Colleague';
-import { seededDice } from '../support/seededRandom';
+import type { ApiUser } from '../support/ApiUser';
+import { seededRandom } from '../support/seededRandom';
 import { AndroidStorage, MB } from './AndroidStorage';
 
 export interface SeenCall {
@@ -53,12 +53,12 @@ export class TestDevice {
   /** Timers fire only when a test says so. */
   readonly timers = new Set<{ delayMs: number; call: () => void }>();
   readonly listeners: { connectivity?: (connected: boolean) => void; foreground?: (inFront: boolean) => void } = {};
-  private readonly delays = seededDice(1);
+  private readonly delays = seededRandom(1);
   private appRun = { isOver: true, end: () => undefined as void, ended: Promise.resolve() };
 
   constructor(readonly stored = new DeviceStorage()) {}
 
-  static async of(person: Colleague, stored?: DeviceStorage): Promise<TestDevice> {
+  static async of(person: ApiUser, stored?: DeviceStorage): Promise<TestDevice> {
     const device = new TestDevice(stored);
     await device.launch();
     await device.signIn(person);
@@ -128,7 +128,7 @@ export class TestDevice {
     for (const end = Date.now() + GIVE_UP_MS; !holds(); await nextTurn()) if (Date.now() > end) throw new Error(`Never held: ${holds}`);
   }
 
-  async signIn({ serverUrl, email, password }: Colleague): Promise<void> {
+  async signIn({ serverUrl, email, password }: ApiUser): Promise<void> {
     await this.services.session.signIn(serverUrl, { email, password });
     await this.sync();
   }

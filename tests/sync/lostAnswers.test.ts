@@ -1,6 +1,6 @@
 // What needs a connection is tapped again after its answer was lost.
 import { randomUUID } from 'node:crypto';
-import { PASSWORD } from '../support/Colleague';
+import { PASSWORD } from '../support/ApiUser';
 import { signInByApi, uniqueEmail } from '../support/openShop';
 import { withShopServer } from './shopServer';
 import { lost, TestDevice } from './TestDevice';

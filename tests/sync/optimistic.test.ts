@@ -39,16 +39,16 @@ test.each(seeds(8))('seed %i: what a device shows offline is what the server the
   backend.now = () => time;
   const shop = await backend.openShop();
   const simulation = new Simulation(shop, seed);
-  const { dice } = simulation;
-  const [product, customer] = [await shop.owner.addProduct({ id: dice.id() }), await shop.priya.addCustomer({ id: dice.id() })];
-  const project = await shop.priya.addProject(customer, { id: dice.id() });
-  await shop.priya.share(await shop.priya.addQuotation(customer, product, { id: dice.id(), projectId: project.id }));
-  const rejected = await shop.priya.share(await shop.priya.addQuotation(customer, product, { id: dice.id() }));
+  const { random } = simulation;
+  const [product, customer] = [await shop.owner.addProduct({ id: random.id() }), await shop.priya.addCustomer({ id: random.id() })];
+  const project = await shop.priya.addProject(customer, { id: random.id() });
+  await shop.priya.share(await shop.priya.addQuotation(customer, product, { id: random.id(), projectId: project.id }));
+  const rejected = await shop.priya.share(await shop.priya.addQuotation(customer, product, { id: random.id() }));
   const participant = { person: shop.owner, device: await TestDevice.of(shop.owner) };
   const { device } = participant;
   device.time = () => time;
   await shop.priya.call('PATCH', `/quotations/${rejected.id}`, { status: 'rejected' });
-  await shop.priya.call('POST', `/quotations/${rejected.id}/revise`, { id: dice.id() });
+  await shop.priya.call('POST', `/quotations/${rejected.id}/revise`, { id: random.id() });
   await device.sync();
 
   let [roundsCompared, eventsCompared] = [0, 0];
@@ -57,7 +57,7 @@ test.each(seeds(8))('seed %i: what a device shows offline is what the server the
     const [newestEntry] = await shop.owner.list('/activities');
     for (let save = 0; save < 8; save++) {
       time += 1_000;
-      await simulation.save(participant, dice.below(3) ? FOLLOW_UP_SAVES : OTHER_SAVES);
+      await simulation.save(participant, random.below(3) ? FOLLOW_UP_SAVES : OTHER_SAVES);
     }
     const { localRecords: shown, events, ...inputs } = device.userData.view.getState();
     expect(comparable(optimisticView(inputs, null).localRecords)).toEqual(comparable(shown));

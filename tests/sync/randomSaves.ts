@@ -5,10 +5,10 @@ import type { LocalRecords } from '../../domain/LocalRecords';
 import { statusOn } from '../../domain/quotationStatus';
 import { CHANNELS, CONTACT_RESULTS, PROJECT_STATUSES } from '../../domain/vocabulary';
 import type { Write } from '../../domain/writes';
-import type { Dice } from '../support/seededRandom';
+import type { Random } from '../support/seededRandom';
 
 export interface SaveInputs {
-  dice: Dice;
+  random: Random;
   localRecords: LocalRecords;
   now: number;
   /** Gives text, or a due time, that no other save has, by which this one can be traced. */
@@ -19,8 +19,8 @@ export interface SaveInputs {
 /** Gives nothing when the device shows nothing to do it to. */
 export type Save = (inputs: SaveInputs) => Write[] | undefined;
 
-const oneOf = <Item>(dice: Dice, table: { all: readonly Item[] }, fits = (_item: Item) => true): Item | undefined =>
-  dice.pick(table.all.filter(fits).sort((a, b) => (a.id < b.id ? -1 : 1)));
+const oneOf = <Item>(random: Random, table: { all: readonly Item[] }, fits = (_item: Item) => true): Item | undefined =>
+  random.pick(table.all.filter(fits).sort((a, b) => (a.id < b.id ? -1 : 1)));
 
 const on =
   (
@@ -29,7 +29,7 @@ const on =
     write: (record, inputs: SaveInputs) => object | undefined
   ): Save =>
   inputs => {
-    const record = oneOf(inputs.dice, inputs.localRecords[kind], each => fits(each, inputs.localRecords, inputs.now));
+    const record = oneOf(inputs.random, inputs.localRecords[kind], each => fits(each, inputs.localRecords, inputs.now));
     const made = record && write(record, inputs);
     const seen = made?.action === 'patch' && { body: { ...made.body, updatedAt: record.updatedAt } };
     return made && [{ kind, id: record.id, ...made, ...seen }];
@@ -39,33 +39,33 @@ const any = () => true;
 const is = (status: string) => record => record.status === status;
 const isValid = (quotation, _localRecords, now: number) => statusOn(quotation, asDay(new Date(now))) === 'sent';
 const byOwner = (_record, { me }: LocalRecords) => me.role === 'owner';
-const create = (kind: string, { dice }: SaveInputs, body: object) => ({ kind, action: 'create', id: dice.id(), body });
+const create = (kind: string, { random }: SaveInputs, body: object) => ({ kind, action: 'create', id: random.id(), body });
 const patch = (body: object) => ({ action: 'patch', body });
 const remove = () => ({ action: 'delete' });
-const plan = ({ dice, dueAt, text }: SaveInputs) => ({ dueAt: dueAt(), channel: dice.pick(CHANNELS), purpose: text() });
+const plan = ({ random, dueAt, text }: SaveInputs) => ({ dueAt: dueAt(), channel: random.pick(CHANNELS), purpose: text() });
 
 const completion = (inputs: SaveInputs) => ({
-  result: inputs.dice.pick([...CONTACT_RESULTS, 'no_answer', null]),
+  result: inputs.random.pick([...CONTACT_RESULTS, 'no_answer', null]),
   outcome: inputs.text(),
   completedAt: new Date(inputs.now).toISOString(),
-  next: inputs.dice.below(3) ? { id: inputs.dice.id(), ...plan(inputs) } : undefined,
+  next: inputs.random.below(3) ? { id: inputs.random.id(), ...plan(inputs) } : undefined,
 });
 
-const linksOf = (customerId: string, { dice, localRecords }: SaveInputs) => ({
+const linksOf = (customerId: string, { random, localRecords }: SaveInputs) => ({
   customerId,
-  projectId: dice.below(2) ? oneOf(dice, localRecords.projects, each => each.customerId === customerId)?.id : undefined,
+  projectId: random.below(2) ? oneOf(random, localRecords.projects, each => each.customerId === customerId)?.id : undefined,
 });
 
-const activePerson = ({ dice, localRecords }: SaveInputs): string =>
-  dice.pick([...localRecords.staff.values()].filter(({ active }) => active).sort((a, b) => (a.name < b.name ? -1 : 1))).id;
+const activePerson = ({ random, localRecords }: SaveInputs): string =>
+  random.pick([...localRecords.staff.values()].filter(({ active }) => active).sort((a, b) => (a.name < b.name ? -1 : 1))).id;
 
-function linesOf({ dice, localRecords, text }: SaveInputs) {
-  const product = oneOf(dice, localRecords.products, each => each.active);
+function linesOf({ random, localRecords, text }: SaveInputs) {
+  const product = oneOf(random, localRecords.products, each => each.active);
   return product && [{ productId: product.id, areaLabel: text(), areaSqm: '20', rate: product.rate, rateBasis: product.rateBasis }];
 }
 
 const SCHEDULE = on('customers', any, ({ id }, inputs) => {
-  const quotationId = oneOf(inputs.dice, inputs.localRecords.quotations, each => each.customerId === id)?.id;
+  const quotationId = oneOf(inputs.random, inputs.localRecords.quotations, each => each.customerId === id)?.id;
   return create('followUps', inputs, { ...(quotationId ? { customerId: id, quotationId } : linksOf(id, inputs)), ...plan(inputs) });
 });
 const COMPLETE = on('followUps', is('pending'), (_followUp, inputs) => ({ action: 'complete', body: completion(inputs) }));
@@ -101,11 +101,11 @@ export const FOLLOW_UP_SAVES: Save[] = [
 ];
 
 // Few enough numbers that two devices sometimes enter the same one.
-const phone = (dice: Dice): string => `98450 000${10 + dice.below(25)}`;
+const phone = (random: Random): string => `98450 000${10 + random.below(25)}`;
 
 const WALK_IN: Save = inputs => {
   const assignedUserId = inputs.localRecords.me.role === 'owner' ? activePerson(inputs) : undefined;
-  const customer = create('customers', inputs, { name: inputs.text(), phone: phone(inputs.dice), notes: inputs.text(), assignedUserId });
+  const customer = create('customers', inputs, { name: inputs.text(), phone: phone(inputs.random), notes: inputs.text(), assignedUserId });
   return [customer, create('followUps', inputs, { customerId: customer.id, ...plan(inputs) })];
 };
 
@@ -115,12 +115,12 @@ export const OTHER_SAVES: Save[] = [
   on('customers', any, (_customer, inputs) => patch({ name: inputs.text() })),
   on('customers', any, (_customer, inputs) => patch({ notes: inputs.text() })),
   on('customers', any, ({ archived }, inputs) =>
-    patch({ name: inputs.text(), ...(inputs.dice.below(2) ? { archived: !archived } : { phone: phone(inputs.dice) }) })
+    patch({ name: inputs.text(), ...(inputs.random.below(2) ? { archived: !archived } : { phone: phone(inputs.random) }) })
   ),
   on(
     'customers',
     ({ hasQuotations }) => !hasQuotations,
-    (_customer, { dice }) => (dice.below(2) ? remove() : undefined)
+    (_customer, { random }) => (random.below(2) ? remove() : undefined)
   ),
   on('customers', any, ({ id }, inputs) =>
     create('projects', inputs, {
@@ -134,35 +134,35 @@ export const OTHER_SAVES: Save[] = [
       areas: [{ label: 'Hall', surface: 'floor', lengthM: '4', widthM: '5' }],
     })
   ),
-  on('projects', any, (_project, { dice, text }) =>
-    dice.pick([patch({ status: dice.pick(PROJECT_STATUSES) }), patch({ siteAddress: text() }), remove()])
+  on('projects', any, (_project, { random, text }) =>
+    random.pick([patch({ status: random.pick(PROJECT_STATUSES) }), patch({ siteAddress: text() }), remove()])
   ),
   on('customers', any, ({ id }, inputs) => {
     const lines = linesOf(inputs);
     return lines && create('quotations', inputs, { ...linksOf(id, inputs), lines, validUntil: '2199-01-01' });
   }),
   on('quotations', is('draft'), (_draft, inputs) => {
-    const { dice } = inputs;
-    return dice.pick([patch({ discountPercent: String(dice.below(30)) }), patch({ lines: linesOf(inputs) ?? [] }), remove()]);
+    const { random } = inputs;
+    return random.pick([patch({ discountPercent: String(random.below(30)) }), patch({ lines: linesOf(inputs) ?? [] }), remove()]);
   }),
-  on('quotations', isValid, (_quotation, { dice }) => patch({ status: dice.pick(['accepted', 'rejected']) })),
-  on('quotations', is('sent'), ({ id, customerId }, { dice }) => ({
+  on('quotations', isValid, (_quotation, { random }) => patch({ status: random.pick(['accepted', 'rejected']) })),
+  on('quotations', is('sent'), ({ id, customerId }, { random }) => ({
     kind: 'customers',
     id: customerId,
     action: 'closeInquiry',
-    body: dice.below(2) ? { accept: { quotationId: id, renewedId: dice.id() } } : { rejectQuotationIds: [id], lostReason: 'price' },
+    body: random.below(2) ? { accept: { quotationId: id, renewedId: random.id() } } : { rejectQuotationIds: [id], lostReason: 'price' },
   })),
-  on('products', byOwner, (_product, { dice }) => (dice.below(3) ? remove() : patch({ rate: String(500 + dice.below(900)) }))),
+  on('products', byOwner, (_product, { random }) => (random.below(3) ? remove() : patch({ rate: String(500 + random.below(900)) }))),
 ];
 
 const HOUR = 3_600_000;
 
 /** Hands out values that no other save has. */
-export function uniqueValues(dice: Dice): Pick<SaveInputs, 'text' | 'dueAt'> {
+export function uniqueValues(random: Random): Pick<SaveInputs, 'text' | 'dueAt'> {
   let count = 0;
   const thisHour = Math.floor(Date.now() / HOUR) * HOUR;
   return {
     text: () => `typed ${++count}.`,
-    dueAt: () => new Date(thisHour + (dice.below(120) - 48) * HOUR + ++count * 1000).toISOString(),
+    dueAt: () => new Date(thisHour + (random.below(120) - 48) * HOUR + ++count * 1000).toISOString(),
   };
 }

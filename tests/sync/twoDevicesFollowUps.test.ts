@@ -23,17 +23,17 @@ test.each(seeds(8))(
     const shop = await backend.openShop();
     const { owner, priya } = shop;
     const simulation = new Simulation(shop, seed);
-    const { dice } = simulation;
+    const { random } = simulation;
     // Few records, so that the two devices often work on the same one.
     for (const name of ['Anita Rao', 'Vikram Shah'])
-      await priya.addFollowUp(await priya.addCustomer({ id: dice.id(), name }), { id: dice.id() });
+      await priya.addFollowUp(await priya.addCustomer({ id: random.id(), name }), { id: random.id() });
     await simulation.join(owner, seed % 2 ? priya : owner);
 
     for (let round = 0; round < ROUNDS; round++) {
-      const participant = dice.pick(simulation.participants);
+      const participant = random.pick(simulation.participants);
       await simulation.recover(participant);
-      if (!dice.below(5)) participant.device.online = !participant.device.online;
-      if (dice.below(8)) await simulation.save(participant, FOLLOW_UP_SAVES);
+      if (!random.below(5)) participant.device.online = !participant.device.online;
+      if (random.below(8)) await simulation.save(participant, FOLLOW_UP_SAVES);
       else await simulation.disrupt(participant);
       for (const look of [() => undefined, () => participant.device.sync()]) {
         await look();

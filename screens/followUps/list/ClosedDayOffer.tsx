@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { Column, Row } from '../../../components/Stack';
 import { asDay } from '../../../domain/days';
 import { useFollowUpsOnClosedDays } from '../../../hooks/followUps/useFollowUpsOnClosedDays';
@@ -19,7 +19,7 @@ export function ClosedDayOffer(): ReactElement | null {
   const count = followUps.length;
   return (
     <Column gap="xs">
-      <Notice tone="warning" icon="event-busy" message={t('closedDay.message', { count, day: showDay(day) })} />
+      <Banner tone="warning" icon="event-busy" message={t('closedDay.message', { count, day: showDay(day) })} />
       <Row wrap>
         <ActionButton small grow variant="outlined" label={t('closedDay.keep')} onPress={() => leave(day)} />
         <ActionButton

@@ -1,7 +1,7 @@
 import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { RecordList } from '../../../components/RecordList';
 import { Column } from '../../../components/Stack';
 import { useLatestCallback } from '../../../components/useLatestCallback';
@@ -60,7 +60,7 @@ export const FollowUpRows = memo(function FollowUpRows({
         <ReminderPermissionBanner />
         <NoNextStepLink staffId={staffId} />
         {count > 0 && (
-          <Notice icon="history" message={t('moveAll.message', { count })} action={{ label: t('moveAll.action'), onPress: moveAll }} />
+          <Banner icon="history" message={t('moveAll.message', { count })} action={{ label: t('moveAll.action'), onPress: moveAll }} />
         )}
       </Column>
     ),

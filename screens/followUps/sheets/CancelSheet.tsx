@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
 import { TextField } from '../../../components/TextField';
@@ -30,7 +30,7 @@ export function CancelSheet({ followUp, customer, onClose }: FollowUpWithCustome
         </Row>
       }
     >
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       <TextField multiline label={t('cancelling.reason')} {...text('reason')} />
     </BottomSheet>
   );

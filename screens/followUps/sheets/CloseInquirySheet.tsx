@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Column, Row } from '../../../components/Stack';
 import { orderableQuotations, unquotedProjects } from '../../../domain/followUps/closingActions';
@@ -42,7 +42,7 @@ export function CloseInquirySheet({ onClose: close, ...question }: CloseInquiryQ
       onClose={onClose}
       footer={
         <>
-          <Notice tone="danger" message={failure} />
+          <Banner tone="danger" message={failure} />
           <Row wrap>
             <ActionButton grow variant="outlined" label={t('closeInquiry.notNow')} onPress={onClose} />
             <ActionButton
@@ -81,7 +81,7 @@ export function CloseInquirySheet({ onClose: close, ...question }: CloseInquiryQ
           ))}
         </Column>
       )}
-      {consequences.length > 0 && <Notice tone="muted" message={consequences.join(' ')} />}
+      {consequences.length > 0 && <Banner tone="muted" message={consequences.join(' ')} />}
     </BottomSheet>
   );
 }

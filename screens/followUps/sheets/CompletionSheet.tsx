@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Column } from '../../../components/Stack';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -50,7 +50,7 @@ export function CompletionSheet({ onClose, ...origin }: ContactOrigin & { onClos
       showsEnd={showsDetails}
       footer={
         <>
-          <Notice tone="danger" message={failure} />
+          <Banner tone="danger" message={failure} />
           {wantsNext ? (
             <PlanSummary
               channel={plan.channel}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { TextField } from '../../../components/TextField';
 import { completionsOf, namedCompletion } from '../../../domain/followUps/transitions';
@@ -34,7 +34,7 @@ export function CorrectNoteSheet({ followUpId: id, completedAt, note, onClose }:
       onClose={leave}
       footer={<ActionButton label={t('common:save')} disabled={hasErrors} onPress={submit} />}
     >
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       <TextField multiline autoFocus label={t('completion.note')} hint={t('timeline.correctHint')} {...text('outcome')} />
     </BottomSheet>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Panel } from '../../../components/Panel';
 import { Column, Row } from '../../../components/Stack';
@@ -57,7 +57,7 @@ export function DetailSheet({ followUp, customer, onClose }: FollowUpWithCustome
       }
     >
       {!!purpose && <AppText variant="strong">{purpose}</AppText>}
-      <Notice icon="forward-to-inbox" message={ownerNote} />
+      <Banner icon="forward-to-inbox" message={ownerNote} />
       {(!!customer.notes || !!customer.lastContactAt) && (
         <Panel>
           <RecentContacts customer={customer} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
 import { asDay } from '../../../domain/days';
@@ -70,7 +70,7 @@ export function MoveManySheet({ followUps, proposedDay, onMoved, onClose }: Move
       onClose={onClose}
       footer={
         <>
-          <Notice tone="danger" message={failure} />
+          <Banner tone="danger" message={failure} />
           <AppText variant="strong" color={moves.length ? 'text' : 'danger'} role={moves.length ? undefined : 'alert'} aria-live="polite">
             {spanOf(moves) ?? t('when.noSlot')}
           </AppText>
@@ -83,7 +83,7 @@ export function MoveManySheet({ followUps, proposedDay, onMoved, onClose }: Move
         </>
       }
     >
-      <Notice tone="warning" icon="groups" message={useWhoseText(followUps)} />
+      <Banner tone="warning" icon="groups" message={useWhoseText(followUps)} />
       <MoveChoices choices={choices} />
       <AppText variant="label" color="muted">
         {t('moving.orChoose')}

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { resolveDueTime, DAYS_AHEAD, type ResolvedDueTime, type DueTimeChoice } from '../../../domain/followUps/proposals';
 import { futureDueAt, timeRemarks, useDueTime, useCalendar } from '../../../hooks/followUps/useDueTime';
@@ -51,7 +51,7 @@ export function MoveSheet({ followUp, customer, onClose }: FollowUpWithCustomer 
       onClose={onClose}
       footer={
         <>
-          <Notice
+          <Banner
             tone="danger"
             message={failure}
             action={isFinished ? { label: t('scheduling.anew'), onPress: scheduleAnew } : undefined}

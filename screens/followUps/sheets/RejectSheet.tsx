@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { Row } from '../../../components/Stack';
 import type { Quotation } from '../../../domain/records';
@@ -45,7 +45,7 @@ export function RejectSheet({ quotation, onAnswer, onClose }: RejectSheetProps):
         </Row>
       }
     >
-      <Notice tone="danger" message={failure} />
+      <Banner tone="danger" message={failure} />
       <LostReasonChips value={lostReason} onChange={setLostReason} />
     </BottomSheet>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { BottomSheet } from '../../../components/overlays/BottomSheet';
 import { useAssigneeText, useLinksText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useScheduleForm, type ScheduleOrigin } from '../../../hooks/followUps/useScheduleForm';
@@ -34,8 +34,8 @@ export function ScheduleSheet({ onClose, ...origin }: ScheduleOrigin & { onClose
       showsEnd={showsDetails && !editing}
       footer={
         <>
-          <Notice tone="danger" message={failure} />
-          {isFinished && <Notice tone="warning" message={t('scheduling.finished')} />}
+          <Banner tone="danger" message={failure} />
+          {isFinished && <Banner tone="warning" message={t('scheduling.finished')} />}
           <PlanSummary
             channel={channel}
             dueTime={dueTime}
@@ -47,7 +47,7 @@ export function ScheduleSheet({ onClose, ...origin }: ScheduleOrigin & { onClose
       }
     >
       {existing && (
-        <Notice
+        <Banner
           icon="event-repeat"
           message={t('scheduling.existing', { what: joinWithDots(withWholeTimes(planText(existing)), existing.purpose, existingFor) })}
           action={isRefused ? undefined : { label: t('scheduling.moveExisting'), onPress: moveExisting }}

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { Panel, Section } from '../../../components/Panel';
 import { Spinner } from '../../../components/RemoteStatus';
 import { Column } from '../../../components/Stack';
@@ -39,7 +39,7 @@ export function CustomerTimeline({ customerId }: { customerId: string }): ReactE
 
   return (
     <Section title={t('timeline.title')} action={isFetching && <Spinner />}>
-      {isPartial && <Notice tone="muted" icon="cloud-off" message={t('timeline.partial')} />}
+      {isPartial && <Banner tone="muted" icon="cloud-off" message={t('timeline.partial')} />}
       <Panel>
         {items.length ? (
           <Column gap="md" role="list" aria-label={t('timeline.title')}>

@@ -3,7 +3,7 @@ import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { Page } from '../../../components/Page';
 import { RecordList } from '../../../components/RecordList';
 import { Row } from '../../../components/Stack';
@@ -77,7 +77,7 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
 
   const footer = (
     <>
-      <Notice tone="danger" message={failure ?? form.formState.errors.customerId?.message} />
+      <Banner tone="danger" message={failure ?? form.formState.errors.customerId?.message} />
       <DraftTotals control={control} lines={lines} totalOnly />
       <Row wrap>
         <ActionButton grow variant="tonal" icon="add" label={t('editor.addLine')} onPress={addLine} />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormSwitch, FormText } from '../../../components/forms/FormFields';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { Panel } from '../../../components/Panel';
 import { Column, Row } from '../../../components/Stack';
 import { asDay } from '../../../domain/days';
@@ -14,7 +14,7 @@ import { useToday } from '../../../hooks/app/useClock';
 import { fieldNames } from '../../../locales/en/validation';
 import { SPACE } from '../../../utils/designTokens';
 import { asTyped } from '../../../utils/typedFields';
-import { TaxRateNotice } from '../TaxRateNotice';
+import { TaxRateBanner } from '../TaxRateBanner';
 import { draftForm, type DraftForm } from './draftForm';
 import { DraftTotals } from './DraftTotals';
 
@@ -33,7 +33,7 @@ export function DraftTerms({ form, lines, isRevision }: { form: DraftForm; lines
           <FormText fill control={control} name="taxPercent" label={t('editor.tax')} inputMode="decimal" placeholder="0" />
         </Row>
         {isRevision && !!taxPercent && (
-          <TaxRateNotice taxPercent={taxPercent} onChange={current => setValue('taxPercent', asTyped(current), { shouldDirty: true })} />
+          <TaxRateBanner taxPercent={taxPercent} onChange={current => setValue('taxPercent', asTyped(current), { shouldDirty: true })} />
         )}
         <DraftTotals control={control} lines={lines} />
       </Panel>
@@ -47,7 +47,7 @@ export function DraftTerms({ form, lines, isRevision }: { form: DraftForm; lines
             onChange={day => validUntil.onChange(asDay(day))}
           />
         </Row>
-        <Notice tone="warning" message={fieldState.error?.message ?? (validUntil.value < today ? t('preview.obstacle.past_date') : null)} />
+        <Banner tone="warning" message={fieldState.error?.message ?? (validUntil.value < today ? t('preview.obstacle.past_date') : null)} />
         <FormSwitch control={control} name="hideImages" label={fieldNames.hideImages} hint={t('editor.hideImagesHint')} />
         <FormSwitch control={control} name="hideNames" label={fieldNames.hideNames} hint={t('editor.hideNamesHint')} />
       </Panel>

@@ -12,7 +12,7 @@ import type { QuotationStatus } from '../../../domain/vocabulary';
 import { fieldNames } from '../../../locales/en/validation';
 import { showDate } from '../../../utils/displayFormats';
 import { QuotationPills } from '../QuotationPills';
-import { TaxRateNotice } from '../TaxRateNotice';
+import { TaxRateBanner } from '../TaxRateBanner';
 import type { QuotationActions } from '../../../hooks/quotations/useQuotationActions';
 
 interface QuotationControlsProps {
@@ -42,7 +42,7 @@ export function QuotationControls({ quotation, status, total, actions }: Quotati
           </AppText>
         )}
       </Column>
-      {isEditable(status) && !!parentId && <TaxRateNotice taxPercent={taxPercent} onChange={actions.setTaxPercent} />}
+      {isEditable(status) && !!parentId && <TaxRateBanner taxPercent={taxPercent} onChange={actions.setTaxPercent} />}
       {status === 'expired' && (
         <ActionButton small variant="tonal" icon="check" label={t('preview.renew')} onPress={() => actions.decide('accepted')} />
       )}

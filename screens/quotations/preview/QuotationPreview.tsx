@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
 import { IconButton } from '../../../components/IconButton';
-import { Notice } from '../../../components/Notice';
+import { Banner } from '../../../components/Banner';
 import { Page } from '../../../components/Page';
 import { Section } from '../../../components/Panel';
 import { RecordList } from '../../../components/RecordList';
@@ -55,8 +55,8 @@ export function QuotationPreview({ quotation, sources }: { quotation: Quotation;
 
   const footer = (
     <>
-      <Notice tone="danger" message={actions.failure} />
-      <Notice tone={isDraft ? 'warning' : 'muted'} message={obstacle && t(`preview.obstacle.${obstacle}`)} />
+      <Banner tone="danger" message={actions.failure} />
+      <Banner tone={isDraft ? 'warning' : 'muted'} message={obstacle && t(`preview.obstacle.${obstacle}`)} />
       <Row wrap>
         {isDraft && (
           <ActionButton

@@ -1,5 +1,5 @@
 import type { Locator, Page, Response } from '@playwright/test';
-import type { Colleague } from '../../support/Colleague';
+import type { ApiUser } from '../../support/ApiUser';
 import { goOffline, goOnline, openTab, signIn } from '../support/device';
 import { expect } from '../support/fixtures';
 import { comeToFront } from '../sync/syncSteps';
@@ -27,7 +27,7 @@ export async function openCustomer(page: Page, name: string): Promise<void> {
   await heading(page, name).waitFor();
 }
 
-export async function startAddingCustomer(page: Page, person: Colleague): Promise<void> {
+export async function startAddingCustomer(page: Page, person: ApiUser): Promise<void> {
   await signIn(page, person);
   await openTab(page, 'Customers');
   await button(page, 'Add customer').click();

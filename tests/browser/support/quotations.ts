@@ -2,7 +2,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { Product } from '../../../domain/records';
-import type { Colleague } from '../../support/Colleague';
+import type { ApiUser } from '../../support/ApiUser';
 import { openTab } from './device';
 
 export interface PrintedPdf {
@@ -22,7 +22,7 @@ export const button = (within: Page | Locator, name: string | RegExp): Locator =
 export const shown = (page: Page, text: string | RegExp): Locator =>
   page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden=true] *)'));
 
-export async function addPicturedProduct(owner: Colleague, fields = {}): Promise<Product> {
+export async function addPicturedProduct(owner: ApiUser, fields = {}): Promise<Product> {
   const picture = await sharp({ create: { width: 600, height: 600, channels: 3, background: '#c9b79c' } })
     .png()
     .toBuffer();

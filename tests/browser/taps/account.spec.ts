@@ -1,4 +1,4 @@
-import { PASSWORD } from '../../support/Colleague';
+import { PASSWORD } from '../../support/ApiUser';
 import { uniqueEmail } from '../../support/openShop';
 import { button, fill, row } from '../catalogue/catalogueSteps';
 import { signIn, tab } from '../support/device';

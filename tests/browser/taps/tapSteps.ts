@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { Colleague } from '../../support/Colleague';
+import type { ApiUser } from '../../support/ApiUser';
 import type { Shop } from '../../support/openShop';
 import { shopTime } from '../support/device';
 
@@ -8,7 +8,7 @@ export const question = (page: Page): Locator => page.getByRole('alertdialog');
 export const radio = (page: Page, name: string | RegExp): Locator => page.getByRole('radio', { name, exact: true });
 
 /** A customer for each name, with a call in five days. Their phones are the same in every shop. */
-export async function withCalls(person: Colleague, names: string[], fields = {}) {
+export async function withCalls(person: ApiUser, names: string[], fields = {}) {
   const calls = [];
   for (const [n, name] of names.entries()) {
     const customer = await person.addCustomer({ name, phone: `98450 000${name.charCodeAt(0)}` });

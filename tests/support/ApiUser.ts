@@ -35,7 +35,7 @@ export async function callApi<Answer>(url: string, method: string, body?: object
 
 let phonesUsed = 0;
 
-export class Colleague {
+export class ApiUser {
   readonly id: string;
   readonly name: string;
   readonly email: string;

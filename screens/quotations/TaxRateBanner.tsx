@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
+import { Banner } from '../../components/Banner';
 import { useLocalRecords } from '../../hooks/records/useLocalRecords';
 
 /** A revision starts with the earlier version's tax rate, which may no longer be the business's. */
-export function TaxRateNotice({
+export function TaxRateBanner({
   taxPercent,
   onChange,
 }: {
@@ -15,7 +15,7 @@ export function TaxRateNotice({
   const current = useLocalRecords(localRecords => localRecords.business.taxPercent);
   if (Number(current) === Number(taxPercent)) return null;
   return (
-    <Notice
+    <Banner
       tone="warning"
       message={t('taxRate.differs', { taxPercent, current })}
       action={{ label: t('taxRate.use', { current }), onPress: () => onChange(current) }}

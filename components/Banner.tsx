@@ -16,7 +16,7 @@ const ICONS: Record<Tone, IconName> = {
   muted: 'info-outline',
 };
 
-interface NoticeProps {
+interface BannerProps {
   /** Nothing is drawn without one. */
   message: string | null | undefined;
   tone?: Tone;
@@ -25,7 +25,7 @@ interface NoticeProps {
 }
 
 /** A tinted banner for a lasting state or a failed save. */
-export function Notice({ message, tone = 'primary', icon = ICONS[tone], action }: NoticeProps): ReactElement | null {
+export function Banner({ message, tone = 'primary', icon = ICONS[tone], action }: BannerProps): ReactElement | null {
   const tints = useTints();
   useAnnouncement(tone === 'danger' && message);
   if (!message) return null;
