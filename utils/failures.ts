@@ -3,8 +3,6 @@ import { Refusal } from '../domain/Refusal';
 import { RuleError } from '../domain/RuleError';
 import { failureText } from '../locales/en/failures';
 
-export { Refusal };
-
 /** No answer came: offline, timed out, or something other than our server replied. */
 export class Unreachable extends Error {
   constructor(cause?: unknown, message = failureText.unreachable) {

@@ -1,8 +1,9 @@
 import type { SyncAnswer } from '../../domain/answers';
 import { LIMITS } from '../../domain/limits';
 import { RECORD_KINDS } from '../../domain/records';
+import { Refusal } from '../../domain/Refusal';
 import type { Clock } from '../../utils/Clock';
-import { Refusal, Unreachable } from '../../utils/failures';
+import { Unreachable } from '../../utils/failures';
 import type { Changes } from '../RecordCache';
 import type { SyncPosition } from '../storage/RecordShards';
 import { LONG_TIMEOUT_MS, withQuery, type RequestFunction } from './callServer';

@@ -1,5 +1,6 @@
+import { Refusal } from '../../domain/Refusal';
 import { failureText } from '../../locales/en/failures';
-import { Refusal, Unreachable } from '../../utils/failures';
+import { Unreachable } from '../../utils/failures';
 import { newId } from '../../utils/newId';
 import type { ServerCall } from './callServer';
 

@@ -1,7 +1,8 @@
 import { serverErrorSchema } from '../../domain/answers';
+import { Refusal } from '../../domain/Refusal';
 import { failureText } from '../../locales/en/failures';
 import type { Clock } from '../../utils/Clock';
-import { Refusal, Unreachable } from '../../utils/failures';
+import { Unreachable } from '../../utils/failures';
 
 export type HttpMethod = 'GET' | 'POST' | 'PATCH' | 'DELETE';
 export type QueryValues = Record<string, string | number | boolean | null | undefined>;

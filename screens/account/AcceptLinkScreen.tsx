@@ -5,8 +5,9 @@ import { Platform } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
 import { RemoteStatus } from '../../components/RemoteStatus';
 import { appLinkFor, type AccountLink } from '../../domain/accountLinks';
+import { Refusal } from '../../domain/Refusal';
 import { useLinkDetails } from '../../hooks/account/useLinkDetails';
-import { failureMessage, Refusal } from '../../utils/failures';
+import { failureMessage } from '../../utils/failures';
 import { AcceptLinkForm } from './AcceptLinkForm';
 import { SignedOutPage } from './SignedOutPage';
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FormPage } from '../../components/FormPage';
 import { FormText } from '../../components/forms/FormFields';
 import type { Customer } from '../../domain/records';
+import { Refusal } from '../../domain/Refusal';
 import { useAppNavigation, useScreenParams } from '../../hooks/app/useAppNavigation';
 import { useFirstFollowUp } from '../../hooks/followUps/useFirstFollowUp';
 import { useFormSubmit } from '../../hooks/forms/useFormSubmit';
@@ -14,7 +15,6 @@ import { useLocalRecords, useLocalRecordsReader } from '../../hooks/records/useL
 import { useSave } from '../../hooks/records/useUserData';
 import { fieldNames } from '../../locales/en/validation';
 import { confirm } from '../../stores/feedback';
-import { Refusal } from '../../utils/failures';
 import { formPatch } from '../../utils/formPatch';
 import { newId } from '../../utils/newId';
 import { FirstFollowUpField } from '../followUps/FirstFollowUpField';

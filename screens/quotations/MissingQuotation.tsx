@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { RemoteStatus } from '../../components/RemoteStatus';
-import { Refusal } from '../../utils/failures';
+import { Refusal } from '../../domain/Refusal';
 
 /** Stands in for a quotation that is still on its way, cannot be fetched, or is gone. */
 export function MissingQuotation({ isFetching, error }: { isFetching?: boolean; error?: unknown }): ReactElement {

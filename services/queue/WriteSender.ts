@@ -1,6 +1,7 @@
+import { Refusal } from '../../domain/Refusal';
 import { idsMadeBy, idsNeededBy } from '../../domain/writes';
 import type { RequestFunction } from '../../repositories/api/callServer';
-import { Refusal, Unreachable } from '../../utils/failures';
+import { Unreachable } from '../../utils/failures';
 import { isAuthFailure } from '../session/AuthorizedClient';
 import { noticesOfAnswer, notDeletedNotice, substitutionNotices } from '../notices/writeNotices';
 import type { NoticeStore } from '../notices/NoticeStore';

@@ -1,7 +1,8 @@
 import type { SignInAnswer } from '../../domain/answers';
+import { Refusal } from '../../domain/Refusal';
 import { callServer, type RequestFunction, type ServerCall } from '../../repositories/api/callServer';
 import { appLog } from '../../utils/appLog';
-import { Refusal, StorageFailure, Unreachable } from '../../utils/failures';
+import { StorageFailure, Unreachable } from '../../utils/failures';
 import type { DeviceAdapters, Tokens } from '../DeviceAdapters';
 
 export type SignOutReason = 'signedOut' | 'accessRemoved';

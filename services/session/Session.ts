@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import type { SignInAnswer } from '../../domain/answers';
+import { Refusal } from '../../domain/Refusal';
 import type { AcceptInviteRequest, LinkDetails, SignInRequest } from '../../domain/requests/accountRequests';
 import type { BusinessCreate } from '../../domain/requests/businessRequests';
 import { callServer } from '../../repositories/api/callServer';
 import { IdempotencyKeys } from '../../repositories/api/IdempotencyKeys';
 import { NamespacedStorage } from '../../repositories/storage/NamespacedStorage';
 import { appLog } from '../../utils/appLog';
-import { Refusal, StorageFailure } from '../../utils/failures';
+import { StorageFailure } from '../../utils/failures';
 import { parseStored } from '../../utils/parseStored';
 import { serialRunner } from '../../utils/serialRunner';
 import type { DeviceAdapters } from '../DeviceAdapters';

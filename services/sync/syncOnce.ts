@@ -1,9 +1,9 @@
 import type { LocalRecords } from '../../domain/LocalRecords';
 import { RECORD_KINDS } from '../../domain/records';
+import { Refusal } from '../../domain/Refusal';
 import type { ChangeFetcher } from '../../repositories/api/ChangeFetcher';
 import type { RecordCache } from '../../repositories/RecordCache';
 import type { ResponseCache } from '../../repositories/ResponseCache';
-import { Refusal } from '../../utils/failures';
 import { colleagueNotices } from '../notices/colleagueNotices';
 import { currentNotice } from '../notices/currentNotice';
 import type { NoticeStore } from '../notices/NoticeStore';

@@ -1,7 +1,7 @@
 // Several devices run the real sync code against the real server while faults strike at random.
 import type { LocalRecords } from '../../domain/LocalRecords';
+import { Refusal } from '../../domain/Refusal';
 import type { Write } from '../../domain/writes';
-import { Refusal } from '../../utils/failures';
 import type { ApiUser } from '../support/ApiUser';
 import type { Shop } from '../support/openShop';
 import { seededRandom, type Random } from '../support/seededRandom';
