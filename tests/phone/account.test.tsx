@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Platform, RefreshControl, Share } from 'react-native';
 import { appLinkFor, readAccountLink } from '../../domain/accountLinks';
@@ -185,10 +185,12 @@ test('pulling the dashboard refreshes its tiles and its chart', async () => {
   await priya.call('PATCH', `/quotations/${sent.id}`, { status: 'accepted' });
   await priya.addCustomer();
 
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  // The hidden tabs have theirs too.
+  const pull = () => within(screen.getByTestId('tab-scene')).UNSAFE_getByType(RefreshControl);
+  fireEvent(pull(), 'refresh');
   await screen.findByRole('button', { name: '₹16,992.00 Accepted value' });
   await screen.findByRole('button', { name: '1 Open inquiries' });
-  await waitFor(() => expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false));
+  await waitFor(() => expect(pull().props.refreshing).toBe(false));
 
   // The chart starts timers that outlive it.
   jest.useFakeTimers();
