@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ACTION_CLEARANCE, SPACE } from '../utils/designTokens';
 import { ClosingGapContext, SlidingCell } from './internal/SlidingCell';
 import { useClosingGap } from './internal/useClosingGap';
+import { useCommittedValue } from './internal/useCommittedValue';
 import { useIncrementalRows } from './internal/useIncrementalRows';
 import { usePullToRefresh } from './internal/usePullToRefresh';
 import { useLatestCallback } from './useLatestCallback';
@@ -27,7 +28,9 @@ const STAY_AT_OFFSET = { disabled: true };
 const DRAW_DISTANCE = 250;
 
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactElement {
-  const { items: all, onEndReached, renderRow, header, footer, empty, onRefresh, listKey, ...rest } = props;
+  const { items: latestItems, listKey: latestKey, onEndReached, renderRow, header, footer, empty, onRefresh, ...rest } = props;
+  // FlashList changes its own state while rendering, so rows from a low-priority redraw that React abandons would crash it.
+  const [all, listKey] = [useCommittedValue(latestItems), useCommittedValue(latestKey)];
   const [items, extend] = useIncrementalRows(all, listKey, !!onEndReached);
   const gap = useClosingGap(items, listKey);
   const list = useRef<FlashListRef<Item>>(null);

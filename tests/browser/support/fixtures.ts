@@ -14,7 +14,7 @@ interface TestFixtures {
   shop: Shop;
   /** Another phone, with its own storage. */
   newDevice: (options?: BrowserContextOptions) => Promise<Page>;
-  /** Uncaught errors and content security policy violations, on any device. One left here fails the test. */
+  /** Uncaught errors, crashed screens and content security policy violations, on any device. One left here fails the test. */
   pageErrors: string[];
   /** Holds back a test that could run into the showroom's midnight, so that "today" is one day throughout. */
   withinOneDay: void;
@@ -25,7 +25,7 @@ function prepare(context: BrowserContext, errors: string[]): BrowserContext {
   context.on('weberror', thrown => errors.push(thrown.error().stack ?? thrown.error().message));
   context.on(
     'console',
-    message => message.type() === 'error' && /Content Security Policy/.test(message.text()) && errors.push(message.text())
+    message => message.type() === 'error' && /^\w*Error: |Content Security Policy/.test(message.text()) && errors.push(message.text())
   );
   return context;
 }
