@@ -47,7 +47,7 @@ async function seeItInTheApp(baseURL: string, { priya }: Shop): Promise<void> {
     page.on('response', answer => answer.ok() || troubles.push(`${answer.status()} ${answer.url()}`));
     await signIn(page, priya);
     await openTab(page, 'Quotations');
-    await page.getByText('Q-0001').first().waitFor();
+    await page.getByRole('button', { name: /^Q-0001/ }).waitFor();
     expect(await page.evaluate(async () => [...(await document.fonts.ready)].map(font => font.status))).toEqual(['loaded']);
     expect(troubles.filter(trouble => !trouble.startsWith('30'))).toEqual([]);
   } finally {
