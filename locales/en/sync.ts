@@ -43,7 +43,7 @@ export const sync = {
     },
     adjusted: {
       product_restored: 'Your work for {{subject}} was saved. A product in it had been deleted, and came back as inactive.',
-      link_dropped: 'Your work for {{subject}} was saved without its link to a project or quotation that had been deleted.',
+      link_dropped: 'Your work for {{subject}} was saved without its link to a project or quotation that is no longer there.',
       assigned_to_other: 'Your work for {{subject}} was saved. It went to {{name}}, because the person you chose could no longer take it.',
     },
     neverScheduled: {

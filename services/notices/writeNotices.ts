@@ -48,6 +48,8 @@ export function noticesOfAnswer(entry: QueuedWrite, answer: AnyWriteAnswer): Syn
 export const notDeletedNotice = (entry: QueuedWrite): SyncNotice =>
   noticeOf(entry, { about: 'notDeleted', kind: entry.write.kind === 'projects' ? 'projects' : 'customers' });
 
+export const linkDroppedNotice = (entry: QueuedWrite): SyncNotice => noticeOf(entry, { about: 'adjusted', remark: 'link_dropped' });
+
 /** A cancellation has nothing to report: the follow-up is not there, as the user wished. */
 export function substitutionNotices(entry: QueuedWrite): SyncNotice[] {
   const { action } = entry.write;

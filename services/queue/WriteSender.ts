@@ -1,15 +1,16 @@
 import { Refusal } from '../../domain/Refusal';
-import { idsMadeBy, idsNeededBy } from '../../domain/writes';
+import { idsMadeBy, idsNeededBy, type Write } from '../../domain/writes';
 import type { RequestFunction } from '../../repositories/api/callServer';
 import { Unreachable } from '../../utils/failures';
 import { isAuthFailure } from '../session/AuthorizedClient';
-import { noticesOfAnswer, notDeletedNotice, substitutionNotices } from '../notices/writeNotices';
+import type { SyncNotice } from '../notices/SyncNotice';
+import { linkDroppedNotice, noticesOfAnswer, notDeletedNotice, substitutionNotices } from '../notices/writeNotices';
 import type { NoticeStore } from '../notices/NoticeStore';
 import { resolvedByLaterSaves } from './obsoleteRefusals';
 import type { RecordVersionTracker } from './RecordVersionTracker';
 import { callFor, type AnyWriteAnswer, type QueuedWrite } from './QueuedWrite';
 import { partitionQueue } from './partitionQueue';
-import { substituteWrite } from './substituteWrite';
+import { substituteWrite, withoutQuotationLink } from './substituteWrite';
 import type { WriteQueue } from './WriteQueue';
 import { nextBulkWrites } from './bulkWrites';
 
@@ -127,12 +128,20 @@ export class WriteSender {
       if (code === 'has_quotations') this.notices.add([notDeletedNotice(entry)]);
       return code === 'has_quotations' || status === 404;
     }
-    // The substitute goes under the same key, so after a lost answer the original finds its key taken.
-    const write = (status === 404 || code === 'key_reused') && substituteWrite(entry);
-    const answer = write && (await this.attempt({ ...entry, write }));
-    if (!answer || answer instanceof Refusal) return false;
-    this.notices.add(substitutionNotices(entry));
-    return true;
+    // A substitute goes under the same key, so after a lost answer the original finds its key taken.
+    if (status !== 404 && code !== 'key_reused') return false;
+    const substitute = substituteWrite(entry);
+    const alternatives: [Write | undefined, SyncNotice[]][] = [
+      [withoutQuotationLink(entry.write), [linkDroppedNotice(entry)]],
+      [substitute, substitutionNotices(entry)],
+      [substitute && withoutQuotationLink(substitute), [...substitutionNotices(entry), linkDroppedNotice(entry)]],
+    ];
+    for (const [write, notices] of alternatives) {
+      if (!write || (await this.attempt({ ...entry, write })) instanceof Refusal) continue;
+      this.notices.add(notices);
+      return true;
+    }
+    return false;
   }
 
   private attempt(entry: QueuedWrite): Promise<AnyWriteAnswer | Refusal> {

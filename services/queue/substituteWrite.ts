@@ -1,3 +1,4 @@
+import { fieldsOf, withBody } from '../../domain/writeFields';
 import type { Write } from '../../domain/writes';
 import type { QueuedWrite } from './QueuedWrite';
 
@@ -18,4 +19,9 @@ export function substituteWrite({ write, followUp, customer }: QueuedWrite): Wri
     };
   }
   return previousId && (write.action === 'patch' || write.action === 'cancel') ? { ...write, id: previousId } : undefined;
+}
+
+/** The write without its link to a quotation that the server never made, as when a renewal turned out not to be needed. */
+export function withoutQuotationLink(write: Write): Write | undefined {
+  return write.kind === 'followUps' && fieldsOf(write).quotationId ? withBody(write, { quotationId: undefined }) : undefined;
 }

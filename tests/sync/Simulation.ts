@@ -28,10 +28,10 @@ export interface SavedWrite {
 
 const DAY = 86_400_000;
 
-/** `SEEDS=500` runs more, and `SEED=17` runs one. */
+/** `SEEDS=500` runs more, from `FIRST_SEED`, and `SEED=17` runs one. */
 export function seeds(usualCount: number): number[] {
   if (process.env.SEED) return [Number(process.env.SEED)];
-  return Array.from({ length: Number(process.env.SEEDS ?? usualCount) }, (_none, index) => index + 1);
+  return Array.from({ length: Number(process.env.SEEDS ?? usualCount) }, (_none, index) => index + Number(process.env.FIRST_SEED ?? 1));
 }
 
 export class Simulation {

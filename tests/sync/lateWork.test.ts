@@ -1,4 +1,5 @@
 // Work that reaches the server after the world has moved on is judged by when it was done, and stored if it can be.
+import { randomUUID } from 'node:crypto';
 import { asDay } from '../../domain/days';
 import { BUSINESS } from '../support/openShop';
 import { setPhoneZone } from '../support/phoneZone';
@@ -71,6 +72,15 @@ test('a follow-up outlives its deleted project', async () => {
 
   expect(device.localRecords.followUps.get(id)).toMatchObject({ status: 'pending', projectId: null });
   expect(device.notices).toMatchObject([{ remark: 'link_dropped', subject: 'Anita Rao' }]);
+});
+
+test('a follow-up outlives a quotation that the server never made', async () => {
+  const { device, customer, priya } = await priyaWithCustomer();
+  const id = await device.create('followUps', { customerId: customer.id, quotationId: randomUUID(), dueAt: inAnHour(), channel: 'call' });
+  await device.sync();
+
+  expect(await priya.item('GET', `/follow-ups/${id}`)).toMatchObject({ status: 'pending', quotationId: null });
+  expect([device.needsAttention, device.notices]).toMatchObject([[], [{ remark: 'link_dropped', subject: 'Anita Rao' }]]);
 });
 
 test('a walk-in for someone since deactivated goes to the owner, with its follow-up', async () => {

@@ -103,12 +103,13 @@ function wereEditsKept({ saved, acceptedKeys }: Simulation, person: Participant[
 }
 
 /** Whether the reason that the notice gives for storing the work differently came about. */
-function hadCauseToAdjust({ saved }: Simulation, { id, remark, assigneeId }): boolean {
+function hadCauseToAdjust({ saved }: Simulation, { id, remark, assigneeId }, log: Activity[]): boolean {
   const asked = saved.find(({ key }) => key && id.startsWith(key))?.write;
   const deletedIds = (...kinds: string[]): string[] =>
     saved.flatMap(({ write }) => (write.action === 'delete' && kinds.includes(write.kind) ? write.id : []));
   if (remark === 'product_restored') return deletedIds('products').some(productId => !asked || JSON.stringify(asked).includes(productId));
-  if (remark === 'link_dropped') return deletedIds('projects', 'quotations').length > 0;
+  const wasNeverMade = quotationId => !!quotationId && !log.some(({ entityId }) => entityId === quotationId);
+  if (remark === 'link_dropped') return wasNeverMade(asked?.body.quotationId) || deletedIds('projects', 'quotations').length > 0;
   return !!assigneeId && assigneeId !== asked?.body.assignedUserId;
 }
 
@@ -123,7 +124,7 @@ export async function expectTrueNotices(simulation: Simulation): Promise<void> {
       if (notice.about === 'assigned')
         return !notice.recordId || (followUp ?? records.customers[notice.recordId])?.assignedUserId === person.id;
       if (notice.about === 'notDeleted') return !!records[notice.kind][notice.recordId];
-      if (notice.about === 'adjusted') return hadCauseToAdjust(simulation, notice);
+      if (notice.about === 'adjusted') return hadCauseToAdjust(simulation, notice, log);
       if (notice.about === 'conflict') {
         const record = records[notice.kind][notice.recordId];
         return !record || wereEditsKept(simulation, person, record);
