@@ -4,7 +4,7 @@ import { runningServices, setConnected, startApp, withServer } from '../../../te
 
 const backend = withServer();
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
 const sharesReach = count => waitFor(() => expect(pdfOutput.shared).toHaveLength(count));
 
 async function openDraft() {
