@@ -1,3 +1,4 @@
+import { followUpsOf, projectsOf, quotationsOf } from './followUps/customerRecords';
 import type { RecordTables } from './LocalRecords';
 import { RECORD_KINDS, type RecordKind, type RecordTypes } from './records';
 import { RecordTable } from './RecordTable';
@@ -12,8 +13,11 @@ export const recordTablesOf = (tableOf: (kind: RecordKind) => RecordTable<AnyRec
 
 export const noRecords = (): RecordTables => recordTablesOf(() => RecordTable.of([]));
 
-// One save asks about one customer, which a scan answers far sooner than an index can be built.
-const SCANS_BEFORE_INDEXING = 20;
+const RECORDS_OF: { [Kind in OwnedKind]: (table: RecordTable<RecordTypes[Kind]>, customerId: string) => RecordTypes[Kind][] } = {
+  projects: projectsOf,
+  quotations: quotationsOf,
+  followUps: followUpsOf,
+};
 
 /** Edits a set of records without touching it. A table is copied only when it is read whole after a change, so the rest keep their identity. */
 export class RecordEditor {
@@ -21,7 +25,6 @@ export class RecordEditor {
   readonly edits = new Map<RecordKind, Map<string, AnyRecord | undefined>>();
   private readonly copies = new Map<RecordKind, RecordTable<AnyRecord>>();
   private readonly idsByCustomer = new Map<RecordKind, Map<string, Set<string>>>();
-  private scansLeft = SCANS_BEFORE_INDEXING;
 
   constructor(readonly original: RecordTables) {}
 
@@ -56,21 +59,18 @@ export class RecordEditor {
   }
 
   ofCustomer<Kind extends OwnedKind>(kind: Kind, customerId: string): RecordTypes[Kind][] {
-    return [...this.idsOfCustomer(kind, customerId)].flatMap(id => this.get(kind, id) ?? []);
+    const original = RECORDS_OF[kind](this.original[kind] as RecordTable<RecordTypes[Kind]>, customerId);
+    const ids = new Set([...original.map(({ id }) => id), ...(this.editedIdsByCustomer(kind).get(customerId) ?? [])]);
+    return [...ids].flatMap(id => this.get(kind, id) ?? []);
   }
 
-  private idsOfCustomer(kind: OwnedKind, customerId: string): Iterable<string> {
+  private editedIdsByCustomer(kind: OwnedKind): Map<string, Set<string>> {
     const known = this.idsByCustomer.get(kind);
-    if (known) return known.get(customerId) ?? [];
+    if (known) return known;
     const index = new Map<string, Set<string>>();
-    const isScan = this.scansLeft-- > 0;
-    const note = (record?: AnyRecord): void => {
-      if (record && (!isScan || (record as RecordTypes[OwnedKind]).customerId === customerId)) addTo(index, record);
-    };
-    this.original[kind].all.forEach(note);
-    this.edits.get(kind)?.forEach(note);
-    if (!isScan) this.idsByCustomer.set(kind, index);
-    return index.get(customerId) ?? [];
+    this.edits.get(kind)?.forEach(record => record && addTo(index, record));
+    this.idsByCustomer.set(kind, index);
+    return index;
   }
 
   private edit(kind: RecordKind, id: string, record: AnyRecord | undefined): void {
