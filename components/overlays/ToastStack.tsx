@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../contexts/appearance';
@@ -13,7 +13,7 @@ const WITH_ACTION_MS = 8_000;
 const MS_PER_CHARACTER = 70;
 const OVER_ANY_LAYER = 1_000;
 
-function ToastBar({ id, message, action }: ToastRequest & { id: number }): ReactElement {
+const ToastBar = memo(function ToastBar({ id, message, action }: ToastRequest & { id: number }): ReactElement {
   const styles = useStyles();
   useEffect(() => {
     // iOS has no live regions.
@@ -39,7 +39,7 @@ function ToastBar({ id, message, action }: ToastRequest & { id: number }): React
       )}
     </Row>
   );
-}
+});
 
 /** Clear of the screen's main action, or at the top while a sheet is open. */
 export function ToastStack({ atTop }: { atTop: boolean }): ReactElement {

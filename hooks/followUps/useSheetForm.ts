@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import {
-  useForm,
+  createFormControl,
   useWatch,
   type DefaultValues,
   type FieldValues,
   type FormState,
   type Path,
   type PathValue,
-  type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import type { FormMethods } from '../forms/useFormSubmit';
 import { useSavedForms } from '../records/useUserData';
 
 export interface TextBinding {
@@ -20,7 +20,7 @@ export interface TextBinding {
 }
 
 export interface SheetForm<Values extends FieldValues> {
-  form: UseFormReturn<Values>;
+  form: FormMethods<Values>;
   values: Values;
   change: (changed: Partial<Values>) => void;
   /** Props for a TextField. A `lenient` one, which is wrong until it is complete, is first checked on saving. */
@@ -31,11 +31,15 @@ export interface SheetForm<Values extends FieldValues> {
 }
 
 /** By field. `formState.errors` would redraw the sheet at each check and on saving, also when nothing is wrong. */
-function useErrorMessages<Values extends FieldValues>({ subscribe }: UseFormReturn<Values>): Partial<Record<string, string>> {
+function useErrorMessages<Values extends FieldValues>({ subscribe }: FormMethods<Values>): Partial<Record<string, string>> {
   const [messages, setMessages] = useState('{}');
   useEffect(() => {
-    const callback = ({ errors = {} }: Partial<FormState<Values>>): void =>
-      setMessages(JSON.stringify(Object.fromEntries(Object.entries(errors).map(([name, error]) => [name, error?.message]))));
+    let latest = '{}';
+    const callback = ({ errors = {} }: Partial<FormState<Values>>): void => {
+      const found = JSON.stringify(Object.fromEntries(Object.entries(errors).map(([name, error]) => [name, error?.message])));
+      // React may run a component once more even for a state that is set to what it was.
+      if (found !== latest) setMessages((latest = found));
+    };
     return subscribe({ formState: { errors: true }, callback });
   }, [subscribe]);
   return JSON.parse(messages);
@@ -57,12 +61,12 @@ export function useSheetForm<Values extends FieldValues>(
   persist?: PersistOptions<Values>
 ): SheetForm<Values> {
   const savedForms = useSavedForms();
-  const [defaultValues] = useState(() => {
+  // `useForm` would draw the whole sheet a second time before its first paint, to report that it is ready.
+  const [form] = useState(() => {
     const stored = { ...initial, ...(persist && savedForms.read<Partial<Values>>(persist.key)) };
-    return persist?.restore?.(stored) ?? stored;
+    const resolver = zodResolver(texts as z.ZodType<Values, Values>, undefined, { raw: true });
+    return createFormControl<Values>({ resolver, defaultValues: (persist?.restore?.(stored) ?? stored) as DefaultValues<Values> });
   });
-  const resolver = zodResolver(texts as z.ZodType<Values, Values>, undefined, { raw: true });
-  const form = useForm<Values>({ resolver, defaultValues: defaultValues as DefaultValues<Values> });
   const { control, setValue, trigger } = form;
   const values = useWatch({ control }) as Values;
   const errors = useErrorMessages(form);

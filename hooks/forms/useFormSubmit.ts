@@ -1,10 +1,13 @@
-import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldPath, FieldValues, FormState, UseFormReturn } from 'react-hook-form';
 import { fieldProblems } from '../../utils/failures';
 import { useLocalAction, type AsyncAction } from './useAsyncAction';
 
+/** What `useForm` and `createFormControl` both give. */
+export type FormMethods<Values extends FieldValues, Output = Values> = Omit<UseFormReturn<Values, unknown, Output>, 'formState'>;
+
 /** Validates, then saves. A failure goes beside the fields that it names, or else into `failure`; nothing typed is cleared. */
 export function useFormSubmit<Values extends FieldValues, Output>(
-  form: UseFormReturn<Values, unknown, Output>,
+  form: FormMethods<Values, Output> & { formState?: FormState<Values> },
   save: (values: Output) => Promise<unknown>
 ): Omit<AsyncAction, 'run'> & { submit: () => Promise<void> } {
   const { run, failure } = useLocalAction();
@@ -23,7 +26,7 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     failure,
     // A getter, because react-hook-form redraws a form only for the state that it has read.
     get busy() {
-      return form.formState.isSubmitting;
+      return !!form.formState?.isSubmitting;
     },
   };
 }

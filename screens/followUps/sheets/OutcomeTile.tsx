@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon, type IconName } from '../../../components/Icon';
@@ -20,12 +19,12 @@ const NARROWEST_TILE = 88;
 
 interface OutcomeTileProps {
   result: ContactResult;
+  label: string;
   chosen: boolean;
   onPress: (result: ContactResult) => void;
 }
 
-export const OutcomeTile = memo(function OutcomeTile({ result, chosen, onPress }: OutcomeTileProps): ReactElement {
-  const label = useTranslation().t(`result.${result}`);
+export const OutcomeTile = memo(function OutcomeTile({ result, label, chosen, onPress }: OutcomeTileProps): ReactElement {
   const styles = useStyles();
   const [icon, tone] = LOOKS[result];
   // Large text gets two to a line.

@@ -13,12 +13,12 @@ interface OutcomeTilesProps {
 }
 
 export function OutcomeTiles({ value, onChange }: OutcomeTilesProps): ReactElement {
-  const { t } = useTranslation('followUps');
+  const { t } = useTranslation(['followUps', 'common']);
   const toggle = useLatestCallback((result: ContactResult) => onChange(result === value ? null : result));
   return (
     <Row wrap role="radiogroup" aria-label={t('completion.outcome')} style={styles.tiles}>
       {CONTACT_RESULTS.map(result => (
-        <OutcomeTile key={result} result={result} chosen={result === value} onPress={toggle} />
+        <OutcomeTile key={result} result={result} label={t(`common:result.${result}`)} chosen={result === value} onPress={toggle} />
       ))}
     </Row>
   );
