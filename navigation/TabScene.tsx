@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { HiddenView } from '../components/internal/HiddenView';
 
 interface TabSceneProps {
@@ -19,7 +20,7 @@ export function TabScene({ drawAfterMs, children }: TabSceneProps): ReactElement
   }, [drawAfterMs]);
   // In the browser a tab that is out of view stays in the page, where the keyboard could still reach it.
   return (
-    <HiddenView testID="tab-scene" hidden={!isFocused}>
+    <HiddenView testID="tab-scene" hidden={!isFocused} style={StyleSheet.absoluteFill}>
       {isDrawn && children}
     </HiddenView>
   );

@@ -1,10 +1,12 @@
-import { followUpsOf } from '../../domain/followUps/customerRecords';
 import { linksOf, type Links } from '../../domain/followUps/inquiryWork';
 import { dayBounds, nextDueFollowUp } from '../../domain/followUps/lists';
 import { hasAnythingToClose, workToClose } from '../../domain/followUps/closingActions';
+import type { LocalRecords } from '../../domain/LocalRecords';
+import type { FollowUp } from '../../domain/records';
 import { i18next } from '../../locales/i18n';
 import { dismissToast, showToast, useFeedback } from '../../stores/feedback';
 import { openSheet, setJustSaved } from '../../stores/followUpSheets';
+import { afterPaint } from '../../utils/afterPaint';
 import { planText } from '../../utils/followUpText';
 import { useLocalRecordsReader } from '../records/useLocalRecords';
 import { useUndoCompletion } from './useUndoCompletion';
@@ -20,6 +22,12 @@ interface SavedContact {
   viewed?: Partial<Links>;
 }
 
+function savedText({ followUps }: LocalRecords, followUp: FollowUp, wantedNext: boolean): string {
+  const next = followUps.get(followUp.undoInfo?.nextId ?? '');
+  if (next) return i18next.t('followUps:completion.savedWithNext', { what: planText(next) });
+  return i18next.t(wantedNext ? 'followUps:completion.savedWithoutNext' : 'followUps:completion.saved');
+}
+
 /** What follows a saved contact: word of what was stored, Undo, the next one due, and the question of Ordered and Not interested. */
 export function useAfterCompletion(): (saved: SavedContact) => void {
   const read = useLocalRecordsReader();
@@ -30,25 +38,27 @@ export function useAfterCompletion(): (saved: SavedContact) => void {
     const customer = followUp && records.customers.get(followUp.customerId);
     if (!customer) return showToast({ message: i18next.t('followUps:completion.notShown', { name: customerName }) });
 
-    const next = followUpsOf(records.followUps, customer.id).find(other => other.id === followUp.undoInfo?.nextId);
-    const withoutNext = i18next.t(wantedNext ? 'followUps:completion.savedWithoutNext' : 'followUps:completion.saved');
-    const message = next ? i18next.t('followUps:completion.savedWithNext', { what: planText(next) }) : withoutNext;
-    const { result, lostReason } = followUp;
-    const isFinal = result === 'ordered' || result === 'not_interested';
-    const asks = isFinal && hasAnythingToClose(workToClose(records, customer.id, id));
-    const goesOn = wasPlanned && !!nextDueFollowUp(records.followUps, followUp, dayBounds(new Date()));
-    const offerNext = (): void => setJustSaved(goesOn ? { followUp, completedAt, message } : null);
+    const message = (): string => savedText(records, followUp, wantedNext);
+    const goesOn = (): boolean => wasPlanned && !!nextDueFollowUp(records.followUps, followUp, dayBounds(new Date()));
+    const offerNext = (): void => setJustSaved(goesOn() ? { followUp, completedAt, message: message() } : null);
     const action = { label: i18next.t('undo'), onPress: () => undo(id, completedAt) };
-    if (asks || !goesOn) showToast({ message, action });
-    if (!asks) return offerNext();
+    const { result, lostReason } = followUp;
+    const asks = (result === 'ordered' || result === 'not_interested') && hasAnythingToClose(workToClose(records, customer.id, id));
+    // The bar takes room from the list, so it comes in the frame that redraws the list.
+    afterPaint(() => {
+      if (asks || !goesOn()) showToast({ message: message(), action });
+      if (asks) setJustSaved(null);
+      else offerNext();
+    });
+    if (!asks) return;
 
     // The question would cover the bar, so the toast holds Undo until it is answered.
-    const onClosed = (): void => {
-      const toast = useFeedback.getState().toasts.find(each => each.action === action);
-      if (toast && goesOn) dismissToast(toast.id);
-      offerNext();
-    };
-    setJustSaved(null);
+    const onClosed = (): void =>
+      void afterPaint(() => {
+        const toast = useFeedback.getState().toasts.find(each => each.action === action);
+        if (toast && goesOn()) dismissToast(toast.id);
+        offerNext();
+      });
     const links = linksOf(viewed?.quotationId ? viewed : followUp);
     openSheet({ kind: 'closeInquiry', customer, result, lostReason, links, contactId: id, onClosed });
   };

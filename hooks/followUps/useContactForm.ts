@@ -14,7 +14,6 @@ import { readPhone, withoutPhoneLabel } from '../../domain/phoneNumbers';
 import { customerPatch } from '../../domain/requests/customerRequests';
 import { completionRequest, followUpCreate } from '../../domain/requests/followUpRequests';
 import { i18next } from '../../locales/i18n';
-import { afterPaint } from '../../utils/afterPaint';
 import { newId } from '../../utils/newId';
 import { useToday } from '../app/useClock';
 import { useFormSubmit } from '../forms/useFormSubmit';
@@ -72,7 +71,7 @@ export function useContactForm(origin: ContactOrigin, onSaved: () => void): Cont
     forget();
     onSaved();
     const saved = { id: writes[0].id, customerName: customer.name, completedAt, wantedNext: !!dueAt };
-    afterPaint(() => afterCompletion({ ...saved, wasPlanned: !!followUp, viewed: values.links ?? origin.links }));
+    afterCompletion({ ...saved, wasPlanned: !!followUp, viewed: values.links ?? origin.links });
   });
   return { ...fields, work, contact, dueTime, submit, failure };
 }

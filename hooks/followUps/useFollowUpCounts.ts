@@ -3,12 +3,10 @@ import { doneOn, dueLists, pendingFollowUps, type DueLists, type ListName } from
 import { withNoNextStep } from '../../domain/followUps/noNextStep';
 import type { Customer, FollowUp } from '../../domain/records';
 import { useDayBounds } from '../app/useClock';
-import { useLocalRecords } from '../records/useLocalRecords';
-
-export const usePending = (): readonly FollowUp[] => useLocalRecords(({ followUps }) => pendingFollowUps(followUps));
+import { useLocalRecordsAfterPaint } from '../records/useLocalRecords';
 
 export function useDueLists(staffId?: string): DueLists {
-  const pending = usePending();
+  const pending = useLocalRecordsAfterPaint(({ followUps }) => pendingFollowUps(followUps));
   const day = useDayBounds();
   return useMemo(
     () => dueLists(staffId ? pending.filter(({ assignedUserId }) => assignedUserId === staffId) : pending, day),
@@ -18,7 +16,7 @@ export function useDueLists(staffId?: string): DueLists {
 
 /** The rows that the Follow-ups screen shows for `{ done: true, staffId }`. */
 export function useDoneToday(staffId?: string): readonly FollowUp[] {
-  const followUps = useLocalRecords(localRecords => localRecords.followUps);
+  const followUps = useLocalRecordsAfterPaint(localRecords => localRecords.followUps);
   const day = useDayBounds();
   return useMemo(
     () => doneOn(followUps, day).filter(({ assignedUserId }) => !staffId || assignedUserId === staffId),
@@ -28,8 +26,8 @@ export function useDoneToday(staffId?: string): readonly FollowUp[] {
 
 /** It looks at every customer, so it is worked out at low priority. */
 export function useNoNextStep(staffId?: string): readonly Customer[] {
-  const customers = useDeferredValue(useLocalRecords(localRecords => localRecords.customers));
-  const followUps = useDeferredValue(useLocalRecords(localRecords => localRecords.followUps));
+  const customers = useDeferredValue(useLocalRecordsAfterPaint(localRecords => localRecords.customers));
+  const followUps = useDeferredValue(useLocalRecordsAfterPaint(localRecords => localRecords.followUps));
   return useMemo(
     () => withNoNextStep({ customers, followUps }).filter(({ assignedUserId }) => !staffId || assignedUserId === staffId),
     [customers, followUps, staffId]

@@ -4,7 +4,7 @@ import type { FollowUp } from '../../domain/records';
 import { customerMatcher } from '../../domain/search';
 import type { Channel } from '../../domain/vocabulary';
 import { useDayBounds } from '../app/useClock';
-import { useLocalRecords } from '../records/useLocalRecords';
+import { useLocalRecordsAfterPaint } from '../records/useLocalRecords';
 
 interface ListFilter {
   search: string;
@@ -20,8 +20,8 @@ export interface FilteredLists extends DueLists {
 }
 
 export function useFollowUpLists({ search, channel, staffId, onlyDone }: ListFilter): FilteredLists {
-  const followUps = useLocalRecords(localRecords => localRecords.followUps);
-  const customers = useLocalRecords(localRecords => (search ? localRecords.customers : null));
+  const followUps = useLocalRecordsAfterPaint(localRecords => localRecords.followUps);
+  const customers = useLocalRecordsAfterPaint(localRecords => (search ? localRecords.customers : null));
   const day = useDayBounds();
   return useMemo(() => {
     const matches = customerMatcher(search);

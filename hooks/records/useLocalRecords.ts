@@ -1,23 +1,17 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import type { LocalRecords } from '../../domain/LocalRecords';
+import { afterPaint } from '../../utils/afterPaint';
+import { useStoreInView } from '../app/useStoreInView';
 import { useUserData } from './useUserData';
 
-/**
- * Re-renders when the selected value's identity changes. Select a table or a record, and derive the rest with useMemo.
- * A screen that is out of view catches up when it comes back, so a save redraws only what can be seen.
- */
+/** Re-renders when the selected value's identity changes. Select a table or a record, and derive the rest with useMemo. */
 export function useLocalRecords<Selected>(selector: (localRecords: LocalRecords) => Selected): Selected {
-  const { view } = useUserData();
-  const screen = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (redraw: () => void) => {
-      const stops = [view.subscribe(() => screen?.isFocused() !== false && redraw()), screen?.addListener('focus', redraw)];
-      return () => stops.forEach(stop => stop?.());
-    },
-    [view, screen]
-  );
-  return useSyncExternalStore(subscribe, () => selector(view.getState().localRecords));
+  return useStoreInView(useUserData().view, ({ localRecords }) => selector(localRecords));
+}
+
+/** The same, a frame later. For lists and counts, which take longer to redraw than the answer to a tap may. */
+export function useLocalRecordsAfterPaint<Selected>(selector: (localRecords: LocalRecords) => Selected): Selected {
+  return useStoreInView(useUserData().view, ({ localRecords }) => selector(localRecords), afterPaint);
 }
 
 /** For callbacks: reads the local records as they are then, and never re-renders. */

@@ -1,6 +1,7 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import type { SyncProgressState } from '../../services/sync/SyncProgressState';
+import { useStoreInView } from '../app/useStoreInView';
 
 /** For pull-to-refresh, without redrawing the screen at each change of the sync's state. */
 export function useSyncNow(): () => Promise<void> {
@@ -10,6 +11,6 @@ export function useSyncNow(): () => Promise<void> {
 
 export function useSyncState(): SyncProgressState & { syncNow: () => Promise<void> } {
   const { syncState, syncNow } = useServices();
-  const state = useSyncExternalStore(syncState.subscribe, syncState.getState);
+  const state = useStoreInView(syncState, current => current);
   return useMemo(() => ({ ...state, syncNow }), [state, syncNow]);
 }

@@ -1,4 +1,5 @@
 import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { HiddenView } from '../../../components/internal/HiddenView';
 import type { FilteredLists } from '../../../hooks/followUps/useFollowUpLists';
 import { FollowUpRows, type FollowUpRowsProps } from './FollowUpRows';
@@ -8,6 +9,8 @@ export function FollowUpList({ inView, lists, selection, ...rest }: FollowUpRows
   const deferredLists = useDeferredValue<FilteredLists | null>(lists, null);
   const shown = inView ? lists : deferredLists;
   return (
-    <HiddenView hidden={!inView}>{shown && <FollowUpRows {...rest} lists={shown} selection={inView ? selection : null} />}</HiddenView>
+    <HiddenView hidden={!inView} style={StyleSheet.absoluteFill}>
+      {shown && <FollowUpRows {...rest} lists={shown} selection={inView ? selection : null} />}
+    </HiddenView>
   );
 }

@@ -12,7 +12,7 @@ import { useRedrawInNewZone, useToday } from '../../../hooks/app/useClock';
 import { useFollowUpSheets } from '../../../hooks/followUps/useFollowUpSheets';
 import { useAssigneeText } from '../../../hooks/followUps/useFollowUpLabels';
 import { useAmountFormat } from '../../../hooks/quotations/useAmountFormat';
-import { useLocalRecords } from '../../../hooks/records/useLocalRecords';
+import { useLocalRecordsAfterPaint } from '../../../hooks/records/useLocalRecords';
 import { SPACE } from '../../../utils/designTokens';
 import { joinWithDots, showDayAndTime } from '../../../utils/displayFormats';
 import { channelName, quotationText, quoted } from '../../../utils/followUpText';
@@ -41,9 +41,9 @@ export const FollowUpRow = memo(function FollowUpRow({ followUp, selected, onSel
   const today = useToday();
   useRedrawInNewZone();
   const showMoney = useAmountFormat();
-  const customer = useLocalRecords(({ customers }) => customers.get(followUp.customerId));
-  const quotation = useLocalRecords(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
-  const unsent = useLocalRecords(({ unsentIds }) => unsentIds.has(id));
+  const customer = useLocalRecordsAfterPaint(({ customers }) => customers.get(followUp.customerId));
+  const quotation = useLocalRecordsAfterPaint(({ quotations }) => quotations.get(followUp.quotationId ?? ''));
+  const unsent = useLocalRecordsAfterPaint(({ unsentIds }) => unsentIds.has(id));
   const assignee = useAssigneeText(followUp.assignedUserId);
   const onSwipe = useCallback((side: SwipeSide) => (side === 'right' ? complete(id) : move(id)), [complete, move, id]);
 

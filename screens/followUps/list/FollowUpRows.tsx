@@ -18,6 +18,7 @@ import { EmptyList } from './EmptyList';
 import { FollowUpRow } from './FollowUpRow';
 import { listItems, type ListItem } from './listItems';
 import { NoNextStepLink } from './NoNextStepLink';
+import { WhileListed } from './WhileListed';
 
 export interface FollowUpRowsProps {
   list: ListName;
@@ -44,7 +45,12 @@ export const FollowUpRows = memo(function FollowUpRows({
   const { search, channel, staffId, onlyDone } = lists.filter;
   const renderRow = useCallback(
     (item: ListItem) => {
-      if (item.status === 'pending') return <FollowUpRow followUp={item} selected={selection?.has(item.id)} onSelect={onSelect} />;
+      if (item.status === 'pending')
+        return (
+          <WhileListed id={item.id} list={list}>
+            <FollowUpRow followUp={item} selected={selection?.has(item.id)} onSelect={onSelect} />
+          </WhileListed>
+        );
       if (item.status === 'day') return <DayHeading dueAt={item.dueAt} />;
       if (item.status === 'fold') return <DoneTodayToggle count={item.count} open={showsDone} onToggle={() => setShowsDone(!showsDone)} />;
       if (item.status === 'empty') return <EmptyList list={list} lists={item.lists} onOpen={onOpen} />;
