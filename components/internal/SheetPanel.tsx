@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +26,9 @@ export interface SheetPanelProps {
   showsEnd?: boolean;
 }
 
-export function SheetPanel({ title, subtitle, onClose, children, footer, fixed, showsEnd }: SheetPanelProps): ReactElement {
+/** It stays up when one sheet gives way to the next. With a new `sheetId`, its content starts afresh. */
+export function SheetPanel(props: SheetPanelProps & { sheetId: string }): ReactElement {
+  const { sheetId, title, subtitle, onClose, children, footer, fixed, showsEnd } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const close = useLatestCallback(onClose);
@@ -44,14 +46,16 @@ export function SheetPanel({ title, subtitle, onClose, children, footer, fixed, 
         style={[styles.sheet, fixed && styles.fill, { paddingBottom: insets.bottom }, position]}
       >
         <SheetHead title={title} subtitle={subtitle} drag={drag} onClose={close} />
-        {fixed ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <FieldScrollView ref={scroller} contentContainerStyle={styles.content}>
-            {children}
-          </FieldScrollView>
-        )}
-        {!!footer && <Column style={styles.footer}>{footer}</Column>}
+        <Fragment key={sheetId}>
+          {fixed ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <FieldScrollView ref={scroller} contentContainerStyle={styles.content}>
+              {children}
+            </FieldScrollView>
+          )}
+          {!!footer && <Column style={styles.footer}>{footer}</Column>}
+        </Fragment>
       </Animated.View>
     </KeyboardAvoider>
   );

@@ -11,8 +11,8 @@ function Layers(): ReactElement[] {
   const topId = [...open.keys()].at(-1);
   useEffect(() => (topId ? captureBack(() => topLayer()?.onClose()) : undefined), [topId]);
   // Not collapsable, or a phone would move a layer to another native parent as it is covered.
-  return [...open].map(([id, { children }]) => (
-    <View key={id} collapsable={false} aria-hidden={id !== topId} style={StyleSheet.absoluteFill}>
+  return [...open].map(([id, { children, viewKey }]) => (
+    <View key={viewKey} collapsable={false} aria-hidden={id !== topId} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   ));
