@@ -94,6 +94,23 @@ test('the rows below a saved one slide into its place', async ({ page, shop }) =
   expect(await page.evaluate(() => window.offsets)).toContain(travel);
 });
 
+test('no frame shows a saved row once its sheet has closed, and Undo brings it back', async ({ page, shop }) => {
+  for (const [n, name] of ['Anita Rao', 'Bela Shah'].entries()) await withFollowUp(shop.priya, name, at(0, `15:0${n}`));
+  await startMorning(page, shop.priya);
+  await button(page, 'Move, Anita Rao').tap();
+  await row(page, 'Anita Rao').evaluate(card => {
+    window.atClosing = new Promise(resolve => {
+      const isShown = () => card.checkVisibility({ visibilityProperty: true }) && card.textContent.includes('Anita Rao');
+      const report = () => !document.querySelector('[role=dialog]') && resolve(isShown() ? 'shown' : 'gone');
+      new MutationObserver(report).observe(document.body, { childList: true, subtree: true });
+    });
+  });
+  await button(sheet(page), /^Tomorrow/).tap();
+  expect(await page.evaluate(() => window.atClosing)).toBe('gone');
+  await button(page, 'Undo').tap();
+  await expect(button(page, 'Done, Anita Rao')).toBeVisible();
+});
+
 test('the keyboard presses tabs, buttons, chips and switches once each, and stays in the open sheet', async ({ page, shop }) => {
   await withFollowUp(shop.priya, 'Anita Rao', at(-1));
   await startMorning(page, shop.priya);
