@@ -29,8 +29,8 @@ const TAB_OPTIONS = { ...NO_HEADER, lazy: false };
 
 const withCrashBoundary = ({ children }: { children: ReactElement }): ReactElement => <CrashBoundary>{children}</CrashBoundary>;
 
-// The most used first, and apart, so that taps get their turn in between.
-const DRAW_AFTER_MS: Record<TabRoot, number> = { FollowUps: 1_000, Customers: 1_500, Quotations: 2_000, More: 2_500, Dashboard: 3_000 };
+// The two most used before a thumb can reach them, and all apart, so that taps get their turn in between.
+const DRAW_AFTER_MS: Record<TabRoot, number> = { Customers: 100, FollowUps: 500, Quotations: 2_000, More: 2_500, Dashboard: 3_000 };
 
 function stackFrom(root: TabRoot): ComponentType {
   return function TabStack() {
