@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/SearchField';
-import { useAfterPaint } from '../../components/useAfterPaint';
+import { useIsPainted } from '../../components/useIsPainted';
 import type { Customer } from '../../domain/records';
 import { SPACE } from '../../utils/designTokens';
 import { CustomerChoices } from './CustomerChoices';
@@ -16,7 +16,7 @@ interface CustomerPickerProps {
 export function CustomerPicker({ onPick, onAdd }: CustomerPickerProps): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const isPainted = useAfterPaint<boolean>(true, false);
+  const isPainted = useIsPainted();
   return (
     <>
       <View style={styles.search}>

@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
-import { useAfterPaint } from '../../components/useAfterPaint';
+import { useIsPainted } from '../../components/useIsPainted';
 import { FollowUpReport } from './FollowUpReport';
 import { InquiryReport } from './InquiryReport';
 import { LostSalesReport } from './LostSalesReport';
@@ -10,7 +10,7 @@ const CARDS_IN_VIEW = 2;
 
 /** A card for each colleague takes a while to draw, so what is in view is painted first. */
 export const ReportSections = memo(function ReportSections({ report }: { report: StoredReport }): ReactElement {
-  const drawsAll = useDeferredValue(useAfterPaint(true, false));
+  const drawsAll = useDeferredValue(useIsPainted());
   return (
     <>
       <FollowUpReport report={report} cardLimit={drawsAll ? undefined : CARDS_IN_VIEW} />

@@ -1,8 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useAfterPaint } from '../../../components/useAfterPaint';
-import { dayNextMonth, stripDays, type StripDay } from '../../../domain/followUps/dayStrip';
+import { useWindowDimensions } from 'react-native';
+import { dayNextMonth, stripDays } from '../../../domain/followUps/dayStrip';
 import type { Calendar } from '../../../domain/followUps/slots';
 import { DayCell } from './DayCell';
 import { ScrollStrip, STRIP_GAP } from './ScrollStrip';
@@ -10,7 +9,6 @@ import { StripChoice } from './StripChoice';
 
 const CELL_WIDTH = 48;
 const END_CELL_WIDTH = 60;
-const NO_DAYS: StripDay[] = [];
 
 interface DayStripProps {
   calendar: Calendar;
@@ -33,17 +31,11 @@ export const DayStrip = memo(function DayStrip({ calendar, chosenDay, lastDay, o
   // An overdue follow-up's own day lies before the strip, and leaves it at its start.
   const isBeyond = index < 0 && !!chosenDay && chosenDay > (days.at(-1)?.day ?? '');
   const from = (isBeyond ? days.length + 1 : Math.max(0, index)) * (width + STRIP_GAP);
-  // The days that are out of sight follow a frame later.
-  const lastDrawn = useAfterPaint(days, NO_DAYS);
-  const inSight = Math.ceil((from + screenWidth) / width);
-  const drawn = [...days.slice(0, inSight), ...lastDrawn.slice(inSight).filter(({ day }, place) => day === days[inSight + place]?.day)];
-  const undrawn = { width: (days.length - drawn.length) * (width + STRIP_GAP) };
   return (
     <ScrollStrip label={t('when.day')} chosenFrom={from} chosenTo={from + width}>
-      {drawn.map(day => (
+      {days.map(day => (
         <DayCell key={day.day} {...day} width={width} chosen={day.day === chosenDay} isLastDay={day.day === lastDay} onChoose={onChoose} />
       ))}
-      {drawn.length < days.length && <View style={undrawn} />}
       <StripChoice
         label={t('when.nextMonth')}
         width={END_CELL_WIDTH * scale}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { Column, Row } from '../../../components/Stack';
-import { useAfterPaint } from '../../../components/useAfterPaint';
+import { useIsPainted } from '../../../components/useIsPainted';
 import { useLatestCallback } from '../../../components/useLatestCallback';
 import { asDay } from '../../../domain/days';
 import { notInThePast } from '../../../domain/followUps/dayStrip';
@@ -36,7 +36,7 @@ export function TimeControl({
   const pickDate = (picked: Date): void => pick(asDay(picked) === asDay(calendar.now) ? notInThePast(picked, calendar.now) : picked);
   const { fontScale } = useWindowDimensions();
   // Its cells are half of a sheet's views, so they follow a frame after the sheet starts to rise.
-  if (!useAfterPaint(true, false)) return <View style={{ height: STRIPS_HEIGHT * Math.max(1, fontScale) }} />;
+  if (!useIsPainted()) return <View style={{ height: STRIPS_HEIGHT * Math.max(1, fontScale) }} />;
   return (
     <Column gap="xs">
       <DayStrip calendar={calendar} chosenDay={asDay(at)} lastDay={quotation?.validUntil} onChoose={chooseDay} onPick={startPicking} />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components/ActionButton';
@@ -7,7 +7,6 @@ import { Banner } from '../../../components/Banner';
 import { Page } from '../../../components/Page';
 import { RecordList } from '../../../components/RecordList';
 import { Row } from '../../../components/Stack';
-import { useAfterPaint } from '../../../components/useAfterPaint';
 import { LIMITS } from '../../../domain/limits';
 import { draftDefaults } from '../../../domain/quotationChanges';
 import type { Quotation, QuotationLine } from '../../../domain/records';
@@ -29,9 +28,6 @@ import { DraftTotals } from './DraftTotals';
 import { LineSheet } from './LineSheet';
 import { useDraftLines } from './useDraftLines';
 import { useDraftSave } from './useDraftSave';
-
-/** With more lines than this, the terms start out of view on any phone. */
-const MOST_LINES_IN_VIEW = 10;
 
 type DraftEditorProps = Omit<NonNullable<ScreenParams['QuotationEditor']>, 'id'> & { saved: Quotation | undefined };
 
@@ -73,7 +69,6 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
     [form, saved, addedCustomer, lines.length]
   );
   const terms = useMemo(() => <DraftTerms form={form} lines={lines} isRevision={!!saved?.parentId} />, [form, lines, saved]);
-  const showsTerms = useDeferredValue(useAfterPaint<boolean>(true, lines.length <= MOST_LINES_IN_VIEW));
 
   const footer = (
     <>
@@ -88,7 +83,7 @@ export function DraftEditor({ saved, customerId = '', projectId, calculated, add
 
   return (
     <Page fixed title={t(saved ? 'editor.editTitle' : 'editor.newTitle')} footer={footer}>
-      <RecordList items={lines} renderRow={renderRow} header={header} footer={showsTerms ? terms : undefined} />
+      <RecordList items={lines} renderRow={renderRow} header={header} footer={terms} />
       <ProductPickerSheet
         visible={picking}
         selectedIds={project?.productIds}

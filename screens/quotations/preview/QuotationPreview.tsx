@@ -8,7 +8,7 @@ import { Page } from '../../../components/Page';
 import { Section } from '../../../components/Panel';
 import { RecordList } from '../../../components/RecordList';
 import { Column, Row } from '../../../components/Stack';
-import { useAfterPaint } from '../../../components/useAfterPaint';
+import { useIsPainted } from '../../../components/useIsPainted';
 import { isEditable, shareObstacle, statusOn } from '../../../domain/quotationStatus';
 import type { Quotation, QuotationLine } from '../../../domain/records';
 import { useAppNavigation } from '../../../hooks/app/useAppNavigation';
@@ -37,7 +37,7 @@ export function QuotationPreview({ quotation, sources }: { quotation: Quotation;
     [money, hideImages, hideNames]
   );
   // The lines start below the fold, so they wait for the first frame, and then give way to taps.
-  const isPainted = useDeferredValue(useAfterPaint<boolean>(true, false));
+  const isPainted = useDeferredValue(useIsPainted());
   const status = statusOn(quotation, sources.today);
   const isDraft = isEditable(status);
   const obstacle = shareObstacle(quotation, sources.today);
