@@ -1,6 +1,9 @@
 // What became of the user's own writes, when that is not what they asked for.
+import type { WriteRemark } from '../../domain/answers';
 import { completionsOf } from '../../domain/followUps/transitions';
 import type { FollowUp } from '../../domain/records';
+import { fieldsOf } from '../../domain/writeFields';
+import type { Write } from '../../domain/writes';
 import type { AnyWriteAnswer, QueuedWrite } from '../queue/QueuedWrite';
 import type { NoticeDetail, SyncNotice } from './SyncNotice';
 
@@ -33,25 +36,34 @@ function followUpOutcome({ write }: QueuedWrite, followUp: FollowUp, answer: Any
   };
 }
 
+/** A dropped link is also read from the stored record, since the answer may be to a try that left the link out. */
+function remarksOf(write: Write, { item, remarks = [] }: AnyWriteAnswer): WriteRemark[] {
+  const { quotationId } = fieldsOf(write);
+  const isUnlinked = quotationId && 'dueAt' in item && item.quotationId !== quotationId && !remarks.includes('not_applied');
+  return isUnlinked ? [...new Set([...remarks, 'link_dropped' as const])] : remarks;
+}
+
+function adjustmentsOf(write: Write, answer: AnyWriteAnswer): NoticeDetail[] {
+  const assigned = answer.next ?? answer.item;
+  const assigneeId = 'assignedUserId' in assigned ? assigned.assignedUserId : undefined;
+  return remarksOf(write, answer).flatMap(remark => (remark === 'not_applied' ? [] : [{ about: 'adjusted', remark, assigneeId }]));
+}
+
 export function noticesOfAnswer(entry: QueuedWrite, answer: AnyWriteAnswer): SyncNotice[] {
-  const { item, next, conflict, remarks = [] } = answer;
+  const { item, conflict } = answer;
   const plainConflict = conflict ? ({ about: 'conflict', kind: entry.write.kind } as const) : undefined;
   const outcome = 'dueAt' in item ? followUpOutcome(entry, item, answer) : plainConflict;
-  const assigned = next ?? item;
-  const assigneeId = 'assignedUserId' in assigned ? assigned.assignedUserId : undefined;
-  const adjustments = remarks.flatMap((remark): NoticeDetail[] =>
-    remark === 'not_applied' ? [] : [{ about: 'adjusted', remark, assigneeId }]
-  );
-  return [...(outcome ? [outcome] : []), ...adjustments].map(detail => noticeOf(entry, detail, item.updatedAt));
+  return [...(outcome ? [outcome] : []), ...adjustmentsOf(entry.write, answer)].map(detail => noticeOf(entry, detail, item.updatedAt));
 }
 
 export const notDeletedNotice = (entry: QueuedWrite): SyncNotice =>
   noticeOf(entry, { about: 'notDeleted', kind: entry.write.kind === 'projects' ? 'projects' : 'customers' });
 
-export const linkDroppedNotice = (entry: QueuedWrite): SyncNotice => noticeOf(entry, { about: 'adjusted', remark: 'link_dropped' });
-
 /** A cancellation has nothing to report: the follow-up is not there, as the user wished. */
-export function substitutionNotices(entry: QueuedWrite): SyncNotice[] {
+export function substitutionNotices(entry: QueuedWrite, substitute: Write, answer: AnyWriteAnswer): SyncNotice[] {
   const { action } = entry.write;
-  return action === 'complete' || action === 'patch' ? [noticeOf(entry, { about: 'neverScheduled', change: action })] : [];
+  if (action !== 'complete' && action !== 'patch') return [];
+  return [{ about: 'neverScheduled', change: action } as const, ...adjustmentsOf(substitute, answer)].map(detail =>
+    noticeOf(entry, detail)
+  );
 }

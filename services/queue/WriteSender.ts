@@ -1,16 +1,15 @@
 import { Refusal } from '../../domain/Refusal';
-import { idsMadeBy, idsNeededBy, type Write } from '../../domain/writes';
+import { idsMadeBy, idsNeededBy } from '../../domain/writes';
 import type { RequestFunction } from '../../repositories/api/callServer';
 import { Unreachable } from '../../utils/failures';
 import { isAuthFailure } from '../session/AuthorizedClient';
-import type { SyncNotice } from '../notices/SyncNotice';
-import { linkDroppedNotice, noticesOfAnswer, notDeletedNotice, substitutionNotices } from '../notices/writeNotices';
+import { noticesOfAnswer, notDeletedNotice } from '../notices/writeNotices';
 import type { NoticeStore } from '../notices/NoticeStore';
 import { resolvedByLaterSaves } from './obsoleteRefusals';
 import type { RecordVersionTracker } from './RecordVersionTracker';
 import { callFor, type AnyWriteAnswer, type QueuedWrite } from './QueuedWrite';
 import { partitionQueue } from './partitionQueue';
-import { substituteWrite, withoutQuotationLink } from './substituteWrite';
+import { fallbackWrites } from './fallbackWrites';
 import type { WriteQueue } from './WriteQueue';
 import { nextBulkWrites } from './bulkWrites';
 
@@ -130,15 +129,10 @@ export class WriteSender {
     }
     // A substitute goes under the same key, so after a lost answer the original finds its key taken.
     if (status !== 404 && code !== 'key_reused') return false;
-    const substitute = substituteWrite(entry);
-    const alternatives: [Write | undefined, SyncNotice[]][] = [
-      [withoutQuotationLink(entry.write), [linkDroppedNotice(entry)]],
-      [substitute, substitutionNotices(entry)],
-      [substitute && withoutQuotationLink(substitute), [...substitutionNotices(entry), linkDroppedNotice(entry)]],
-    ];
-    for (const [write, notices] of alternatives) {
-      if (!write || (await this.attempt({ ...entry, write })) instanceof Refusal) continue;
-      this.notices.add(notices);
+    for (const { write, noticesOf } of fallbackWrites(entry)) {
+      const answer = await this.attempt({ ...entry, write });
+      if (answer instanceof Refusal) continue;
+      this.notices.add(noticesOf(answer));
       return true;
     }
     return false;

@@ -74,10 +74,14 @@ test('a follow-up outlives its deleted project', async () => {
   expect(device.notices).toMatchObject([{ remark: 'link_dropped', subject: 'Anita Rao' }]);
 });
 
-test('a follow-up outlives a quotation that the server never made', async () => {
+test.each([
+  ['', (_call, send) => send()],
+  [', also when the answer is lost', loseEachAnswerOnce()],
+])('a follow-up outlives a quotation that the server never made%s', async (_name, interfere) => {
   const { device, customer, priya } = await priyaWithCustomer();
   const id = await device.create('followUps', { customerId: customer.id, quotationId: randomUUID(), dueAt: inAnHour(), channel: 'call' });
-  await device.sync();
+  device.interfere = interfere;
+  for (let round = 0; round < 3; round++) await device.sync();
 
   expect(await priya.item('GET', `/follow-ups/${id}`)).toMatchObject({ status: 'pending', quotationId: null });
   expect([device.needsAttention, device.notices]).toMatchObject([[], [{ remark: 'link_dropped', subject: 'Anita Rao' }]]);
