@@ -23,12 +23,13 @@ interface Feedback {
   questions: (Confirmation & { answer: (confirmed: boolean) => void })[];
   /** The height of whatever sits on the tab bar, by which it lifts the screen's main action. */
   toastLift: number;
+  toastsHeight: number;
 }
 
 const MAX_TOASTS = 2;
 let lastToastId = 0;
 
-export const useFeedback = create<Feedback>(() => ({ toasts: [], questions: [], toastLift: 0 }));
+export const useFeedback = create<Feedback>(() => ({ toasts: [], questions: [], toastLift: 0, toastsHeight: 0 }));
 
 export const liftToasts = (toastLift: number): void => useFeedback.setState({ toastLift });
 

@@ -11,6 +11,7 @@ import { Backdrop } from './Backdrop';
 import { FieldScrollView, type FieldScrollHandle } from '../FieldScrollView';
 import { KeyboardAvoider } from '../KeyboardAvoider';
 import { SheetHead } from './SheetHead';
+import { ToastClearance } from './ToastClearance';
 import { useSheetSlide } from './useSheetSlide';
 
 export interface SheetPanelProps {
@@ -38,6 +39,7 @@ export function SheetPanel(props: SheetPanelProps & { sheetId: string }): ReactE
   return (
     <KeyboardAvoider bottomInset={insets.bottom} style={[styles.frame, { paddingTop: insets.top + SPACE.lg }]}>
       <Backdrop onPress={close} />
+      <ToastClearance />
       <Animated.View
         role="dialog"
         aria-modal

@@ -1,5 +1,5 @@
 import { memo, useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../contexts/appearance';
 import { dismissToast, useFeedback, type ToastRequest } from '../../stores/feedback';
@@ -41,6 +41,8 @@ const ToastBar = memo(function ToastBar({ id, message, action }: ToastRequest & 
   );
 });
 
+const noteHeight = ({ nativeEvent }: LayoutChangeEvent): void => useFeedback.setState({ toastsHeight: nativeEvent.layout.height });
+
 /** Clear of the screen's main action, or at the top while a sheet is open. */
 export function ToastStack({ atTop }: { atTop: boolean }): ReactElement {
   const styles = useStyles();
@@ -49,7 +51,7 @@ export function ToastStack({ atTop }: { atTop: boolean }): ReactElement {
   const lift = useFeedback(state => state.toastLift);
   const place = atTop ? { top: insets.top + SPACE.sm } : { bottom: insets.bottom + TAB_BAR_HEIGHT + lift + ACTION_CLEARANCE };
   return (
-    <View role="status" aria-live="polite" style={[styles.stack, place]}>
+    <View role="status" aria-live="polite" onLayout={noteHeight} style={[styles.stack, place]}>
       {toasts.map(toast => (
         <ToastBar key={toast.id} {...toast} />
       ))}

@@ -111,6 +111,27 @@ test('no frame shows a saved row once its sheet has closed, and Undo brings it b
   await expect(button(page, 'Done, Anita Rao')).toBeVisible();
 });
 
+test('on a small phone, a toast’s Undo does not cover a tall sheet’s Close, and the sheet stays put when it goes', async ({
+  page,
+  shop,
+}) => {
+  for (const [n, name] of ['Anita Rao', 'Bela Shah'].entries()) await withFollowUp(shop.priya, name, at(0, `15:0${n}`));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startMorning(page, shop.priya);
+  await button(page, 'Move, Anita Rao').tap();
+  await button(sheet(page), /^Tomorrow/).tap();
+  await expect(listTab(page, 'Today')).toHaveAccessibleName('Today 1');
+  await button(page, 'Done, Bela Shah').tap();
+  const [close, undo] = [button(sheet(page), 'Close'), button(page, 'Undo')];
+  await expect(sheet(page)).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+  const [place, toast] = [await placeOf(close), await undo.boundingBox()];
+  expect(place.y).toBeGreaterThan(toast.y + toast.height);
+  await page.clock.fastForward('00:10');
+  await expect(undo).toHaveCount(0);
+  await close.tap({ trial: true });
+  expect(await placeOf(close)).toEqual(place);
+});
+
 test('the keyboard presses tabs, buttons, chips and switches once each, and stays in the open sheet', async ({ page, shop }) => {
   await withFollowUp(shop.priya, 'Anita Rao', at(-1));
   await startMorning(page, shop.priya);
