@@ -22,8 +22,7 @@ interface DayStripProps {
 
 export const DayStrip = memo(function DayStrip({ calendar, chosenDay, lastDay, onChoose, onPick }: DayStripProps): ReactElement {
   const { t } = useTranslation('followUps');
-  const { width: screenWidth, fontScale } = useWindowDimensions();
-  const scale = Math.max(1, fontScale);
+  const scale = Math.max(1, useWindowDimensions().fontScale);
   const width = CELL_WIDTH * scale;
   const days = useMemo(() => stripDays(calendar), [calendar]);
   const nextMonth = dayNextMonth(calendar.now);
