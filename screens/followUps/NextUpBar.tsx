@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../../components/ActionButton';
@@ -10,6 +9,7 @@ import { Tappable } from '../../components/Tappable';
 import { themedStyles } from '../../contexts/appearance';
 import { nextDueFollowUp } from '../../domain/followUps/lists';
 import { useDayBounds } from '../../hooks/app/useClock';
+import { useOnScreenChange } from '../../hooks/app/useOnScreenChange';
 import { useCallOrMessage } from '../../hooks/followUps/useCallOrMessage';
 import { useFollowUpSheets } from '../../hooks/followUps/useFollowUpSheets';
 import { useUndoCompletion } from '../../hooks/followUps/useUndoCompletion';
@@ -31,7 +31,6 @@ export function NextUpBar(): ReactElement | null {
 function NextUpContent({ followUp: finished, completedAt, message }: JustSaved): ReactElement | null {
   const { t } = useTranslation(['followUps', 'common']);
   const styles = useStyles();
-  const navigation = useNavigation();
   const undo = useUndoCompletion();
   const { show } = useFollowUpSheets();
   const contact = useCallOrMessage();
@@ -39,7 +38,7 @@ function NextUpContent({ followUp: finished, completedAt, message }: JustSaved):
   const followUps = useLocalRecords(localRecords => localRecords.followUps);
   const next = useMemo(() => nextDueFollowUp(followUps, finished, day), [followUps, finished, day]);
   const name = useLocalRecords(({ customers }) => customers.get(next?.followUp.customerId ?? '')?.name);
-  useEffect(() => navigation.addListener('state', dismiss), [navigation]);
+  useOnScreenChange(dismiss);
   if (!next) return null;
   const { followUp, position, total } = next;
   const way = followUp.channel === 'message' ? 'message' : 'call';
