@@ -18,7 +18,8 @@ export function FieldScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
-  useImperativeHandle(ref, () => ({ scrollToEnd: () => scroller.current?.scrollToEnd() }));
+  // Not animated: on a phone, a tap on a view that is still scrolling only stops it.
+  useImperativeHandle(ref, () => ({ scrollToEnd: () => scroller.current?.scrollToEnd({ animated: false }) }));
 
   const revealField = (): void => {
     if (!content.current) return;
